@@ -1,0 +1,58 @@
+import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+
+import { version } from './package.json';
+
+const PAGE_COLOR = '#F2F8F6';
+const APP_ID = 'app.siterotation.logbook';
+
+// Restoring the largest backup (50 MB) over a log of that size holds both at once, plus SQLite's overhead.
+const DATABASE_SIZE_MB = 160;
+
+const withRoomyDatabase: ConfigPlugin = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradle.modResults = [
+      ...gradle.modResults.filter((line) => line.type !== 'property' || line.key !== key),
+      { type: 'property', key, value: String(DATABASE_SIZE_MB) },
+    ];
+    return gradle;
+  });
+
+// A development build reaches Metro over the network; every other build has no permission at all.
+const reachesMetro = process.env.APP_VARIANT === 'development';
+const blockedPermissions = [
+  ...(reachesMetro ? [] : ['INTERNET']),
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+].map((name) => `android.permission.${name}`);
+
+const config: ExpoConfig = {
+  name: 'Site Rotation',
+  slug: 'site-rotation',
+  scheme: 'site-rotation',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundColor: '#1F7A68',
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: PAGE_COLOR }],
+  ],
+};
+
+export default withRoomyDatabase(config);

@@ -1,0 +1,78 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+// Each layer imports only from the layers after it.
+const LAYERS = [
+  'app',
+  'components',
+  'lib/state',
+  'lib/platform',
+  'lib/storage',
+  'lib/report',
+  'lib/drawing',
+  'lib/format',
+  'lib/rules',
+];
+const PURE_LAYERS = LAYERS.slice(LAYERS.indexOf('lib/storage'));
+
+const heavyRoots = ['@expo/vector-icons', '@expo-google-fonts/inter', 'date-fns'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import the one file you need: the package root puts all of it in the bundle.',
+}));
+
+const importRules = LAYERS.map((layer, depth) => ({
+  files: [`${layer}/**/*.{ts,tsx}`],
+  ignores: ['**/*.spec.ts'],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        paths: heavyRoots,
+        patterns: [
+          { regex: '^\\.\\./', message: 'Reach other folders through "@/".' },
+          {
+            regex: `^@/(${[...LAYERS.slice(0, depth), 'test', 'e2e', 'bench', 'scripts'].join('|')})/`,
+            message: 'Imports run one way: see docs/architecture.md.',
+          },
+          ...(PURE_LAYERS.includes(layer)
+            ? [{ regex: '^(react|expo|@react|@expo)', message: 'This layer is plain TypeScript.' }]
+            : []),
+        ],
+      },
+    ],
+  },
+}));
+
+const missingInHermes = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((builtIn) => ({ ...builtIn, message: 'Hermes lacks this.' }));
+
+const localDateParts = ['FullYear', 'Month', 'Date', 'Day', 'Hours', 'Minutes']
+  .flatMap((part) => [`get${part}`, `set${part}`])
+  .map((property) => ({ property, message: 'Hermes keeps a stale time zone. Use the Calendar.' }));
+
+module.exports = defineConfig([
+  { ignores: ['dist*', '.expo', 'android', 'ios', 'test-results'] },
+  expo,
+  ...importRules,
+  {
+    files: ['{app,components,lib}/**/*.{ts,tsx}'],
+    ignores: ['**/*.spec.ts'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'no-restricted-properties': [
+        'error',
+        ...missingInHermes,
+        ...localDateParts,
+        { property: 'localeCompare', message: 'Hermes builds a collator on every call. Compare with <.' },
+      ],
+    },
+  },
+  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);
