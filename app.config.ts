@@ -7,7 +7,7 @@ const PAGE_COLOR = '#F2F8F6';
 const APP_ID = 'app.siterotation.logbook';
 
 // Restoring the largest backup (50 MB) over a log of that size holds both at once, plus SQLite's overhead.
-const DATABASE_SIZE_MB = 160;
+export const DATABASE_SIZE_MB = 160;
 
 const withRoomyDatabase: ConfigPlugin = (config) =>
   withGradleProperties(config, (gradle) => {

@@ -1,0 +1,32 @@
+import { reportHtml } from '@/lib/report/document';
+import type { Report } from '@/lib/report/report';
+
+import type { Delivery } from './delivery';
+import { holdExport } from './exportFiles.web';
+import { withTimeLimit } from './timeLimit';
+
+/** A browser makes a PDF only through its print dialog, which prints a frame that holds the report. */
+export async function preparePrintedPdf(report: Report): Promise<Delivery> {
+  const frame = document.createElement('iframe');
+  frame.title = 'Report';
+  frame.inert = true;
+  frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
+  frame.srcdoc = reportHtml(report, 'stylesheet');
+  holdExport(() => frame.remove());
+  const loaded = new Promise((resolve) => frame.addEventListener('load', resolve));
+  document.body.append(frame);
+  await withTimeLimit(loaded);
+
+  return async () => {
+    // Chrome names the saved PDF after the top page, not the frame.
+    const { title } = document;
+    document.title = frame.contentDocument!.title;
+    try {
+      frame.contentWindow!.print();
+    } finally {
+      document.title = title;
+    }
+  };
+}
+
+export const prepareSharedPdf = preparePrintedPdf;

@@ -1,0 +1,59 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+
+/** Generates the native projects in a scratch folder, which needs no platform SDK. */
+function prebuild(platform, env = {}) {
+  const root = mkdtempSync(join(tmpdir(), 'site-rotation-'));
+  onTestFinished(() => rmSync(root, { recursive: true }));
+  for (const path of ['app.config.ts', 'package.json', 'assets'])
+    cpSync(path, join(root, path), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(root, 'node_modules'), 'junction');
+  const args = [
+    'prebuild',
+    '--no-install',
+    '--platform',
+    platform,
+    '--template',
+    resolve('node_modules/expo/template.tgz'),
+  ];
+  execFileSync(process.execPath, [resolve('node_modules/expo/bin/cli'), ...args], {
+    cwd: root,
+    stdio: 'pipe',
+    env: { ...process.env, APP_VARIANT: '', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+  });
+  return (path) => readFileSync(join(root, path), 'utf8');
+}
+
+const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+
+const permissionsIn = (manifest, removed) =>
+  [...manifest.matchAll(/<uses-permission[^>]*?android:name="android.permission.(\w+)"[^>]*>/g)]
+    .filter(([tag]) => tag.includes('tools:node="remove"') === removed)
+    .map(([, name]) => name);
+
+test('a production build has no permission, no backup, no usage string and a roomy database', () => {
+  const read = prebuild('all');
+  expect(permissionsIn(read(MANIFEST), false)).toEqual([]);
+  expect(read(MANIFEST)).toContain('android:allowBackup="false"');
+  expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=160');
+  expect(read('ios/SiteRotation/Info.plist')).not.toMatch(
+    /UsageDescription|RCTAsyncStorageExcludeFromBackup/,
+  );
+
+  // Gradle merges in what each library asks for, unless the app's manifest removes it.
+  const asked = Object.keys(JSON.parse(readFileSync('package-lock.json', 'utf8')).packages)
+    .map((folder) => join(folder, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .flatMap((path) => permissionsIn(readFileSync(path, 'utf8'), false));
+  expect(asked).toContain('INTERNET');
+  expect(permissionsIn(read(MANIFEST), true)).toEqual(expect.arrayContaining(asked));
+});
+
+test('a development build can reach Metro, and has no other permission', () => {
+  expect(permissionsIn(prebuild('android', { APP_VARIANT: 'development' })(MANIFEST), false)).toEqual([
+    'INTERNET',
+  ]);
+});
