@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { AppShell } from '@/components/shell/AppShell';
+import { useApp } from '@/lib/state/store';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+// A screen opened by its address has the tabs behind it to go back to.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactElement {
+  const isSetUp = useApp((state) => state.logbook.deviceTypes.length > 0);
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <AppShell>
+      <Stack screenOptions={{ headerShown: false, animation }}>
+        <Stack.Protected guard={isSetUp}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="export" />
+          <Stack.Screen name="placement/[id]" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSetUp}>
+          <Stack.Screen name="setup" />
+        </Stack.Protected>
+      </Stack>
+    </AppShell>
+  );
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { KIND_ICONS } from '@/components/ui/Icon';
+import { wearProgress } from '@/lib/format/statusText';
+import type { DeviceType } from '@/lib/rules/logbook';
+import { openOfType } from '@/lib/rules/placements';
+import { useApp } from '@/lib/state/store';
+import { space } from '@/lib/theme';
+
+interface DeviceChipsProps {
+  devices: DeviceType[];
+  selectedId: string;
+  onSelect(id: string): void;
+}
+
+// Enough of the neighbouring chip shows to make plain that the row scrolls.
+const PEEK = 40;
+
+/** One line however many devices there are, so that the figure keeps its room. */
+export function DeviceChips({ devices, selectedId, onSelect }: DeviceChipsProps): ReactElement {
+  const { logbook, latestSeen, locale } = useApp((state) => state);
+  const maxWidth = useWindowDimensions().width - 2 * (devices.length > 1 ? PEEK : space.lg);
+  const scroller = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.grow}
+    >
+      <View role="radiogroup" aria-label="Device" style={styles.chips}>
+        {devices.map((device) => (
+          <View
+            key={device.id}
+            style={[styles.grow, { maxWidth }]}
+            onLayout={({ nativeEvent: { layout } }) => {
+              if (device.id === selectedId)
+                scroller.current?.scrollTo({ x: layout.x - PEEK, animated: false });
+            }}
+          >
+            <Chip
+              label={device.name}
+              detail={wearProgress(openOfType(logbook.placements, device.id), device, latestSeen, locale)}
+              icon={KIND_ICONS[device.kind]}
+              chosen={device.id === selectedId}
+              onPress={() => onSelect(device.id)}
+              testID={`device-${device.id}`}
+            />
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  grow: { flexGrow: 1 },
+  chips: { flexGrow: 1, flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+});

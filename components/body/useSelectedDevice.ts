@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { devicesInUse, likelyDevice } from '@/lib/rules/devices';
+import type { DeviceType } from '@/lib/rules/logbook';
+import { HOUR } from '@/lib/rules/time';
+import { session, useApp } from '@/lib/state/store';
+
+function likelyDeviceId(): string | undefined {
+  const { logbook, latestSeen } = session.store.getState();
+  return likelyDevice(logbook, Math.max(latestSeen, Date.now()))?.id;
+}
+
+/** Starts on the device most likely to be changed, and then follows the user. */
+export function useSelectedDevice(): [DeviceType | undefined, (id: string) => void] {
+  const devices = devicesInUse(useApp((state) => state.logbook.deviceTypes));
+  const [id, setId] = useState(likelyDeviceId);
+
+  // Phones keep an app alive for days, so coming back after a while is a launch as the user sees it.
+  useEffect(() => {
+    let leftAt = Infinity;
+    const watch = AppState.addEventListener('change', (status) => {
+      if (status === 'background') leftAt = Date.now();
+      if (status !== 'active') return;
+      if (Date.now() - leftAt > HOUR) setId(likelyDeviceId());
+      leftAt = Infinity;
+    });
+    return () => watch.remove();
+  }, []);
+
+  return [devices.find((device) => device.id === id) ?? devices[0], setId];
+}

@@ -1,0 +1,52 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { Delivery } from '@/lib/platform/delivery';
+import { Refusal } from '@/lib/rules/refusal';
+
+export interface ExportJob<Name extends string> {
+  running?: Name;
+  failure?: { name: Name; reason: string };
+  run(name: Name): Promise<void>;
+}
+
+// By then the system's sheet covers the app, and its promise may never settle.
+const HANDOVER_TIME = 1500;
+
+/** Makes a file and hands it to the system, one job at a time. */
+export function useExportJob<Name extends string>(
+  jobs: Record<Name, () => Promise<Delivery>>,
+): ExportJob<Name> {
+  const [running, setRunning] = useState<Name>();
+  const [failure, setFailure] = useState<ExportJob<Name>['failure']>();
+  const taken = useRef(false);
+  const mounted = useRef(false);
+  useEffect(() => {
+    mounted.current = true;
+    return () => void (mounted.current = false);
+  }, []);
+
+  async function run(name: Name): Promise<void> {
+    if (taken.current) return;
+    taken.current = true;
+    setRunning(name);
+    setFailure(undefined);
+    const fail = (step: string) => (error: unknown) =>
+      setFailure({ name, reason: error instanceof Refusal ? error.message : step });
+
+    // Waiting first lets the busy state be drawn before the work holds up the thread.
+    const deliver = await pause(0)
+      .then(jobs[name])
+      .catch(fail("The file couldn't be made. Check that there is free space."));
+    if (deliver && mounted.current) {
+      await Promise.race([deliver().catch(fail("The system couldn't take the file.")), pause(HANDOVER_TIME)]);
+    }
+    taken.current = false;
+    setRunning(undefined);
+  }
+
+  return { running, failure, run };
+}
+
+function pause(milliseconds: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, milliseconds));
+}

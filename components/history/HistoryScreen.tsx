@@ -1,0 +1,143 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
+import { column, Screen } from '@/components/ui/Screen';
+import { useSheets } from '@/components/ui/SheetHost';
+import { Hint } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { rangeText } from '@/lib/format/dates';
+import { counted } from '@/lib/format/words';
+import { datedInFuture } from '@/lib/rules/placements';
+import { type Filters, findPlacements } from '@/lib/rules/search';
+import { ZONE_BY_ID } from '@/lib/rules/zones';
+import { useApp } from '@/lib/state/store';
+import { size, space } from '@/lib/theme';
+
+import { FilterSheet } from './FilterSheet';
+import { HistoryRow } from './HistoryRow';
+
+export function HistoryScreen(): ReactElement {
+  const { placements, deviceTypes } = useApp((state) => state.logbook);
+  const calendar = useApp((state) => state.locale.calendar);
+  const now = useApp((state) => state.now);
+  const wantsFuture = useLocalSearchParams<{ only?: string }>().only === 'future';
+  const sheets = useSheets();
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState<Filters>({});
+
+  const future = wantsFuture ? datedInFuture(placements, now).reverse() : [];
+  const matches = useMemo(
+    () => findPlacements(placements, query, filters, calendar),
+    [placements, query, filters, calendar],
+  );
+  const activeFilters = [
+    filters.deviceTypeId &&
+      (deviceTypes.find(({ id }) => id === filters.deviceTypeId)?.name ?? 'A deleted device'),
+    filters.zoneId && ZONE_BY_ID[filters.zoneId].label,
+    filters.range && rangeText(filters.range),
+    filters.hasNote && 'Has a note',
+  ].filter(Boolean);
+
+  function clear(): void {
+    setQuery('');
+    setFilters({});
+  }
+
+  if (placements.length === 0) {
+    return (
+      <Screen title="History">
+        <EmptyState
+          icon="list-outline"
+          title="No placements yet"
+          detail="Tap a zone on the figure to log the first one."
+        >
+          <Button label="Open Body" onPress={() => router.navigate('/')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const header =
+    future.length > 0 ? (
+      <Notice title="Dated in the future" detail="Open each one to correct its time or delete it.">
+        <Button
+          compact
+          look="outlined"
+          label="Show all placements"
+          onPress={() => router.setParams({ only: 'all' })}
+        />
+      </Notice>
+    ) : (
+      <View style={styles.header}>
+        <TextField
+          hideLabel
+          label="Search notes and zones"
+          returnKeyType="search"
+          autoCorrect={false}
+          autoCapitalize="none"
+          clearButtonMode="while-editing"
+          value={query}
+          onChangeText={setQuery}
+          testID="history-search"
+        />
+        <View style={styles.summary}>
+          <Hint aria-live="polite">
+            {[counted(matches.length, 'placement'), ...activeFilters].join(' · ')}
+          </Hint>
+          {activeFilters.length > 0 && <Button compact look="plain" label="Clear" onPress={clear} />}
+        </View>
+      </View>
+    );
+
+  return (
+    <Screen
+      title="History"
+      scrollsItself
+      aside={
+        <Button
+          compact
+          look={activeFilters.length > 0 ? 'filled' : 'outlined'}
+          icon="filter"
+          label="Filter"
+          onPress={() => sheets.open(<FilterSheet initial={filters} onApply={setFilters} />)}
+          testID="history-filter"
+        />
+      }
+    >
+      <FlatList
+        data={future.length > 0 ? future : matches}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <HistoryRow placement={item} />}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[column.width, column.content, styles.list]}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title="Nothing matches"
+            detail="No placement fits this search and these filters."
+          >
+            <Button label="Clear search and filters" look="outlined" onPress={clear} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A gap between rows would throw off the list's measure of the rows that it has not drawn.
+  list: { gap: 0 },
+  header: { gap: space.xs },
+  summary: {
+    minHeight: size.compactControl - space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { KIND_ICONS } from '@/components/ui/Icon';
+import { Options } from '@/components/ui/Options';
+import { Hint, useLargeText } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { KIND_NAMES } from '@/lib/format/words';
+import { deviceErrors, STARTING_DETAILS } from '@/lib/rules/devices';
+import { DEVICE_KINDS, type DeviceKind } from '@/lib/rules/logbook';
+import { space } from '@/lib/theme';
+
+import { detailsOf, type DeviceDraft, draftOf } from './deviceDraft';
+
+interface DeviceFieldsProps {
+  draft: DeviceDraft;
+  /** A new device takes its kind's starting values in each field that the user has not typed in. */
+  isNew: boolean;
+  showErrors: boolean;
+  onChange(draft: DeviceDraft): void;
+}
+
+const KINDS = DEVICE_KINDS.map((value) => ({ value, label: KIND_NAMES[value], icon: KIND_ICONS[value] }));
+
+export function DeviceFields({ draft, isNew, showErrors, onChange }: DeviceFieldsProps): ReactElement {
+  const [typed, setTyped] = useState<Partial<DeviceDraft>>({});
+  const largeText = useLargeText();
+  const errors = showErrors ? deviceErrors(detailsOf(draft)) : {};
+
+  const changeKind = (kind: DeviceKind): void =>
+    onChange(isNew ? { ...draftOf(STARTING_DETAILS[kind]), ...typed } : { ...draft, kind });
+
+  const field = (key: 'name' | 'wearDays' | 'restDays', label: string): ReactElement => (
+    <View style={key !== 'name' && !largeText && styles.half}>
+      <TextField
+        label={label}
+        inputMode={key === 'name' ? 'text' : 'numeric'}
+        selectTextOnFocus
+        value={draft[key]}
+        error={errors[key]}
+        onChangeText={(text) => {
+          setTyped({ ...typed, [key]: text });
+          onChange({ ...draft, [key]: text });
+        }}
+      />
+    </View>
+  );
+
+  return (
+    <>
+      <Options label="Kind" options={KINDS} value={draft.kind} onChange={changeKind} />
+      {field('name', 'Name')}
+      <View style={[styles.pair, !largeText && styles.sideBySide]}>
+        {field('wearDays', 'Wear (days)')}
+        {field('restDays', 'Rest (days)')}
+      </View>
+      <Hint>Wear is how long one stays on. Rest is how long its zone is left alone afterwards.</Hint>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { gap: space.md },
+  sideBySide: { flexDirection: 'row' },
+  half: { flex: 1 },
+});

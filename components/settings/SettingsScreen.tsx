@@ -1,0 +1,89 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+
+import { DataExportButton } from '@/components/export/DataExportButton';
+import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Card';
+import { KIND_ICONS } from '@/components/ui/Icon';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { type Option, Options } from '@/components/ui/Options';
+import { Screen } from '@/components/ui/Screen';
+import { useSheets } from '@/components/ui/SheetHost';
+import { Hint, Text } from '@/components/ui/Text';
+import { useSave } from '@/components/ui/useSave';
+import { VIEW_NAMES } from '@/lib/format/words';
+import { BODY_VIEWS, type Orientation } from '@/lib/rules/logbook';
+import { prepareBackupFile } from '@/lib/state/dataFiles';
+import { actions, useApp } from '@/lib/state/store';
+
+import { DeviceSheet } from './DeviceSheet';
+import { EraseButton } from './EraseButton';
+import { RestoreButton } from './RestoreButton';
+import { ZoneRows } from './ZoneRows';
+
+const ORIENTATIONS: Option<Orientation>[] = [
+  { value: 'self', label: 'As I see myself', detail: "Your left is on the screen's left" },
+  { value: 'mirror', label: 'Facing me', detail: "Your left is on the screen's right" },
+];
+
+const VIEWS = BODY_VIEWS.map((value) => ({ value, label: VIEW_NAMES[value] }));
+
+export function SettingsScreen(): ReactElement {
+  const deviceTypes = useApp((state) => state.logbook.deviceTypes);
+  const prefs = useApp((state) => state.logbook.prefs);
+  const sheets = useSheets();
+  const save = useSave();
+  return (
+    <Screen title="Settings">
+      <Section title="Device types">
+        {deviceTypes.map((device) => (
+          <LinkRow
+            key={device.id}
+            icon={device.archived ? 'archive-outline' : KIND_ICONS[device.kind]}
+            title={device.name}
+            detail={device.archived ? 'Archived' : `Wear ${device.wearDays} d · rest ${device.restDays} d`}
+            onPress={() => sheets.open(<DeviceSheet device={device} />)}
+          />
+        ))}
+        <Button
+          look="outlined"
+          icon="add"
+          label="Add a device"
+          onPress={() => sheets.open(<DeviceSheet />)}
+        />
+      </Section>
+      <Section title="Diagram">
+        <Options
+          label="Orientation"
+          options={ORIENTATIONS}
+          value={prefs.orientation}
+          onChange={(orientation) => save(() => actions.updatePrefs({ orientation }))}
+        />
+        <Options
+          label="Default view"
+          options={VIEWS}
+          value={prefs.defaultView}
+          onChange={(defaultView) => save(() => actions.updatePrefs({ defaultView }))}
+        />
+      </Section>
+      <Section title="Zones">
+        <ZoneRows />
+      </Section>
+      <Section title="Your data">
+        <Text>
+          The log lives only on this phone and is in no cloud backup. To keep it safe or move it, export it.
+        </Text>
+        <DataExportButton
+          label="Export all data as JSON"
+          prepare={prepareBackupFile}
+          testID="backup-export"
+        />
+        <RestoreButton />
+        <EraseButton />
+      </Section>
+      <Hint>
+        {`Site Rotation ${Constants.expoConfig?.version}. This is a logbook, not a medical device, and it gives no medical advice.`}
+      </Hint>
+    </Screen>
+  );
+}

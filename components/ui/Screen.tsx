@@ -1,0 +1,105 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { color, corner, size, space } from '@/lib/theme';
+
+import { Icon } from './Icon';
+import { useSheetIsOpen } from './SheetHost';
+import { Text } from './Text';
+import { ToastDock } from './Toast';
+
+interface ScreenProps {
+  title?: string;
+  /** Beside the title. */
+  aside?: ReactNode;
+  /** A tab has the tab bar below it; a pushed screen has a back button. */
+  place?: 'tab' | 'pushed' | 'alone';
+  /** Pinned above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** For content that brings its own list or scroll view. */
+  scrollsItself?: boolean;
+  /** For a screen that keeps its foot clear, and must not move when a toast comes. */
+  toastFloats?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+function BackButton(): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label="Back"
+      onPress={() => router.back()}
+      style={({ pressed }) => [styles.back, pressed && styles.pressed]}
+    >
+      <Icon name="arrow-back" tint={color.brand} points={26} />
+    </Pressable>
+  );
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, aside, place = 'tab', footer, scrollsItself, toastFloats, scrollRef, children } = props;
+  const insets = useSafeAreaInsets();
+  const sheetIsOpen = useSheetIsOpen();
+  const showsToast = useIsFocused() && !sheetIsOpen;
+  return (
+    <View
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: place === 'tab' ? 0 : insets.bottom }]}
+    >
+      <KeyboardAvoidingView behavior="padding" enabled={!sheetIsOpen} style={styles.fill}>
+        {title !== undefined && (
+          <View style={[column.width, styles.header]}>
+            {place === 'pushed' && <BackButton />}
+            <Text role="heading" kind={place === 'pushed' ? 'title' : 'page'} bold style={styles.fill}>
+              {title}
+            </Text>
+            {aside}
+          </View>
+        )}
+        {scrollsItself ? (
+          children
+        ) : (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column.width, column.content]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {showsToast && <ToastDock style={[column.width, styles.toast, toastFloats && styles.floating]} />}
+        {!!footer && (
+          <View style={styles.footer}>
+            <View style={[column.width, styles.footerContent]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** One column, which stays readable on a tablet. */
+export const column = StyleSheet.create({
+  width: { width: '100%', maxWidth: size.contentWidth, alignSelf: 'center', paddingHorizontal: space.lg },
+  content: { gap: space.md, paddingTop: space.xs, paddingBottom: space.xl },
+});
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: color.page },
+  fill: { flex: 1 },
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+  },
+  back: { padding: 9, marginLeft: -9, borderRadius: corner.pill },
+  pressed: { backgroundColor: color.brandTint },
+  toast: { paddingVertical: 6 },
+  floating: { position: 'absolute', bottom: 0 },
+  footer: { borderTopWidth: 1, borderColor: color.divider },
+  footerContent: { gap: space.sm, paddingVertical: space.md },
+});
