@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppShell } from '@/components/shell/AppShell';
+import { ScreenCrash } from '@/components/shell/CrashScreen';
 import { useApp } from '@/lib/state/store';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -15,7 +16,7 @@ export default function RootLayout(): ReactElement {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <AppShell>
-      <Stack screenOptions={{ headerShown: false, animation }}>
+      <Stack screenOptions={{ headerShown: false, animation }} unstable_screenErrorBoundary={ScreenCrash}>
         <Stack.Protected guard={isSetUp}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="export" />

@@ -68,6 +68,8 @@ export function ZoneTarget({
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'activate' ? onLog() : onInspect()
         }
+        // A browser follows a touch with a click, which would land on the sheet that the touch opened.
+        onTouchEnd={(event) => event.cancelable && event.preventDefault()}
         testID={`zone-${zone.id}`}
         style={[styles.target, frame, pressed && styles.pressed]}
       >

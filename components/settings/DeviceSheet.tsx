@@ -40,23 +40,23 @@ export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
     );
   }
 
-  function archive({ id, name }: DeviceType): void {
-    if (latest?.removedAt !== null)
-      return void finish(() => actions.updateDevice(id, { archived: true }), `${name} archived`);
-    session.tick();
-    sheets.open(<RemovalSheet archiving placement={latest} />);
+  /** Deleting a device that has placements archives it, so both first ask when an open one came off. */
+  function retire({ id, name }: DeviceType, deleting: boolean): void {
+    if (latest?.removedAt === null) {
+      session.tick();
+      return sheets.open(<RemovalSheet archiving placement={latest} />);
+    }
+    const write = () => (deleting ? actions.deleteDevice(id) : actions.updateDevice(id, { archived: true }));
+    finish(write, `${name} ${deleting && !latest ? 'deleted' : 'archived'}`);
   }
 
   const bringBack = ({ id, name }: DeviceType): void =>
     void finish(() => actions.updateDevice(id, { archived: false }), `${name} is back`);
 
-  const remove = ({ id, name }: DeviceType): void =>
-    void finish(() => actions.deleteDevice(id), `${name} deleted`);
-
   return (
     <Sheet
       title={device ? 'Edit device' : 'Add a device'}
-      subtitle={latest && 'It has placements, so it can be archived but not deleted.'}
+      subtitle={latest && 'It has placements, so deleting it only archives it.'}
       holdsInput={draft !== initial}
       footer={<SheetButtons label="Save" onPress={save} testID="save-device" />}
     >
@@ -68,10 +68,16 @@ export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
             look="outlined"
             label={device.archived ? 'Bring back' : 'Archive'}
             style={grow.minor}
-            onPress={() => (device.archived ? bringBack(device) : archive(device))}
+            onPress={() => (device.archived ? bringBack(device) : retire(device, false))}
           />
-          {!latest && (
-            <Button compact look="wary" label="Delete" style={grow.minor} onPress={() => remove(device)} />
+          {!(latest && device.archived) && (
+            <Button
+              compact
+              look="wary"
+              label="Delete"
+              style={grow.minor}
+              onPress={() => retire(device, true)}
+            />
           )}
         </ButtonRow>
       )}

@@ -1,0 +1,88 @@
+import storage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { AppState, Dimensions, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { session } from '@/lib/state/store';
+import { NOW } from '@/test/support/logs';
+
+import { datePicker, phone } from './fakes';
+
+export const isAndroid = Platform.OS === 'android';
+
+export const wait = (milliseconds = 500) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+/** Opens the app on a phone whose storage holds `logbook`, or nothing. */
+export async function openApp(logbook, { url = '/', settings, beforeLaunch } = {}) {
+  jest.useFakeTimers({ now: NOW });
+  jest.clearAllMocks();
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: settings?.fontScale ?? 1 } });
+  Object.assign(
+    phone,
+    { shared: [], picked: null, timeZone: 'America/New_York', uses24hourClock: false, regionCode: 'US' },
+    settings,
+  );
+  phone.files.clear();
+  phone.folders.clear();
+  storage.failWrites({ count: 0 });
+  await session.replace(logbook);
+  await session.readRaw();
+  session.store.setState(session.store.getInitialState());
+  beforeLaunch?.();
+  renderRouter('./app', { initialUrl: url });
+  await wait();
+}
+
+/** By test id or by the name that a screen reader gives it. */
+export async function tap(handle) {
+  fireEvent.press(
+    typeof handle === 'string'
+      ? screen.getByTestId(handle)
+      : screen.getByRole(handle.role ?? 'button', handle),
+  );
+  await wait();
+}
+
+export async function touchZone(gesture, zoneId) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId(`${gesture}-${zoneId}`), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: State.END },
+    ]),
+  );
+  await wait();
+}
+
+/** Picks a time as each platform does. Android takes two dialogs, and both zero the seconds. */
+export async function pickTime(label, instant) {
+  const picked = new Date(Math.floor(instant / 60_000) * 60_000);
+  if (!isAndroid) return fireEvent(screen.getByLabelText(label), 'valueChange', {}, picked);
+  for (const mode of ['date', 'time']) {
+    await tap({ name: new RegExp(`^${label}, ${mode}`) });
+    const [dialog] = datePicker.DateTimePickerAndroid.open.mock.lastCall;
+    expect(dialog.mode).toBe(mode);
+    act(() => dialog.onValueChange({}, picked));
+  }
+}
+
+export async function returnAfter(milliseconds) {
+  const tell = (status) =>
+    act(() =>
+      AppState.addEventListener.mock.calls.forEach(
+        ([event, listener]) => event === 'change' && listener(status),
+      ),
+    );
+  tell('background');
+  jest.setSystemTime(Date.now() + milliseconds);
+  tell('active');
+  await wait(0);
+}
+
+export const storedPlacements = () => JSON.parse(storage.values.get('placements.v1'));
+
+export const zoneName = (zoneId) => {
+  const { props } = screen.getByTestId(`zone-${zoneId}`);
+  return props['aria-label'] ?? props.accessibilityLabel;
+};

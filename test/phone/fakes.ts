@@ -1,0 +1,133 @@
+import { Platform } from 'react-native';
+
+/** Stand-ins for the native modules, with the quirks listed in docs/platforms.md. */
+
+export const CACHE = 'file:///cache';
+
+export const phone = {
+  files: new Map(),
+  folders: new Set(),
+  shared: [],
+  timeZone: 'America/New_York',
+  uses24hourClock: false,
+  regionCode: 'US',
+  picked: null,
+};
+
+const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
+const folderOf = (uri) => uri.slice(0, uri.lastIndexOf('/'));
+
+export function putFile(uri, content) {
+  phone.folders.add(folderOf(uri));
+  phone.files.set(uri, Buffer.from(content));
+}
+
+class Directory {
+  constructor(...parts) {
+    this.uri = join(parts);
+  }
+  get exists() {
+    return phone.folders.has(this.uri);
+  }
+  create({ idempotent } = {}) {
+    if (this.exists && !idempotent) throw new Error('The folder exists');
+    phone.folders.add(this.uri);
+  }
+  delete() {
+    if (!phone.folders.delete(this.uri)) throw new Error('No such folder');
+    for (const uri of phone.files.keys()) if (uri.startsWith(`${this.uri}/`)) phone.files.delete(uri);
+  }
+}
+
+class File {
+  constructor(...parts) {
+    this.uri = join(parts);
+  }
+  get exists() {
+    return phone.files.has(this.uri);
+  }
+  get size() {
+    return phone.files.get(this.uri).length;
+  }
+  async bytes() {
+    return new Uint8Array(phone.files.get(this.uri));
+  }
+  write(content, { encoding = 'utf8' } = {}) {
+    if (!phone.folders.has(folderOf(this.uri))) throw new Error('No such folder');
+    phone.files.set(this.uri, Buffer.from(content, encoding));
+  }
+  async move(target, { overwrite } = {}) {
+    await new Promise((resolve) => setTimeout(resolve, 20));
+    if (target.exists && !overwrite) throw new Error('The target exists');
+    target.write(phone.files.get(this.uri));
+    this.delete();
+    this.uri = target.uri;
+  }
+  delete() {
+    if (!phone.files.delete(this.uri)) throw new Error('No such file');
+  }
+}
+
+export const fileSystem = { File, Directory, Paths: { cache: new Directory(CACHE) } };
+
+let serial = 0;
+
+export const crypto = {
+  randomUUID: () => `00000000-0000-4000-9000-${String((serial += 1)).padStart(12, '0')}`,
+};
+
+export const print = {
+  printAsync: jest.fn(async () => {}),
+  printToFileAsync: jest.fn(async ({ html }) => {
+    const uri = `${CACHE}/Print/${crypto.randomUUID()}.pdf`;
+    putFile(uri, `%PDF ${html}`);
+    return { uri };
+  }),
+};
+
+export const sharing = {
+  isAvailableAsync: jest.fn(async () => true),
+  shareAsync: jest.fn(async (uri, { mimeType }) => {
+    if (!uri.startsWith(`${CACHE}/`)) throw new Error('Not allowed to read the file');
+    phone.shared.push({ name: uri.split('/').pop(), mimeType, content: phone.files.get(uri) });
+  }),
+};
+
+export const PNG = Buffer.from([0x89, 0x50, 0x4e, 0x47]);
+
+export const viewShot = {
+  captureRef: jest.fn((view, { result }) => {
+    if (!view) throw new Error('No view');
+    return Promise.resolve(result === 'base64' ? PNG.toString('base64') : '/tmp/bare-path.png');
+  }),
+};
+
+export const documentPicker = {
+  async getDocumentAsync({ type }) {
+    // Providers mislabel JSON, so a narrower filter greys out good files.
+    if (phone.picked === null || type !== '*/*') return { canceled: true, assets: null };
+    const uri = `${CACHE}/DocumentPicker/backup.json.txt`;
+    putFile(uri, phone.picked);
+    return { canceled: false, assets: [{ uri }] };
+  },
+};
+
+export const localization = {
+  getCalendars: () => [{ timeZone: phone.timeZone, uses24hourClock: phone.uses24hourClock }],
+  getLocales: () => [{ regionCode: phone.regionCode }],
+};
+
+export const haptics = {
+  AndroidHaptics: { Virtual_Key: 'virtual-key' },
+  ImpactFeedbackStyle: { Light: 'light' },
+  impactAsync: jest.fn(async () => {
+    if (Platform.OS === 'android') throw new Error('Needs the VIBRATE permission');
+  }),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
+};
+
+export const datePicker = {
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+};

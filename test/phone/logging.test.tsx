@@ -1,0 +1,147 @@
+import storage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, BackHandler } from 'react-native';
+
+import { DAY, HOUR, toIso } from '@/lib/rules/time';
+import { daysAgo, logOf, NOW, pump, sensor } from '@/test/support/logs';
+
+import {
+  isAndroid,
+  openApp,
+  pickTime,
+  returnAfter,
+  storedPlacements,
+  tap,
+  touchZone,
+  wait,
+  zoneName,
+} from './driver';
+import { haptics, phone } from './fakes';
+
+const wearing = () => logOf([[pump, 'abdomen-upper-left', 2]]);
+
+test('first launch leads to a logged site in two taps, with a haptic and an announced toast', async () => {
+  await openApp(null);
+  await tap({ name: 'Done' });
+  await tap('recommendation-log');
+  await tap('log-save');
+
+  expect(storedPlacements()).toMatchObject([{ zoneId: 'abdomen-lower-left', removedAt: null }]);
+  expect(zoneName('abdomen-lower-left')).toBe('Abdomen lower-left, active, pump set on');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Pump set logged: Abdomen lower-left. Undo is available.',
+  );
+  expect([haptics.impactAsync.mock.calls, haptics.performAndroidHapticsAsync.mock.calls]).toEqual(
+    isAndroid ? [[], [['virtual-key']]] : [[['light']], []],
+  );
+});
+
+test('a tap on a zone logs it once however often Save is tapped, and Undo puts back what it ended', async () => {
+  await openApp(wearing());
+  await touchZone('tap', 'thigh-front-right');
+  expect(screen.getByText('Ends the pump set on Abdomen upper-left.')).toBeOnTheScreen();
+  fireEvent.press(screen.getByTestId('log-save'));
+  await tap('log-save');
+
+  const [ended, logged, ...others] = storedPlacements();
+  expect([ended.removedAt, logged.zoneId, others]).toEqual([logged.placedAt, 'thigh-front-right', []]);
+  await tap('toast-undo');
+  expect(storedPlacements()).toEqual(wearing().placements);
+});
+
+test('a failed write says so and keeps the form', async () => {
+  await openApp(wearing());
+  await tap('recommendation-log');
+  fireEvent.changeText(screen.getByTestId('log-note'), 'stung');
+  storage.failWrites();
+  await tap('log-save');
+  expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+  expect(storedPlacements()).toHaveLength(1);
+
+  await tap('log-save');
+  expect(storedPlacements()[1].note).toBe('stung');
+});
+
+test("the platform's picker back-dates an entry, and a time in the future is refused", async () => {
+  await openApp(wearing());
+  await tap('recommendation-log');
+  await pickTime('Placed at', NOW + HOUR);
+  expect(screen.getByText('This time is more than 5 minutes in the future')).toBeOnTheScreen();
+  expect(screen.getByTestId('log-save')).toBeDisabled();
+
+  await pickTime('Placed at', daysAgo(1));
+  await tap('log-save');
+  expect(storedPlacements()[1].placedAt).toBe(toIso(daysAgo(1)));
+});
+
+test('picking the same minute again keeps the stored instant, and makes no overlap', async () => {
+  const log = logOf([
+    [pump, 'arm-left', 5],
+    [pump, 'arm-right', 2 - 42 / 86_400],
+  ]);
+  await openApp(log, { url: '/placement/p1' });
+  await pickTime('Placed at', daysAgo(2));
+  await tap('detail-save');
+  expect(screen).toHavePathname('/history');
+  expect(storedPlacements().map(({ placedAt }) => placedAt)).toEqual(
+    log.placements.map(({ placedAt }) => placedAt),
+  );
+});
+
+test('the back button discards the sheet', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await openApp(wearing());
+  await tap('recommendation-log');
+  act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+  await wait();
+  expect(screen.queryByTestId('log-save')).toBeNull();
+  expect(storedPlacements()).toHaveLength(1);
+});
+
+test('a screen reader can log or inspect a zone, and then meets only the sheet', async () => {
+  await openApp(wearing());
+  const act = async (actionName) => {
+    fireEvent(screen.getByTestId('zone-abdomen-upper-left'), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    });
+    await wait();
+  };
+  await act('activate');
+  expect(screen.getByText('The pump set is here now')).toBeOnTheScreen();
+  expect(screen.queryByTestId('recommendation')).toBeNull();
+  await tap({ name: 'Cancel' });
+  await act('details');
+  expect(screen.getByText('Last 90 days')).toBeOnTheScreen();
+});
+
+test('a long press leads to marking the device removed, with a phrase', async () => {
+  await openApp(wearing());
+  await touchZone('hold', 'abdomen-upper-left');
+  await tap({ name: 'Mark the pump set removed' });
+  await tap({ role: 'checkbox', name: 'Fell off' });
+  await tap('removal-save');
+  expect(storedPlacements()[0].note).toBe('Fell off');
+  expect(zoneName('abdomen-upper-left')).toBe('Abdomen upper-left, resting, ready in 14 days');
+});
+
+test('coming back days later brings the statuses and the selected device up to date', async () => {
+  await openApp(
+    logOf([
+      [pump, 'chest-left', 15, 12],
+      [pump, 'chest-right', 2],
+      [sensor, 'arm-left', 6],
+    ]),
+  );
+  expect(screen.getByTestId('device-pump')).toBeChecked();
+  await returnAfter(4 * DAY);
+  expect(zoneName('chest-left')).toBe('Left upper chest, ready');
+  expect(screen.getByTestId('device-sensor')).toBeChecked();
+});
+
+test('times follow a change of time zone and clock format without a restart', async () => {
+  await openApp(wearing(), { url: '/history' });
+  expect(screen.getByText('Mon 4 Jan, 12:00 pm')).toBeOnTheScreen();
+  Object.assign(phone, { timeZone: 'Asia/Tokyo', uses24hourClock: true });
+  await returnAfter(HOUR);
+  expect(screen.getByText('Tue 5 Jan, 02:00')).toBeOnTheScreen();
+});
