@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { logOf, pump } from '@/test/support/logs';
 
@@ -75,7 +75,9 @@ test('with reduced motion a sheet appears without sliding', async ({ app, page }
     for (let frames = 0; frames < 40;) {
       await new Promise(requestAnimationFrame);
       const top = document.querySelector('[role=dialog] h2')?.getBoundingClientRect().top;
-      if (top < innerHeight) (seen.add(top), (frames += 1));
+      if (!(top < innerHeight)) continue;
+      seen.add(top);
+      frames += 1;
     }
     return seen.size;
   });

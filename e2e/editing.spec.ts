@@ -78,7 +78,7 @@ test('a removal can be set and cleared', async ({ app, page }) => {
 test('deleting an open placement offers to reopen the one before', async ({ app }) => {
   await app.open(threeSets(), '/placement/p2');
   await app.id('detail-delete').click();
-  await app.sheet.getByRole('switch', { name: 'Put the pump set on Right upper chest back on' }).click();
+  await app.sheet.getByRole('switch', { name: 'Reopen the pump set on Right upper chest' }).click();
   await app.finish(app.id('delete-confirm'));
   expect((await app.stored()).at(-1)).toMatchObject({ id: 'p1', removedAt: null });
 });

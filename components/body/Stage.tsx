@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { clipped } from '@/components/ui/clipped';
 import { Hint, Text, useLargeText } from '@/components/ui/Text';
 import { type Figure, FIGURE_HEIGHT, FIGURE_WIDTH, figureFor } from '@/lib/drawing/figure';
 import type { BodyView } from '@/lib/rules/logbook';
@@ -53,14 +54,19 @@ export function Stage({ view, starredView, onChangeView, onRemove, renderFigure 
   const hint = 'Hold a zone for its details';
 
   if (largeText) {
+    // Above and below, since the figure is then taller than the screen.
+    const sides = (
+      <View style={styles.sidesRow}>
+        <Text bold tint={color.inkQuiet}>{`${atLeft} side`}</Text>
+        <Text bold tint={color.inkQuiet}>{`${atRight} side`}</Text>
+      </View>
+    );
     return (
       <View style={styles.stacked}>
         {viewSwitch}
-        <View style={styles.sidesRow}>
-          <Text bold tint={color.inkQuiet}>{`${atLeft} side`}</Text>
-          <Text bold tint={color.inkQuiet}>{`${atRight} side`}</Text>
-        </View>
+        {sides}
         {renderFigure(figure, Math.min(width / FIGURE_WIDTH, 4))}
+        {sides}
         <StatusLegend />
         <Hint>{hint}</Hint>
         {removeButton}
@@ -101,7 +107,7 @@ export function Stage({ view, starredView, onChangeView, onRemove, renderFigure 
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, overflow: 'hidden' },
+  stage: { flexGrow: 1, ...clipped },
   figure: { position: 'absolute', top: 0, left: 0, right: 0 },
   unmeasured: { opacity: 0 },
   corner: { position: 'absolute' },

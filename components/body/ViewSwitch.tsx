@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   track: { padding: 3, borderRadius: corner.field + 3, backgroundColor: color.brandTint },
   level: { flexDirection: 'row' },
   segment: {
-    minWidth: 60,
+    minWidth: 54,
     minHeight: size.compactControl + 4,
     alignItems: 'center',
     justifyContent: 'center',

@@ -37,7 +37,7 @@ export function DeleteSheet({ placement, onDelete }: DeleteSheetProps): ReactEle
       {previous && (
         <Toggle
           label={explainReopen(previous, device)}
-          hint="It was ended by the one that you are deleting."
+          hint="This placement ended it. Reopen it if it is still on."
           on={reopen}
           onChange={setReopen}
         />

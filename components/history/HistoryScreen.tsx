@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { column, Screen } from '@/components/ui/Screen';
 import { useSheets } from '@/components/ui/SheetHost';
-import { Hint } from '@/components/ui/Text';
+import { Hint, useLargeText } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { rangeText } from '@/lib/format/dates';
 import { counted } from '@/lib/format/words';
@@ -26,6 +26,7 @@ export function HistoryScreen(): ReactElement {
   const now = useApp((state) => state.now);
   const wantsFuture = useLocalSearchParams<{ only?: string }>().only === 'future';
   const sheets = useSheets();
+  const largeText = useLargeText();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<Filters>({});
 
@@ -76,6 +77,7 @@ export function HistoryScreen(): ReactElement {
         <TextField
           hideLabel
           label="Search notes and zones"
+          placeholder={largeText ? 'Search' : 'Search notes and zones'}
           returnKeyType="search"
           autoCorrect={false}
           autoCapitalize="none"

@@ -40,8 +40,8 @@ export function Chip(props: ChipProps): ReactElement {
       ]}
     >
       {mark && <Icon name={mark} tint={ink} points={compact ? 16 : 20} />}
-      <View style={styles.words}>
-        <Text bold kind={compact ? 'small' : 'body'} tint={ink}>
+      <View style={[styles.words, compact && styles.centered]}>
+        <Text bold kind={compact ? 'small' : 'body'} tint={ink} style={compact && styles.centered}>
           {label}
         </Text>
         {detail !== undefined && (
@@ -73,4 +73,5 @@ const styles = StyleSheet.create({
   compact: { minHeight: size.compactControl, paddingHorizontal: space.sm, gap: 2 },
   chosen: { backgroundColor: color.brand, borderColor: color.brand },
   words: { flexShrink: 1 },
+  centered: { alignItems: 'center', textAlign: 'center' },
 });

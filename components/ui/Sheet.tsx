@@ -20,9 +20,10 @@ import {
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { claimInput } from '@/lib/platform/modalInput';
+import { claimInput, moveFocusTo } from '@/lib/platform/modalInput';
 import { color, corner, size, space } from '@/lib/theme';
 
+import { clipped } from './clipped';
 import { useSheetIsOpen, useSheets } from './SheetHost';
 import { Hint, Text } from './Text';
 import { ToastDock } from './Toast';
@@ -91,9 +92,15 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
   const [hasRisen, setHasRisen] = useState(false);
 
   useEffect(() => {
-    if (isOpen) return claimInput(heading.current!, close);
+    if (isOpen) return claimInput(close);
     sheet.current?.close();
   }, [isOpen, close]);
+
+  // A new title is a new step, such as a question, which is read from its top.
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+    moveFocusTo(heading.current!);
+  }, [title]);
 
   const parts = {
     onTapOutside: hasRisen && !holdsInput ? close : undefined,
@@ -127,6 +134,7 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
           topInset={insets.top + space.md}
           animationConfigs={SLIDE}
           style={{ marginHorizontal: sideMargin }}
+          containerStyle={clipped}
           backdropComponent={Backdrop}
           backgroundComponent={Background}
           handleComponent={Handle}
@@ -156,7 +164,7 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  layer: { position: 'absolute', inset: 0, ...clipped },
   background: {
     backgroundColor: color.card,
     borderTopLeftRadius: corner.card,

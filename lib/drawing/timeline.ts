@@ -9,6 +9,7 @@ import { type Drawing, type PathMark, round } from './marks';
 const WIDTH = 250;
 const HEIGHT = 14;
 const INSET = 4;
+const EDGE = 21;
 const MOST_TICKS = 4;
 
 const setMark = (x: number, width: number): string => `M${x} 7h${width}v6h-${width}z`;
@@ -79,15 +80,18 @@ export function createTimeline(range: DayRange, calendar: Calendar, now: number)
     width: WIDTH,
     height: HEIGHT,
     paths: [],
-    labels: ticks.map(({ text, x }) => ({
-      text,
-      x,
-      y: 11,
-      size: 9.5,
-      bold: true,
-      color: color.ink,
-      anchor: x < 22 ? 'start' : x > WIDTH - 22 ? 'end' : 'middle',
-    })),
+    // A date with its year, pushed in from the edge, would run into its neighbour.
+    labels: ticks
+      .filter(({ text, x }) => text.length < 8 || (x >= EDGE && x <= WIDTH - EDGE))
+      .map(({ text, x }) => ({
+        text,
+        x,
+        y: 11,
+        size: 9.5,
+        bold: true,
+        color: color.ink,
+        anchor: x < EDGE ? 'start' : x > WIDTH - EDGE ? 'end' : 'middle',
+      })),
   };
 
   function strip(wears: Wear[]): Drawing {

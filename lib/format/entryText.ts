@@ -47,7 +47,7 @@ export function explainTrim(
 }
 
 export function explainReopen(previous: Placement, device: DeviceType): string {
-  return `Put ${placementText(previous, device)} back on`;
+  return `Reopen ${placementText(previous, device)}`;
 }
 
 /** Adds a one-tap phrase to a note, or takes it out again. */

@@ -1,11 +1,14 @@
 import { AccessibilityInfo, BackHandler, type View } from 'react-native';
 
-/** Moves the screen reader into a sheet and lets Android's back button dismiss it, until released. */
-export function claimInput(heading: View, dismiss: () => void): () => void {
-  AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
+/** Lets Android's back button dismiss a sheet, until released. */
+export function claimInput(dismiss: () => void): () => void {
   const back = BackHandler.addEventListener('hardwareBackPress', () => {
     dismiss();
     return true;
   });
   return () => back.remove();
+}
+
+export function moveFocusTo(view: View): void {
+  AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
 }

@@ -1,9 +1,8 @@
 import type { View } from 'react-native';
 
-/** Moves the focus into a sheet and lets Escape dismiss it, until released. */
-export function claimInput(heading: View, dismiss: () => void): () => void {
+/** Lets Escape dismiss a sheet until released, and then gives the focus back. */
+export function claimInput(dismiss: () => void): () => void {
   const opener = document.activeElement as HTMLElement | null;
-  (heading as unknown as HTMLElement).focus({ preventScroll: true });
   const onKey = ({ key }: KeyboardEvent): void => {
     if (key === 'Escape') dismiss();
   };
@@ -12,4 +11,8 @@ export function claimInput(heading: View, dismiss: () => void): () => void {
     document.removeEventListener('keydown', onKey, true);
     opener?.focus({ preventScroll: true });
   };
+}
+
+export function moveFocusTo(view: View): void {
+  (view as unknown as HTMLElement).focus({ preventScroll: true });
 }

@@ -54,7 +54,7 @@ function idle({ summary }: Report): Html[] {
   const unused = zonesWhere(({ off, wears }) => !off && wears.length === 0);
   const off = zonesWhere((usage) => usage.off);
   const unusedText =
-    unused.length > MOST_UNUSED_NAMED ? `${unused.length} zones, marked 0` : zoneList(unused);
+    unused.length > MOST_UNUSED_NAMED ? `${unused.length} zones, marked 0 on the figures` : zoneList(unused);
   return [
     ...(unused.length > 0 && summary.wears.length > 0 ? [html`<b>Not used:</b> ${unusedText}.`] : []),
     ...(off.length > 0 ? [html`<b>Turned off:</b> ${zoneList(off)}.`] : []),

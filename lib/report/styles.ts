@@ -7,13 +7,15 @@ import { PAGE_MARGIN, PAPER_SIZES } from './paper';
 /** iOS takes its margins from the print call, and might add those of `@page` to them. */
 export type MarginSource = 'stylesheet' | 'printer';
 
+/** With the zoom at which Chromium, at 1.33 CSS pixels to the point, prints as large as WebKit does at 1.25. */
 function pageRule(paper: Paper): Html {
   return html`@page { size: ${PAPER_SIZES[paper].name}; margin: ${PAGE_MARGIN}pt;
   @top-center { content: ""; }
-  @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 9px sans-serif; color: ${color.inkQuiet}; } }`;
+  @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 9px sans-serif; color: ${color.inkQuiet}; } }
+@media print { body { zoom: 1.066; } }`;
 }
 
-/** Widths are shares and no height is fixed, because WebKit fits fewer CSS pixels on a page than Chromium. */
+/** Widths are shares and no height is fixed, so that one layout serves both papers and both engines. */
 export function styles(paper: Paper, margins: MarginSource): Html {
   return html`<style>
 ${margins === 'stylesheet' && pageRule(paper)}
@@ -38,13 +40,14 @@ figure { width: 48.5%; }
 figcaption { text-align: center; font-weight: 700; }
 figure svg, .trend svg, .strip svg { display: block; width: 100%; height: auto; }
 .legend { display: flex; justify-content: center; align-items: flex-start; margin-top: .4em; font-size: .9em; line-height: 1.1; white-space: nowrap; }
-.legend span { min-width: 28px; padding: 0 2px; text-align: center; }
+.legend span { flex: none; min-width: 28px; padding: 0 2px; text-align: center; }
 .legend span:first-child { margin-left: 4px; }
 .legend svg { display: block; margin: 0 auto 1px; }
 .reading { flex: 1; min-width: 0; padding-left: 16px; }
 .scoring { display: flex; justify-content: space-between; margin-bottom: .3em; }
 .score { font-size: 50px; line-height: 1.1; font-weight: 700; }
 .trend { flex: none; width: 47%; }
+.trend svg { margin-top: 3px; }
 .facts { margin-top: .8em; }
 .reading li { margin-top: .3em; }
 .notes { margin-top: .6em; }
@@ -60,8 +63,7 @@ figure svg, .trend svg, .strip svg { display: block; width: 100%; height: auto; 
 .key span { margin-left: 12px; }
 .key svg { vertical-align: -1px; }
 footer { margin-top: .5em; font-size: .88em; color: ${color.inkQuiet}; }
-.dense { font-size: 9.5px; line-height: 1.22; }
-.dense .heatmaps { width: 39%; }
+.dense { font-size: 10px; line-height: 1.24; }
 .dense .figures-right .strip { padding-top: 0; padding-bottom: 0; }
 
 .list { break-before: page; page-break-before: always; font-size: 10px; }
