@@ -48,7 +48,7 @@ const config: ExpoConfig = {
       backgroundColor: '#1F7A68',
     },
   },
-  web: { output: 'single', favicon: './assets/favicon.png' },
+  web: { output: 'single' },
   plugins: [
     'expo-router',
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: PAGE_COLOR }],

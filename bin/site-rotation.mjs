@@ -14,9 +14,15 @@ function fail(reason) {
   process.exit(1);
 }
 
+// A page that is open keeps working offline only if it need not ask again for its fonts.
+function setHeaders(response, path) {
+  const isAsset = /^\/(_expo|assets)\//.test(path);
+  response.setHeader('Cache-Control', isAsset ? 'max-age=31536000, immutable' : 'no-cache');
+}
+
 function serve(port) {
   const build = fileURLToPath(new URL('../dist', import.meta.url));
-  const server = createServer(sirv(build, { single: true, etag: true }));
+  const server = createServer(sirv(build, { single: true, etag: true, setHeaders }));
   server.on('error', (error) =>
     fail(error.code === 'EADDRINUSE' ? `port ${port} is in use. Is the app already running?` : error.message),
   );

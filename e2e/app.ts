@@ -97,7 +97,10 @@ export const test = base.extend({
   app: [
     async ({ page, context, baseURL }, run) => {
       const faults = [];
-      context.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+      context.on(
+        'console',
+        (message) => message.type() === 'error' && faults.push(`${message.text()} ${message.location().url}`),
+      );
       context.on('weberror', (error) => faults.push(error.error().stack));
       context.on('request', (request) => {
         const url = new URL(request.url());

@@ -65,6 +65,20 @@ test('a double tap opens and saves once, and Undo restores what was there', asyn
   expect(await app.stored()).toEqual(wearing().placements);
 });
 
+test('a toast moves no zone, and covers none beyond reach', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open(logOf());
+  const before = await app.zone('thigh-front-left').boundingBox();
+  await app.log('chest-left');
+  expect(await app.zone('thigh-front-left').boundingBox()).toEqual(before);
+  await app.zone('thigh-front-left').evaluate((zone) => zone.scrollIntoView({ block: 'end' }));
+  const [zone, toast] = await Promise.all([
+    app.zone('thigh-front-left').boundingBox(),
+    app.id('toast').boundingBox(),
+  ]);
+  expect(zone.y + zone.height).toBeLessThanOrEqual(toast.y);
+});
+
 test('zone, device, time and note can all be changed in the sheet', async ({ app }) => {
   await app.open(wearing());
   await app.zone('chest-left').tap();

@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { column, Screen } from '@/components/ui/Screen';
 import { useSheets } from '@/components/ui/SheetHost';
-import { useLargeText } from '@/components/ui/Text';
 import { zoneShortage } from '@/lib/rules/capacity';
 import { devicesInUse } from '@/lib/rules/devices';
 import type { BodyView, DeviceType } from '@/lib/rules/logbook';
@@ -38,7 +37,6 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
   const now = useApp((state) => state.latestSeen);
   const sheets = useSheets();
   const [view, setView] = useState<BodyView>(logbook.prefs.defaultView);
-  const largeText = useLargeText();
 
   const states = zoneStates(logbook, device, now);
   const recommendation = recommend(states, logbook.placements, device, now);
@@ -59,7 +57,7 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
     openWithFreshClock(<QuickLogSheet target={{ zoneId, deviceTypeId: device.id }} onLogged={showLogged} />);
 
   return (
-    <Screen scrollsItself toastFloats={!largeText}>
+    <Screen scrollsItself>
       <ScrollView contentContainerStyle={[column.width, styles.content]}>
         <ClockNotice />
         <RecommendationCard

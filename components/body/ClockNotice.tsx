@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useSave } from '@/components/ui/useSave';
-import { momentText } from '@/lib/format/dates';
+import { dateText } from '@/lib/format/dates';
 import { counted } from '@/lib/format/words';
 import { datedInFuture } from '@/lib/rules/placements';
 import { clockLooksWrong } from '@/lib/rules/time';
@@ -27,7 +27,7 @@ export function ClockNotice(): ReactElement | null {
       <Notice
         icon="time-outline"
         title="Is the clock right?"
-        detail={`It says ${momentText(now, locale, latestSeen)}, but the app has already seen ${momentText(latestSeen, locale, now)}. If it is wrong, set it in the phone's settings.`}
+        detail={`It says ${dateText(now, locale, latestSeen)}, but the app has already seen ${dateText(latestSeen, locale, now)}. If it is wrong, set it in the phone's settings.`}
         testID="clock-notice"
       >
         <Button compact look="outlined" label="Yes, the clock is right" onPress={trustClock} />

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { clipped } from '@/components/ui/clipped';
 import { Hint, Text, useLargeText } from '@/components/ui/Text';
+import { useToastIsShown } from '@/components/ui/Toast';
 import { type Figure, FIGURE_HEIGHT, FIGURE_WIDTH, figureFor } from '@/lib/drawing/figure';
 import type { BodyView } from '@/lib/rules/logbook';
 import { useApp } from '@/lib/state/store';
@@ -26,7 +27,7 @@ const THUMB_SCALE = 2.45;
 const SMALL_PHONE_SCALE = 2;
 const SMALL_PHONE_HEIGHT = 740;
 
-/** In figure units: the lowest target ends here, so the knees may be cropped or lie under the toast. */
+/** In figure units: the lowest target ends here, so the knees may be cropped. */
 const TARGETS_END = 179;
 /** In figure units from the midline, the reach of the thigh targets, beside which the controls stand. */
 const THIGH_REACH = 36;
@@ -42,6 +43,8 @@ export function Stage({ view, starredView, onChangeView, onRemove, renderFigure 
   const window = useWindowDimensions();
   const largeText = useLargeText();
   const [height, setHeight] = useState(0);
+  // The zones must not move under a thumb when a toast takes room, so the screen scrolls meanwhile.
+  const heldHeight = useToastIsShown() ? height : 0;
 
   const width = Math.min(window.width, size.contentWidth) - 2 * space.lg;
   const [atLeft, atRight] = figure.sides;
@@ -90,7 +93,7 @@ export function Stage({ view, starredView, onChangeView, onRemove, renderFigure 
 
   return (
     <View
-      style={[styles.stage, { minHeight: TARGETS_END * smallest }]}
+      style={[styles.stage, { minHeight: Math.max(TARGETS_END * smallest, heldHeight) }]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <View style={[styles.figure, height === 0 && styles.unmeasured]}>{renderFigure(figure, scale)}</View>

@@ -8,7 +8,7 @@ import { session, useApp } from '@/lib/state/store';
 
 function likelyDeviceId(): string | undefined {
   const { logbook, latestSeen } = session.store.getState();
-  return likelyDevice(logbook, Math.max(latestSeen, Date.now()))?.id;
+  return likelyDevice(logbook, Math.max(latestSeen, session.clock()))?.id;
 }
 
 /** Starts on the device most likely to be changed, and then follows the user. */
@@ -28,5 +28,6 @@ export function useSelectedDevice(): [DeviceType | undefined, (id: string) => vo
     return () => watch.remove();
   }, []);
 
-  return [devices.find((device) => device.id === id) ?? devices[0], setId];
+  const withId = (wanted?: string): DeviceType | undefined => devices.find((device) => device.id === wanted);
+  return [withId(id) ?? withId(likelyDeviceId()), setId];
 }

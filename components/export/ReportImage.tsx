@@ -30,7 +30,7 @@ export function ReportImage({ ref, summary, name }: ReportImageProps): ReactElem
         </View>
         <Heatmaps fixed summary={summary} viewpoint="clinical" />
         <ScoreBlock fixed summary={summary} />
-        <Hint fixed>Left and right are the wearer’s own. The log is self-reported.</Hint>
+        <Hint fixed>{"Left and right are the wearer's own.\nThe log is self-reported."}</Hint>
       </View>
     </View>
   );

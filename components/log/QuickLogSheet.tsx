@@ -102,7 +102,7 @@ export function QuickLogSheet({ target, onLogged }: QuickLogSheetProps): ReactEl
         <Notice
           icon={state.status === 'resting' ? 'hourglass-outline' : undefined}
           title={warning.title}
-          detail={`${warning.detail} ${readyZone ? `${readyZone.label} is ready now.` : ''}`.trim()}
+          detail={`${warning.detail} ${readyZone && readyZone !== zone ? `${readyZone.label} is ready now.` : ''}`.trim()}
           testID="log-warning"
         >
           {occupant && (

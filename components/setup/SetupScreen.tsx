@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { Image, type ScrollView, StyleSheet } from 'react-native';
 
 import { detailsOf, type DeviceDraft, nextDraft } from '@/components/settings/deviceDraft';
 import { DeviceFields } from '@/components/settings/DeviceFields';
@@ -50,7 +50,8 @@ export function SetupScreen(): ReactElement {
 
   return (
     <Screen
-      title="What do you wear?"
+      title="Site Rotation"
+      aside={<Image source={require('@/assets/splash.png')} style={styles.mark} aria-hidden />}
       place="alone"
       scrollRef={scroller}
       footer={
@@ -61,7 +62,7 @@ export function SetupScreen(): ReactElement {
       }
     >
       <Text tint={color.inkQuiet}>
-        Add each pump set or sensor that you place. There is no account, and the log stays on this phone.
+        Add the pump set or sensor that you wear. There is no account, and the log stays on this phone.
       </Text>
       {forms.map(({ key, draft }) => (
         <Card
@@ -95,3 +96,5 @@ export function SetupScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ mark: { width: 64, height: 64, marginVertical: -space.sm } });

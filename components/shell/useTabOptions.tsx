@@ -16,8 +16,6 @@ export function useTabOptions(): ComponentProps<typeof Tabs>['screenOptions'] {
   const { bottom } = useSafeAreaInsets();
   return {
     headerShown: false,
-    // A save then redraws only the tab in front.
-    freezeOnBlur: true,
     tabBarActiveTintColor: color.brand,
     tabBarInactiveTintColor: color.inkQuiet,
     // Four labels share a phone's width, so as in the system's own tab bars they keep their size.

@@ -20,8 +20,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** For content that brings its own list or scroll view. */
   scrollsItself?: boolean;
-  /** For a screen that keeps its foot clear, and must not move when a toast comes. */
-  toastFloats?: boolean;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -40,7 +38,7 @@ function BackButton(): ReactElement {
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { title, aside, place = 'tab', footer, scrollsItself, toastFloats, scrollRef, children } = props;
+  const { title, aside, place = 'tab', footer, scrollsItself, scrollRef, children } = props;
   const insets = useSafeAreaInsets();
   const sheetIsOpen = useSheetIsOpen();
   const showsToast = useIsFocused() && !sheetIsOpen;
@@ -69,7 +67,7 @@ export function Screen(props: ScreenProps): ReactElement {
             {children}
           </ScrollView>
         )}
-        {showsToast && <ToastDock style={[column.width, styles.toast, toastFloats && styles.floating]} />}
+        {showsToast && <ToastDock style={[column.width, styles.toast]} />}
         {!!footer && (
           <View style={styles.footer}>
             <View style={[column.width, styles.footerContent]}>{footer}</View>
@@ -99,7 +97,6 @@ const styles = StyleSheet.create({
   back: { padding: 9, marginLeft: -9, borderRadius: corner.pill },
   pressed: { backgroundColor: color.brandTint },
   toast: { paddingVertical: 6 },
-  floating: { position: 'absolute', bottom: 0 },
   footer: { borderTopWidth: 1, borderColor: color.divider },
   footerContent: { gap: space.sm, paddingVertical: space.md },
 });

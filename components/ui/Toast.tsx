@@ -24,6 +24,10 @@ export function useShowToast(): (toast: Toast | null) => void {
   return useContext(ShowToast);
 }
 
+export function useToastIsShown(): boolean {
+  return useContext(CurrentToast) !== null;
+}
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   useEffect(() => {

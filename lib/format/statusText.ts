@@ -27,8 +27,8 @@ export function wearProgress(
   const due = dueAt(open, device);
   const late = now - due;
   if (late >= DAY) return `${Math.floor(late / DAY)} d overdue`;
-  if (locale.calendar.dayOf(due) === locale.calendar.dayOf(now)) return 'Due today';
-  if (late >= 0) return late < HOUR ? 'Due now' : `${Math.floor(late / HOUR)} h overdue`;
+  if (late >= HOUR) return `${Math.floor(late / HOUR)} h overdue`;
+  if (late >= 0 || locale.calendar.dayOf(due) === locale.calendar.dayOf(now)) return 'Due today';
   const day = Math.floor((now - Date.parse(open.placedAt)) / DAY) + 1;
   return `Day ${Math.max(day, 1)} of ${device.wearDays}`;
 }

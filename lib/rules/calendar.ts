@@ -29,7 +29,8 @@ const STEADY_SPAN = 16 * DAY;
 export function createCalendar(timeZone: string): Calendar {
   const clock = new Intl.DateTimeFormat('en-US', {
     timeZone,
-    hourCycle: 'h23',
+    // Hermes then writes midnight as 24.
+    hour12: false,
     year: 'numeric',
     month: 'numeric',
     day: 'numeric',

@@ -55,4 +55,7 @@ export interface Logbook {
   prefs: Prefs;
 }
 
+/** What the score and the statistics depend on. */
+export type Records = Omit<Logbook, 'prefs'>;
+
 export const MAX_PLACEMENTS = 20_000;

@@ -2,7 +2,7 @@ import type { DeviceType, Iso, Placement } from './logbook';
 import { DAY, latestAllowed, toIso } from './time';
 
 /** Sorts after every instant, as the end of an open placement does. */
-export const STILL_ON: Iso = '~';
+const STILL_ON: Iso = '~';
 
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;

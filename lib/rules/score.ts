@@ -1,5 +1,5 @@
 import { devicesInUse } from './devices';
-import type { DeviceKind, Logbook } from './logbook';
+import type { DeviceKind, Records } from './logbook';
 import type { Wear } from './wears';
 import { allows } from './zones';
 
@@ -32,7 +32,7 @@ function combine(restedShare: number, evenness: number): number {
 }
 
 /** Gives a function that scores any stretch of this logbook's placements. */
-export function createScorer({ deviceTypes, zoneSettings }: Logbook): (wears: Wear[]) => Score {
+export function createScorer({ deviceTypes, zoneSettings }: Records): (wears: Wear[]) => Score {
   const zonesFor = (kind: DeviceKind): string[] =>
     zoneSettings.filter((setting) => allows(setting, kind)).map(({ zoneId }) => zoneId);
   const zonesByKind = { infusion: zonesFor('infusion'), sensor: zonesFor('sensor') };

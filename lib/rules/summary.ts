@@ -1,5 +1,5 @@
 import { boundsOf, type Calendar, type Day, type DayRange, daysEndingOn, daysIn } from './calendar';
-import type { Iso, Logbook } from './logbook';
+import type { Iso, Records } from './logbook';
 import { bestPossible, createScorer, type Score } from './score';
 import { toIso } from './time';
 import { countUnrested, sliceWears, type Wear, wearsBetween } from './wears';
@@ -51,7 +51,7 @@ function averageRestOf(wears: Wear[]): number | null {
   return rests.length > 0 ? rests.reduce((total, rest) => total + rest) / rests.length : null;
 }
 
-function summarizeZones(logbook: Logbook, wears: Wear[], score: Score, rangeEnd: Iso): ZoneSummary[] {
+function summarizeZones(logbook: Records, wears: Wear[], score: Score, rangeEnd: Iso): ZoneSummary[] {
   const byZone = Object.fromEntries(ZONES.map(({ id }): [string, Wear[]] => [id, []]));
   for (const wear of wears) byZone[wear.placement.zoneId].push(wear);
   const lastUses: Record<string, Iso | undefined> = {};
@@ -74,7 +74,7 @@ function summarizeZones(logbook: Logbook, wears: Wear[], score: Score, rangeEnd:
   });
 }
 
-export function summarize(logbook: Logbook, range: DayRange, calendar: Calendar): Summary {
+export function summarize(logbook: Records, range: DayRange, calendar: Calendar): Summary {
   const [start, end] = boundsOf(range, calendar);
   const lookBack = Math.max(daysIn(range), MONTH_WINDOW);
   const known = wearsBetween(logbook, calendar.startOf(range.from - lookBack), end);

@@ -1,4 +1,4 @@
-import type { DeviceType, Iso, Logbook, Placement } from './logbook';
+import type { DeviceType, Iso, Records, Placement } from './logbook';
 import { dueAt } from './placements';
 import { DAY, toIso } from './time';
 import { restDaysFor } from './zones';
@@ -15,7 +15,7 @@ export interface Wear {
 }
 
 /** The placements made in `[start, end)`, each judged against all that came before it. */
-export function wearsBetween(logbook: Logbook, start: number, end: number): Wear[] {
+export function wearsBetween(logbook: Records, start: number, end: number): Wear[] {
   const devices = new Map(logbook.deviceTypes.map((device) => [device.id, device]));
   const settings = Object.fromEntries(logbook.zoneSettings.map((setting) => [setting.zoneId, setting]));
   const lastEnds: Record<string, Iso | undefined> = {};

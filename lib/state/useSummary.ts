@@ -6,12 +6,15 @@ import { rangeOf, todayOf } from './appState';
 import { useApp } from './store';
 
 export function useSummary(): Summary {
-  const logbook = useApp((state) => state.logbook);
+  // One by one, so that typing the report's name, which changes the preferences, recomputes nothing.
+  const deviceTypes = useApp((state) => state.logbook.deviceTypes);
+  const zoneSettings = useApp((state) => state.logbook.zoneSettings);
+  const placements = useApp((state) => state.logbook.placements);
   const calendar = useApp((state) => state.locale.calendar);
   const choice = useApp((state) => state.rangeChoice);
   const today = useApp(todayOf);
   return useMemo(
-    () => summarize(logbook, rangeOf(choice, today), calendar),
-    [logbook, choice, today, calendar],
+    () => summarize({ deviceTypes, zoneSettings, placements }, rangeOf(choice, today), calendar),
+    [deviceTypes, zoneSettings, placements, choice, today, calendar],
   );
 }

@@ -7,7 +7,7 @@ import type { Changes } from './journal';
  * can read back, and a save rewrites one page however long the log is. A full page is always
  * followed by another, even an empty one, so a missing page is noticed.
  */
-export const PAGE_LENGTH = 250;
+const PAGE_LENGTH = 250;
 
 export type Pages = readonly (readonly unknown[])[];
 

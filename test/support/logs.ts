@@ -13,8 +13,7 @@ export const TODAY = newYork.dayOf(NOW);
 
 export const daysAgo = (days) => Math.round(NOW - days * DAY);
 
-export const casePath = (name) => `test/cases/${name}.json`;
-export const caseJson = (name) => JSON.parse(readFileSync(casePath(name), 'utf8'));
+export const caseJson = (name) => JSON.parse(readFileSync(`test/cases/${name}.json`, 'utf8'));
 export const caseLog = (name) => assembleLogbook(parseRecords(caseJson(name)));
 
 const device = (id, name, kind, wearDays, year) => ({
