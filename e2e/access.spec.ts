@@ -49,6 +49,8 @@ test.describe('on a small phone', () => {
           return [...small, ...cut].map((element) => element.ariaLabel ?? element.textContent);
         });
         expect.soft(faults, name).toEqual([]);
+        for (const title of await app.sheet.getByRole('heading').all())
+          await expect(title, name).toBeInViewport({ ratio: 1 });
       });
     });
   }

@@ -1,6 +1,7 @@
 import { simulateLog } from '@/bench/simulate';
 import { toIso } from '@/lib/rules/time';
 import { writeBackup } from '@/lib/storage/backup';
+import { version } from '@/package.json';
 import { caseLog, daysAgo, logOf, NOW, pump, sensor } from '@/test/support/logs';
 
 import { expect, test } from './app';
@@ -178,6 +179,17 @@ for (const [name, [path, opener, label, save]] of Object.entries(FORMS)) {
     );
   });
 }
+
+test('Settings gives the version, and says what the app is and where the log lives', async ({
+  app,
+  page,
+}) => {
+  await app.open(logOf(), '/settings');
+  await expect(
+    page.getByText(`Site Rotation ${version}. This is a logbook, not a medical device`),
+  ).toBeVisible();
+  await expect(page.getByText('only on this phone and is in no cloud backup')).toBeVisible();
+});
 
 test('export, erase and restore give back identical data', async ({ app }) => {
   await app.open(caseLog('two-devices'));

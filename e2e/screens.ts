@@ -1,5 +1,6 @@
+import { DAY } from '@/lib/rules/time';
 import { writeBackup } from '@/lib/storage/backup';
-import { caseLog, NOW } from '@/test/support/logs';
+import { caseLog, logOf, NOW, pump } from '@/test/support/logs';
 
 /** Visits every screen and sheet, and calls `look` with a name at each. */
 export async function tour(app, page, look) {
@@ -12,6 +13,12 @@ export async function tour(app, page, look) {
     await look(name);
     await page.keyboard.press('Escape');
     await app.sheet.waitFor({ state: 'detached' });
+  }
+
+  async function restore(logbook) {
+    await app.tab('Settings');
+    await app.pickBackup(writeBackup(logbook, NOW));
+    await app.finish(app.id('backup-confirm'));
   }
 
   await app.open();
@@ -61,6 +68,23 @@ export async function tour(app, page, look) {
   await sheet('zone setting', () => named(/^Back of left arm/).click());
   await sheet('restore', () => app.pickBackup(writeBackup(caseLog('child-none-ready'), NOW)));
   await sheet('erase', () => app.button('Erase all data').click());
+
+  await restore(caseLog('child-none-ready'));
+  await app.tab('Body');
+  await look('no zone ready');
+  await page.clock.setSystemTime(NOW - 30 * DAY);
+  await page.reload();
+  await app.id('clock-notice').waitFor();
+  await look('clock question');
+
+  await restore(logOf([], { devices: [{ ...pump, archived: true }] }));
+  for (const tab of ['Body', 'History', 'Patterns']) {
+    await app.tab(tab);
+    await look(`${tab} with nothing to show`);
+  }
+  await page.goto('/placement/nothing');
+  await app.button('Open History').waitFor();
+  await look('unknown placement');
 
   await page.evaluate(() => localStorage.setItem('prefs.v1', '{'));
   await page.reload();

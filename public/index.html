@@ -22,6 +22,11 @@
       #root {
         display: flex;
       }
+      /* A browser scrolls a `hidden` box to show what takes the focus, which would lift a rising sheet too far. */
+      [role='dialog'],
+      [role='dialog'] > div {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>

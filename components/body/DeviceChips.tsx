@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -23,6 +23,12 @@ export function DeviceChips({ devices, selectedId, onSelect }: DeviceChipsProps)
   const { logbook, latestSeen, locale } = useApp((state) => state);
   const maxWidth = useWindowDimensions().width - 2 * (devices.length > 1 ? PEEK : space.lg);
   const scroller = useRef<ScrollView>(null);
+  const [lefts, setLefts] = useState<Record<string, number>>({});
+  const selectedLeft = lefts[selectedId] ?? 0;
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, selectedLeft - PEEK), animated: false });
+  }, [selectedLeft]);
+
   return (
     <ScrollView
       ref={scroller}
@@ -36,10 +42,9 @@ export function DeviceChips({ devices, selectedId, onSelect }: DeviceChipsProps)
           <View
             key={device.id}
             style={[styles.grow, { maxWidth }]}
-            onLayout={({ nativeEvent: { layout } }) => {
-              if (device.id === selectedId)
-                scroller.current?.scrollTo({ x: layout.x - PEEK, animated: false });
-            }}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLefts((known) => ({ ...known, [device.id]: layout.x }))
+            }
           >
             <Chip
               label={device.name}

@@ -2,7 +2,6 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { clipped } from '@/components/ui/clipped';
 import { Hint, Text, useLargeText } from '@/components/ui/Text';
 import { useToastIsShown } from '@/components/ui/Toast';
 import { type Figure, FIGURE_HEIGHT, FIGURE_WIDTH, figureFor } from '@/lib/drawing/figure';
@@ -110,7 +109,7 @@ export function Stage({ view, starredView, onChangeView, onRemove, renderFigure 
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, ...clipped },
+  stage: { flexGrow: 1, overflow: 'hidden' },
   figure: { position: 'absolute', top: 0, left: 0, right: 0 },
   unmeasured: { opacity: 0 },
   corner: { position: 'absolute' },

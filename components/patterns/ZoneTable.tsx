@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Hint, Text, useLargeText } from '@/components/ui/Text';
+import { Hint, Text, useLargeText, useTextScale } from '@/components/ui/Text';
 import { dayText, yearOf } from '@/lib/format/dates';
 import { averageRestText, NO_VALUE, percent } from '@/lib/format/words';
 import { type Summary, zonesByUse, type ZoneSummary } from '@/lib/rules/summary';
@@ -20,6 +20,7 @@ export function ZoneTable({ summary }: { summary: Summary }): ReactElement {
   const calendar = useApp((state) => state.locale.calendar);
   const thisYear = yearOf(useApp(todayOf));
   const largeText = useLargeText();
+  const textScale = useTextScale();
 
   function cellsOf({ wears, share, averageRest, lastUsed }: ZoneSummary): string[] {
     const day = lastUsed === null ? null : calendar.dayOf(lastUsed);
@@ -29,7 +30,12 @@ export function ZoneTable({ summary }: { summary: Summary }): ReactElement {
 
   const inColumns = (cells: string[], bold = false): ReactElement[] =>
     cells.map((cell, index) => (
-      <Text key={index} kind="small" bold={bold} style={[styles.cell, { width: COLUMNS[index].width }]}>
+      <Text
+        key={index}
+        kind="small"
+        bold={bold}
+        style={[styles.cell, { width: COLUMNS[index].width * textScale }]}
+      >
         {cell}
       </Text>
     ));

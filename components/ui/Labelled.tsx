@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { color, corner, size, space } from '@/lib/theme';
@@ -8,6 +8,7 @@ import { Hint, Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 interface LabelledProps {
+  ref?: Ref<View>;
   label?: string;
   hint?: string;
   error?: string;
@@ -15,10 +16,10 @@ interface LabelledProps {
 }
 
 /** A control with its name above, and its error or hint below. */
-export function Labelled({ label, hint, error, children }: LabelledProps): ReactElement {
+export function Labelled({ ref, label, hint, error, children }: LabelledProps): ReactElement {
   useAnnouncement(error);
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       {label !== undefined && <Text bold>{label}</Text>}
       {children}
       {error ? (

@@ -1,11 +1,12 @@
 import { router, useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { color, corner, size, space } from '@/lib/theme';
 
 import { Icon } from './Icon';
+import { RevealArea } from './RevealArea';
 import { useSheetIsOpen } from './SheetHost';
 import { Text } from './Text';
 import { ToastDock } from './Toast';
@@ -20,7 +21,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** For content that brings its own list or scroll view. */
   scrollsItself?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -39,6 +40,8 @@ function BackButton(): ReactElement {
 
 export function Screen(props: ScreenProps): ReactElement {
   const { title, aside, place = 'tab', footer, scrollsItself, scrollRef, children } = props;
+  const ownScroller = useRef<ScrollView>(null);
+  const scroller = scrollRef ?? ownScroller;
   const insets = useSafeAreaInsets();
   const sheetIsOpen = useSheetIsOpen();
   const showsToast = useIsFocused() && !sheetIsOpen;
@@ -59,12 +62,10 @@ export function Screen(props: ScreenProps): ReactElement {
         {scrollsItself ? (
           children
         ) : (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column.width, column.content]}
-          >
-            {children}
+          <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+            <RevealArea scroller={scroller} style={[column.width, column.content]}>
+              {children}
+            </RevealArea>
           </ScrollView>
         )}
         {showsToast && <ToastDock style={[column.width, styles.toast]} />}

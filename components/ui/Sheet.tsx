@@ -11,7 +11,6 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
-  type RefObject,
   useContext,
   useEffect,
   useRef,
@@ -23,7 +22,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { claimInput, moveFocusTo } from '@/lib/platform/modalInput';
 import { color, corner, size, space } from '@/lib/theme';
 
-import { clipped } from './clipped';
+import { RevealArea } from './RevealArea';
 import { useSheetIsOpen, useSheets } from './SheetHost';
 import { Hint, Text } from './Text';
 import { ToastDock } from './Toast';
@@ -40,7 +39,7 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-export const SheetScrollContext = createContext<RefObject<BottomSheetScrollViewMethods | null> | null>(null);
+export const InSheet = createContext(false);
 
 // The library takes these parts as components, which remount if they are redefined, so their content comes by context.
 const SheetParts = createContext<{ footer: ReactNode; onTapOutside?(): void }>({ footer: null });
@@ -134,7 +133,6 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
           topInset={insets.top + space.md}
           animationConfigs={SLIDE}
           style={{ marginHorizontal: sideMargin }}
-          containerStyle={clipped}
           backdropComponent={Backdrop}
           backgroundComponent={Background}
           handleComponent={Handle}
@@ -143,7 +141,10 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
           onClose={close}
         >
           <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: footerHeight + space.xs }]}>
+            <RevealArea
+              scroller={scroller}
+              style={[styles.content, { paddingBottom: footerHeight + space.xs }]}
+            >
               <View style={styles.header}>
                 <View ref={heading} accessible tabIndex={-1} style={styles.heading}>
                   <Text role="heading" aria-level={2} kind="title" bold>
@@ -153,8 +154,8 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
                 </View>
                 {aside}
               </View>
-              <SheetScrollContext value={scroller}>{children}</SheetScrollContext>
-            </View>
+              <InSheet value>{children}</InSheet>
+            </RevealArea>
           </BottomSheetScrollView>
         </BottomSheet>
       </SheetParts>
@@ -164,7 +165,7 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, ...clipped },
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
   background: {
     backgroundColor: color.card,
     borderTopLeftRadius: corner.card,

@@ -23,9 +23,14 @@ export function useTextScale(): number {
   return Math.min(useWindowDimensions().fontScale * browserTextScale, textStyle.body.maxScale);
 }
 
-/** Past this size, things that stand side by side no longer fit a phone. */
+// Side-by-side layouts need 320 points at the normal text size, and are not laid out for more than 1.2 times that size.
+const SIDE_BY_SIDE_WIDTH = 320;
+const SIDE_BY_SIDE_SCALE = 1.2;
+
+/** Whether things that stand side by side must stack. */
 export function useLargeText(): boolean {
-  return useTextScale() > 1.2;
+  const { width } = useWindowDimensions();
+  return useTextScale() > Math.min(width / SIDE_BY_SIDE_WIDTH, SIDE_BY_SIDE_SCALE);
 }
 
 export function fontFor(kind: TextKind, bold = false, fixed = false): TextStyle {

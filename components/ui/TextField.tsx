@@ -1,11 +1,12 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactElement, useContext } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { color, textStyle } from '@/lib/theme';
 
 import { inputBox, Labelled } from './Labelled';
-import { SheetScrollContext } from './Sheet';
+import { useRevealWhile } from './RevealArea';
+import { InSheet } from './Sheet';
 import { fontFor } from './Text';
 
 interface TextFieldProps extends TextInputProps {
@@ -17,18 +18,22 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({ label, hideLabel, hint, error, style, ...props }: TextFieldProps): ReactElement {
-  const inSheet = useContext(SheetScrollContext) !== null;
+  const inSheet = useContext(InSheet);
+  const [focused, setFocused] = useState(false);
+  const field = useRevealWhile(focused);
   // A sheet rises with the keyboard only for its own input, which throws on blur in a browser.
   const Input = inSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
   return (
-    <Labelled label={hideLabel ? undefined : label} hint={hint} error={error}>
+    <Labelled ref={field} label={hideLabel ? undefined : label} hint={hint} error={error}>
       <Input
         aria-label={label}
         placeholder={hideLabel ? label : undefined}
         placeholderTextColor={color.inkQuiet}
         maxFontSizeMultiplier={textStyle.body.maxScale}
         autoComplete="off"
-        style={[styles.input, error !== undefined && styles.invalid, style]}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.input, focused && styles.focused, error !== undefined && styles.invalid, style]}
         {...props}
       />
     </Labelled>
@@ -39,5 +44,6 @@ const { fontFamily, fontSize } = fontFor('body');
 
 const styles = StyleSheet.create({
   input: { ...inputBox, fontFamily, fontSize, color: color.ink, paddingTop: 16, paddingBottom: 16 },
+  focused: { borderColor: color.brand, boxShadow: `0 0 0 1px ${color.brand}` },
   invalid: { borderColor: color.alert },
 });

@@ -30,7 +30,7 @@ function overused({ summary }: Report): Html[] {
     .slice(0, MOST_OVERUSED)
     .map(
       ({ zone, wears, unrested, averageRest }) =>
-        html`<b>${zone.label}</b> is overused: ${unrested} of ${wears.length} not rested, average rest ${averageRestText(averageRest)}.`,
+        html`<b>${zone.label}</b> is overused: ${unrested} of ${wears.length} not rested, avg. rest ${averageRestText(averageRest)}.`,
     );
 }
 

@@ -19,9 +19,9 @@ const factsOf = (log) => findings(reportOf(log)).map(({ markup }) => textOf(mark
 
 test('the facts for a pump and a sensor', () => {
   expect(factsOf(caseLog('two-devices'))).toEqual([
-    'Abdomen lower-left is overused: 9 of 11 not rested, average rest 5 d.',
-    'Abdomen upper-left is overused: 5 of 7 not rested, average rest 9 d.',
-    'Back of right arm is overused: 2 of 4 not rested, average rest 17 d.',
+    'Abdomen lower-left is overused: 9 of 11 not rested, avg. rest 5 d.',
+    'Abdomen upper-left is overused: 5 of 7 not rested, avg. rest 9 d.',
+    'Back of right arm is overused: 2 of 4 not rested, avg. rest 17 d.',
     '17 placements went into a zone that had not finished resting, 15 of them on the abdomen.',
     'Turned off: upper chest (both).',
   ]);

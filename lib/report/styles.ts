@@ -76,7 +76,7 @@ footer { margin-top: .5em; font-size: .88em; color: ${color.inkQuiet}; }
 .worn { width: 6.5%; }
 .kind { width: 11%; }
 .zone { width: 16%; }
-.rest { width: 9.5%; }
+.rest { width: 10.5%; }
 .note { white-space: pre-wrap; font-style: italic; }
 .list .long { padding: 0 4px 3px 14px; }
 </style>`;

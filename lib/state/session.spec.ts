@@ -194,6 +194,13 @@ describe('the clock', () => {
     const app = await relaunch(ahead);
     expect([status(app.state()), clockLooksWrong(NOW, app.state().latestSeen)]).toEqual(['ready', true]);
 
+    app.storage.failWrites();
+    await expect(app.session.trustClock()).rejects.toThrow('The write failed');
+    expect([app.state().latestSeen, (await relaunch(app)).state().latestSeen]).toEqual([
+      NOW + 365 * DAY,
+      NOW + 365 * DAY,
+    ]);
+
     await app.session.trustClock();
     const state = (await relaunch(app)).state();
     expect([status(state), state.latestSeen]).toEqual(['resting', NOW]);

@@ -1,6 +1,6 @@
 import storage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler, DeviceEventEmitter, ScrollView, View } from 'react-native';
 
 import { DAY, HOUR, toIso } from '@/lib/rules/time';
 import { daysAgo, logOf, NOW, pump, sensor } from '@/test/support/logs';
@@ -86,6 +86,15 @@ test('picking the same minute again keeps the stored instant, and makes no overl
   expect(storedPlacements().map(({ placedAt }) => placedAt)).toEqual(
     log.placements.map(({ placedAt }) => placedAt),
   );
+});
+
+test('the keyboard scrolls the note into sight', async () => {
+  await openApp(wearing());
+  await tap('recommendation-log');
+  jest.spyOn(View.prototype, 'measureLayout').mockImplementationOnce((_, report) => report(0, 300));
+  fireEvent(screen.getByTestId('log-note'), 'focus', { nativeEvent: { target: 1 } });
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 336 } }));
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 292 });
 });
 
 test('the back button discards the sheet', async () => {
