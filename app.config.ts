@@ -50,7 +50,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: PAGE_COLOR }],
   ],
 };

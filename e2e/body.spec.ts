@@ -158,6 +158,16 @@ test('a keyboard can log a zone', async ({ app, page }) => {
   await expect(page.getByRole('alert')).toContainText('Pump set logged: Right upper chest');
 });
 
+test("a browser's screen reader can log a zone or open its details", async ({ app }) => {
+  await app.open(logOf());
+  await app.zone('chest-right').dispatchEvent('contextmenu');
+  await expect(app.sheet).toContainText('Last usedNever');
+  await app.finish(app.button('Close'));
+  await app.zone('chest-right').dispatchEvent('click');
+  await app.finish(app.id('log-save'));
+  expect(await app.stored()).toMatchObject([{ zoneId: 'chest-right' }]);
+});
+
 test('a long press shows details, and turns the zone off', async ({ app }) => {
   await app.open(
     logOf([

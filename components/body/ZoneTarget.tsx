@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type DOMAttributes, type ReactElement, type ReactNode, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { ZoneShape } from '@/lib/drawing/figure';
@@ -22,6 +22,19 @@ const ACTIONS = [
 
 const CUE_BOX = 24;
 const FINGER_SLIP = 12;
+
+/** Browsers have no accessibility actions: a screen reader sends a bare click, or asks for the context menu. */
+function browserHandlers(onLog: () => void, onInspect: () => void): object {
+  return {
+    onClick: ({ detail }) => detail === 0 && onLog(),
+    onContextMenu(event) {
+      event.preventDefault();
+      onInspect();
+    },
+    // The click that follows a touch would land on the sheet that the touch opened.
+    onTouchEnd: (event) => event.cancelable && event.preventDefault(),
+  } satisfies DOMAttributes<HTMLElement>;
+}
 
 export function ZoneTarget({
   shape,
@@ -68,8 +81,7 @@ export function ZoneTarget({
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'activate' ? onLog() : onInspect()
         }
-        // A browser follows a touch with a click, which would land on the sheet that the touch opened.
-        onTouchEnd={(event) => event.cancelable && event.preventDefault()}
+        {...(Platform.OS === 'web' && browserHandlers(onLog, onInspect))}
         testID={`zone-${zone.id}`}
         style={[styles.target, frame, pressed && styles.pressed]}
       >
