@@ -104,7 +104,8 @@ test('back-dating offers a trim; declining saves nothing and keeps the form', as
   await app.zone('thigh-front-left').tap();
   await app.field('Placed at').fill('2027-01-02T12:00');
   await expect(app.id('log-effects')).toContainText('This one ends Tue 5 Jan, 12:00 pm');
-  await app.id('log-save').click();
+  // The second half of this double tap falls where "Trim and save" appears.
+  await app.id('log-save').dblclick();
   await app.button('Go back').click();
   await expect(app.field('Placed at')).toHaveValue('2027-01-02T12:00');
   expect(await app.stored()).toEqual(log.placements);

@@ -35,10 +35,8 @@ const TOAST_ROOM = 68;
 
 /** Gives the figure all the room that is left, and stands the controls in the space around it. */
 export function Stage({ view, starredView, onChangeView, onRemove, renderFigure }: StageProps): ReactElement {
-  const figure = figureFor(
-    view,
-    useApp((state) => state.logbook.prefs.orientation),
-  );
+  const orientation = useApp((state) => state.logbook.prefs.orientation);
+  const figure = figureFor(view, orientation);
   const window = useWindowDimensions();
   const largeText = useLargeText();
   const [height, setHeight] = useState(0);

@@ -68,7 +68,10 @@ export function QuickLogSheet({ target, onLogged }: QuickLogSheetProps): ReactEl
   const state = zoneStateAt(logbook, device, zone.id, instant);
   const warning = explainWarning(state, device, logbook.deviceTypes, { instant, now }, locale);
   const recommended = recommend(states, logbook.placements, device, latestSeen);
-  const readyZone = instant >= now && recommended.kind === 'ready' ? recommended.state.zone : undefined;
+  const alternative =
+    instant >= now && recommended.kind === 'ready' && recommended.state.zone !== zone
+      ? `${recommended.state.zone.label} is ready now.`
+      : '';
   const occupant = holdsInput ? undefined : stateOfZone(states, zone.id).occupants[0];
   const sideEffects = log.sideEffects !== '' && <Hint testID="log-effects">{log.sideEffects}</Hint>;
 
@@ -102,7 +105,7 @@ export function QuickLogSheet({ target, onLogged }: QuickLogSheetProps): ReactEl
         <Notice
           icon={state.status === 'resting' ? 'hourglass-outline' : undefined}
           title={warning.title}
-          detail={`${warning.detail} ${readyZone && readyZone !== zone ? `${readyZone.label} is ready now.` : ''}`.trim()}
+          detail={`${warning.detail} ${alternative}`.trim()}
           testID="log-warning"
         >
           {occupant && (

@@ -23,7 +23,7 @@ import { claimInput, moveFocusTo } from '@/lib/platform/modalInput';
 import { color, corner, size, space } from '@/lib/theme';
 
 import { RevealArea } from './RevealArea';
-import { useSheetIsOpen, useSheets } from './SheetHost';
+import { DOUBLE_TAP_TIME, useSheetIsOpen, useSheets } from './SheetHost';
 import { Hint, Text } from './Text';
 import { ToastDock } from './Toast';
 
@@ -87,8 +87,9 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
   const heading = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
-  // Until then a tap outside is the second half of a double tap on whatever opened the sheet.
-  const [hasRisen, setHasRisen] = useState(false);
+  const [settledTitle, setSettledTitle] = useState<string>();
+  // The second half of a double tap must not answer a new step, nor reach the screen under a closing sheet.
+  const takesTouches = isOpen && settledTitle === title;
 
   useEffect(() => {
     if (isOpen) return claimInput(close);
@@ -99,10 +100,12 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
     moveFocusTo(heading.current!);
+    const timer = setTimeout(() => setSettledTitle(title), DOUBLE_TAP_TIME);
+    return () => clearTimeout(timer);
   }, [title]);
 
   const parts = {
-    onTapOutside: hasRisen && !holdsInput ? close : undefined,
+    onTapOutside: holdsInput ? undefined : close,
     footer: (
       <View
         style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}
@@ -137,7 +140,6 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
           backgroundComponent={Background}
           handleComponent={Handle}
           footerComponent={Footer}
-          onChange={(index) => setHasRisen(index === 0)}
           onClose={close}
         >
           <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
@@ -159,7 +161,7 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
           </BottomSheetScrollView>
         </BottomSheet>
       </SheetParts>
-      {!isOpen && <View style={StyleSheet.absoluteFill} collapsable={false} />}
+      {!takesTouches && <View style={StyleSheet.absoluteFill} collapsable={false} />}
     </View>
   );
 }

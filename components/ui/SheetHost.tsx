@@ -24,8 +24,8 @@ interface Shown {
   closing: boolean;
 }
 
-// Long enough for the slide, and to swallow the second half of a double tap on Save.
-const CLOSING_TIME = 300;
+/** Also long enough for a sheet to slide in or out. */
+export const DOUBLE_TAP_TIME = 300;
 
 const SheetsContext = createContext<Sheets>({ open() {}, close() {} });
 const SheetIsOpen = createContext(false);
@@ -60,7 +60,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const closing = shown?.closing;
   useEffect(() => {
     if (!closing) return;
-    const timer = setTimeout(() => setShown(null), CLOSING_TIME);
+    const timer = setTimeout(() => setShown(null), DOUBLE_TAP_TIME);
     return () => clearTimeout(timer);
   }, [closing]);
 
