@@ -11,7 +11,10 @@ function toMarkup(part: Part): string {
   if (typeof part === 'string') return escape(part);
   if (typeof part === 'number') return String(part);
   if (!part) return '';
-  return Array.isArray(part) ? part.map(({ markup }) => markup).join('') : part.markup;
+  if (!Array.isArray(part)) return part.markup;
+  let markup = '';
+  for (let index = 0; index < part.length; index += 1) markup += part[index].markup;
+  return markup;
 }
 
 export function html(literals: TemplateStringsArray, ...parts: Part[]): Html {

@@ -21,25 +21,46 @@ function linesOf(note: string): number {
   return note.length > COLUMN_NOTE_LENGTH ? lines + 1 : lines;
 }
 
+/** Most cells recur: one placement's removal is the next one's start, and there are few zones and devices. */
+function cellsOf<Key>(content: (key: Key) => Html | string): (key: Key) => Html {
+  const cells = new Map<Key, Html>();
+  return (key) => {
+    if (!cells.has(key)) cells.set(key, html`<td>${content(key)}</td>`);
+    return cells.get(key)!;
+  };
+}
+
 function restCell({ restBefore, rested }: Wear): Html {
-  if (restBefore === null) return html`first use`;
-  return rested ? html`${restText(restBefore)}` : html`<b>${restText(restBefore)} ▼</b>`;
+  if (restBefore === null) return html`<td>first use</td>`;
+  return rested ? html`<td>${restText(restBefore)}</td>` : html`<td><b>${restText(restBefore)} ▼</b></td>`;
 }
 
 export function placementList({ summary, options, locale: { calendar, hour12 }, now }: Report): Html {
   if (summary.wears.length === 0) return html``;
 
-  function moment(instant: number): string {
+  const timeCell = cellsOf((instant: number | null) => {
+    if (instant === null) return 'still on';
     const wallTime = calendar.wallTime(instant);
     return `${dayText(Math.floor(wallTime / DAY))}, ${clockText(wallTime, hour12)}`;
-  }
+  });
+  const textCell = cellsOf((text: string) => text);
+  const deviceCell = cellsOf(userText);
+  const noteCell = cellsOf((note: string) => html`<div class="note" dir="auto">${note}</div>`);
 
   function row(wear: Wear, note: string): Html {
     const { placement, device, start, end } = wear;
     const below = note.length > COLUMN_NOTE_LENGTH;
-    const noteCell = options.notes && html`<td class="note" dir="auto">${!below && note}</td>`;
+    const cells = [
+      timeCell(start),
+      timeCell(end),
+      textCell(wearText(Math.max((end ?? now) - start, 0))),
+      deviceCell(device.name),
+      textCell(ZONE_BY_ID[placement.zoneId].label),
+      restCell(wear),
+    ];
+    if (options.notes) cells.push(noteCell(below ? '' : note));
     const noteRow = below && html`<tr><td class="note long" dir="auto" colspan="7">${note}</td></tr>`;
-    return html`<tbody><tr><td>${moment(start)}</td><td>${end === null ? 'still on' : moment(end)}</td><td>${wearText(Math.max((end ?? now) - start, 0))}</td><td><bdi>${device.name}</bdi></td><td>${ZONE_BY_ID[placement.zoneId].label}</td><td>${restCell(wear)}</td>${noteCell}</tr>${noteRow}</tbody>`;
+    return html`<tbody><tr>${cells}</tr>${noteRow}</tbody>`;
   }
 
   const tables: Html[][] = [];

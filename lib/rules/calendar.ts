@@ -38,7 +38,7 @@ export function createCalendar(timeZone: string): Calendar {
     minute: 'numeric',
     second: 'numeric',
   });
-  const spanOffsets = new Map<number, number>();
+  const spanOffsets: Record<number, number> = {};
 
   function lookUpOffset(instant: number): number {
     const [month, date, year, hour, minute, second] = clock.format(instant).split(/\D+/).map(Number);
@@ -46,9 +46,7 @@ export function createCalendar(timeZone: string): Calendar {
   }
 
   function offsetAtSpanStart(span: number): number {
-    const offset = spanOffsets.get(span) ?? lookUpOffset(span * STEADY_SPAN);
-    spanOffsets.set(span, offset);
-    return offset;
+    return (spanOffsets[span] ??= lookUpOffset(span * STEADY_SPAN));
   }
 
   function offsetAt(instant: number): number {
