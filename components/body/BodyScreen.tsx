@@ -16,7 +16,7 @@ import { openOfType } from '@/lib/rules/placements';
 import { recommend } from '@/lib/rules/recommendation';
 import { zoneStates } from '@/lib/rules/status';
 import { ZONE_BY_ID } from '@/lib/rules/zones';
-import { session, useApp } from '@/lib/state/store';
+import { useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
 
 import { ClockNotice } from './ClockNotice';
@@ -43,18 +43,13 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
   const starred = recommendation.kind === 'ready' ? recommendation.state.zone : undefined;
   const open = openOfType(logbook.placements, device.id);
 
-  function openWithFreshClock(sheet: ReactElement): void {
-    session.tick();
-    sheets.open(sheet);
-  }
-
   function showLogged({ zoneId, deviceTypeId }: LogTarget): void {
     onSelectDevice(deviceTypeId);
     setView(ZONE_BY_ID[zoneId].view);
   }
 
   const log = (zoneId: string): void =>
-    openWithFreshClock(<QuickLogSheet target={{ zoneId, deviceTypeId: device.id }} onLogged={showLogged} />);
+    sheets.open(<QuickLogSheet target={{ zoneId, deviceTypeId: device.id }} onLogged={showLogged} />);
 
   return (
     <Screen scrollsItself>
@@ -76,7 +71,7 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
           view={view}
           starredView={starred?.view}
           onChangeView={setView}
-          onRemove={open && (() => openWithFreshClock(<RemovalSheet placement={open} />))}
+          onRemove={open && (() => sheets.open(<RemovalSheet placement={open} />))}
           renderFigure={(figure, scale) => (
             <StatusFigure
               figure={figure}
@@ -85,9 +80,7 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
               states={states}
               starred={starred}
               onLog={log}
-              onInspect={(zoneId) =>
-                openWithFreshClock(<ZoneSheet zoneId={zoneId} device={device} onLog={log} />)
-              }
+              onInspect={(zoneId) => sheets.open(<ZoneSheet zoneId={zoneId} device={device} onLog={log} />)}
             />
           )}
         />

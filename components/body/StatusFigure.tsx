@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DrawingView } from '@/components/ui/DrawingView';
-import { type Figure, FIGURE_HEIGHT, FIGURE_WIDTH } from '@/lib/drawing/figure';
-import { outlinePaths } from '@/lib/drawing/marks';
+import { type Figure, FIGURE_HEIGHT, FIGURE_WIDTH, outlinePaths } from '@/lib/drawing/figure';
 import { statusPhrase } from '@/lib/format/statusText';
 import type { DeviceType } from '@/lib/rules/logbook';
 import { stateOfZone, type ZoneState } from '@/lib/rules/status';

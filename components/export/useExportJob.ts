@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { Delivery } from '@/lib/platform/delivery';
-import { Refusal } from '@/lib/rules/refusal';
+import { reasonFor } from '@/lib/rules/refusal';
 
 export interface ExportJob<Name extends string> {
   running?: Name;
@@ -30,8 +30,7 @@ export function useExportJob<Name extends string>(
     taken.current = true;
     setRunning(name);
     setFailure(undefined);
-    const fail = (step: string) => (error: unknown) =>
-      setFailure({ name, reason: error instanceof Refusal ? error.message : step });
+    const fail = (step: string) => (error: unknown) => setFailure({ name, reason: reasonFor(error, step) });
 
     // Waiting first lets the busy state be drawn before the work holds up the thread.
     const deliver = await pause(0)

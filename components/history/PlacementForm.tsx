@@ -5,7 +5,7 @@ import { DeviceOptions } from '@/components/log/DeviceOptions';
 import { NoteField } from '@/components/log/NoteField';
 import { ExactTimeField } from '@/components/log/TimeField';
 import { trimOffer } from '@/components/log/trimOffer';
-import { ZoneChooser } from '@/components/log/ZoneChooser';
+import { zoneChoice } from '@/components/log/zoneChoice';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { inputBox, Labelled } from '@/components/ui/Labelled';
@@ -79,15 +79,9 @@ export function PlacementForm({ placement }: { placement: Placement }): ReactEle
 
   const chooseZone = (): void =>
     sheets.open(
-      <Sheet title="Choose a zone" footer={<Button label="Go back" look="outlined" onPress={sheets.close} />}>
-        <ZoneChooser
-          zoneId={entry.zoneId}
-          onChoose={(zoneId) => {
-            update({ zoneId });
-            sheets.close();
-          }}
-        />
-      </Sheet>,
+      <Sheet
+        {...zoneChoice({ zoneId: entry.zoneId, onChoose: (zoneId) => update({ zoneId }) }, sheets.close)}
+      />,
     );
 
   return (

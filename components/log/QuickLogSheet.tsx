@@ -20,7 +20,7 @@ import { RemovalSheet } from './RemovalSheet';
 import { NOW, RecentTimeField } from './TimeField';
 import { trimOffer } from './trimOffer';
 import { type LogTarget, useQuickLog } from './useQuickLog';
-import { ZoneChooser } from './ZoneChooser';
+import { zoneChoice } from './zoneChoice';
 
 interface QuickLogSheetProps {
   target: LogTarget;
@@ -44,22 +44,12 @@ export function QuickLogSheet({ target, onLogged }: QuickLogSheetProps): ReactEl
     return <Sheet holdsInput {...trimOffer(log.trimQuestion, log.save, log.declineTrim)} />;
 
   if (choosingZone) {
-    return (
-      <Sheet
-        title="Choose a zone"
-        holdsInput={holdsInput}
-        footer={<Button label="Go back" look="outlined" onPress={() => setChoosingZone(false)} />}
-      >
-        <ZoneChooser
-          zoneId={draft.zoneId}
-          describe={(zoneId) => STATUS_NAMES[stateOfZone(states, zoneId).status]}
-          onChoose={(zoneId) => {
-            update({ zoneId });
-            setChoosingZone(false);
-          }}
-        />
-      </Sheet>
-    );
+    const chooser = {
+      zoneId: draft.zoneId,
+      describe: (zoneId: string): string => STATUS_NAMES[stateOfZone(states, zoneId).status],
+      onChoose: (zoneId: string): void => update({ zoneId }),
+    };
+    return <Sheet holdsInput={holdsInput} {...zoneChoice(chooser, () => setChoosingZone(false))} />;
   }
 
   const zone = ZONE_BY_ID[draft.zoneId];

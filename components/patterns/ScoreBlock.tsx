@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Overline, Text } from '@/components/ui/Text';
+import { Hint, Overline, Text } from '@/components/ui/Text';
 import { describeScore, SCORE_TITLE } from '@/lib/format/scoreText';
 import type { Summary } from '@/lib/rules/summary';
-import { color, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 
 interface ScoreBlockProps {
   summary: Summary;
@@ -23,11 +23,7 @@ export function ScoreBlock({ summary, fixed, testID }: ScoreBlockProps): ReactEl
         </Text>
         <View style={styles.beside}>
           <Text fixed={fixed}>of 100</Text>
-          {previous !== undefined && (
-            <Text kind="small" fixed={fixed} tint={color.inkQuiet}>
-              {previous}
-            </Text>
-          )}
+          {previous !== undefined && <Hint fixed={fixed}>{previous}</Hint>}
         </View>
       </View>
       {breakdown.map((line) => (

@@ -11,7 +11,7 @@ import { firstError } from '@/lib/rules/fields';
 import type { DeviceType } from '@/lib/rules/logbook';
 import { latestOfType } from '@/lib/rules/placements';
 import type { Undo } from '@/lib/state/session';
-import { actions, session, useApp } from '@/lib/state/store';
+import { actions, useApp } from '@/lib/state/store';
 
 import { detailsOf, draftOf, nextDraft } from './deviceDraft';
 import { DeviceFields } from './DeviceFields';
@@ -43,7 +43,6 @@ export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
   /** Deleting a device that has placements archives it, so both first ask when an open one came off. */
   function retire({ id, name }: DeviceType, deleting: boolean): void {
     if (latest?.removedAt === null) {
-      session.tick();
       return sheets.open(<RemovalSheet archiving placement={latest} />);
     }
     const write = () => (deleting ? actions.deleteDevice(id) : actions.updateDevice(id, { archived: true }));

@@ -11,7 +11,7 @@ import { dayText } from '@/lib/format/dates';
 import { counted } from '@/lib/format/words';
 import type { Calendar } from '@/lib/rules/calendar';
 import type { Logbook } from '@/lib/rules/logbook';
-import { Refusal } from '@/lib/rules/refusal';
+import { reasonFor } from '@/lib/rules/refusal';
 import { pickBackup } from '@/lib/state/dataFiles';
 import { actions, session } from '@/lib/state/store';
 
@@ -30,7 +30,7 @@ export function RestoreButton(): ReactElement {
   async function attempt(work: () => Promise<void>, otherFailure: string): Promise<void> {
     setBusy(true);
     setRefusal(undefined);
-    await work().catch((error) => setRefusal(error instanceof Refusal ? error.message : otherFailure));
+    await work().catch((error) => setRefusal(reasonFor(error, otherFailure)));
     setBusy(false);
   }
 

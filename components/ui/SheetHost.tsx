@@ -10,6 +10,8 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { session } from '@/lib/state/store';
+
 import { useShowToast } from './Toast';
 
 export interface Sheets {
@@ -45,6 +47,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const sheets = useMemo<Sheets>(
     () => ({
       open(sheet) {
+        // Sheets prefill and judge times, and the store's clock can be a minute old.
+        session.tick();
         showToast(null);
         Keyboard.dismiss();
         setShown((before) => ({ sheet, opening: (before?.opening ?? 0) + 1, closing: false }));

@@ -12,11 +12,10 @@ interface ToggleProps {
   hint?: string;
   on: boolean;
   onChange(on: boolean): void;
-  testID?: string;
 }
 
 /** The whole row is the switch. A native `Switch` inside it would be a second control. */
-export function Toggle({ label, hideLabel, hint, on, onChange, testID }: ToggleProps): ReactElement {
+export function Toggle({ label, hideLabel, hint, on, onChange }: ToggleProps): ReactElement {
   return (
     <Pressable
       role="switch"
@@ -24,7 +23,6 @@ export function Toggle({ label, hideLabel, hint, on, onChange, testID }: ToggleP
       aria-label={label}
       accessibilityHint={hint}
       onPress={() => onChange(!on)}
-      testID={testID}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {!hideLabel && (

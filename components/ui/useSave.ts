@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { Refusal } from '@/lib/rules/refusal';
+import { reasonFor, Refusal } from '@/lib/rules/refusal';
 import type { Undo } from '@/lib/state/session';
 
 import { useShowToast } from './Toast';
@@ -19,11 +19,10 @@ export function useSave(): Save {
   const show = useShowToast();
 
   function showFailure(error: unknown, undo?: () => void): void {
-    const refused = error instanceof Refusal;
     show({
-      message: refused ? error.message : "Couldn't save, try again",
+      message: reasonFor(error, "Couldn't save, try again"),
       failed: true,
-      undo: refused ? undefined : undo,
+      undo: error instanceof Refusal ? undefined : undo,
     });
   }
 

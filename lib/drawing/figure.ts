@@ -1,7 +1,9 @@
 import { SIDE_NAMES } from '@/lib/format/words';
 import type { BodyView, Orientation } from '@/lib/rules/logbook';
 import { type Zone, ZONES } from '@/lib/rules/zones';
+import { color } from '@/lib/theme';
 
+import { type PathMark, round } from './marks';
 import outline from './outline.json';
 
 export const FIGURE_WIDTH = 100;
@@ -47,7 +49,7 @@ const LEFT_TARGETS: Record<string, Box> = {
   buttock: { x: 19, y: 104, width: 31, height: 26 },
 };
 
-const mirrorX = (x: number): number => Math.round((FIGURE_WIDTH - x) * 10) / 10;
+const mirrorX = (x: number): number => round(FIGURE_WIDTH - x);
 
 const mirrorBox = (box: Box): Box => ({ ...box, x: mirrorX(box.x + box.width) });
 
@@ -76,4 +78,11 @@ export function figureFor(view: BodyView, viewpoint: Viewpoint): Figure {
     shapes: ZONES.filter((zone) => zone.view === view).map((zone) => shapeOf(zone, mirrored)),
     sides: mirrored ? [SIDE_NAMES.right, SIDE_NAMES.left] : [SIDE_NAMES.left, SIDE_NAMES.right],
   };
+}
+
+export function outlinePaths({ silhouette, landmarks }: Figure): PathMark[] {
+  return [
+    { d: silhouette, fill: color.card, stroke: color.outline, strokeWidth: 0.55 },
+    { d: landmarks, stroke: color.landmark, strokeWidth: 0.55 },
+  ];
 }

@@ -3,8 +3,15 @@ import type { BodyView } from '@/lib/rules/logbook';
 import { HEAT_STEPS, type Summary, type ZoneSummary } from '@/lib/rules/summary';
 import { color, heatPaint } from '@/lib/theme';
 
-import { FIGURE_HEIGHT, FIGURE_WIDTH, figureFor, type Viewpoint, type ZoneShape } from './figure';
-import { type Drawing, type LabelMark, outlinePaths } from './marks';
+import {
+  FIGURE_HEIGHT,
+  FIGURE_WIDTH,
+  figureFor,
+  outlinePaths,
+  type Viewpoint,
+  type ZoneShape,
+} from './figure';
+import type { Drawing, LabelMark } from './marks';
 
 const COUNT_SIZE = 8.5;
 const OFF_SIZE = 6;

@@ -1,7 +1,3 @@
-import { color } from '@/lib/theme';
-
-import type { Figure } from './figure';
-
 /** A drawing as plain data, which the screen turns into components and the PDF into markup. */
 export interface Drawing {
   width: number;
@@ -31,13 +27,6 @@ export interface LabelMark {
 }
 
 export const DASHES = '2 1.5';
-
-export function outlinePaths({ silhouette, landmarks }: Figure): PathMark[] {
-  return [
-    { d: silhouette, fill: color.card, stroke: color.outline, strokeWidth: 0.55 },
-    { d: landmarks, stroke: color.landmark, strokeWidth: 0.55 },
-  ];
-}
 
 /** Keeps long path data short. */
 export function round(value: number): number {

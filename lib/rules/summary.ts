@@ -51,14 +51,19 @@ function averageRestOf(wears: Wear[]): number | null {
   return rests.length > 0 ? rests.reduce((total, rest) => total + rest) / rests.length : null;
 }
 
-function summarizeZones(logbook: Records, wears: Wear[], score: Score, rangeEnd: Iso): ZoneSummary[] {
+function summarizeZones(
+  logbook: Records,
+  wears: Wear[],
+  score: Score,
+  rangeEnd: Iso,
+): Pick<Summary, 'zones' | 'highestCount'> {
   const byZone = Object.fromEntries(ZONES.map(({ id }): [string, Wear[]] => [id, []]));
   for (const wear of wears) byZone[wear.placement.zoneId].push(wear);
   const lastUses: Record<string, Iso | undefined> = {};
   for (const { zoneId, placedAt } of logbook.placements) if (placedAt < rangeEnd) lastUses[zoneId] = placedAt;
   const highestCount = Math.max(...ZONES.map(({ id }) => byZone[id].length));
 
-  return ZONES.map((zone) => {
+  const zones = ZONES.map((zone) => {
     const own = byZone[zone.id];
     const lastUse = lastUses[zone.id];
     return {
@@ -72,6 +77,7 @@ function summarizeZones(logbook: Records, wears: Wear[], score: Score, rangeEnd:
       lastUsed: lastUse ? Date.parse(lastUse) : null,
     };
   });
+  return { zones, highestCount };
 }
 
 export function summarize(logbook: Records, range: DayRange, calendar: Calendar): Summary {
@@ -84,7 +90,6 @@ export function summarize(logbook: Records, range: DayRange, calendar: Calendar)
 
   const wears = sliceWears(known, start, end);
   const score = scoreWears(wears);
-  const zones = summarizeZones(logbook, wears, score, toIso(end));
 
   function trend(windowDays: number): Trend {
     const weeks = Math.ceil(daysIn(range) / WEEK_WINDOW);
@@ -101,8 +106,7 @@ export function summarize(logbook: Records, range: DayRange, calendar: Calendar)
     score,
     bestPossible: bestPossible(score),
     previousScore: scoreDays(daysEndingOn(range.from - 1, daysIn(range))),
-    zones,
-    highestCount: Math.max(...zones.map((zone) => zone.wears.length)),
+    ...summarizeZones(logbook, wears, score, toIso(end)),
     trend,
   };
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Locale } from '@/lib/format/dates';
 import type { Logbook } from '@/lib/rules/logbook';
-import { Refusal } from '@/lib/rules/refusal';
+import { reasonFor, Refusal } from '@/lib/rules/refusal';
 import type { Repository } from '@/lib/storage/repository';
 
 import { type AppState, DEFAULT_RANGE, EMPTY_LOGBOOK } from './appState';
@@ -66,7 +66,7 @@ export function createSession({ repository, clock, readLocale }: Surroundings): 
         const { logbook, latestSeen } = await repository.load();
         setWithClock({ phase: 'ready', logbook: logbook ?? EMPTY_LOGBOOK }, latestSeen);
       } catch (error) {
-        const damage = error instanceof Refusal ? error.message : 'The storage did not answer.';
+        const damage = reasonFor(error, 'The storage did not answer.');
         setState({ phase: 'damaged', damage, logbook: EMPTY_LOGBOOK });
       }
     });
