@@ -3,7 +3,11 @@ import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
-const PAGE_COLOR = '#F2F8F6';
+// As in lib/theme.ts, which the tool that reads this file cannot import.
+const PAGE_COLORS = { light: '#F2F8F6', dark: '#0E1513' };
+
+// The stores take only a build whose number is higher than the last: 1.1.0 is 10100.
+const buildNumber = version.split('.').reduce((number, part) => number * 100 + Number(part), 0);
 const APP_ID = 'app.siterotation.logbook';
 
 // Restoring the largest backup (50 MB) over a log of that size holds both at once, plus SQLite's overhead.
@@ -35,11 +39,17 @@ const config: ExpoConfig = {
   scheme: 'site-rotation',
   version,
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     allowBackup: false,
     blockedPermissions,
     adaptiveIcon: {
@@ -51,7 +61,18 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     ['expo-router', { sitemap: false }],
-    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: PAGE_COLOR }],
+    // Built with Xcode 27, an app that does not use scenes is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-localization', { supportsRTL: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 200,
+        backgroundColor: PAGE_COLORS.light,
+        dark: { image: './assets/splash-dark.png', backgroundColor: PAGE_COLORS.dark },
+      },
+    ],
   ],
 };
 

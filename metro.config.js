@@ -1,6 +1,10 @@
+const { execFileSync } = require('node:child_process');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const unusedModules = require('./unused-modules.json');
+
+// Here, so that every way of starting or building the app has its fonts.
+execFileSync(process.execPath, [require.resolve('./scripts/subset-fonts.mjs')], { stdio: 'inherit' });
 
 const config = getDefaultConfig(__dirname);
 

@@ -3,6 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
     <title>Site Rotation</title>
     <!-- Inline, or a browser may ask for it again at each change of screen, offline too. `npm run icons` writes it. -->
     <link
@@ -18,6 +19,11 @@
       body {
         overflow: hidden;
         background: #f2f8f6;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0e1513;
+        }
       }
       #root {
         display: flex;

@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import sharp, { type Sharp } from 'sharp';
 
-import { color } from '@/lib/theme';
+import { DARK, LIGHT as color } from '@/lib/theme';
 
 const mark = readFileSync('assets/mark.svg', 'utf8');
 
@@ -21,6 +21,7 @@ async function main(): Promise<void> {
   // Android masks all but the middle 61% of an adaptive icon, and crops the splash to a circle.
   await draw(1024, 0.48, color.onBrand).toFile('assets/icon-foreground.png');
   await draw(512, 0.64, color.brand).toFile('assets/splash.png');
+  await draw(512, 0.64, DARK.brand).toFile('assets/splash-dark.png');
 
   const favicon = await onBrand(32, 0.85).png({ colours: 16 }).toBuffer();
   const page = readFileSync('public/index.html', 'utf8');
