@@ -1,12 +1,13 @@
 import { describe, expect, test } from 'vitest';
 
+import { isLeftOut } from '@/lib/rules/log/zoneSettings';
+import { recommend } from '@/lib/rules/sites/recommendation';
+import { zoneStates } from '@/lib/rules/sites/status';
+import { summarize } from '@/lib/rules/stats/summary';
+import { tally } from '@/lib/rules/stats/wears';
+import { createCalendar, daysEndingOn } from '@/lib/rules/time/calendar';
+import { DAY, toIso } from '@/lib/rules/time/instants';
 import { caseJson, caseLog } from '@/test/support/logs';
-
-import { createCalendar, daysEndingOn } from './calendar';
-import { recommend } from './recommendation';
-import { zoneStates } from './status';
-import { summarize } from './summary';
-import { DAY, toIso } from './time';
 
 const { cases, timeZone, now: nowText } = caseJson('expected');
 const now = Date.parse(nowText);
@@ -20,13 +21,14 @@ describe.each(Object.entries(cases))('%s', (name, expected) => {
   test('statuses and recommendations', () => {
     const found = log.deviceTypes.map((device) => {
       const states = zoneStates(log, device, now);
-      const { kind, state } = recommend(states, log.placements, device, now);
+      const { kind, state, spot } = recommend(states, log, device, now);
       const notReady = states
-        .filter(({ status }) => status !== 'ready')
+        .filter(({ status, zone }) => status !== 'ready' && !isLeftOut(zone, log.zoneSettings))
         .map(({ zone, status }) => [zone.id, status]);
       const recommendation = {
         zoneId: state.zone.id,
         readyAt: kind === 'ready' ? null : toIso(state.readyAt),
+        spot: spot?.id ?? null,
       };
       return [device.name, { recommendation, notReady: Object.fromEntries(notReady) }];
     });
@@ -34,16 +36,13 @@ describe.each(Object.entries(cases))('%s', (name, expected) => {
   });
 
   test.each([30, 90])('the last %i days', (days) => {
-    const { score, bestPossible, zones } = summaryOf(days);
+    const { score, bestPossible, zones, wears } = summaryOf(days);
+    const { early, long, withProblem } = tally(wears);
     const used = zones
-      .filter(({ wears }) => wears.length > 0)
-      .map(({ zone, wears, heatStep, averageRest }) => [
+      .filter(({ placements }) => placements > 0)
+      .map(({ zone, placements, heatStep, averageRest }) => [
         zone.id,
-        {
-          count: wears.length,
-          step: heatStep,
-          averageRestDays: averageRest && rounded(averageRest / DAY, 3),
-        },
+        { count: placements, step: heatStep, averageRestDays: averageRest && rounded(averageRest / DAY, 3) },
       ]);
     expect({
       placements: score.placements,
@@ -52,14 +51,17 @@ describe.each(Object.entries(cases))('%s', (name, expected) => {
       evenness: rounded(score.evenness, 6),
       score: score.value,
       bestPossibleScore: bestPossible,
+      early,
+      long,
+      withProblem,
       zones: Object.fromEntries(used),
     }).toEqual(expected[`last${days}Days`]);
   });
 
   test('weekly scores', () => {
     const scores = summaryOf(90)
-      .trend(7)
-      .points.map(({ score }) => score);
+      .windows(7)
+      .map(({ score }) => score.value);
     expect(scores.slice(-4)).toEqual(expected.lastFourWeeklyScores);
   });
 });

@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
 
-import { createCalendar } from '@/lib/rules/calendar';
-import { saveEntry } from '@/lib/rules/logging';
-import { DAY } from '@/lib/rules/time';
-import { completeSettings } from '@/lib/rules/zones';
+import { newEntry } from '@/lib/rules/log/entry';
+import { EMPTY_LOGBOOK } from '@/lib/rules/log/logbook';
+import { saveEntry } from '@/lib/rules/log/logging';
+import { withMark } from '@/lib/rules/log/marks';
+import { createCalendar } from '@/lib/rules/time/calendar';
+import { DAY, toIso } from '@/lib/rules/time/instants';
 import { assembleLogbook, parseRecords } from '@/lib/storage/parseLogbook';
 
 export const NOW = Date.parse('2027-01-06T17:00:00Z');
@@ -12,9 +14,11 @@ export const locale = { calendar: newYork, hour12: true, region: 'US' };
 export const TODAY = newYork.dayOf(NOW);
 
 export const daysAgo = (days) => Math.round(NOW - days * DAY);
+export const isoAgo = (days) => (days === null ? null : toIso(daysAgo(days)));
+export const ago = (iso) => iso && (NOW - Date.parse(iso)) / DAY;
 
 export const caseJson = (name) => JSON.parse(readFileSync(`test/cases/${name}.json`, 'utf8'));
-export const caseLog = (name) => assembleLogbook(parseRecords(caseJson(name)));
+export const caseLog = (name) => assembleLogbook(parseRecords(caseJson(name)), caseJson(name).version);
 
 const device = (id, name, kind, wearDays, year) => ({
   id,
@@ -24,37 +28,77 @@ const device = (id, name, kind, wearDays, year) => ({
   restDays: 14,
   archived: false,
   createdAt: `${year}-01-01T00:00:00.000Z`,
+  sameSideAsSensor: false,
 });
 export const pump = device('pump', 'Pump set', 'infusion', 3, 2020);
 export const sensor = device('sensor', 'Sensor', 'sensor', 10, 2021);
 
-/** Each placement is `[device, zone id, days ago placed, days ago removed, note]`, with ids p0, p1 and so on. */
-export function logOf(placements = [], { devices = [pump, sensor], zones = {}, only } = {}) {
-  const log = {
-    deviceTypes: devices,
-    zoneSettings: completeSettings([]).map((setting) => ({
-      ...setting,
-      enabled: !only || only.includes(setting.zoneId),
-      ...zones[setting.zoneId],
-    })),
-    placements: [],
-    prefs: { orientation: 'self', defaultView: 'front', onboarded: true },
-  };
-  placements.forEach(([{ id: deviceTypeId }, zoneId, placed, removed = null, note = ''], index) => {
-    const removedAt = removed === null ? null : daysAgo(removed);
-    const entry = { id: `p${index}`, deviceTypeId, zoneId, placedAt: daysAgo(placed), removedAt, note };
-    log.placements = saveEntry(log, entry, Math.max(NOW, removedAt ?? entry.placedAt), false);
-  });
-  return log;
+export const viewing = { at: NOW, locale, deviceTypes: [pump, sensor] };
+
+export const ABDOMEN = ['upper-left', 'upper-right', 'lower-left', 'lower-right'].map(
+  (part) => `abdomen-${part}`,
+);
+
+/** "arm-left" or "arm-left/upper" */
+function placeOf(text) {
+  const [zoneId, spot = null] = text.split('/');
+  return { zoneId, spot };
 }
 
-export const entryAt = (days, fields = {}) => ({
-  id: 'new',
-  deviceTypeId: pump.id,
-  zoneId: 'arm-left',
-  placedAt: daysAgo(days),
-  removedAt: null,
-  note: '',
+/**
+ * Each placement is `[device, place, days ago placed, days ago removed, note or other fields]`, with ids p0, p1 and
+ * so on. Each mark is `[kind, place, days ago noted, days ago ended, other fields]`, with ids m0, m1 and so on.
+ */
+export function logOf(
+  placements = [],
+  { devices = [pump, sensor], zones = {}, only, marks = [], prefs } = {},
+) {
+  const zoneSettings = EMPTY_LOGBOOK.zoneSettings.map((setting) => ({
+    ...setting,
+    enabled: only ? only.includes(setting.zoneId) : setting.enabled,
+    ...zones[setting.zoneId],
+  }));
+  let log = {
+    ...EMPTY_LOGBOOK,
+    zoneSettings,
+    deviceTypes: devices.map((each) => ({ ...each, archived: false })),
+  };
+  placements.forEach(([{ id: deviceTypeId }, place, placed, removed = null, fields = ''], index) => {
+    const entry = {
+      ...newEntry(`p${index}`, deviceTypeId, placeOf(place), daysAgo(placed)),
+      removedAt: removed === null ? null : daysAgo(removed),
+      ...(typeof fields === 'string' ? { note: fields } : fields),
+    };
+    log = saveEntry(log, { entry }, Math.max(NOW, entry.removedAt ?? entry.placedAt));
+  });
+  const skinMarks = marks.reduce(
+    (all, [kind, place, noted, ended = null, fields], index) =>
+      withMark(
+        all,
+        {
+          id: `m${index}`,
+          ...placeOf(place),
+          kind,
+          notedAt: isoAgo(noted),
+          avoidUntil: isoAgo(ended),
+          note: '',
+          ...fields,
+        },
+        NOW,
+      ),
+    [],
+  );
+  return {
+    ...log,
+    zoneSettings,
+    deviceTypes: devices,
+    skinMarks,
+    prefs: { ...log.prefs, onboarded: true, ...prefs },
+  };
+}
+
+export const entryAt = (days, { place = 'arm-left', ...fields } = {}) => ({
+  ...newEntry('new', pump.id, placeOf(place), daysAgo(days)),
   ...fields,
 });
 

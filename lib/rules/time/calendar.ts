@@ -1,4 +1,4 @@
-import { DAY } from './time';
+import { DAY } from './instants';
 
 /** A local calendar day, counted from 1 January 1970. */
 export type Day = number;
@@ -8,6 +8,9 @@ export interface DayRange {
   from: Day;
   to: Day;
 }
+
+/** The instants `[start, end)`. */
+export type Bounds = [start: number, end: number];
 
 /**
  * Converts between instants and one time zone's wall clock. A wall time is a number whose UTC
@@ -26,6 +29,27 @@ export interface Calendar {
 // so a span whose ends agree needs no further look-up.
 const STEADY_SPAN = 16 * DAY;
 
+/** `offsetAt` gives how far the wall clock is ahead of UTC. */
+export function calendarWith(timeZone: string, offsetAt: (instant: number) => number): Calendar {
+  const wallTime = (instant: number): number => instant + offsetAt(instant);
+
+  /** A repeated wall time means its first occurrence; a skipped one moves forward. */
+  function instantAt(wall: number): number {
+    const early = wall - offsetAt(wall - DAY);
+    const late = wall - offsetAt(wall + DAY);
+    return early !== late && wallTime(early) !== wall && wallTime(late) === wall ? late : early;
+  }
+
+  return {
+    timeZone,
+    wallTime,
+    instantAt,
+    dayOf: (instant) => Math.floor(wallTime(instant) / DAY),
+    startOf: (day) => instantAt(day * DAY),
+  };
+}
+
+/** Throws for a zone that Intl does not know. */
 export function createCalendar(timeZone: string): Calendar {
   const clock = new Intl.DateTimeFormat('en-US', {
     timeZone,
@@ -45,32 +69,17 @@ export function createCalendar(timeZone: string): Calendar {
     return Date.UTC(year, month - 1, date, hour % 24, minute, second) - Math.floor(instant / 1000) * 1000;
   }
 
-  function offsetAtSpanStart(span: number): number {
-    return (spanOffsets[span] ??= lookUpOffset(span * STEADY_SPAN));
-  }
-
-  function offsetAt(instant: number): number {
+  return calendarWith(timeZone, (instant) => {
     const span = Math.floor(instant / STEADY_SPAN);
-    const offset = offsetAtSpanStart(span);
-    return offset === offsetAtSpanStart(span + 1) ? offset : lookUpOffset(instant);
-  }
+    const atStart = (spanOffsets[span] ??= lookUpOffset(span * STEADY_SPAN));
+    const atEnd = (spanOffsets[span + 1] ??= lookUpOffset((span + 1) * STEADY_SPAN));
+    return atStart === atEnd ? atStart : lookUpOffset(instant);
+  });
+}
 
-  const wallTime = (instant: number): number => instant + offsetAt(instant);
-
-  /** A repeated wall time means its first occurrence; a skipped one moves forward. */
-  function instantAt(wall: number): number {
-    const early = wall - offsetAt(wall - DAY);
-    const late = wall - offsetAt(wall + DAY);
-    return early !== late && wallTime(early) !== wall && wallTime(late) === wall ? late : early;
-  }
-
-  return {
-    timeZone,
-    wallTime,
-    instantAt,
-    dayOf: (instant) => Math.floor(wallTime(instant) / DAY),
-    startOf: (day) => instantAt(day * DAY),
-  };
+/** The same time on the clock, which is 23 or 25 hours back when the clocks have changed. */
+export function sameTimeYesterday(instant: number, calendar: Calendar): number {
+  return calendar.instantAt(calendar.wallTime(instant) - DAY);
 }
 
 export function daysIn(range: DayRange): number {
@@ -81,7 +90,6 @@ export function daysEndingOn(to: Day, days: number): DayRange {
   return { from: to - days + 1, to };
 }
 
-/** The instants `[start, end)` that a range covers. */
-export function boundsOf(range: DayRange, calendar: Calendar): [start: number, end: number] {
+export function boundsOf(range: DayRange, calendar: Calendar): Bounds {
   return [calendar.startOf(range.from), calendar.startOf(range.to + 1)];
 }

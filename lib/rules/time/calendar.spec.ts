@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { newYork } from '@/test/support/logs';
 
 import { boundsOf, createCalendar } from './calendar';
-import { DAY, HOUR, keepKnownInstant, toIso } from './time';
+import { DAY, HOUR, keepKnownInstant, toIso } from './instants';
 
 const day = (text) => Date.parse(text) / DAY;
 

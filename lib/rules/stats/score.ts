@@ -1,7 +1,10 @@
-import { devicesInUse } from './devices';
-import type { DeviceKind, Records } from './logbook';
+import { devicesInUse } from '@/lib/rules/log/devices';
+import type { Records } from '@/lib/rules/log/logbook';
+import type { DeviceKind, SkinMark } from '@/lib/rules/log/records';
+import { allows } from '@/lib/rules/log/zoneSettings';
+import type { Bounds } from '@/lib/rules/time/calendar';
+
 import type { Wear } from './wears';
-import { allows } from './zones';
 
 export interface Score {
   placements: number;
@@ -13,7 +16,32 @@ export interface Score {
   value: number | null;
 }
 
+/** The time for which a whole-zone mark is in force. */
+export interface Closure {
+  zoneId: string;
+  start: number;
+  end: number;
+}
+
+export type Scorer = (wears: Wear[], bounds: Bounds, closures: Closure[]) => Score;
+
 const MIN_PLACEMENTS = 2;
+
+/** In order of their start. */
+export function closuresOf(marks: SkinMark[]): Closure[] {
+  return marks
+    .filter(({ spot }) => spot === null)
+    .map(({ zoneId, notedAt, avoidUntil }) => ({
+      zoneId,
+      start: Date.parse(notedAt),
+      end: avoidUntil === null ? Infinity : Date.parse(avoidUntil),
+    }))
+    .sort((a, b) => a.start - b.start);
+}
+
+export function coversMostOf([start, end]: Bounds, closure: Closure): boolean {
+  return Math.min(closure.end, end) - Math.max(closure.start, start) > (end - start) / 2;
+}
 
 function evennessOf(counts: number[], zoneCount: number): number {
   let total = 0;
@@ -32,13 +60,12 @@ function combine(restedShare: number, evenness: number): number {
 }
 
 /** Gives a function that scores any stretch of this logbook's placements. */
-export function createScorer({ deviceTypes, zoneSettings }: Records): (wears: Wear[]) => Score {
+export function createScorer({ deviceTypes, zoneSettings }: Records): Scorer {
   const zonesFor = (kind: DeviceKind): string[] =>
     zoneSettings.filter((setting) => allows(setting, kind)).map(({ zoneId }) => zoneId);
-  const zonesByKind = { infusion: zonesFor('infusion'), sensor: zonesFor('sensor') };
-  const zonesInUse = new Set(devicesInUse(deviceTypes).flatMap(({ kind }) => zonesByKind[kind]));
+  const zonesInUse = new Set(devicesInUse(deviceTypes).flatMap(({ kind }) => zonesFor(kind)));
 
-  return (wears) => {
+  return (wears, bounds, closures) => {
     const counts = new Map<string, number>();
     let enabledZones = zonesInUse;
     let rested = 0;
@@ -48,8 +75,13 @@ export function createScorer({ deviceTypes, zoneSettings }: Records): (wears: We
       if (wasRested) rested += 1;
       if (device.archived && !archivedKinds.includes(device.kind)) {
         archivedKinds.push(device.kind);
-        enabledZones = new Set([...enabledZones, ...zonesByKind[device.kind]]);
+        enabledZones = new Set([...enabledZones, ...zonesFor(device.kind)]);
       }
+    }
+    for (const closure of closures) {
+      if (!coversMostOf(bounds, closure)) continue;
+      enabledZones = new Set(enabledZones);
+      enabledZones.delete(closure.zoneId);
     }
     const enabledCounts: number[] = [];
     counts.forEach((count, zoneId) => enabledZones.has(zoneId) && enabledCounts.push(count));

@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import type { Iso } from './logbook';
+/** An instant as `toISOString` writes it, so that comparing the text compares the times. */
+export type Iso = string;
 
 export const MINUTE = millisecondsInMinute;
 export const HOUR = millisecondsInHour;
@@ -8,6 +9,9 @@ export const DAY = millisecondsInDay;
 
 /** Earlier times are typing slips, and four-digit years keep `Iso` text in time order. */
 export const EARLIEST_INSTANT = Date.UTC(1900, 0, 1);
+
+/** Sorts after every instant, as an end that has not come does. */
+export const NO_END: Iso = '~';
 
 export function toIso(instant: number): Iso {
   return new Date(instant).toISOString();
@@ -19,7 +23,7 @@ export function latestAllowed(now: number): number {
 }
 
 export function clockLooksWrong(now: number, latestSeen: number): boolean {
-  return latestSeen - now > DAY;
+  return latestSeen - now > 15 * MINUTE;
 }
 
 /**

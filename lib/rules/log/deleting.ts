@@ -1,0 +1,33 @@
+import type { Logbook } from './logbook';
+import { refuseStale } from './logging';
+import { detached, marksOfPlacement, withMark } from './marks';
+import { withPlacements } from './placements';
+import type { Placement } from './records';
+import { runOnOffer } from './runOn';
+
+export interface DeleteRequest {
+  original: Placement;
+  runOn?: boolean;
+  /** Also deletes the skin marks that it left. */
+  withMarks?: boolean;
+}
+
+export function deletePlacement(
+  logbook: Logbook,
+  { original, runOn, withMarks }: DeleteRequest,
+  now: number,
+): Logbook {
+  refuseStale(logbook.placements, original);
+  const offer = runOn ? runOnOffer(logbook, original, undefined, now) : undefined;
+  const rest = logbook.placements.filter(({ id }) => id !== original.id);
+  const left = marksOfPlacement(logbook.skinMarks, original.id);
+  return {
+    ...logbook,
+    placements: offer ? withPlacements(rest, [offer.placement]) : rest,
+    skinMarks: left.reduce(
+      (marks, mark) =>
+        withMarks ? marks.filter(({ id }) => id !== mark.id) : withMark(marks, detached(mark), now),
+      logbook.skinMarks,
+    ),
+  };
+}

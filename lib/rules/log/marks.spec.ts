@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+
+import { daysAgo, isoAgo, logOf, NOW } from '@/test/support/logs';
+
+import { cleared, hasEnded, marksBetween, marksInForce, withMark } from './marks';
+
+const markOf = (...mark) => logOf([], { marks: [['bruise', 'arm-left', ...mark]] }).skinMarks[0];
+
+test('a mark is in force from when it is noted up to, but not including, its end', () => {
+  const instants = [daysAgo(5) - 1, daysAgo(5), daysAgo(2) - 1, daysAgo(2)];
+  expect(instants.map((at) => marksInForce([markOf(5, 2)], at).length)).toEqual([0, 1, 1, 0]);
+  expect(instants.map((at) => hasEnded(markOf(5, 2), at))).toEqual([false, false, false, true]);
+});
+
+test.each([
+  [20, 10, false],
+  [20, 9, true],
+  [20, null, true],
+  [8, 7, true],
+  [7, 7, false],
+  [5, null, false],
+])('one from %i to %j days ago was in force between 10 and 5 days ago: %j', (noted, ended, expected) => {
+  expect(marksBetween([markOf(noted, ended)], isoAgo(10), isoAgo(5))).toHaveLength(Number(expected));
+});
+
+test('clearing ends a mark now, and never before it was noted', () => {
+  expect([cleared(markOf(5), NOW).avoidUntil, cleared(markOf(-1), NOW).avoidUntil]).toEqual([
+    isoAgo(0),
+    isoAgo(-1),
+  ]);
+});
+
+test('a change keeps when the mark was made', () => {
+  const mark = markOf(5);
+  expect(withMark([mark], { ...mark, note: ' hard ' }, NOW + 1000)).toEqual([
+    { ...mark, note: 'hard', updatedAt: '2027-01-06T17:00:01.000Z' },
+  ]);
+});
+
+test.each([
+  [{ note: 'x'.repeat(501) }, 'Note must be text of at most 500'],
+  [{ spot: 'upper-outer' }, 'not in this zone'],
+  [{ avoidUntil: isoAgo(6) }, 'before it was noted'],
+])('a wrong mark is refused %#', (patch, reason) => {
+  expect(() => withMark([], { ...markOf(5), ...patch }, NOW)).toThrow(reason);
+});

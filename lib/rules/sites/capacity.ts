@@ -1,0 +1,55 @@
+import type { DeviceDetails } from '@/lib/rules/log/devices';
+import type { DeviceKind, SkinMark, ZoneSetting } from '@/lib/rules/log/records';
+import { allows, restDaysFor } from '@/lib/rules/log/zoneSettings';
+import { touchesSpot, ZONE_BY_ID } from '@/lib/rules/log/zones';
+
+export interface Capacity {
+  /** About how many of the zones that allow the kind it takes to give every device its rest. */
+  needed: number;
+  /** The zones that allow the kind and that marks have not closed. */
+  available: number;
+  /** Counting unmarked spots in place of zones. */
+  spotsSuffice: boolean;
+}
+
+/** Whether the zones that are on can give one kind its rest, alone and beside the other kind. */
+export function capacityFor(
+  kind: DeviceKind,
+  devices: DeviceDetails[],
+  settings: ZoneSetting[],
+  marksInForce: SkinMark[],
+): Capacity {
+  const freeSpots = ({ zoneId }: ZoneSetting): number =>
+    ZONE_BY_ID[zoneId].spots.filter(
+      ({ id }) => !marksInForce.some((mark) => mark.zoneId === zoneId && touchesSpot(mark, id)),
+    ).length;
+  const otherKind = kind === 'sensor' ? 'infusion' : 'sensor';
+  const open = settings.filter((setting) => freeSpots(setting) > 0);
+  const [own, others] = ([kind, otherKind] as const).map((each) =>
+    open.filter((setting) => allows(setting, each)),
+  );
+
+  function count(placesIn: (zone: ZoneSetting) => number): Pick<Capacity, 'needed' | 'available'> {
+    const total = (zones: ZoneSetting[], share: (zone: ZoneSetting) => number = () => 1): number =>
+      zones.reduce((sum, zone) => sum + placesIn(zone) * share(zone), 0);
+    // Each device needs 1 + rest/wear places, averaged over zones whose rests differ by how often each can be used.
+    const demand = (of: DeviceKind, zones: ZoneSetting[]): number =>
+      devices
+        .filter((device) => device.kind === of && zones.length > 0)
+        .map((device) =>
+          total(zones, (zone) => device.wearDays / (device.wearDays + restDaysFor(zone, device))),
+        )
+        .reduce((sum, inUse) => sum + total(zones) / inUse, 0);
+    // The other kind takes shared places only once its own are full, and no more than it may use.
+    const othersAlone = total(others.filter((zone) => !own.includes(zone)));
+    const spillover = Math.max(0, Math.min(demand(otherKind, others), total(others)) - othersAlone);
+    return { needed: Math.max(0, Math.ceil(demand(kind, own) + spillover - 1e-9)), available: total(own) };
+  }
+
+  const bySpot = count(freeSpots);
+  return { ...count(() => 1), spotsSuffice: bySpot.needed <= bySpot.available };
+}
+
+export function fallsShort({ needed, available, spotsSuffice }: Capacity, trackSpots: boolean): boolean {
+  return needed > available && !(trackSpots && spotsSuffice);
+}

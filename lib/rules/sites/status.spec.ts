@@ -1,0 +1,271 @@
+import { describe, expect, test } from 'vitest';
+
+import { DAY, HOUR } from '@/lib/rules/time/instants';
+import { daysAgo, logOf, newYork, NOW, pump, sensor } from '@/test/support/logs';
+
+import { capacityFor, fallsShort } from './capacity';
+import { likelyDevice } from './likelyDevice';
+import { stateOfZone, zoneStates } from './status';
+
+const armOf = (log, device = pump, at = NOW) => stateOfZone(zoneStates(log, device, at), 'arm-left');
+const statusOf = (...args) => armOf(...args).status;
+const spotsOf = (log) => Object.fromEntries(armOf(log).spots.map(({ id, status }) => [id, status]));
+
+describe('a zone', () => {
+  test('is ready at the instant that its rest is complete', () => {
+    const log = logOf([[sensor, 'arm-left', 20, 14]]);
+    expect([statusOf(log, pump, NOW - 1), statusOf(log)]).toEqual(['resting', 'ready']);
+  });
+
+  test("rests by today's length for the selected device, unless it has its own", () => {
+    const placements = [[sensor, 'arm-left', 20, 8]];
+    const quick = { ...pump, restDays: 7 };
+    expect(statusOf(logOf(placements), quick)).toBe('ready');
+    expect(statusOf(logOf(placements, { zones: { 'arm-left': { restDaysOverride: 9 } } }), quick)).toBe(
+      'resting',
+    );
+  });
+
+  test('rests from the latest removal, which need not be of the latest placement', () => {
+    expect(
+      armOf(
+        logOf([
+          [sensor, 'arm-left', 20, 8],
+          [pump, 'arm-left', 19, 16],
+        ]),
+      ).lastEnd,
+    ).toBe(daysAgo(8));
+  });
+
+  test('that does not allow the kind is disabled for that kind alone', () => {
+    const log = logOf([], { zones: { 'arm-left': { allowedKinds: ['sensor'] } } });
+    expect([statusOf(log, pump), statusOf(log, sensor)]).toEqual(['disabled', 'ready']);
+  });
+
+  test('counts the placements of the last 90 × 24 hours', () => {
+    expect(
+      armOf(
+        logOf([
+          [pump, 'arm-left', 90.01],
+          [pump, 'arm-left', 90, 88],
+        ]),
+      ).recentCount,
+    ).toBe(1);
+  });
+
+  test.each([
+    ['2026-03-01T17:00Z', 1],
+    ['2026-10-25T16:00Z', -1],
+  ])('rests for 336 hours from %s, over a daylight-saving night', (removed, shift) => {
+    const [end, ready] = [Date.parse(removed), Date.parse(removed) + 336 * HOUR];
+    // Arithmetic in local days would be an hour out, on a machine whose zone has the change.
+    expect((new Date(end).getTimezoneOffset() - new Date(ready).getTimezoneOffset()) / 60).toBe(shift);
+    expect(newYork.wallTime(ready) - newYork.wallTime(end)).toBe((336 + shift) * HOUR);
+    const log = logOf([[pump, 'arm-left', (NOW - end) / DAY + 3, (NOW - end) / DAY]]);
+    expect([statusOf(log, pump, ready - 1), statusOf(log, pump, ready)]).toEqual(['resting', 'ready']);
+  });
+
+  test.each([
+    [['arm-left'], 'disabled'],
+    [['arm-left/upper', 'arm-left/lower', 'arm-left/middle'], 'disabled'],
+    [['arm-left/upper', 'arm-left/lower', 'arm-right'], 'ready'],
+  ])('with marks on %j is %s, and comes back by itself', (places, status) => {
+    const log = logOf([], { marks: places.map((place) => ['bruise', place, 1, -1]) });
+    expect([statusOf(log), statusOf(log, pump, daysAgo(-1))]).toEqual([status, 'ready']);
+  });
+});
+
+describe('a spot', () => {
+  test('rests from its own placements and from those that have no spot', () => {
+    expect(
+      spotsOf(
+        logOf([
+          [pump, 'arm-left/upper', 5],
+          [pump, 'arm-left/lower', 2],
+        ]),
+      ),
+    ).toEqual({ upper: 'resting', lower: 'active', middle: 'ready' });
+    expect(new Set(Object.values(spotsOf(logOf([[pump, 'arm-left', 5, 2]]))))).toEqual(new Set(['resting']));
+  });
+
+  test.each([
+    ['the first in the figure', [], [], 'upper'],
+    [
+      'one never recorded',
+      [
+        [pump, 'arm-left/upper', 50, 47],
+        [pump, 'arm-left', 5, 2],
+      ],
+      [],
+      'lower',
+    ],
+    [
+      'the one used longest ago',
+      ['upper', 'middle', 'lower']
+        .map((spot, index) => [pump, `arm-left/${spot}`, 50 - index])
+        .toSpliced(3, 0, [pump, 'arm-left/upper', 9, 6]),
+      [],
+      'middle',
+    ],
+    [
+      'not a marked or occupied one',
+      [[sensor, 'arm-left/lower', 1]],
+      [['lump', 'arm-left/upper', 9]],
+      'middle',
+    ],
+    ['none under a device that has no spot', [[sensor, 'arm-left', 1]], [], undefined],
+  ])('that is suggested is %s', (_, placements, marks, spot) => {
+    expect(armOf(logOf(placements, { marks })).suggestedSpot?.id).toBe(spot);
+  });
+});
+
+describe('shortage of zones', () => {
+  const six = ['arm', 'buttock', 'thigh-front'].flatMap((area) => [`${area}-left`, `${area}-right`]);
+  const capacityOf = (options, kind = 'infusion') => {
+    const { deviceTypes, zoneSettings, skinMarks } = logOf([], { only: six, ...options });
+    return capacityFor(kind, deviceTypes, zoneSettings, skinMarks);
+  };
+  const kinds = (kindsAt) =>
+    Object.fromEntries(six.map((id, index) => [id, { allowedKinds: kindsAt(index) }]));
+
+  test('devices that share zones add up', () => {
+    expect(capacityOf({ devices: [pump] })).toEqual({ needed: 6, available: 6, spotsSuffice: true });
+    expect(capacityOf()).toEqual({ needed: 9, available: 6, spotsSuffice: true });
+  });
+
+  test("a device with zones of its own is not short because another's are", () => {
+    const zones = kinds((index) => [index < 3 ? 'sensor' : 'infusion']);
+    expect([capacityOf({ zones }, 'sensor'), capacityOf({ zones })]).toMatchObject([
+      { needed: 3, available: 3 },
+      { needed: 6, available: 3 },
+    ]);
+  });
+
+  test('it counts the zones that allow the kind, and what the other kind takes of those', () => {
+    const zones = kinds((index) =>
+      index < 1 ? ['sensor'] : index < 4 ? ['infusion', 'sensor'] : ['infusion'],
+    );
+    expect(capacityOf({ zones })).toMatchObject({ needed: 8, available: 5 });
+    expect(capacityOf({ zones }, 'sensor')).toMatchObject({ needed: 6, available: 4 });
+    expect(capacityOf({ zones: kinds(() => ['sensor']) })).toMatchObject({ needed: 0, available: 0 });
+  });
+
+  test('rest overrides count', () => {
+    const zones = Object.fromEntries(six.map((id) => [id, { restDaysOverride: 7 }]));
+    expect(capacityOf({ zones }).needed).toBe(6);
+  });
+
+  test('closed zones and marked spots are not counted', () => {
+    const arms = (...places) =>
+      capacityOf({
+        devices: [pump],
+        only: six.slice(0, 2),
+        marks: places.map((place) => ['lump', place, 1]),
+      });
+    expect(arms('chest-left')).toEqual({ needed: 6, available: 2, spotsSuffice: true });
+    expect(arms('arm-left/upper')).toEqual({ needed: 6, available: 2, spotsSuffice: false });
+    expect(arms('arm-left').available).toBe(1);
+  });
+
+  test.each([
+    [6, true, false, false],
+    [7, true, false, true],
+    [7, true, true, false],
+    [7, false, true, true],
+  ])(
+    'needing %i of 6, with spots enough %j and tracked %j, the notice shows: %j',
+    (needed, spotsSuffice, tracked, shows) => {
+      expect(fallsShort({ needed, available: 6, spotsSuffice }, tracked)).toBe(shows);
+    },
+  );
+});
+
+describe('Body opens on', () => {
+  const pod = { ...pump, id: 'pod', name: 'Pod' };
+  test.each([
+    [
+      'the one due nearest',
+      [
+        [pump, 'arm-left', 1],
+        [sensor, 'arm-right', 9],
+      ],
+      sensor,
+    ],
+    [
+      'one due now over one long overdue',
+      [
+        [sensor, 'arm-right', 40],
+        [pump, 'arm-left', 3],
+      ],
+      pump,
+    ],
+    [
+      'a sensor taken off 25 hours ago',
+      [
+        [sensor, 'arm-right', 9, 25 / 24],
+        [pump, 'arm-left', 2],
+      ],
+      sensor,
+    ],
+    [
+      'one taken off 14 days ago',
+      [
+        [sensor, 'arm-right', 20, 14],
+        [pump, 'arm-left', 2],
+      ],
+      sensor,
+    ],
+    [
+      'not one taken off earlier',
+      [
+        [sensor, 'arm-right', 20, 14.1],
+        [pump, 'arm-left', 2],
+      ],
+      pump,
+    ],
+    [
+      'one due in 12 hours before one taken off',
+      [
+        [sensor, 'arm-right', 9, 1],
+        [pump, 'arm-left', 2.5],
+      ],
+      pump,
+    ],
+    [
+      'the one taken off last',
+      [
+        [pump, 'arm-left', 9, 6],
+        [sensor, 'arm-right', 8, 1],
+      ],
+      sensor,
+    ],
+    ['one never logged before one that is not due', [[pump, 'arm-left', 1]], sensor],
+    ['one taken off before one never logged', [[sensor, 'arm-left', 5, 1]], sensor],
+    ['the first when nothing is on', [], pump],
+    [
+      'not one that another of its kind replaced',
+      [
+        [pump, 'arm-left', 4, 1],
+        [pod, 'arm-right', 1],
+      ],
+      pod,
+      [pump, pod],
+    ],
+    [
+      'one that another of its kind was worn beside',
+      [
+        [pod, 'arm-right', 2],
+        [pump, 'arm-left', 1.5, 1],
+      ],
+      pump,
+      [pod, pump],
+    ],
+    ['no archived one', [[sensor, 'arm-left', 10]], pump, [{ ...sensor, archived: true }, pump]],
+  ])('%s', (_, placements, device, devices) => {
+    expect(likelyDevice(logOf(placements, { devices }), NOW)).toBe(device);
+  });
+
+  test('nothing when every device is archived', () => {
+    expect(likelyDevice(logOf([], { devices: [{ ...pump, archived: true }] }), NOW)).toBeUndefined();
+  });
+});

@@ -1,0 +1,127 @@
+import type { Records } from '@/lib/rules/log/logbook';
+import { dueAt, isEarly } from '@/lib/rules/log/placements';
+import type { DeviceType, Placement } from '@/lib/rules/log/records';
+import { ZONES } from '@/lib/rules/log/zones';
+import type { Bounds } from '@/lib/rules/time/calendar';
+import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
+
+/** A placement, judged by its own plan against all that came before it. */
+export interface Wear {
+  placement: Placement;
+  device: DeviceType;
+  start: number;
+  end: number | null;
+  /** Time since the zone's previous end: 0 if it was occupied, null for its first use. */
+  zoneRest: number | null;
+  /** Its spot's rest, or its zone's if it has no spot. */
+  restBefore: number | null;
+  /** What that rest runs from. With `neverClosed`, an earlier placement in the zone is still open and past due. */
+  restFrom: 'removal' | 'estimate' | 'neverClosed';
+  rested: boolean;
+  restedByZone: boolean;
+  /** Past twice its plan it is `overlong`, and may be a change that was not logged. */
+  length?: 'early' | 'long' | 'overlong';
+}
+
+interface LastEnd {
+  at: Iso;
+  estimated: boolean;
+}
+
+interface ZoneHistory {
+  any?: LastEnd;
+  /** Of placements that have no spot. */
+  unspotted?: LastEnd;
+  bySpot: Record<string, LastEnd | undefined>;
+  /** When the first of its open placements was due. */
+  openDue?: Iso;
+}
+
+const later = (a?: LastEnd, b?: LastEnd): LastEnd | undefined => (!a || (b && b.at > a.at) ? b : a);
+
+function lengthOf({ wearDays, endEstimated }: Placement, worn: number): Wear['length'] {
+  if (endEstimated) return undefined;
+  if (worn > 2 * wearDays * DAY) return 'overlong';
+  if (worn > (wearDays + 1) * DAY) return 'long';
+  return isEarly(worn, wearDays) ? 'early' : undefined;
+}
+
+function judge(placement: Placement, device: DeviceType, zone: ZoneHistory): Wear {
+  const { placedAt, removedAt, spot, restDays } = placement;
+  const start = Date.parse(placedAt);
+  const end = removedAt === null ? null : Date.parse(removedAt);
+  const own = spot === null ? zone.any : later(zone.bySpot[spot], zone.unspotted);
+  const zoneRest = zone.any ? Math.max(0, start - Date.parse(zone.any.at)) : null;
+  const restBefore = own === zone.any ? zoneRest : own ? Math.max(0, start - Date.parse(own.at)) : null;
+  return {
+    placement,
+    device,
+    start,
+    end,
+    zoneRest,
+    restBefore,
+    restFrom:
+      zone.openDue && zone.openDue < placedAt ? 'neverClosed' : own?.estimated ? 'estimate' : 'removal',
+    rested: restBefore === null || restBefore >= restDays * DAY,
+    restedByZone: zoneRest === null || zoneRest >= restDays * DAY,
+    length: end === null ? undefined : lengthOf(placement, end - start),
+  };
+}
+
+/** The placements that were made or still on in the bounds. */
+export function wearsBetween({ deviceTypes, placements }: Records, bounds: Bounds): Wear[] {
+  const devices = new Map(deviceTypes.map((device) => [device.id, device]));
+  const zones = Object.fromEntries(ZONES.map(({ id }): [string, ZoneHistory] => [id, { bySpot: {} }]));
+  const [from, to] = bounds.map(toIso);
+  const wears: Wear[] = [];
+
+  for (const placement of placements) {
+    const { placedAt, removedAt, spot } = placement;
+    if (placedAt >= to) break;
+    const zone = zones[placement.zoneId];
+    if (removedAt === null || removedAt >= from)
+      wears.push(judge(placement, devices.get(placement.deviceTypeId)!, zone));
+
+    // One never closed ends when due, so a forgotten sensor does not count against its zone for ever.
+    const end = { at: removedAt ?? toIso(dueAt(placement)), estimated: placement.endEstimated };
+    if (removedAt === null && !(zone.openDue && zone.openDue < end.at)) zone.openDue = end.at;
+    zone.any = later(zone.any, end);
+    if (spot === null) zone.unspotted = later(zone.unspotted, end);
+    else zone.bySpot[spot] = later(zone.bySpot[spot], end);
+  }
+  return wears;
+}
+
+function firstStartingFrom(wears: Wear[], instant: number): number {
+  let low = 0;
+  let high = wears.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (wears[middle].start < instant) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Those that start in the bounds. */
+export function sliceWears(wears: Wear[], [start, end]: Bounds): Wear[] {
+  return wears.slice(firstStartingFrom(wears, start), firstStartingFrom(wears, end));
+}
+
+export interface Tally {
+  placements: number;
+  early: number;
+  long: number;
+  withProblem: number;
+  unrested: number;
+}
+
+export function tally(wears: Wear[]): Tally {
+  const counts = { placements: wears.length, early: 0, long: 0, withProblem: 0, unrested: 0 };
+  for (const { length, placement, rested } of wears) {
+    if (length === 'early' || length === 'long') counts[length] += 1;
+    if (placement.problems.length > 0) counts.withProblem += 1;
+    if (!rested) counts.unrested += 1;
+  }
+  return counts;
+}

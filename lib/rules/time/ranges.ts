@@ -1,0 +1,68 @@
+import { type Calendar, type Day, type DayRange, daysEndingOn } from './calendar';
+import { type Iso, toIso } from './instants';
+
+export const RANGE_PRESETS = ['since', '30', '90', 'custom'] as const;
+export type RangePreset = (typeof RANGE_PRESETS)[number];
+
+/** Clinic visits are about three months apart. */
+export const DEFAULT_PRESET = '90';
+
+/** A PDF made this recently was for the coming visit, not the last one. */
+const DAYS_TO_COUNT_AS_PAST = 7;
+
+export type RangeErrors = Partial<Record<keyof DayRange, string>>;
+
+/** A date that is half typed is NaN. An end after today is no error: it means today. */
+export function rangeErrors({ from, to }: DayRange, today: Day): RangeErrors {
+  if (Number.isNaN(from)) return { from: 'Enter a full start date' };
+  if (Number.isNaN(to)) return { to: 'Enter a full end date' };
+  if (from > today) return { from: "The start can't be after today" };
+  return from > to ? { from: "The start can't be after the end" } : {};
+}
+
+export function upToToday({ from, to }: DayRange, today: Day): DayRange {
+  return { from, to: Math.min(to, today) };
+}
+
+/** The day on which "Since …" starts, if there is one. */
+export function lastVisitDay(pdfTimes: Iso[], today: Day, calendar: Calendar): Day | undefined {
+  const past = pdfTimes
+    .map((made) => calendar.dayOf(Date.parse(made)))
+    .filter((day) => day <= today - DAYS_TO_COUNT_AS_PAST);
+  return past.length > 0 ? Math.max(...past) : undefined;
+}
+
+/** Adds a PDF made now, and drops those on which no range can start any more. */
+export function withPdfMade(pdfTimes: Iso[], now: number, calendar: Calendar): Iso[] {
+  const today = calendar.dayOf(now);
+  const earliest = lastVisitDay(pdfTimes, today, calendar) ?? -Infinity;
+  const stillUseful = (made: Iso): boolean => {
+    const day = calendar.dayOf(Date.parse(made));
+    return day >= earliest && day < today;
+  };
+  return [...pdfTimes.filter(stillUseful), toIso(now)];
+}
+
+export interface RangeChoice {
+  preset: RangePreset;
+  /** As chosen or typed, so it may have errors. */
+  dates: DayRange;
+  lastVisit?: Day;
+}
+
+/** A preset that has no dates to give falls back to the default. */
+export function rangeChoice(
+  preset: RangePreset,
+  custom: DayRange | undefined,
+  lastVisit: Day | undefined,
+  today: Day,
+): RangeChoice {
+  const dates = {
+    since: lastVisit === undefined ? undefined : { from: lastVisit, to: today },
+    30: daysEndingOn(today, 30),
+    90: daysEndingOn(today, 90),
+    custom,
+  };
+  const offered = dates[preset] ? preset : DEFAULT_PRESET;
+  return { preset: offered, dates: dates[offered]!, lastVisit };
+}
