@@ -10,16 +10,21 @@ const EXPORTS = 'exports';
 /** With the folders where expo-print and expo-document-picker leave copies. */
 const CACHE_FOLDERS = [EXPORTS, 'Print', 'DocumentPicker'];
 
-/** Not done straight after sharing, because the receiving app may still be reading the file. */
-export function clearExports(): void {
-  for (const name of CACHE_FOLDERS) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
-  }
+let openShares = 0;
+
+function deleteFolder(name: string): void {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
 }
 
-export function emptyExportFile(name: string): File {
-  clearExports();
+/** For launch and erase. Not done straight after sharing or printing, when the file may still be read. */
+export function clearExports(): void {
+  CACHE_FOLDERS.forEach(deleteFolder);
+}
+
+/** Where the next export goes. Earlier ones are deleted, unless a share sheet still has one. */
+export function exportFile(name: string): File {
+  if (openShares === 0) deleteFolder(EXPORTS);
   const folder = new Directory(Paths.cache, EXPORTS);
   folder.create({ idempotent: true });
   return new File(folder, name);
@@ -27,11 +32,21 @@ export function emptyExportFile(name: string): File {
 
 export async function shareFile(file: File, mimeType: string): Promise<Delivery> {
   if (!(await isAvailableAsync())) throw new Refusal("Sharing isn't available on this phone.");
-  return () => shareAsync(file.uri, { mimeType });
+  return async () => {
+    openShares += 1;
+    try {
+      await shareAsync(file.uri, { mimeType });
+    } catch (error) {
+      const isBusy = Object(error).code === 'ERR_SHARING_IN_PROGRESS';
+      throw isBusy ? new Refusal('The last share is still open. Finish or close it first.') : error;
+    } finally {
+      openShares -= 1;
+    }
+  };
 }
 
 export async function prepareFile({ name, mimeType, content, encoding }: FileContent): Promise<Delivery> {
-  const file = emptyExportFile(name);
+  const file = exportFile(name);
   file.write(content, { encoding });
   return shareFile(file, mimeType);
 }

@@ -2,34 +2,38 @@ import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
-import { reportHtml } from '@/lib/report/document';
 import { reportFileName } from '@/lib/report/fileNames';
 import { PAGE_MARGIN, PAPER_SIZES } from '@/lib/report/paper';
+import { reportHtml } from '@/lib/report/document';
 import type { Report } from '@/lib/report/report';
+import type { MarginSource } from '@/lib/report/styles';
 
 import type { Delivery } from './delivery';
-import { emptyExportFile, shareFile } from './exportFiles';
+import { exportFile, shareFile } from './exportFiles';
 import { withTimeLimit } from './timeLimit';
 
-async function makePdf(report: Report): Promise<File> {
-  const file = emptyExportFile(reportFileName(report.summary.range, 'pdf'));
+export const MARGIN_SOURCE: MarginSource = Platform.OS === 'ios' ? 'printer' : 'stylesheet';
+
+async function makePdf(report: Report): Promise<string> {
   const { width, height } = PAPER_SIZES[report.options.paper];
   const margins = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
-  const page =
-    Platform.OS === 'ios'
-      ? { html: reportHtml(report, 'printer'), margins }
-      : { html: reportHtml(report, 'stylesheet'), textZoom: 100 };
-  const { uri } = await withTimeLimit(printToFileAsync({ ...page, width, height }));
-  await new File(uri).move(file);
-  return file;
+  const page = { html: reportHtml(report, MARGIN_SOURCE), width, height };
+  const made = printToFileAsync(
+    MARGIN_SOURCE === 'printer' ? { ...page, margins } : { ...page, textZoom: 100 },
+  );
+  return (await withTimeLimit(made)).uri;
 }
 
 export async function prepareSharedPdf(report: Report): Promise<Delivery> {
-  return shareFile(await makePdf(report), 'application/pdf');
+  const made = new File(await makePdf(report));
+  const file = exportFile(reportFileName(report.summary.range, 'pdf'));
+  await made.move(file, { overwrite: true });
+  return shareFile(file, 'application/pdf');
 }
 
+/** Android's dialog reads the file after the call has returned, so it stays where it was made until the next launch. */
 export async function preparePrintedPdf(report: Report): Promise<Delivery> {
-  const { uri } = await makePdf(report);
+  const uri = await makePdf(report);
   return () =>
     printAsync({ uri }).catch((error: { code?: string }) => {
       // iOS reports a cancelled print dialog as a failure.

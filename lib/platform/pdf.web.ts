@@ -1,17 +1,20 @@
 import { reportHtml } from '@/lib/report/document';
 import type { Report } from '@/lib/report/report';
+import type { MarginSource } from '@/lib/report/styles';
 
 import type { Delivery } from './delivery';
 import { holdExport } from './exportFiles.web';
 import { withTimeLimit } from './timeLimit';
 
+export const MARGIN_SOURCE: MarginSource = 'stylesheet';
+
 /** A browser makes a PDF only through its print dialog, which prints a frame that holds the report. */
 export async function preparePrintedPdf(report: Report): Promise<Delivery> {
   const frame = document.createElement('iframe');
   frame.title = 'Report';
-  frame.inert = true;
-  frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
-  frame.srcdoc = reportHtml(report, 'stylesheet');
+  // Not laid out until it is printed.
+  frame.hidden = true;
+  frame.srcdoc = reportHtml(report, MARGIN_SOURCE);
   holdExport(() => frame.remove());
   const loaded = new Promise((resolve) => frame.addEventListener('load', resolve));
   document.body.append(frame);

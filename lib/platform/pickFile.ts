@@ -9,7 +9,7 @@ export async function withPickedFile<T>(read: (file: BackupFile) => Promise<T>):
   if (!assets) return null;
   const copy = new File(assets[0].uri);
   try {
-    return await read(copy);
+    return await read({ size: copy.size ?? assets[0].size ?? null, bytes: () => copy.bytes() });
   } finally {
     if (copy.exists) copy.delete();
   }

@@ -1,58 +1,102 @@
-import { deviceById, type DeviceDetails, withDevice, withoutDevice } from '@/lib/rules/devices';
-import type { DeviceType, Logbook, Prefs, ZoneSetting } from '@/lib/rules/logbook';
-import { deletePlacement, type Entry, saveEntry } from '@/lib/rules/logging';
-import { Refusal } from '@/lib/rules/refusal';
-import { toIso } from '@/lib/rules/time';
+import * as v from 'valibot';
 
-import type { RangeChoice } from './appState';
-import type { Session, Undo } from './session';
+import { deletePlacement, type DeleteRequest } from '@/lib/rules/log/deleting';
+import {
+  deleteOrArchiveDevice,
+  type DeviceDetails,
+  type DeviceEdit,
+  editDevice,
+  withDevice,
+} from '@/lib/rules/log/devices';
+import type { Logbook } from '@/lib/rules/log/logbook';
+import { type EntryRequest, refuseStale, saveEntry } from '@/lib/rules/log/logging';
+import { cleared, type MarkDetails, withMark } from '@/lib/rules/log/marks';
+import {
+  type DeviceKind,
+  type Prefs,
+  prefsSchema,
+  type SkinMark,
+  type ZoneSetting,
+} from '@/lib/rules/log/records';
+import { withZonesChosen } from '@/lib/rules/log/zoneSettings';
+import { Refusal } from '@/lib/rules/refusal';
+import { toIso } from '@/lib/rules/time/instants';
+
+import type { Edit, Session, Undo } from './session';
+
+/** All that Setup asks for. */
+export interface FirstChoices {
+  devices: DeviceDetails[];
+  zoneSettings: ZoneSetting[];
+  prefs: Partial<Prefs>;
+}
 
 /** All that the user can do to the log. Each rejects if it stored nothing. */
 export interface Actions {
-  addDevices(details: DeviceDetails[]): Promise<Undo>;
-  updateDevice(id: string, patch: Partial<DeviceDetails & Pick<DeviceType, 'archived'>>): Promise<Undo>;
+  setUp(choices: FirstChoices): Promise<Undo>;
+  addDevice(details: DeviceDetails): Promise<Undo>;
   /** `removal` ends the device's open placement in the same write. */
-  deleteDevice(id: string, removal?: Entry): Promise<Undo>;
-  saveEntry(entry: Entry, mayTrim: boolean): Promise<Undo>;
-  deletePlacement(id: string, reopenPrevious: boolean): Promise<Undo>;
+  editDevice(edit: DeviceEdit, removal?: EntryRequest): Promise<Undo>;
+  deleteOrArchiveDevice(id: string): Promise<Undo>;
+  saveEntry(request: EntryRequest): Promise<Undo>;
+  deletePlacement(request: DeleteRequest): Promise<Undo>;
+  /** `original` is the mark as the form found it. */
+  saveMark(details: MarkDetails, original?: SkinMark): Promise<Undo>;
+  clearMark(details: MarkDetails, original: SkinMark): Promise<Undo>;
+  deleteMark(id: string): Promise<Undo>;
   updateZone(zoneId: string, patch: Partial<Omit<ZoneSetting, 'zoneId'>>): Promise<Undo>;
+  chooseZones(kind: DeviceKind, choices: Record<string, boolean>): Promise<Undo>;
   updatePrefs(patch: Partial<Prefs>): Promise<Undo>;
+  /** Takes effect at once, and is remembered if it is valid. */
+  choosePrefs(patch: Partial<Prefs>): Promise<void>;
   restore(logbook: Logbook): Promise<void>;
-  chooseRange(choice: RangeChoice): void;
+  sayClockIsWrong(): void;
 }
 
 export function createActions({ change, replace, store }: Session, newId: () => string): Actions {
+  const adding =
+    (devices: DeviceDetails[]): Edit =>
+    ({ deviceTypes }, now) => ({
+      deviceTypes: devices
+        // A millisecond apart, so that they keep the order in which they were entered.
+        .map((device, index) => ({ id: newId(), ...device, archived: false, createdAt: toIso(now + index) }))
+        .reduce(withDevice, deviceTypes),
+    });
+
+  const changeMark = (details: (now: number) => MarkDetails, original?: SkinMark): Promise<Undo> =>
+    change(({ skinMarks }, now) => {
+      if (original) refuseStale(skinMarks, original);
+      return { skinMarks: withMark(skinMarks, details(now), now) };
+    });
+
+  const updatePrefs: Actions['updatePrefs'] = (patch) =>
+    change(({ prefs }) => ({ prefs: { ...prefs, ...patch } }));
+
   return {
-    addDevices: (details) =>
-      change(({ deviceTypes, prefs }, now) => ({
-        deviceTypes: details
-          // A millisecond apart, so that they keep the order in which they were entered.
-          .map((device, index) => ({
-            id: newId(),
-            ...device,
-            archived: false,
-            createdAt: toIso(now + index),
-          }))
-          .reduce(withDevice, deviceTypes),
-        prefs: { ...prefs, onboarded: true },
-      })),
-
-    updateDevice: (id, patch) =>
-      change(({ deviceTypes }) => ({
-        deviceTypes: withDevice(deviceTypes, { ...deviceById(deviceTypes, id), ...patch }),
-      })),
-
-    deleteDevice: (id, removal) =>
+    setUp: ({ devices, zoneSettings, prefs }) =>
       change((logbook, now) => ({
-        deviceTypes: withoutDevice(logbook, id),
-        placements: removal ? saveEntry(logbook, removal, now, false) : logbook.placements,
+        ...adding(devices)(logbook, now),
+        zoneSettings,
+        prefs: { ...logbook.prefs, ...prefs, onboarded: true },
       })),
 
-    saveEntry: (entry, mayTrim) =>
-      change((logbook, now) => ({ placements: saveEntry(logbook, entry, now, mayTrim) })),
+    addDevice: (details) => change(adding([details])),
 
-    deletePlacement: (id, reopenPrevious) =>
-      change(({ placements }, now) => ({ placements: deletePlacement(placements, id, reopenPrevious, now) })),
+    editDevice: (edit, removal) =>
+      change((logbook, now) => editDevice(removal ? saveEntry(logbook, removal, now) : logbook, edit, now)),
+
+    deleteOrArchiveDevice: (id) => change((logbook) => ({ deviceTypes: deleteOrArchiveDevice(logbook, id) })),
+
+    saveEntry: (request) => change((logbook, now) => saveEntry(logbook, request, now)),
+
+    deletePlacement: (request) => change((logbook, now) => deletePlacement(logbook, request, now)),
+
+    saveMark: (details, original) => changeMark(() => details, original),
+
+    clearMark: (details, original) => changeMark((now) => cleared(details, now), original),
+
+    deleteMark: (id) =>
+      change(({ skinMarks }) => ({ skinMarks: skinMarks.filter((mark) => mark.id !== id) })),
 
     updateZone: (zoneId, patch) =>
       change(({ zoneSettings }) => ({
@@ -61,7 +105,16 @@ export function createActions({ change, replace, store }: Session, newId: () => 
         ),
       })),
 
-    updatePrefs: (patch) => change(({ prefs }) => ({ prefs: { ...prefs, ...patch } })),
+    chooseZones: (kind, choices) =>
+      change(({ zoneSettings }) => ({ zoneSettings: withZonesChosen(zoneSettings, kind, choices) })),
+
+    updatePrefs,
+
+    async choosePrefs(patch) {
+      const { logbook, chosenPrefs } = store.getState();
+      store.setState({ chosenPrefs: { ...chosenPrefs, ...patch } });
+      if (v.safeParse(prefsSchema, { ...logbook.prefs, ...patch }).success) await updatePrefs(patch);
+    },
 
     restore: (logbook) =>
       replace(logbook).catch((error: Error) => {
@@ -69,6 +122,6 @@ export function createActions({ change, replace, store }: Session, newId: () => 
         throw new Refusal('This backup does not fit: a browser stores about 5 MB. Restore it on a phone.');
       }),
 
-    chooseRange: (rangeChoice) => store.setState({ rangeChoice }),
+    sayClockIsWrong: () => store.setState({ clockIsWrong: true }),
   };
 }

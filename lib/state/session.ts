@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Locale } from '@/lib/format/dates';
-import type { Logbook } from '@/lib/rules/logbook';
+import { EMPTY_LOGBOOK, LIST_NAMES, type Logbook, refuseGrowthPastLimits } from '@/lib/rules/log/logbook';
 import { reasonFor, Refusal } from '@/lib/rules/refusal';
+import { NewerFormat } from '@/lib/storage/format';
 import type { Repository } from '@/lib/storage/repository';
 
-import { type AppState, DEFAULT_RANGE, EMPTY_LOGBOOK } from './appState';
+import type { Snapshot } from './snapshot';
 
 export interface Surroundings {
   repository: Repository;
@@ -20,7 +21,7 @@ export type Edit = (logbook: Logbook, now: number) => Partial<Logbook>;
 
 /** Keeps the store and storage in step: one write at a time, and the store changes only after it succeeds. */
 export interface Session {
-  store: StoreApi<AppState>;
+  store: StoreApi<Snapshot>;
   load(): Promise<void>;
   change(edit: Edit): Promise<Undo>;
   /** Null erases everything. */
@@ -34,40 +35,69 @@ export interface Session {
   readRaw(): Promise<Record<string, string | null>>;
 }
 
+/** The lists refer to each other, so none may have changed since. Preferences may, unless they are to be put back. */
+function undoing(before: Logbook, after: Logbook): Edit {
+  return (current) => {
+    const setsPrefs = before.prefs !== after.prefs;
+    if (
+      LIST_NAMES.some((name) => current[name] !== after[name]) ||
+      (setsPrefs && current.prefs !== after.prefs)
+    ) {
+      throw new Refusal("The log has changed since, so this can't be undone.");
+    }
+    return setsPrefs ? before : { ...before, prefs: current.prefs };
+  };
+}
+
 export function createSession({ repository, clock, readLocale }: Surroundings): Session {
-  const store = createStore<AppState>(() => ({
+  const store = createStore<Snapshot>(() => ({
     phase: 'loading',
     damage: '',
+    openElsewhere: false,
     logbook: EMPTY_LOGBOOK,
+    replacements: 0,
+    chosenPrefs: {},
     now: clock(),
     latestSeen: clock(),
+    clockIsWrong: false,
     locale: readLocale(),
-    rangeChoice: DEFAULT_RANGE,
   }));
   const { getState, setState } = store;
 
   let queue: Promise<unknown> = Promise.resolve();
   function enqueue<T>(task: () => Promise<T>): Promise<T> {
-    const result = queue.then(task);
+    const result = queue.then(() => {
+      if (getState().openElsewhere) throw new Refusal('Not saved: the app is open in another tab.');
+      return task();
+    });
     queue = result.catch(() => {});
     return result;
   }
 
-  function setWithClock(state: Partial<AppState>, seenBefore = getState().latestSeen): void {
+  function setWithClock(state: Partial<Snapshot>, seenBefore = getState().latestSeen): void {
     const now = clock();
     setState({ ...state, now, latestSeen: Math.max(now, seenBefore), locale: readLocale(getState().locale) });
     // The user asked for nothing here, and the next tick tries again.
     enqueue(() => repository.saveLatestSeen(getState().latestSeen)).catch(() => {});
   }
 
+  const opened = (logbook: Logbook | null): Partial<Snapshot> => ({
+    phase: 'ready',
+    logbook: logbook ?? EMPTY_LOGBOOK,
+    chosenPrefs: {},
+  });
+
   const load = (): Promise<void> =>
     enqueue(async () => {
       try {
         const { logbook, latestSeen } = await repository.load();
-        setWithClock({ phase: 'ready', logbook: logbook ?? EMPTY_LOGBOOK }, latestSeen);
+        setWithClock(opened(logbook), latestSeen);
       } catch (error) {
-        const damage = reasonFor(error, 'The storage did not answer.');
-        setState({ phase: 'damaged', damage, logbook: EMPTY_LOGBOOK });
+        setState({
+          phase: error instanceof NewerFormat ? 'newer' : 'damaged',
+          damage: reasonFor(error, 'The storage did not answer.'),
+          logbook: EMPTY_LOGBOOK,
+        });
       }
     });
 
@@ -75,23 +105,16 @@ export function createSession({ repository, clock, readLocale }: Surroundings): 
     enqueue(async () => {
       const before = getState().logbook;
       const after = { ...before, ...edit(before, clock()) };
+      refuseGrowthPastLimits(before, after);
       await repository.save(after);
       setWithClock({ logbook: after });
-
-      return async () => {
-        await change(({ placements, deviceTypes }) => {
-          if (placements !== after.placements || deviceTypes !== after.deviceTypes) {
-            throw new Refusal("The log has changed since, so this can't be undone.");
-          }
-          return { placements: before.placements, deviceTypes: before.deviceTypes };
-        });
-      };
+      return async () => void (await change(undoing(before, after)));
     });
 
   const replace = (logbook: Logbook | null): Promise<void> =>
     enqueue(async () => {
       await repository.replace(logbook);
-      setWithClock({ phase: 'ready', logbook: logbook ?? EMPTY_LOGBOOK, rangeChoice: DEFAULT_RANGE }, 0);
+      setWithClock({ ...opened(logbook), replacements: getState().replacements + 1 }, 0);
     });
 
   const trustClock = (): Promise<void> =>

@@ -6,8 +6,8 @@ import { readLocale } from '@/lib/platform/locale';
 import { createRepository } from '@/lib/storage/repository';
 
 import { type Actions, createActions } from './actions';
-import type { AppState } from './appState';
 import { createSession, type Session } from './session';
+import type { Snapshot } from './snapshot';
 
 export const newId: () => string = randomUUID;
 
@@ -19,6 +19,6 @@ export const session: Session = createSession({
 
 export const actions: Actions = createActions(session, newId);
 
-export function useApp<T>(select: (state: AppState) => T): T {
+export function useApp<T>(select: (state: Snapshot) => T): T {
   return useStore(session.store, select);
 }

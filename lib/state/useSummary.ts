@@ -1,20 +1,46 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import { summarize, type Summary } from '@/lib/rules/summary';
+import { forEachList, type Records } from '@/lib/rules/log/logbook';
+import { summarize, type Summary } from '@/lib/rules/stats/summary';
+import { firstError } from '@/lib/rules/log/fields';
+import {
+  DEFAULT_PRESET,
+  lastVisitDay,
+  type RangeChoice,
+  rangeChoice,
+  rangeErrors,
+  upToToday,
+} from '@/lib/rules/time/ranges';
 
-import { rangeOf, todayOf } from './appState';
+import { prefOf, todayOf } from './snapshot';
 import { useApp } from './store';
 
-export function useSummary(): Summary {
-  // One by one, so that typing the report's name, which changes the preferences, recomputes nothing.
-  const deviceTypes = useApp((state) => state.logbook.deviceTypes);
-  const zoneSettings = useApp((state) => state.logbook.zoneSettings);
-  const placements = useApp((state) => state.logbook.placements);
-  const calendar = useApp((state) => state.locale.calendar);
-  const choice = useApp((state) => state.rangeChoice);
+/** Shared by Patterns and Export. */
+export function useRangeChoice(): RangeChoice & { error?: string } {
+  const preset = useApp((state) => prefOf(state, 'rangePreset') ?? DEFAULT_PRESET);
+  const custom = useApp((state) => prefOf(state, 'customRange'));
   const today = useApp(todayOf);
+  const lastVisit = useApp(({ logbook, locale }) =>
+    lastVisitDay(logbook.prefs.pdfTimes ?? [], today, locale.calendar),
+  );
+  const choice = rangeChoice(preset, custom, lastVisit, today);
+  return { ...choice, error: firstError(rangeErrors(choice.dates, today)) };
+}
+
+/** The log without its preferences, so that changing one recomputes nothing. */
+export function useRecords(): Records {
+  return useApp(useShallow(({ logbook }) => forEachList((name) => logbook[name]) as Records));
+}
+
+/** Nothing while the dates are wrong, so that nothing acts on other dates than the fields show. */
+export function useSummary(): Summary | undefined {
+  const records = useRecords();
+  const calendar = useApp((state) => state.locale.calendar);
+  const { dates, error } = useRangeChoice();
+  const { from, to } = upToToday(dates, useApp(todayOf));
   return useMemo(
-    () => summarize({ deviceTypes, zoneSettings, placements }, rangeOf(choice, today), calendar),
-    [deviceTypes, zoneSettings, placements, choice, today, calendar],
+    () => (error ? undefined : summarize(records, { from, to }, calendar)),
+    [records, from, to, error, calendar],
   );
 }

@@ -1,27 +1,44 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-import { type Logbook, MAX_PLACEMENTS } from '@/lib/rules/logbook';
+import { COLLECTIONS, limitText, LIST_NAMES, type Logbook } from '@/lib/rules/log/logbook';
+import { ZONES } from '@/lib/rules/log/zones';
 import { Refusal } from '@/lib/rules/refusal';
-import { toIso } from '@/lib/rules/time';
-import { ZONES } from '@/lib/rules/zones';
+import { toIso } from '@/lib/rules/time/instants';
 
+import { FORMAT_VERSION } from './format';
+import { BETWEEN_RECORDS } from './pages';
 import { assembleLogbook, parseRecords } from './parseLogbook';
 
 export interface BackupFile {
-  size: number;
+  /** iOS may not know it. */
+  size: number | null;
   bytes(): Promise<Uint8Array>;
 }
 
 const FORMAT = 'site-rotation-backup';
-const VERSION = 1;
 export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
 
+/** Brackets and commas: over twice those of the largest backup. Parsing far more would run out of memory. */
+const MAX_VALUES = 1_000_000;
+
+/** With one record on each line. */
 export function writeBackup(logbook: Logbook, now: number): string {
-  const backup = { format: FORMAT, version: VERSION, exportedAt: toIso(now), ...logbook, zones: ZONES };
-  return JSON.stringify(backup, null, 2);
+  const backup = {
+    format: FORMAT,
+    version: FORMAT_VERSION,
+    exportedAt: toIso(now),
+    ...logbook,
+    zones: ZONES,
+  };
+  return JSON.stringify(backup).replace(BETWEEN_RECORDS, ',\n');
+}
+
+function refuseTooLarge(size: number | null): void {
+  if ((size ?? 0) > MAX_BACKUP_BYTES) throw new Refusal('The file is larger than the limit of 50 MB.');
 }
 
 function decode(bytes: Uint8Array): string {
+  refuseTooLarge(bytes.length);
   try {
     return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
   } catch {
@@ -31,8 +48,26 @@ function decode(bytes: Uint8Array): string {
   }
 }
 
+function refuseTooManyValues(text: string): void {
+  // Plain strings are skipped whole. The rest go an escape at a time, since a repeated group can overflow the stack.
+  const outside = /"[^"\\]*"|["[{,]/g;
+  const inside = /\\.|"/g;
+  let values = 0;
+  for (let token = outside.exec(text); token; token = outside.exec(text)) {
+    if (token[0] === '"') {
+      inside.lastIndex = outside.lastIndex;
+      while (inside.exec(text)?.[0].length === 2);
+      outside.lastIndex = inside.lastIndex || text.length;
+    }
+    if (token[0][0] !== '"' && (values += 1) > MAX_VALUES) {
+      throw new Refusal(`The file holds far more records than the limit of ${limitText('placements')}.`);
+    }
+  }
+}
+
 function parseJson(text: string): Record<string, unknown> {
   if (text.trim() === '') throw new Refusal('The file is empty.');
+  refuseTooManyValues(text);
   try {
     return Object(JSON.parse(text));
   } catch {
@@ -46,20 +81,33 @@ function parseJson(text: string): Record<string, unknown> {
 
 /** Checks the whole file, and gives its logbook or a `Refusal` that names the cause. */
 export async function readBackup(file: BackupFile): Promise<Logbook> {
-  if (file.size > MAX_BACKUP_BYTES) throw new Refusal('The file is larger than the limit of 50 MB.');
+  refuseTooLarge(file.size);
   const backup = parseJson(decode(await file.bytes()));
+  const { format, version } = backup;
 
-  if (backup.format !== FORMAT) throw new Refusal('This is not a Site Rotation backup.');
-  if (typeof backup.version === 'number' && backup.version > VERSION) {
+  if (format !== FORMAT) throw new Refusal('This is not a Site Rotation backup.');
+  if (typeof version !== 'number' || !Number.isInteger(version) || version < 1) {
+    throw new Refusal(`The backup's version must be a whole number from 1 to ${FORMAT_VERSION}.`);
+  }
+  if (version > FORMAT_VERSION) {
     throw new Refusal('This backup was made by a newer version of the app. Update the app, then restore it.');
   }
-  if (backup.version !== VERSION) throw new Refusal(`The backup's version must be the number ${VERSION}.`);
-  if (Array.isArray(backup.placements) && backup.placements.length > MAX_PLACEMENTS) {
-    throw new Refusal('The backup holds more than the limit of 20,000 placements.');
-  }
+  const overfull = LIST_NAMES.find(
+    (name) => Array.isArray(backup[name]) && backup[name].length > COLLECTIONS[name].limit,
+  );
+  if (overfull) throw new Refusal(`The backup holds more than the limit of ${limitText(overfull)}.`);
 
-  const logbook = assembleLogbook(parseRecords(backup));
+  const logbook = assembleLogbook(parseRecords(backup), version);
   if (logbook.deviceTypes.length === 0)
     throw new Refusal('The backup holds no device type and no placement.');
   return logbook;
+}
+
+/** How many of the log's placements and skin marks the backup lacks. */
+export function missingFrom(backup: Logbook, logbook: Logbook): { placements: number; skinMarks: number } {
+  function missing(name: 'placements' | 'skinMarks'): number {
+    const ids = new Set(backup[name].map(({ id }) => id));
+    return logbook[name].filter(({ id }) => !ids.has(id)).length;
+  }
+  return { placements: missing('placements'), skinMarks: missing('skinMarks') };
 }

@@ -4,6 +4,8 @@ import { Refusal } from '@/lib/rules/refusal';
 
 import type { KeyValueStore } from './keyValueStore';
 
+export type Values = Map<string, string>;
+
 /** New values by key; null removes the key. */
 export type Changes = Map<string, string | null>;
 
@@ -12,16 +14,19 @@ export type Changes = Map<string, string | null>;
  * journal key then commits them, and the real keys follow. A read finishes what was cut off.
  */
 export interface Journal {
-  read(): Promise<Map<string, string>>;
+  /** `vet` sees the values before anything is written, and throws to leave them untouched. */
+  read(vet: (values: Values) => void): Promise<Values>;
   /** Resolves if the next launch will find the changes, and rejects if it will not. */
   commit(changes: Changes): Promise<void>;
   /** Commits, and removes every key that the changes do not name. */
   commitOnly(changes: Changes): Promise<void>;
+  removeAll(): Promise<void>;
 }
 
 export const JOURNAL_KEY = 'journal.v1';
 
 const temporaryKey = (key: string): string => `${key}.tmp`;
+const isTemporary = (key: string): boolean => key.endsWith('.tmp');
 
 // Holds the room that moving one value needs, so that a full store refuses before the commit and not after.
 const RESERVE_KEY = temporaryKey('journal.v1.reserve');
@@ -29,7 +34,7 @@ const RESERVE_KEY = temporaryKey('journal.v1.reserve');
 /** The journal lists the length of each new value, which shows up a temporary key that was lost. */
 const journalSchema = v.pipe(v.string(), v.parseJson(), v.record(v.string(), v.nullable(v.number())));
 
-function committedChanges(values: Map<string, string>): Changes {
+function committedChanges(values: Values): Changes {
   const lengths = v.safeParse(journalSchema, values.get(JOURNAL_KEY));
   if (!lengths.success) throw new Refusal(`"${JOURNAL_KEY}" is not readable.`);
   const changes: Changes = new Map();
@@ -41,6 +46,17 @@ function committedChanges(values: Map<string, string>): Changes {
     changes.set(key, value);
   }
   return changes;
+}
+
+/** The values as they will be once the journal is finished. */
+export function settledValues(stored: Values): Values {
+  const values = new Map([...stored].filter(([key]) => key !== JOURNAL_KEY && !isTemporary(key)));
+  if (stored.has(JOURNAL_KEY)) {
+    committedChanges(stored).forEach((value, key) =>
+      value === null ? values.delete(key) : values.set(key, value),
+    );
+  }
+  return values;
 }
 
 export function createJournal(store: KeyValueStore, listKeys: () => Promise<string[]>): Journal {
@@ -70,17 +86,17 @@ export function createJournal(store: KeyValueStore, listKeys: () => Promise<stri
     removal(JOURNAL_KEY),
   ];
 
-  async function read(): Promise<Map<string, string>> {
+  async function read(vet: (values: Values) => void): Promise<Values> {
     await finish();
     const keys = await listKeys();
-    const values = new Map<string, string>();
-    for (const [key, value] of await store.multiGet(keys)) if (value !== null) values.set(key, value);
+    const stored: Values = new Map();
+    for (const [key, value] of await store.multiGet(keys)) if (value !== null) stored.set(key, value);
 
-    const changes = values.has(JOURNAL_KEY) ? committedChanges(values) : undefined;
-    const leftovers = keys.filter((key) => key.endsWith('.tmp'));
-    for (const key of [JOURNAL_KEY, ...leftovers]) values.delete(key);
-    changes?.forEach((value, key) => (value === null ? values.delete(key) : values.set(key, value)));
-    await finishOrDefer([...(changes ? applySteps(changes) : []), ...leftovers.map(removal)]);
+    vet(stored);
+    const values = settledValues(stored);
+    vet(values);
+    const unfinished = stored.has(JOURNAL_KEY) ? applySteps(committedChanges(stored)) : [];
+    await finishOrDefer([...unfinished, ...keys.filter(isTemporary).map(removal)]);
     return values;
   }
 
@@ -115,5 +131,17 @@ export function createJournal(store: KeyValueStore, listKeys: () => Promise<stri
     await commit(new Map([...removals.map((key): [string, null] => [key, null]), ...changes]));
   }
 
-  return { read, commit, commitOnly };
+  async function removeAll(): Promise<void> {
+    try {
+      await commitOnly(new Map());
+    } catch {
+      // Full storage has no room even for the journal. Cut off, this leaves a log that reads as damaged.
+      for (const key of await listKeys()) {
+        await store.removeItem(key);
+        steps = [];
+      }
+    }
+  }
+
+  return { read, commit, commitOnly, removeAll };
 }

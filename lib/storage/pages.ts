@@ -1,16 +1,20 @@
 import { Refusal } from '@/lib/rules/refusal';
 
-import type { Changes } from './journal';
+import type { Changes, Values } from './journal';
 
 /**
  * A list is stored in pages. This many of the longest records stay under 1 MB, half of what Android
- * can read back, and a save rewrites one page however long the log is. A full page is always
+ * can read back, and logging rewrites only the last pages however long the log is. A full page is always
  * followed by another, even an empty one, so a missing page is noticed.
  */
-const PAGE_LENGTH = 250;
+export const PAGE_LENGTH = 250;
+
+/** A comma between two records. None inside a string matches, since a quote there is escaped or ends it. */
+export const BETWEEN_RECORDS = /,(?=\{"\w)/g;
 
 export type Pages = readonly (readonly unknown[])[];
 
+/** The "v1" is part of the name. The format's version is under a key of its own. */
 export function pageKey(name: string, page = 0): string {
   return page === 0 ? `${name}.v1` : `${name}.v1.${page}`;
 }
@@ -21,7 +25,7 @@ export function paginate(records: readonly unknown[]): Pages {
   );
 }
 
-export function readJson(values: Map<string, string>, key: string): unknown {
+export function readJson(values: Values, key: string): unknown {
   const text = values.get(key);
   if (text === undefined) throw new Refusal(`"${key}" is missing.`);
   try {
@@ -31,7 +35,7 @@ export function readJson(values: Map<string, string>, key: string): unknown {
   }
 }
 
-export function readPages(values: Map<string, string>, name: string): unknown[] {
+export function readPages(values: Values, name: string): unknown[] {
   const records: unknown[] = [];
   for (let page = 0; ; page += 1) {
     const key = pageKey(name, page);

@@ -1,9 +1,10 @@
-import { readFileSync } from 'node:fs';
+import { isDeepStrictEqual } from 'node:util';
 import { describe, expect, test, vi } from 'vitest';
 
 import { DATABASE_SIZE_MB } from '@/app.config';
 import { simulateLog } from '@/bench/simulate';
-import { ZONES } from '@/lib/rules/zones';
+import { EMPTY_LOGBOOK } from '@/lib/rules/log/logbook';
+import { ZONES } from '@/lib/rules/log/zones';
 import { launch, launchWith, relaunch } from '@/test/support/launch';
 import { caseLog, entryAt, logOf, NOW, pump } from '@/test/support/logs';
 
@@ -30,7 +31,7 @@ function limitedStore(capacity, error = new Error('database or disk is full')) {
   return store;
 }
 
-const nextEntry = (log) => entryAt(0, { deviceTypeId: log.deviceTypes[0].id });
+const nextEntry = (log) => ({ entry: entryAt(0, { deviceTypeId: log.deviceTypes[0].id }) });
 
 describe("within Android's limits", () => {
   test.each([
@@ -41,25 +42,25 @@ describe("within Android's limits", () => {
     const app = await launch(limitedStore(DATABASE_SIZE_MB * 2 ** 20));
     await app.actions.restore(simulateLog({ count, seed: 1, now: NOW, note }));
     await app.actions.restore(simulateLog({ count, seed: 2, now: NOW, note }));
-    await app.actions.saveEntry(nextEntry(app.state().logbook), false);
+    await app.actions.saveEntry(nextEntry(app.state().logbook));
 
     const { logbook } = (await launch(app.storage)).state();
     expect(logbook.placements).toHaveLength(count + 1);
-    expect(JSON.stringify(logbook) === JSON.stringify(app.state().logbook)).toBe(true);
+    expect(isDeepStrictEqual(logbook, app.state().logbook)).toBe(true);
   });
 });
 
-test('a save writes one page, however long the log is', async () => {
+test('a new placement writes only the last page, however long the log is', async () => {
   const app = await launchWith(simulateLog({ count: 1600, seed: 1, now: NOW }));
   const setItem = vi.spyOn(app.storage, 'setItem');
-  await app.actions.saveEntry(nextEntry(app.state().logbook), false);
-  const pages = setItem.mock.calls.map(([key]) => key).filter((key) => key.startsWith('placements'));
+  await app.actions.saveEntry(nextEntry(app.state().logbook));
+  const pages = setItem.mock.calls.map(([key]) => key).filter((key) => !/^(journal|clock)/.test(key));
   expect(pages).toEqual(['placements.v1.6.tmp', 'placements.v1.6']);
 });
 
 test("whatever a browser's quota, a restore either fits or is refused with that reason, and the log stays usable", async () => {
   const outcomes = new Set();
-  for (let capacity = 150_000; capacity < 330_000; capacity += 10_000) {
+  for (let capacity = 150_000; capacity < 450_000; capacity += 20_000) {
     const app = await launch(limitedStore(capacity, new DOMException('', 'QuotaExceededError')));
     const refusal = await app.actions
       .restore(simulateLog({ count: 600, seed: 1, now: NOW }))
@@ -80,6 +81,11 @@ describe('damaged storage', () => {
     ['placements.v1', '[]', '"placements.v1" has lost records.'],
     ['deviceTypes.v1', undefined, '"deviceTypes.v1" is missing.'],
     ['deviceTypes.v1', '[]', 'has an unknown device type'],
+    ['placements.v1.2', '{}', '"placements.v1.2" is not a page of records.'],
+    ['placements.v1.2', JSON.stringify(Array(251).fill(0)), '"placements.v1.2" is not a page of records.'],
+    ['skinMarks.v1', undefined, '"skinMarks.v1" is missing.'],
+    ['format.v1', undefined, '"format.v1" is missing or not readable.'],
+    ['format.v1', '{"version":2}', '"format.v1" is missing or not readable.'],
     ['prefs.v1', '{}', 'prefs.orientation is missing.'],
     ['journal.v1', '{', '"journal.v1" is not readable.'],
     ['journal.v1', '{"placements.v1":12}', 'The last change to "placements.v1" is missing.'],
@@ -90,7 +96,7 @@ describe('damaged storage', () => {
 
     const app = await relaunch({ storage });
     expect(app.state()).toMatchObject({ phase: 'damaged', damage: expect.stringContaining(damage) });
-    await expect(app.actions.addDevices([pump])).rejects.toThrow('nothing can be saved');
+    await expect(app.actions.addDevice(pump)).rejects.toThrow('nothing can be saved');
     app.session.tick();
     expect(await app.session.readRaw()).toEqual(Object.fromEntries(storage.values));
 
@@ -122,26 +128,38 @@ describe('damaged storage', () => {
 
 test('zones are seeded with the first device, and refreshed when the figure has changed', async () => {
   const app = await launch();
-  await app.actions.addDevices([pump]);
+  await app.actions.addDevice(pump);
   expect(JSON.parse(app.storage.values.get('zones.v1'))).toEqual(ZONES);
   app.storage.values.set('zones.v1', JSON.stringify([{ ...ZONES[0], path: 'M0 0Z' }]));
   expect(JSON.parse((await relaunch(app)).storage.values.get('zones.v1'))).toEqual(ZONES);
 });
 
 test("another app's keys are neither read nor erased", async () => {
-  const app = await launch(createMemoryStore([['theme', 'dark']]));
+  const app = await launch(createMemoryStore([['my.prefs.v1', 'dark']]));
   await app.actions.restore(logOf());
   await app.session.replace(null);
   await app.idle();
-  expect([...app.storage.values]).toEqual([['theme', 'dark']]);
+  expect([...app.storage.values]).toEqual([['my.prefs.v1', 'dark']]);
 });
 
-test('what release 1.0.0 stored opens whole', async () => {
-  const fixture = (name) => JSON.parse(readFileSync(`test/stored/1.0.0-${name}.json`, 'utf8'));
-  const { logbook, latestSeen } = (
-    await launch(createMemoryStore(Object.entries(fixture('keys'))), () => 0)
-  ).state();
-  const { deviceTypes, zoneSettings, placements, prefs } = fixture('backup');
-  expect(logbook).toEqual({ deviceTypes, zoneSettings, placements, prefs });
-  expect([placements.length, latestSeen]).toEqual([261, NOW]);
+test('erase works on storage that is too full to take any write', async () => {
+  const app = await launchWith(caseLog('failing-sites'));
+  app.storage.setItem = () => Promise.reject(new Error('database or disk is full'));
+  await app.session.replace(null);
+  expect([app.storage.values.size, (await relaunch(app)).state().logbook]).toEqual([0, EMPTY_LOGBOOK]);
+});
+
+test('a launch with nothing to upgrade writes only the clock', async () => {
+  const storage = createMemoryStore((await launchWith(caseLog('failing-sites'))).storage.values);
+  const setItem = vi.spyOn(storage, 'setItem');
+  await launch(storage);
+  expect(setItem.mock.calls).toEqual([['clock.v1', String(NOW)]]);
+});
+
+test('the raw data has null for a key that cannot be read', async () => {
+  const app = await launchWith(logOf());
+  const { multiGet } = app.storage;
+  app.storage.multiGet = (keys) =>
+    keys.includes('prefs.v1') ? Promise.reject(new Error('disk')) : multiGet(keys);
+  expect(await app.session.readRaw()).toMatchObject({ 'prefs.v1': null, 'placements.v1': '[]' });
 });

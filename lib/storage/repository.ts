@@ -1,8 +1,9 @@
-import type { Logbook } from '@/lib/rules/logbook';
+import { LIST_NAMES, type Logbook, type ParsedLogbook } from '@/lib/rules/log/logbook';
+import { ZONES } from '@/lib/rules/log/zones';
 import { Refusal } from '@/lib/rules/refusal';
-import { ZONES } from '@/lib/rules/zones';
 
-import { type Changes, createJournal } from './journal';
+import { CURRENT_FORMAT, type Format, FORMAT_KEY, formatOf, refuseNewerFormat } from './format';
+import { type Changes, createJournal, type Values } from './journal';
 import type { KeyValueStore } from './keyValueStore';
 import { addPageChanges, pageKey, paginate, readJson, readPages } from './pages';
 import { assembleLogbook, parseRecords } from './parseLogbook';
@@ -15,6 +16,7 @@ export interface Loaded {
 
 /** Each write is all or nothing, and throws if it is nothing. Calls must not overlap. */
 export interface Repository {
+  /** Also brings an older format up to date. */
   load(): Promise<Loaded>;
   /** Writes the collections that differ from what is stored. Refused until a load has succeeded. */
   save(logbook: Logbook): Promise<void>;
@@ -25,23 +27,39 @@ export interface Repository {
   readRaw(): Promise<Record<string, string | null>>;
 }
 
-const LISTS = ['deviceTypes', 'zoneSettings', 'placements'] as const;
+interface Stored {
+  format: Format;
+  records: ParsedLogbook;
+}
+
 const PREFS_KEY = pageKey('prefs');
 const ZONES_KEY = pageKey('zones');
 const CLOCK_KEY = pageKey('clock');
 
 // A browser may share its storage with other apps that were served from the same address.
-const OWN_KEY = /^(deviceTypes|zoneSettings|placements|prefs|zones|clock|journal)\.v\d/;
+const OWN_KEY = new RegExp(`^(${LIST_NAMES.join('|')}|prefs|zones|clock|format|journal)\\.v\\d`);
 
-function changesBetween(before: Logbook | null, after: Logbook): Changes {
+function changesBetween(before: Stored | null, after: Logbook): Changes {
   const changes: Changes = new Map();
-  for (const name of LISTS) {
-    if (before?.[name] === after[name]) continue;
-    addPageChanges(changes, name, before ? paginate(before[name]) : [], paginate(after[name]));
+  for (const name of LIST_NAMES) {
+    const old = before?.format.lists.includes(name) ? before.records[name] : undefined;
+    if (old !== after[name]) addPageChanges(changes, name, old ? paginate(old) : [], paginate(after[name]));
   }
-  if (before?.prefs !== after.prefs) changes.set(PREFS_KEY, JSON.stringify(after.prefs));
+  if (before?.records.prefs !== after.prefs) changes.set(PREFS_KEY, JSON.stringify(after.prefs));
+  const format = JSON.stringify(CURRENT_FORMAT);
+  if (JSON.stringify(before?.format) !== format) changes.set(FORMAT_KEY, format);
   if (!before) changes.set(ZONES_KEY, JSON.stringify(ZONES));
   return changes;
+}
+
+function readStored(values: Values): Stored {
+  const format = formatOf(values);
+  if (!format) throw new Refusal(`"${FORMAT_KEY}" is missing or not readable.`);
+  const lists = format.lists.map((name) => [name, readPages(values, name)]);
+  return {
+    format,
+    records: parseRecords({ ...Object.fromEntries(lists), prefs: readJson(values, PREFS_KEY) }),
+  };
 }
 
 export function createRepository(store: KeyValueStore): Repository {
@@ -49,7 +67,7 @@ export function createRepository(store: KeyValueStore): Repository {
     (await store.getAllKeys()).filter((key) => OWN_KEY.test(key));
   const journal = createJournal(store, ownKeys);
   /** What storage holds: null for nothing, undefined while that is not known. */
-  let stored: Logbook | null | undefined;
+  let stored: Stored | null | undefined;
   let lastLoadFailed = false;
 
   async function load(): Promise<Loaded> {
@@ -58,25 +76,18 @@ export function createRepository(store: KeyValueStore): Repository {
     lastLoadFailed = true;
     stored = undefined;
 
-    const values = await journal.read();
+    const values = await journal.read(refuseNewerFormat);
     const latestSeen = Number(values.get(CLOCK_KEY)) || 0;
     values.delete(CLOCK_KEY);
-    const records =
-      values.size === 0 && !emptyIsDamage
-        ? null
-        : parseRecords({
-            ...Object.fromEntries(LISTS.map((name) => [name, readPages(values, name)])),
-            prefs: readJson(values, PREFS_KEY),
-          });
-    const logbook = records && assembleLogbook(records);
-
-    const figure = JSON.stringify(ZONES);
-    if (logbook && values.get(ZONES_KEY) !== figure) {
-      // The app draws from its own figure, so a refresh that fails can wait for the next launch.
-      await store.setItem(ZONES_KEY, figure).catch(() => {});
-    }
-    stored = records;
+    const found = values.size === 0 && !emptyIsDamage ? null : readStored(values);
+    const logbook = found && assembleLogbook(found.records, found.format.version);
+    stored = found;
     lastLoadFailed = false;
+
+    // The log opens even if storage is too full for these: the next save or launch tries again.
+    if (logbook) await save(logbook).catch(() => {});
+    const figure = JSON.stringify(ZONES);
+    if (logbook && values.get(ZONES_KEY) !== figure) await store.setItem(ZONES_KEY, figure).catch(() => {});
     return { logbook, latestSeen };
   }
 
@@ -84,14 +95,14 @@ export function createRepository(store: KeyValueStore): Repository {
     if (stored === undefined) throw new Refusal("The log couldn't be read, so nothing can be saved to it.");
     const changes = changesBetween(stored, logbook);
     if (changes.size > 0) await journal.commit(changes);
-    stored = logbook;
+    stored = { format: CURRENT_FORMAT, records: logbook };
   }
 
   async function replace(logbook: Logbook | null): Promise<void> {
     // An earlier change is finished first if it can be, so that failing here leaves it whole.
-    if (stored === undefined) await journal.read().catch(() => {});
-    await journal.commitOnly(logbook ? changesBetween(null, logbook) : new Map());
-    stored = logbook;
+    if (stored === undefined) await journal.read(refuseNewerFormat).catch(() => {});
+    await (logbook ? journal.commitOnly(changesBetween(null, logbook)) : journal.removeAll());
+    stored = logbook && { format: CURRENT_FORMAT, records: logbook };
     lastLoadFailed = false;
   }
 

@@ -1,0 +1,34 @@
+import type { Locale } from '@/lib/format/dates';
+import type { Logbook } from '@/lib/rules/log/logbook';
+import type { Prefs } from '@/lib/rules/log/records';
+import type { Day } from '@/lib/rules/time/calendar';
+
+/** All that the screens draw from. */
+export interface Snapshot {
+  /** `newer` is a log in a format that this version does not know. */
+  phase: 'loading' | 'ready' | 'damaged' | 'newer';
+  /** Why the log could not be read. */
+  damage: string;
+  /** Another browser tab has taken over, so this one writes nothing. */
+  openElsewhere: boolean;
+  logbook: Logbook;
+  /** How often the whole log has been replaced since launch, for screens that hold choices about the old one. */
+  replacements: number;
+  /** The range and report options as they stand on screen, which hold even if they are wrong or can't be stored. */
+  chosenPrefs: Partial<Prefs>;
+  /** The clock, as of the last tick or action. */
+  now: number;
+  /** The later of the clock and any time seen before. Statuses use it, so a clock set back undoes no rest. */
+  latestSeen: number;
+  /** The user has said since launch that the clock is wrong. */
+  clockIsWrong: boolean;
+  locale: Locale;
+}
+
+export function todayOf({ locale, now }: Snapshot): Day {
+  return locale.calendar.dayOf(now);
+}
+
+export function prefOf<Key extends keyof Prefs>({ logbook, chosenPrefs }: Snapshot, key: Key): Prefs[Key] {
+  return key in chosenPrefs ? (chosenPrefs as Prefs)[key] : logbook.prefs[key];
+}

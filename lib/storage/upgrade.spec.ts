@@ -1,0 +1,147 @@
+import { readFileSync } from 'node:fs';
+import { describe, expect, test } from 'vitest';
+
+import { firstFormatValues } from '@/bench/firstFormat';
+import { summarize } from '@/lib/rules/stats/summary';
+import { daysEndingOn } from '@/lib/rules/time/calendar';
+import { launch, launchWith, relaunch } from '@/test/support/launch';
+import { ago, fileOf, logOf, newYork, NOW, pump, sensor, TODAY } from '@/test/support/logs';
+
+import { readBackup, writeBackup } from './backup';
+import { FORMAT_1 } from './format';
+import { settledValues } from './journal';
+import { createMemoryStore } from './memoryStore';
+
+const fixture = (name) => readFileSync(`test/stored/${name}.json`, 'utf8');
+const storeOf = (release) => createMemoryStore(Object.entries(JSON.parse(fixture(`${release}-keys`))));
+const scores = (log) =>
+  [30, 90, 365].map((days) => summarize(log, daysEndingOn(TODAY, days), newYork).score.value);
+
+describe.each([
+  ['1.0.0', 261, [63, 75, 75]],
+  ['1.1.0', 261, [72, 75, 81]],
+])('what release %s stored', (release, count, released) => {
+  const {
+    deviceTypes,
+    zoneSettings,
+    placements,
+    prefs,
+    skinMarks = [],
+  } = JSON.parse(fixture(`${release}-backup`));
+
+  test('opens and restores whole, with the scores that it gave', async () => {
+    const { logbook, latestSeen } = (await launch(storeOf(release), () => 0)).state();
+    expect(logbook).toMatchObject({ deviceTypes, placements, prefs, skinMarks });
+    expect(logbook.zoneSettings.slice(0, zoneSettings.length)).toEqual(zoneSettings);
+    expect([placements.length, latestSeen, scores(logbook)]).toEqual([count, NOW, released]);
+    expect(await readBackup(fileOf(fixture(`${release}-backup`)))).toEqual(logbook);
+  });
+});
+
+test.each([
+  ['fails once', 1],
+  ['is cut off', Infinity],
+])('an upgrade that %s at each write leaves format 1 or format 2, whole', async (_, count) => {
+  const first = storeOf('1.0.0').values;
+  const upgraded = await launch(storeOf('1.0.0'));
+  const data = (values) =>
+    new Map([...settledValues(values)].filter(([key]) => !/^(zones|clock)\./.test(key)));
+  const found = new Set();
+  for (let step = 0; ; step += 1) {
+    const storage = storeOf('1.0.0');
+    storage.failWrites({ after: step, count });
+    const app = await launch(storage);
+    if (storage.failedWrites === 0) break;
+    expect(app.state().logbook).toEqual(upgraded.state().logbook);
+
+    const isUpgraded = data(storage.values).has('format.v1');
+    found.add(isUpgraded);
+    expect(data(storage.values)).toEqual(data(isUpgraded ? upgraded.storage.values : first));
+    expect((await relaunch(app)).storage.values).toEqual(upgraded.storage.values);
+
+    // The next save finishes it.
+    storage.failWrites({ count: 0 });
+    await app.actions.updatePrefs({ trackSpots: true });
+    expect(JSON.parse(storage.values.get('format.v1')).version).toBe(2);
+    expect((await relaunch(app)).state().logbook).toEqual(app.state().logbook);
+  }
+  expect(found).toEqual(new Set([false, true]));
+});
+
+test('a 1.0.0 store with a committed but unfinished journal opens with that change in it', async () => {
+  const storage = storeOf('1.0.0');
+  const page = JSON.parse(storage.values.get('placements.v1.1'));
+  page.at(-1).note = 'committed';
+  storage.values.set('placements.v1.1.tmp', JSON.stringify(page));
+  storage.values.set('journal.v1', JSON.stringify({ 'placements.v1.1': JSON.stringify(page).length }));
+  expect((await relaunch(await launch(storage))).state().logbook.placements.at(-1)).toMatchObject({
+    note: 'committed',
+    restDays: 21,
+  });
+});
+
+test('the plan that an upgrade gives is stored, so later settings do not move it', async () => {
+  const app = await launch(createMemoryStore(firstFormatValues(logOf([[pump, 'arm-left', 5, 2]]))));
+  app.storage.values.set('deviceTypes.v1', JSON.stringify([{ ...pump, restDays: 21 }]));
+  expect((await relaunch(app)).state().logbook.placements[0].restDays).toBe(14);
+});
+
+describe("the lines that 1.0.0's chips wrote", () => {
+  const log = logOf([
+    [pump, 'arm-left', 30, 27, 'Fell off\r\nLump\nSore\nBled\nItchy'],
+    [pump, 'arm-left', 20, 17, 'Lump'],
+    [pump, 'arm-right', 9, 6, 'Bled a lot\nlump\nNo Lump'],
+    [sensor, 'chest-left', 1, null, 'Lump\nSore'],
+  ]);
+  const asBackup = (version) =>
+    readBackup(fileOf(JSON.stringify({ ...JSON.parse(writeBackup(log, NOW)), version })));
+
+  test('become problems and a mark, alike at launch and on restore, and only once', async () => {
+    const app = await launch(createMemoryStore(firstFormatValues(log)));
+    const { logbook } = app.state();
+    expect(logbook.placements.map(({ problems }) => problems)).toEqual([
+      ['fellOff', 'painful', 'bled'],
+      [],
+      [],
+      [],
+    ]);
+    expect(logbook.placements.map(({ note }) => note)).toEqual(log.placements.map(({ note }) => note));
+    expect(logbook.skinMarks).toMatchObject([
+      { kind: 'lump', zoneId: 'arm-left', spot: null, avoidUntil: null, placementId: 'p0' },
+    ]);
+    expect(ago(logbook.skinMarks[0].notedAt)).toBe(27);
+    expect([await asBackup(1), (await relaunch(app)).state().logbook]).toEqual([logbook, logbook]);
+  });
+
+  test('are only text in format 2', async () => {
+    expect(await asBackup(2)).toEqual(log);
+  });
+});
+
+test('devices of 1.0.0 that share a name are told apart', async () => {
+  const app = await launch(
+    createMemoryStore(firstFormatValues(logOf([], { devices: [sensor, { ...sensor, id: 'twin' }] }))),
+  );
+  expect(app.state().logbook.deviceTypes.map(({ name }) => name)).toEqual(['Sensor', 'Sensor 2']);
+});
+
+test('a list that the stored format does not name is empty, and is then stored', async () => {
+  const { storage } = await launchWith(logOf([[pump, 'arm-left', 1]]));
+  storage.values.delete('skinMarks.v1');
+  storage.values.set('format.v1', JSON.stringify({ ...FORMAT_1, version: 2 }));
+  const app = await relaunch({ storage });
+  expect([app.state().phase, app.storage.values.get('skinMarks.v1')]).toEqual(['ready', '[]']);
+});
+
+test.each([
+  ['stored', { 'format.v1': '{"version":3}', 'journal.v1': 'of a new kind', 'placements.v1.tmp': '[]' }],
+  ['committed', { 'format.v1.tmp': '{"version":3}', 'journal.v1': '{"format.v1":13}' }],
+])('data that a newer version has %s is left untouched', async (_, keys) => {
+  const values = new Map([...(await launchWith(logOf())).storage.values, ...Object.entries(keys)]);
+  const app = await launch(createMemoryStore(values), () => NOW + 1);
+  await expect(app.actions.addDevice(pump)).rejects.toThrow('nothing can be saved');
+  app.session.tick();
+  await app.idle();
+  expect([app.state().phase, app.storage.values]).toEqual(['newer', values]);
+  expect(app.state().damage).toContain('newer version');
+});
