@@ -1,30 +1,31 @@
 import { SIDE_NAMES } from '@/lib/format/words';
-import type { BodyView, Orientation } from '@/lib/rules/logbook';
-import { type Zone, ZONES } from '@/lib/rules/zones';
-import { color } from '@/lib/theme';
+import type { Orientation } from '@/lib/rules/log/records';
+import {
+  type BodyView,
+  type Box,
+  OUTLINE,
+  type Point,
+  type Spot,
+  type Zone,
+  ZONES,
+} from '@/lib/rules/log/zones';
+import type { Palette } from '@/lib/theme';
 
-import { type PathMark, round } from './marks';
-import outline from './outline.json';
+import { type DrawnPath, round } from './drawing';
 
 export const FIGURE_WIDTH = 100;
 export const FIGURE_HEIGHT = 200;
 
-/** Clinical charts show the front as seen facing the wearer, and the back as seen from behind. */
-export type Viewpoint = Orientation | 'clinical';
+/** Clinical charts draw the wearer as someone else sees them, so the report does too. */
+export const CLINICAL: Orientation = 'caregiver';
 
-export interface Box {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
-
+/** A zone as it is drawn in one orientation. */
 export interface ZoneShape {
   zone: Zone;
   path: string;
-  center: { x: number; y: number };
-  /** Where a touch counts as this zone: larger than the shape, and clear of every other target. */
+  center: Point;
   target: Box;
+  spots: Spot[];
   /** Too slim for a label of more than two digits. */
   narrow: boolean;
 }
@@ -37,52 +38,54 @@ export interface Figure {
   sides: [atLeft: string, atRight: string];
 }
 
-/** For the wearer's left, as drawn. The slimmest is 18 units, which is 44 points at 2.45 points a unit. */
-const LEFT_TARGETS: Record<string, Box> = {
-  chest: { x: 26, y: 36, width: 24, height: 27 },
-  'abdomen-upper': { x: 24, y: 65, width: 26, height: 27 },
-  'abdomen-lower': { x: 22, y: 92, width: 28, height: 28 },
-  'thigh-front': { x: 32, y: 128, width: 18, height: 49 },
-  'thigh-outer': { x: 14, y: 126, width: 18, height: 51 },
-  arm: { x: 4, y: 45, width: 25, height: 36 },
-  'lower-back': { x: 22, y: 81, width: 28, height: 23 },
-  buttock: { x: 19, y: 104, width: 31, height: 26 },
-};
-
 const mirrorX = (x: number): number => round(FIGURE_WIDTH - x);
-
-const mirrorBox = (box: Box): Box => ({ ...box, x: mirrorX(box.x + box.width) });
 
 // A transform would flip the labels too. Zone paths hold only absolute "x y" pairs.
 const mirrorPath = (path: string): string =>
   path.replace(/([\d.]+) ([\d.]+)/g, (_, x, y) => `${mirrorX(Number(x))} ${y}`);
 
 function shapeOf(zone: Zone, mirrored: boolean): ZoneShape {
-  const leftTarget = LEFT_TARGETS[zone.id.replace(`-${zone.side}`, '')];
-  const drawnAtLeft = (zone.side === 'left') !== mirrored;
+  const { path, centroid, target, spots } = zone;
+  const place = <T extends Point>(point: T): T => (mirrored ? { ...point, x: mirrorX(point.x) } : point);
   return {
     zone,
-    path: mirrored ? mirrorPath(zone.path) : zone.path,
-    center: mirrored ? { x: mirrorX(zone.centroid.x), y: zone.centroid.y } : zone.centroid,
-    target: drawnAtLeft ? leftTarget : mirrorBox(leftTarget),
-    narrow: zone.region === 'thigh' || zone.region === 'arm',
+    path: mirrored ? mirrorPath(path) : path,
+    center: place(centroid),
+    target: mirrored ? { ...target, x: mirrorX(target.x + target.width) } : target,
+    spots: spots.map(place),
+    // A slim zone has its spots in one line.
+    narrow: spots.length < 4,
   };
 }
 
-/** The one geometry behind the Body screen, its touch targets, the heatmaps and the PDF. */
-export function figureFor(view: BodyView, viewpoint: Viewpoint): Figure {
-  const mirrored = viewpoint === 'mirror' || (viewpoint === 'clinical' && view === 'front');
-  return {
-    silhouette: outline.silhouette,
-    landmarks: outline.landmarks[view],
+export function isMirrored(view: BodyView, orientation: Orientation): boolean {
+  return orientation === 'mirror' || (orientation === 'caregiver' && view === 'front');
+}
+
+const figures: Record<string, Figure | undefined> = {};
+
+/** The one geometry behind Body, its touch targets, the close-ups, the picker, the heatmaps and the PDF. */
+export function figureFor(view: BodyView, orientation: Orientation): Figure {
+  const mirrored = isMirrored(view, orientation);
+  return (figures[`${view} ${mirrored}`] ??= {
+    silhouette: OUTLINE.silhouette,
+    landmarks: OUTLINE.landmarks[view],
     shapes: ZONES.filter((zone) => zone.view === view).map((zone) => shapeOf(zone, mirrored)),
     sides: mirrored ? [SIDE_NAMES.right, SIDE_NAMES.left] : [SIDE_NAMES.left, SIDE_NAMES.right],
-  };
+  });
 }
 
-export function outlinePaths({ silhouette, landmarks }: Figure): PathMark[] {
+export function outlinePaths(
+  { silhouette, landmarks }: Figure,
+  palette: Palette,
+  strokeWidth = 0.55,
+): DrawnPath[] {
   return [
-    { d: silhouette, fill: color.card, stroke: color.outline, strokeWidth: 0.55 },
-    { d: landmarks, stroke: color.landmark, strokeWidth: 0.55 },
+    { d: silhouette, fill: palette.card, stroke: palette.outline, strokeWidth },
+    { d: landmarks, stroke: palette.landmark, strokeWidth },
   ];
+}
+
+export function zonePath({ zone, path }: ZoneShape, look: Omit<DrawnPath, 'd'>): DrawnPath {
+  return { d: path, name: `shape-${zone.id}`, strokeWidth: 0.6, ...look };
 }

@@ -1,81 +1,101 @@
+import { markPhrase } from '@/lib/format/markText';
 import { VIEW_NAMES } from '@/lib/format/words';
-import type { BodyView } from '@/lib/rules/logbook';
-import { HEAT_STEPS, type Summary, type ZoneSummary } from '@/lib/rules/summary';
-import { color, heatPaint } from '@/lib/theme';
+import type { Orientation, SkinMark } from '@/lib/rules/log/records';
+import type { BodyView, Point } from '@/lib/rules/log/zones';
+import type { ZoneFinding } from '@/lib/rules/stats/findings';
+import { HEAT_STEPS, type Summary, wasWorn, type ZoneSummary } from '@/lib/rules/stats/summary';
+import type { Palette } from '@/lib/theme';
 
-import {
-  FIGURE_HEIGHT,
-  FIGURE_WIDTH,
-  figureFor,
-  outlinePaths,
-  type Viewpoint,
-  type ZoneShape,
-} from './figure';
-import type { Drawing, LabelMark } from './marks';
+import { centeredLabel, DASHES, type Drawing, type DrawnLabel } from './drawing';
+import { FIGURE_HEIGHT, FIGURE_WIDTH, figureFor, outlinePaths, zonePath, type ZoneShape } from './figure';
+import { letterDrawing } from './letters';
+import { layOutMarks } from './skinMarks';
 
-const COUNT_SIZE = 8.5;
-const OFF_SIZE = 6;
-
-function zoneLabels({ center, narrow }: ZoneShape, { wears, off, heatStep }: ZoneSummary): LabelMark[] {
-  const count = String(wears.length);
-  const room = narrow ? 14.5 : 26;
-  const label = (text: string, size: number, shift: number): LabelMark => ({
-    text,
-    size,
-    x: center.x,
-    y: center.y + shift + size * 0.36,
-    color: heatPaint[heatStep].ink,
-    anchor: 'middle',
-    bold: wears.length > 0,
-  });
-  const countSize = Math.min(COUNT_SIZE, room / count.length);
-  if (!off) return [label(count, countSize, 0)];
-  // A zone that is off keeps its count: it may be the very one to examine.
-  return wears.length > 0
-    ? [label(count, countSize, -2.8), label('off', OFF_SIZE, 4)]
-    : [label('off', OFF_SIZE, 0)];
+export interface Heatmap {
+  summary: Summary;
+  orientation: Orientation;
+  marks: SkinMark[];
+  lettered: ZoneFinding[];
 }
 
-export function heatmapDrawing(summary: Summary, view: BodyView, viewpoint: Viewpoint): Drawing {
-  const figure = figureFor(view, viewpoint);
+const COUNT_SIZE = 8.5;
+
+function countLabel(
+  { narrow, center }: ZoneShape,
+  usage: ZoneSummary,
+  at: Point,
+  palette: Palette,
+): DrawnLabel[] {
+  // A zone that is off keeps its count: it may be the very one to examine.
+  if (usage.standing !== 'on' && !wasWorn(usage)) return [];
+  const count = String(usage.placements);
+  const size = Math.min(at === center ? COUNT_SIZE : 7, (narrow || at !== center ? 14.5 : 26) / count.length);
+  return [centeredLabel(count, at, size, palette.heat[usage.heatStep].ink, usage.placements > 0)];
+}
+
+export function heatmapDrawing(
+  { summary, orientation, marks, lettered }: Heatmap,
+  view: BodyView,
+  palette: Palette,
+): Drawing {
+  const figure = figureFor(view, orientation);
   const zones = figure.shapes.map((shape) => ({
     shape,
-    usage: summary.zones.find(({ zone }) => zone === shape.zone)!,
+    usage: summary.zones.find(({ zone }) => zone === shape.zone),
+    skin: layOutMarks(
+      shape,
+      marks.filter(({ zoneId }) => zoneId === shape.zone.id),
+      palette,
+      true,
+    ),
   }));
-  const side = { y: 18, size: 8.5, color: color.inkQuiet, bold: true };
+  const letters = letterDrawing(figure, lettered, palette);
+  const side = { y: 18, size: 8.5, color: palette.inkQuiet, bold: true };
   return {
     width: FIGURE_WIDTH,
     height: FIGURE_HEIGHT,
     paths: [
-      ...outlinePaths(figure),
-      ...zones.map(({ shape, usage }) => ({
-        d: shape.path,
-        zoneId: shape.zone.id,
-        fill: heatPaint[usage.heatStep].fill,
-        stroke: heatPaint[usage.heatStep].stroke,
-        strokeWidth: 0.6,
-        dashed: usage.off,
-      })),
+      ...outlinePaths(figure, palette),
+      ...zones
+        .filter(({ usage, skin }) => usage || skin.paths.length > 0)
+        .map(({ shape, usage }) =>
+          zonePath(shape, {
+            fill: palette.heat[usage?.heatStep ?? 0].fill,
+            stroke: palette.inkQuiet,
+            dashes: usage?.standing === 'on' ? undefined : DASHES,
+          }),
+        ),
+      ...letters.paths,
+      ...zones.flatMap(({ skin }) => skin.paths),
     ],
     labels: [
       { ...side, text: figure.sides[0], x: 34, anchor: 'end' },
       { ...side, text: figure.sides[1], x: 66, anchor: 'start' },
-      ...zones.flatMap(({ shape, usage }) => zoneLabels(shape, usage)),
+      ...zones.flatMap(({ shape, usage, skin }) =>
+        usage ? countLabel(shape, usage, skin.labelAt, palette) : [],
+      ),
+      ...letters.labels,
     ],
   };
 }
 
-export function describeHeatmap(summary: Summary, view: BodyView): string {
-  const zones = summary.zones.filter(({ zone }) => zone.view === view);
-  return `${VIEW_NAMES[view]}: ${zones.map(({ zone, wears }) => `${zone.label} ${wears.length}`).join(', ')}`;
+export function describeHeatmap({ summary, marks }: Heatmap, view: BodyView): string {
+  const describe = ({ zone, placements }: ZoneSummary): string =>
+    [`${zone.label} ${placements}`, ...marks.filter(({ zoneId }) => zoneId === zone.id).map(markPhrase)].join(
+      ', ',
+    );
+  return `${VIEW_NAMES[view]}: ${summary.zones
+    .filter(({ zone }) => zone.view === view)
+    .map(describe)
+    .join('; ')}`;
 }
 
 /** Each shade that some count can have, with those counts: "0", "1–2", "3–4" and so on. */
-export function heatLegend(highestCount: number): { fill: string; counts: string }[] {
-  const steps = heatPaint.slice(1).flatMap(({ fill }, index) => {
+export function heatLegend(highestCount: number, { heat }: Palette): { fill: string; counts: string }[] {
+  const steps = heat.slice(1).flatMap(({ fill }, index) => {
     const low = Math.floor((index * highestCount) / HEAT_STEPS) + 1;
     const high = Math.floor(((index + 1) * highestCount) / HEAT_STEPS);
     return low > high ? [] : [{ fill, counts: low === high ? String(low) : `${low}–${high}` }];
   });
-  return [{ fill: heatPaint[0].fill, counts: '0' }, ...steps];
+  return [{ fill: heat[0].fill, counts: '0' }, ...steps];
 }

@@ -1,42 +1,51 @@
 import { dayText, monthText, yearOf } from '@/lib/format/dates';
-import { boundsOf, type Calendar, type Day, type DayRange, daysIn } from '@/lib/rules/calendar';
-import { DAY } from '@/lib/rules/time';
-import type { Wear } from '@/lib/rules/wears';
-import { color } from '@/lib/theme';
+import { boundsOf, type Calendar, type Day, type DayRange, daysIn } from '@/lib/rules/time/calendar';
+import { DAY } from '@/lib/rules/time/instants';
+import type { Wear } from '@/lib/rules/stats/wears';
+import { LIGHT } from '@/lib/theme';
 
-import { type Drawing, type PathMark, round } from './marks';
+import { type Drawing, type DrawnPath, round } from './drawing';
 
 const WIDTH = 250;
 const HEIGHT = 14;
 const INSET = 4;
+/** Leaves room for a cross after the last placement. */
+const END_INSET = 8;
 const EDGE = 21;
 const MOST_TICKS = 4;
 
 const setMark = (x: number, width: number): string => `M${x} 7h${width}v6h-${width}z`;
 const sensorMark = (x: number, width: number): string => `M${x} 7.4h${width}v5.2h-${width}z`;
+const problemMark = (x: number): string => `M${x} 7.6l4.6 4.8m0-4.8l-4.6 4.8`;
 const unrestedMark = (x: number): string => `M${x} 6l-2.7-5.2h5.4z`;
 
-/** Filled, hollow and pointed, so that the three differ in grey. */
-function paint(sets: string, sensors: string, unrested: string): PathMark[] {
+type Layers = Record<'sets' | 'sensors' | 'unrested' | 'problems', string>;
+
+/** Filled, hollow, pointed and crossed, so that the four differ in grey. */
+function paint({ sets = '', sensors = '', unrested = '', problems = '' }: Partial<Layers>): DrawnPath[] {
   return [
-    { d: sensors, fill: color.card, stroke: color.ink, strokeWidth: 0.8 },
-    { d: sets, fill: color.brand },
-    { d: unrested, fill: color.ink },
+    { name: 'sensors', d: sensors, fill: LIGHT.card, stroke: LIGHT.ink, strokeWidth: 0.8 },
+    { name: 'sets', d: sets, fill: LIGHT.brand },
+    { name: 'unrested', d: unrested, fill: LIGHT.ink },
+    { name: 'problems', d: problems, stroke: LIGHT.ink, strokeWidth: 1.3 },
   ].filter(({ d }) => d !== '');
 }
 
-const keyDrawing = (width: number, paths: PathMark[]): Drawing => ({
-  width,
-  height: HEIGHT,
-  paths,
-  labels: [],
+const keyEntry = (
+  name: string,
+  width: number,
+  layers: Partial<Layers>,
+): { name: string; drawing: Drawing } => ({
+  name,
+  drawing: { width, height: HEIGHT, paths: paint(layers), labels: [] },
 });
 
-export const TIMELINE_KEY = {
-  set: keyDrawing(10, paint(setMark(1, 8), '', '')),
-  sensor: keyDrawing(18, paint('', sensorMark(1, 16), '')),
-  unrested: keyDrawing(8, paint('', '', 'M4 12.5l-3.2-6h6.4z')),
-};
+export const TIMELINE_KEY = [
+  keyEntry('Infusion set', 10, { sets: setMark(1, 8) }),
+  keyEntry('Sensor', 18, { sensors: sensorMark(1, 16) }),
+  keyEntry('Not rested', 8, { unrested: 'M4 12.5l-3.2-6h6.4z' }),
+  keyEntry('Problem', 8, { problems: problemMark(1.5) }),
+];
 
 function ticksOf(range: DayRange): { day: Day; text: string }[] {
   const days = daysIn(range);
@@ -68,11 +77,13 @@ export interface Timeline {
 export function createTimeline(range: DayRange, calendar: Calendar, now: number): Timeline {
   const [start, end] = boundsOf(range, calendar);
   const xOf = (instant: number): number =>
-    round(INSET + ((WIDTH - 2 * INSET) * (Math.min(instant, end) - start)) / (end - start));
+    round(
+      INSET + ((WIDTH - INSET - END_INSET) * Math.max(Math.min(instant, end) - start, 0)) / (end - start),
+    );
   const ticks = ticksOf(range).map(({ day, text }) => ({ text, x: xOf(calendar.startOf(day)) }));
   const grid = {
     d: ticks.map(({ x }) => `M${x} 0v${HEIGHT}`).join(''),
-    stroke: color.landmark,
+    stroke: LIGHT.landmark,
     strokeWidth: 0.5,
   };
 
@@ -89,22 +100,25 @@ export function createTimeline(range: DayRange, calendar: Calendar, now: number)
         y: 11,
         size: 9.5,
         bold: true,
-        color: color.ink,
+        color: LIGHT.ink,
         anchor: x < EDGE ? 'start' : x > WIDTH - EDGE ? 'end' : 'middle',
       })),
   };
 
   function strip(wears: Wear[]): Drawing {
-    let [sets, sensors, unrested] = ['', '', ''];
+    const layers: Layers = { sets: '', sensors: '', unrested: '', problems: '' };
     for (const wear of wears) {
       const x = xOf(wear.start);
       // A hair short of its end, so that back-to-back placements can be counted.
       const width = round(Math.max(xOf(wear.end ?? now) - x - 0.7, 1.8));
-      if (wear.device.kind === 'sensor') sensors += sensorMark(x, width);
-      else sets += setMark(x, width);
-      if (!wear.rested) unrested += unrestedMark(x);
+      if (wear.device.kind === 'sensor') layers.sensors += sensorMark(x, width);
+      else layers.sets += setMark(x, width);
+      // One that began before the range is not counted, so it is not marked either.
+      if (wear.start < start) continue;
+      if (!wear.rested) layers.unrested += unrestedMark(x);
+      if (wear.placement.problems.length > 0) layers.problems += problemMark(round(x + width + 1.6));
     }
-    return { width: WIDTH, height: HEIGHT, paths: [grid, ...paint(sets, sensors, unrested)], labels: [] };
+    return { width: WIDTH, height: HEIGHT, paths: [grid, ...paint(layers)], labels: [] };
   }
 
   return { axis, strip };

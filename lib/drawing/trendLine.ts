@@ -1,14 +1,18 @@
 import { dayText, yearOf } from '@/lib/format/dates';
-import type { Trend } from '@/lib/rules/summary';
-import { color } from '@/lib/theme';
+import type { Trend } from '@/lib/rules/stats/trend';
+import type { Palette } from '@/lib/theme';
 
-import { type Drawing, type LabelMark, round } from './marks';
+import { type Drawing, type DrawnLabel, round } from './drawing';
 
 const GRID_SCORES = [0, 50, 100];
 const MOST_DOTS = 30;
 
 /** A point without a score breaks the line; it is never drawn as 0. */
-export function trendDrawing({ points }: Trend, width: number, height: number, textSize: number): Drawing {
+export function trendDrawing(
+  { points }: Trend,
+  { width, height, textSize }: { width: number; height: number; textSize: number },
+  color: Palette,
+): Drawing {
   const dot = textSize * 0.2;
   const [left, right] = [textSize * 2.5, width - dot * 2];
   const [top, bottom] = [textSize * 0.6, height - textSize * 1.7];
@@ -19,16 +23,21 @@ export function trendDrawing({ points }: Trend, width: number, height: number, t
 
   let line = '';
   let dots = '';
-  points.forEach(({ score }, index) => {
+  let ceiling = '';
+  points.forEach(({ score, best }, index) => {
     if (score === null) return;
     const point = `${xOf(index)} ${yOf(score)}`;
     const continues = isScored(index - 1);
     line += `${continues ? 'L' : 'M'}${point}`;
+    if (best !== undefined) {
+      const start = `M${round(xOf(index) - textSize / 2)} ${yOf(best)}`;
+      ceiling += `${continues ? '' : start}L${xOf(index)} ${yOf(best)}`;
+    }
     if (points.length <= MOST_DOTS || (!continues && !isScored(index + 1))) dots += `M${point}h0.01`;
   });
 
   const [first, last] = [points[0].day, points[points.length - 1].day];
-  const label = (text: string, x: number, y: number, anchor: LabelMark['anchor']): LabelMark => ({
+  const label = (text: string, x: number, y: number, anchor: DrawnLabel['anchor']): DrawnLabel => ({
     text,
     x,
     y,
@@ -47,7 +56,8 @@ export function trendDrawing({ points }: Trend, width: number, height: number, t
         stroke: color.landmark,
         strokeWidth: 0.6,
       },
-      { d: line, stroke: color.brand, strokeWidth: dot },
+      { name: 'best', d: ceiling, stroke: color.inkQuiet, strokeWidth: dot / 2, dashes: '4 4' },
+      { name: 'trend', d: line, stroke: color.brand, strokeWidth: dot },
       { d: dots, stroke: color.brand, strokeWidth: dot * 2.6 },
     ].filter(({ d }) => d !== ''),
     labels: [
@@ -62,5 +72,5 @@ export function trendDrawing({ points }: Trend, width: number, height: number, t
 
 export function describeTrend({ points }: Trend): string {
   const latest = points.filter(({ score }) => score !== null).slice(-13);
-  return `Score by week: ${latest.map(({ day, score }) => `${dayText(day)}, ${score}`).join('; ')}`;
+  return `Score by week: ${latest.map(({ day, score, best }) => `${dayText(day)}, ${score} of a possible ${best}`).join('; ')}`;
 }

@@ -1,8 +1,8 @@
 import type { Day as Weekday, Month } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 
-import type { Calendar, Day, DayRange } from '@/lib/rules/calendar';
-import { DAY, MINUTE, toIso } from '@/lib/rules/time';
+import { type Calendar, type Day, type DayRange, daysIn } from '@/lib/rules/time/calendar';
+import { DAY, MINUTE, toIso } from '@/lib/rules/time/instants';
 
 /** The phone's settings that decide how times read. */
 export interface Locale {
@@ -55,6 +55,35 @@ export function timeText(instant: number, { calendar, hour12 }: Locale): string 
 /** "Wed 6 Jan, 7:42 am" */
 export function momentText(instant: number, locale: Locale, now: number): string {
   return `${dateText(instant, locale, now)}, ${timeText(instant, locale)}`;
+}
+
+export function calendarDaysTo(instant: number, { calendar }: Locale, from: number): number {
+  return calendar.dayOf(instant) - calendar.dayOf(from);
+}
+
+const NEAR_DAYS: Record<number, string | undefined> = { [-1]: 'yesterday ', 0: '', 1: 'tomorrow ' };
+
+/** "9:40 pm" or "tomorrow 12:30 am". `lead` stands before the time of day. */
+export function nearTimeText(instant: number, locale: Locale, from: number, lead = ''): string {
+  const day = NEAR_DAYS[calendarDaysTo(instant, locale, from)] ?? `${dateText(instant, locale, from)} `;
+  return `${day}${lead}${timeText(instant, locale)}`;
+}
+
+// In a longer span the same month can come twice.
+const LONGEST_SPAN_WITHOUT_YEARS = 330;
+
+/** Writes "30 Dec", with the year unless the range settles it. */
+export function rangeDayWriter(range: DayRange, { calendar }: Locale): (instant: number) => string {
+  return (instant) => {
+    const day = calendar.dayOf(instant);
+    return dayText(day, day < range.from || day > range.to || daysIn(range) > LONGEST_SPAN_WITHOUT_YEARS);
+  };
+}
+
+/** Writes "30 Dec", with the year unless it is within some months of today. */
+export function shortDayWriter(locale: Locale, now: number): (instant: number) => string {
+  const today = locale.calendar.dayOf(now);
+  return rangeDayWriter({ from: today - 200, to: today + 100 }, locale);
 }
 
 /** "9 Oct 2026 – 6 Jan 2027" */

@@ -1,57 +1,103 @@
-import type { DeviceType, Placement } from '@/lib/rules/logbook';
-import type { Clashes, Entry } from '@/lib/rules/logging';
-import { ZONE_BY_ID } from '@/lib/rules/zones';
+import { deviceById } from '@/lib/rules/log/devices';
+import type { Handover } from '@/lib/rules/log/ends';
+import type { Outcome } from '@/lib/rules/log/logging';
+import type { MarkDetails } from '@/lib/rules/log/marks';
+import type { Placement } from '@/lib/rules/log/records';
+import { ZONE_BY_ID } from '@/lib/rules/log/zones';
 
-import { type Locale, momentText } from './dates';
-import { deviceInSentence } from './words';
+import { momentText, shortDayWriter } from './dates';
+import { avoidedUntil, markNoun, markPhrase } from './markText';
+import type { Explanation, Viewing } from './statusText';
+import { capitalized, deviceInSentence, wearText } from './words';
 
-function placementText(placement: Placement, device: DeviceType): string {
-  return `the ${deviceInSentence(device)} on ${ZONE_BY_ID[placement.zoneId].label}`;
+const zoneOf = (placement: Placement): string => ZONE_BY_ID[placement.zoneId].label;
+
+const moment = (iso: string, { locale, at }: Viewing): string => momentText(Date.parse(iso), locale, at);
+
+function placementText(placement: Placement, { deviceTypes }: Viewing): string {
+  return `the ${deviceInSentence(deviceById(deviceTypes, placement.deviceTypeId))} on ${zoneOf(placement)}`;
 }
 
-/** What saving a new entry also does. */
-export function explainSideEffects(
-  { earlier, later }: Clashes,
-  device: DeviceType,
-  locale: Locale,
-  now: number,
-): string {
-  return [
-    earlier && `${earlier.removedAt === null ? 'Ends' : 'Overlaps'} ${placementText(earlier, device)}.`,
-    later &&
-      `This one ends ${momentText(Date.parse(later.placedAt), locale, now)}, when the next was placed.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+/** "about Wed 6 Jan, 7:42 am", for a closed placement. */
+export function endText({ removedAt, endEstimated }: Placement, viewing: Viewing): string {
+  return `${endEstimated ? 'about ' : ''}${moment(removedAt!, viewing)}`;
+}
+
+/** "2.9 d", "about 3.0 d" or "still on" */
+export function wornText({ placedAt, removedAt, endEstimated }: Placement): string {
+  if (removedAt === null) return 'still on';
+  return `${endEstimated ? 'about ' : ''}${wearText(Date.parse(removedAt) - Date.parse(placedAt))}`;
+}
+
+/** What saving a new entry does to the placement before it. */
+export function explainHandover({ effect, after }: Handover): string {
+  return {
+    closes: `Ends ${zoneOf(after)}`,
+    movesEstimate: `Moves the estimated end of ${zoneOf(after)} to this start`,
+    trims: `Overlaps ${zoneOf(after)}`,
+  }[effect];
+}
+
+export function explainOldSite(old: Placement): string {
+  return `${zoneOf(old)} comes off after ${wornText(old)}.`;
+}
+
+/** How a new entry that is dated before another ends. */
+export function explainEnd({ saved, next }: Outcome, viewing: Viewing): string {
+  const reason = saved.removedAt === next?.placedAt ? ', when the next was placed' : '';
+  return `This one ends ${endText(saved, viewing)}${saved.endEstimated ? ', when it was due' : reason}`;
 }
 
 /** The question asked before a placement is cut short. */
 export function explainTrim(
-  { earlier, later }: Clashes,
-  entry: Entry,
-  device: DeviceType,
-  locale: Locale,
-  now: number,
+  { saved, handover, next, stopsForNext }: Outcome,
+  isNew: boolean,
+  viewing: Viewing,
 ): string {
-  const at = (instant: number): string => momentText(instant, locale, now);
+  const earlier = handover?.effect === 'trims' ? handover.before : undefined;
   const until = (placement: Placement): string =>
-    placement.removedAt === null ? 'is still on' : `was on until ${at(Date.parse(placement.removedAt))}`;
+    placement.removedAt === null ? 'is still on' : `was on until ${endText(placement, viewing)}`;
   return [
     earlier &&
-      `In the log, ${placementText(earlier, device)} ${until(earlier)}. Trim it to end ${at(entry.placedAt)}?`,
-    later &&
-      `This one runs into ${placementText(later, device)}. Trim this one to end ${at(Date.parse(later.placedAt))}?`,
+      `In the log, ${placementText(earlier, viewing)} ${until(earlier)}. Trim it to end ${moment(saved.placedAt, viewing)}?`,
+    stopsForNext &&
+      !isNew &&
+      `This one runs into ${placementText(next!, viewing)}. Trim this one to end ${endText(saved, viewing)}?`,
   ]
     .filter(Boolean)
     .join(' ');
 }
 
-export function explainReopen(previous: Placement, device: DeviceType): string {
-  return `Reopen ${placementText(previous, device)}`;
+export function explainCorrection(original: Placement, corrected: Outcome, viewing: Viewing): Explanation {
+  const trimmed = corrected.handover
+    ? ` ${zoneOf(corrected.handover.after)} then ends at that time too.`
+    : '';
+  return {
+    title: `Already logged here at ${moment(original.placedAt, viewing)}`,
+    detail: `If that is this one, correct its time to ${moment(corrected.saved.placedAt, viewing)}.${trimmed}`,
+  };
 }
 
-/** Adds a one-tap phrase to a note, or takes it out again. */
-export function togglePhrase(note: string, phrase: string): string {
-  const lines = note === '' ? [] : note.split('\n');
-  return (lines.includes(phrase) ? lines.filter((line) => line !== phrase) : [...lines, phrase]).join('\n');
+/** `placement` has the end that it would run on to. */
+export function explainRunOn(placement: Placement, viewing: Viewing): Explanation {
+  const name = placementText(placement, viewing);
+  return placement.removedAt === null
+    ? { title: `Reopen ${name}`, detail: 'This placement ended it. Reopen it if it is still on.' }
+    : {
+        title: `Let ${name} run on`,
+        detail: `This placement ended it. It then ends ${endText(placement, viewing)}.`,
+      };
+}
+
+/** "Bruise at the lower outer spot, avoided until 20 Jan." */
+export function explainMarksLeft(marks: MarkDetails[], { locale, at }: Viewing): string {
+  const dayOf = shortDayWriter(locale, at);
+  return marks
+    .map((mark) => `${capitalized(markPhrase(mark))}, avoided ${avoidedUntil(mark, dayOf)}.`)
+    .join(' ');
+}
+
+/** "the lump and the rash" */
+export function marksInSentence(marks: MarkDetails[]): string {
+  return marks.map(({ kind }) => `the ${markNoun(kind)}`).join(' and ');
 }

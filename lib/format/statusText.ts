@@ -1,13 +1,15 @@
-import type { Shortage } from '@/lib/rules/capacity';
-import { deviceById } from '@/lib/rules/devices';
-import type { DeviceType, Placement } from '@/lib/rules/logbook';
-import { dueAt, isOverdue } from '@/lib/rules/placements';
-import type { Recommendation } from '@/lib/rules/recommendation';
-import type { ZoneState, ZoneStatus } from '@/lib/rules/status';
-import { DAY, HOUR } from '@/lib/rules/time';
+import { deviceById } from '@/lib/rules/log/devices';
+import { dueAt, isOverdue } from '@/lib/rules/log/placements';
+import type { DeviceKind, DeviceType, Placement, ZoneSetting } from '@/lib/rules/log/records';
+import { allows } from '@/lib/rules/log/zoneSettings';
+import type { Capacity } from '@/lib/rules/sites/capacity';
+import type { Recommendation } from '@/lib/rules/sites/recommendation';
+import type { SkinState, SpotState, ZoneState, ZoneStatus } from '@/lib/rules/sites/status';
+import { DAY, HOUR } from '@/lib/rules/time/instants';
 
-import { dateText, type Locale, momentText } from './dates';
-import { counted, daysLeft, deviceInSentence, restText } from './words';
+import { calendarDaysTo, dateText, type Locale, nearTimeText } from './dates';
+import { markNoun, markPhrase } from './markText';
+import { capitalized, counted, deviceInSentence, KIND_NOUNS, restText, spotName } from './words';
 
 export const STATUS_NAMES: Record<ZoneStatus, string> = {
   ready: 'Ready',
@@ -16,47 +18,12 @@ export const STATUS_NAMES: Record<ZoneStatus, string> = {
   disabled: 'Off',
 };
 
-/** What is on now: "Day 2 of 3", "Due today", "1 d overdue" or "Not on". */
-export function wearProgress(
-  open: Placement | undefined,
-  device: DeviceType,
-  now: number,
-  locale: Locale,
-): string {
-  if (!open) return 'Not on';
-  const due = dueAt(open, device);
-  const late = now - due;
-  if (late >= DAY) return `${Math.floor(late / DAY)} d overdue`;
-  if (late >= HOUR) return `${Math.floor(late / HOUR)} h overdue`;
-  if (late >= 0 || locale.calendar.dayOf(due) === locale.calendar.dayOf(now)) return 'Due today';
-  const day = Math.floor((now - Date.parse(open.placedAt)) / DAY) + 1;
-  return `Day ${Math.max(day, 1)} of ${device.wearDays}`;
-}
-
-function offReason({ setting }: ZoneState, device: DeviceType): string {
-  return setting.enabled
-    ? `not used for ${device.kind === 'sensor' ? 'sensors' : 'infusion sets'}`
-    : 'turned off';
-}
-
-/** "resting, ready in 9 days" */
-export function statusPhrase(
-  state: ZoneState,
-  device: DeviceType,
-  deviceTypes: DeviceType[],
-  now: number,
-): string {
-  const describe = (placement: Placement): string => {
-    const worn = deviceById(deviceTypes, placement.deviceTypeId);
-    return `${deviceInSentence(worn)} on${isOverdue(placement, worn, now) ? ', overdue' : ''}`;
-  };
-  const details = {
-    ready: [],
-    resting: [`ready in ${counted(daysLeft(state.readyAt, now), 'day')}`],
-    active: [],
-    disabled: [offReason(state, device)],
-  }[state.status];
-  return [state.status, ...details, ...state.occupants.map(describe)].join(', ');
+/** What statuses are worded against. */
+export interface Viewing {
+  /** The instant for which the statuses hold. */
+  at: number;
+  locale: Locale;
+  deviceTypes: DeviceType[];
 }
 
 export interface Explanation {
@@ -64,60 +31,123 @@ export interface Explanation {
   detail: string;
 }
 
-export function explainRecommendation(
-  recommendation: Recommendation,
-  now: number,
-  locale: Locale,
-): Explanation {
+/** What is on now: "Day 2 of 3", "Due 9:40 pm", "1 d overdue" or "Not on". */
+export function wearProgress(open: Placement | undefined, { at, locale }: Viewing): string {
+  if (!open) return 'Not on';
+  const due = dueAt(open);
+  if (at - due >= DAY) return `${restText(at - due)} overdue`;
+  if (due - at < DAY) return `${due < at ? 'Was due' : 'Due'} ${nearTimeText(due, locale, at)}`;
+  const day = Math.floor((at - Date.parse(open.placedAt)) / DAY) + 1;
+  return `Day ${Math.max(day, 1)} of ${open.wearDays}`;
+}
+
+/** "at 3:10 pm" within a day, and otherwise "on Fri 15 Jan". */
+export function readyWhen(readyAt: number, { at, locale }: Viewing): string {
+  return readyAt - at < DAY
+    ? nearTimeText(readyAt, locale, at, 'at ')
+    : `on ${dateText(readyAt, locale, at)}`;
+}
+
+/** For the figure: `[9, 'd']`, or hours on the last day. */
+export function restLeft(readyAt: number, { at, locale }: Viewing): [count: number, unit: 'd' | 'h'] {
+  return readyAt - at < DAY
+    ? [Math.ceil((readyAt - at) / HOUR), 'h']
+    : [Math.max(calendarDaysTo(readyAt, locale, at), 1), 'd'];
+}
+
+export function offReason({ enabled }: ZoneSetting, kind: DeviceKind): string {
+  return enabled ? `not used for ${kind === 'sensor' ? 'sensors' : 'infusion sets'}` : 'turned off';
+}
+
+function skinDetails({ status, readyAt, occupants }: SkinState, viewing: Viewing): string[] {
+  if (status === 'resting') {
+    const [left, unit] = restLeft(readyAt, viewing);
+    return [`ready ${unit === 'd' ? `in ${counted(left, 'day')}` : readyWhen(readyAt, viewing)}`];
+  }
+  const describe = (placement: Placement): string =>
+    `${deviceInSentence(deviceById(viewing.deviceTypes, placement.deviceTypeId))} on${isOverdue(placement, viewing.at) ? ', overdue' : ''}`;
+  return occupants.map(describe);
+}
+
+/** "resting, ready in 9 days, lump at the upper outer spot" */
+export function statusPhrase(state: ZoneState, kind: DeviceKind, viewing: Viewing): string {
+  const off = allows(state.setting, kind) ? [] : [offReason(state.setting, kind)];
+  return [state.status, ...off, ...skinDetails(state, viewing), ...state.marks.map(markPhrase)].join(', ');
+}
+
+/** "Upper outer spot, resting, ready in 6 days" */
+export function spotPhrase(spot: SpotState, viewing: Viewing): string {
+  const status = spot.status === 'disabled' ? 'marked' : spot.status;
+  const marks = spot.marks.map(({ kind }) => markNoun(kind));
+  return [capitalized(spotName(spot.id)), status, ...marks, ...skinDetails(spot, viewing)].join(', ');
+}
+
+/** "rested 21 d" */
+function restSoFar({ lastEnd }: SkinState, at: number): string {
+  return lastEnd === -Infinity ? 'never used' : `rested ${restText(at - lastEnd)}`;
+}
+
+/** What stands beside a close-up. */
+export function explainSpot(state: ZoneState, spotId: string | null, viewing: Viewing): Explanation {
+  const spot = state.spots.find(({ id }) => id === spotId);
+  if (!spot) return { title: 'No spot chosen', detail: 'Tap the one that you used, or leave it.' };
+  const own = spot.status === 'ready' ? [restSoFar(spot, viewing.at)] : skinDetails(spot, viewing);
+  const zoneRest = viewing.at - state.lastEnd;
+  const zone =
+    state.lastEnd > spot.lastEnd
+      ? ` The zone was last used ${zoneRest < DAY ? 'within a day' : `${restText(zoneRest)} ago`}.`
+      : '';
+  return {
+    title: capitalized(spotName(spot.id)),
+    detail: `${capitalized(own.join(', ') || 'marked')}.${zone}`,
+  };
+}
+
+const NO_ZONE_CAUSES = {
+  allOff: 'Every zone is off for this device.',
+  allMarked: 'Every zone that is on has a skin mark or a device.',
+  allOccupied: 'Every zone that is on has a device on it.',
+};
+
+export function explainRecommendation(recommendation: Recommendation, viewing: Viewing): Explanation {
   if (recommendation.kind === 'none') {
-    const cause =
-      recommendation.cause === 'allOff' ? 'is off for this device' : 'that is on has a device on it';
-    return { title: 'No zone is available', detail: `Every zone ${cause}.` };
+    return { title: 'No zone is available', detail: NO_ZONE_CAUSES[recommendation.cause] };
   }
-  const { zone, lastEnd, readyAt } = recommendation.state;
-  if (recommendation.kind === 'waiting') {
-    const when = readyAt - now < DAY ? momentText : dateText;
-    return { title: zone.label, detail: `Frees up first, on ${when(readyAt, locale, now)}` };
-  }
-  if (lastEnd === -Infinity) return { title: zone.label, detail: 'Never used' };
-  const rested = `Rested ${restText(now - lastEnd)}`;
-  return { title: zone.label, detail: recommendation.leastUsed ? `${rested}, least used` : rested };
+  const { state, spot } = recommendation;
+  const rest = restSoFar(spot ?? state, viewing.at);
+  const reasons =
+    recommendation.kind === 'ready'
+      ? [
+          rest,
+          recommendation.leastUsed && !spot && state.lastEnd > -Infinity && 'least used',
+          recommendation.bySensorSide && "sensor's side",
+        ]
+      : recommendation.kind === 'restedSpot'
+        ? [`${rest}. Zone ready ${readyWhen(state.readyAt, viewing)}`]
+        : [`${spot ? 'zone ' : ''}frees up first, ${readyWhen(state.readyAt, viewing)}`];
+  return {
+    title: state.zone.label,
+    detail: capitalized([spot && spotName(spot.id), ...reasons].filter(Boolean).join(', ')),
+  };
 }
 
-export function explainShortage({ needed, available }: Shortage): string {
-  return `The chosen rest needs about ${needed} zones, and ${available} ${available === 1 ? 'is' : 'are'} on.`;
+export function explainShortage({ needed, available }: Capacity, kind: DeviceKind): string {
+  return `The chosen rest needs about ${needed} zones, and ${available} ${available === 1 ? 'allows' : 'allow'} ${KIND_NOUNS[kind]}s.`;
 }
 
-/** Why a zone was not ready at `instant`, or nothing if it was. */
-export function explainWarning(
-  state: ZoneState,
-  device: DeviceType,
-  deviceTypes: DeviceType[],
-  { instant, now }: { instant: number; now: number },
-  locale: Locale,
-): Explanation | undefined {
-  const isPast = instant < now;
-  switch (state.status) {
-    case 'ready':
-      return undefined;
-    case 'disabled':
-      return { title: `This zone is ${offReason(state, device)}`, detail: '' };
-    case 'resting': {
-      const left = daysLeft(state.readyAt, instant);
-      return {
-        title: isPast
-          ? `Was resting, ${counted(left, 'day')} to go`
-          : `Resting for ${counted(left, 'more day')}`,
-        detail: `Ready ${state.readyAt > now ? 'on' : 'since'} ${dateText(state.readyAt, locale, now)}.`,
-      };
-    }
-    case 'active': {
-      const [occupant] = state.occupants;
-      const name = deviceInSentence(deviceById(deviceTypes, occupant.deviceTypeId));
-      return {
-        title: `The ${name} ${isPast ? 'was here then' : 'is here now'}`,
-        detail: `Placed ${dateText(Date.parse(occupant.placedAt), locale, now)}.`,
-      };
-    }
-  }
+/** The picker's line. There are no `restDays` without a device of the kind. */
+export function explainCapacity(
+  capacity: Capacity,
+  restDays: string | undefined,
+  trackSpots: boolean,
+): string {
+  const { needed, available, spotsSuffice } = capacity;
+  const zones = counted(available, 'zone');
+  if (available === 0) return 'No zone is chosen.';
+  if (restDays === undefined) return `${zones}.`;
+  const rest = `${restDays} ${restDays === '1' ? 'day' : 'days'}`;
+  if (needed <= available) return `${zones}: each can rest ${rest}.`;
+  return trackSpots && spotsSuffice
+    ? `${zones}: each spot can rest ${rest}.`
+    : `${zones}: resting ${rest} needs about ${needed}.`;
 }

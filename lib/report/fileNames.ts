@@ -1,9 +1,9 @@
 import { sortableDay } from '@/lib/format/dates';
-import type { Day, DayRange } from '@/lib/rules/calendar';
+import type { Day, DayRange } from '@/lib/rules/time/calendar';
 
 // Nothing that the user typed goes into a file name.
 
-export function reportFileName({ from, to }: DayRange, extension: 'pdf' | 'png'): string {
+export function reportFileName({ from, to }: DayRange, extension: 'pdf' | 'png' | 'csv'): string {
   return `site-rotation-${sortableDay(from)}-to-${sortableDay(to)}.${extension}`;
 }
 

@@ -1,84 +1,109 @@
 import { heatLegend, heatmapDrawing } from '@/lib/drawing/heatmap';
+import { markPaths } from '@/lib/drawing/skinMarks';
+import { TIMELINE_KEY } from '@/lib/drawing/timeline';
 import { trendDrawing } from '@/lib/drawing/trendLine';
 import { dayText, rangeText } from '@/lib/format/dates';
-import { describeScore, SCORE_TITLE } from '@/lib/format/scoreText';
+import type { FindingText } from '@/lib/format/findingsText';
+import { describeScore, SCORE_TITLE, type ScoreText } from '@/lib/format/scoreText';
 import { counted, VIEW_NAMES } from '@/lib/format/words';
-import { daysIn } from '@/lib/rules/calendar';
-import type { BodyView } from '@/lib/rules/logbook';
-import { MONTH_WINDOW, scoredPoints } from '@/lib/rules/summary';
-import type { Wear } from '@/lib/rules/wears';
-import { ZONE_BY_ID } from '@/lib/rules/zones';
-import { color } from '@/lib/theme';
+import type { BodyView } from '@/lib/rules/log/zones';
+import { reportTrend } from '@/lib/rules/stats/trend';
+import { daysIn } from '@/lib/rules/time/calendar';
+import { LIGHT } from '@/lib/theme';
 
-import { findings, noteDigest } from './findings';
+import { footerText, zoneFootnotes } from './footnotes';
 import { html, type Html, userText } from './html';
+import { fitPageOne } from './pageFit';
 import { type Report, REPORT_TITLE } from './report';
 import { svg } from './svg';
-import { deviceTable, zoneTable } from './tables';
+import { deviceTable, letterTag, zoneRows, zoneTable } from './tables';
 
-const SHORT_NOTE = 80;
-
-function heading({ summary: { range, wears }, options, locale, now }: Report): Html {
-  return html`<header>
-<div><h1>${REPORT_TITLE}</h1><p class="name">${userText(options.name)}</p></div>
-<div class="when"><p><b>${rangeText(range)}</b> (${counted(daysIn(range), 'day')})</p>
-<p>${counted(wears.length, 'placement')} · made ${dayText(locale.calendar.dayOf(now))}</p></div>
-</header>`;
+export function wearerLine({ options: { name, reference } }: Report): Html {
+  return html`${name && userText(name)}${name && reference && ' · '}${reference && userText(reference)}`;
 }
 
-function heatmaps({ summary }: Report): Html {
+function heading(report: Report): Html {
+  const { summary, options, locale, now, beginning } = report;
+  return html`<header>
+<div><h1>${REPORT_TITLE}</h1><p class="name">${wearerLine(report)}</p></div>
+<div class="when"><p><b>${rangeText(summary.range)}</b> (${counted(daysIn(summary.range), 'day')})</p>
+<p>${counted(summary.wears.length, 'placement')} · made ${dayText(locale.calendar.dayOf(now))}</p></div>
+</header>
+${(options.question || beginning) && html`<p class="question">${beginning && html`The ${beginning}. `}${options.question && html`<b>For this visit:</b> ${userText(options.question)}`}</p>`}`;
+}
+
+function heatmaps({ summary, heatmap }: Report): Html {
   const figure = (view: BodyView): Html =>
-    html`<figure><figcaption>${VIEW_NAMES[view]}</figcaption>${svg(heatmapDrawing(summary, view, 'clinical'))}</figure>`;
+    html`<figure><figcaption>${VIEW_NAMES[view]}</figcaption>${svg(heatmapDrawing(heatmap, view, LIGHT))}</figure>`;
   // Drawn, because iOS can drop CSS backgrounds.
   const swatch = (fill: string): Html =>
     svg({
-      width: 24,
+      width: 22,
       height: 9,
       labels: [],
-      paths: [{ d: 'M.5 .5h23v8h-23z', fill, stroke: color.inkQuiet, strokeWidth: 0.6 }],
+      paths: [{ d: 'M.5 .5h21v8h-21z', fill, stroke: LIGHT.inkQuiet, strokeWidth: 0.6 }],
     });
-  const steps = heatLegend(summary.highestCount).map(
+  const steps = heatLegend(summary.highestCount, LIGHT).map(
     ({ fill, counts }) => html`<span>${swatch(fill)}${counts}</span>`,
   );
+  const mark = svg({ width: 10, height: 9, labels: [], paths: markPaths({ x: 5, y: 4.5 }, 4.5, LIGHT) });
   return html`<div class="heatmaps"><div class="figures">${figure('front')}${figure('back')}</div>
-<div class="legend">Placements ${steps}</div></div>`;
+<div class="legend">Placements ${steps}${summary.marks.length > 0 && html`<span>${mark}Mark</span>`}</div></div>`;
 }
 
-function score({ summary }: Report): Html {
-  const { value, previous, breakdown } = describeScore(summary);
-  const trend = summary.trend(MONTH_WINDOW);
+function finding({ letter, runs }: FindingText): Html {
+  const text = runs.map((run, index) => (index % 2 ? html`<b>${run}</b>` : html`${run}`));
+  return html`<li><span class="bullet">${letter ? letterTag(letter) : '•'}</span><span>${text}</span></li>`;
+}
+
+function score({ summary }: Report, { value, previous, breakdown }: ScoreText): Html {
+  const trend = reportTrend(summary);
   return html`<div class="scoring">
-<div><h2>${SCORE_TITLE}</h2><p><span class="score">${value}</span> of 100</p><p>${previous}</p></div>
-${scoredPoints(trend) >= 2 && html`<div class="trend"><h2>Trend of the ${MONTH_WINDOW}-day score</h2>${svg(trendDrawing(trend, 172, 84, 9.5))}</div>`}
+<div><h2>${SCORE_TITLE}</h2><p><span class="${summary.score.value === null ? '' : 'score'}">${value}</span> of 100</p><p>${previous}</p></div>
+${trend && html`<div class="trend"><h2>${trend.windowDays}-day score</h2>${svg(trendDrawing(trend, { width: 170, height: 50, textSize: 8.5 }, LIGHT))}</div>`}
 </div>
-${breakdown.map((line) => html`<p>${line}</p>`)}`;
+<p>${breakdown.join(' ')}</p>`;
 }
 
-function worthALook(facts: Html[]): Html {
-  return html`${facts.length > 0 && html`<h2 class="facts">Worth a look</h2><ul>${facts.map((fact) => html`<li>${fact}</li>`)}</ul>`}`;
-}
+const timelineKey = (): Html =>
+  html`<p class="key">${TIMELINE_KEY.map(({ name, drawing }) => html`<span>${svg(drawing)} ${name}</span>`)}</p>`;
 
-function notes(report: Report): Html {
-  const digest = noteDigest(report);
-  const line = ({ placement, start }: Wear): Html => {
-    const letters = [...placement.note.trim().replace(/\s*[\r\n]\s*/g, ' / ')];
-    const short =
-      letters.length > SHORT_NOTE ? `${letters.slice(0, SHORT_NOTE).join('')}…` : letters.join('');
-    return html`<li>${report.dayOf(start)}, ${ZONE_BY_ID[placement.zoneId].label}: <i>${userText(short)}</i></li>`;
-  };
-  return html`${digest && html`<div class="notes"><p><b>Zones with notes:</b> ${digest.zones}. Latest:</p><ul>${digest.latest.map(line)}</ul></div>`}`;
-}
+/** Page one, which stands alone, and the rows of its tables that did not fit. */
+export function overview(report: Report): { pageOne: Html; overflow: Html } {
+  const { options, summary, devices, findingTexts, beginning } = report;
+  const scoreText = describeScore(summary, report.dayOf);
+  const zones = zoneRows(report);
+  const footnotes = zoneFootnotes(report, zones);
+  const footer = footerText(report);
+  const fit = fitPageOne(
+    {
+      names: `${options.name} · ${options.reference}`,
+      findings: findingTexts.map(({ runs }) => runs.join('')),
+      score: scoreText.breakdown.join(' '),
+      paragraphs: [
+        options.question || beginning ? `${beginning} For this visit: ${options.question}` : '',
+        footnotes,
+        footer,
+      ],
+      devices: devices.length,
+      zones: zones.length,
+    },
+    options.paper,
+  );
+  const [moreDevices, moreZones] = [devices.slice(fit.devices), zones.slice(fit.zones)];
+  const moved = [
+    moreDevices.length > 0 && counted(moreDevices.length, 'more device'),
+    moreZones.length > 0 && counted(moreZones.length, 'more zone'),
+  ].filter(Boolean);
 
-/** Page one, which stands alone. */
-export function overview(report: Report): Html {
-  const listed = report.summary.wears.length > 0 ? ' Every placement is listed on the next pages.' : '';
-  const facts = findings(report);
-  // Smaller type keeps a full page to one page.
-  const dense = report.devices.length > 2 || facts.length > 5 || report.options.name.length > 30;
-  return html`<section class="overview ${dense ? 'dense' : ''}">
+  return {
+    pageOne: html`<section class="overview" style="font-size:${fit.fontSize}px">
 ${heading(report)}
-<div class="top">${heatmaps(report)}<div class="reading">${score(report)}${worthALook(facts)}</div></div>
-${notes(report)}${deviceTable(report)}${zoneTable(report)}
-<footer>Score = 60% placements into rested zones + 40% evenness of use. The log is self-reported, and the score is not a clinical measure. Left and right are the wearer's own.${listed}</footer>
-</section>`;
+<div class="top">${heatmaps(report)}<div class="reading"><h2>Worth a look</h2><ul>${findingTexts.map(finding)}</ul>${score(report, scoreText)}</div></div>
+${deviceTable(devices.slice(0, fit.devices))}${zoneTable(report, zones.slice(0, fit.zones))}
+<div class="below"><p>${moved.length > 0 && html`<b>${moved.join(' and ')} on page 2.</b>`}</p>${timelineKey()}</div>
+<p class="footnotes">${footnotes}</p><footer>${footer}</footer>
+</section>`,
+    overflow: html`${moved.length > 0 && html`<div class="overflow"><h2>Continued from page 1</h2>${moreDevices.length > 0 && deviceTable(moreDevices)}${moreZones.length > 0 && zoneTable(report, moreZones)}</div>`}`,
+  };
 }

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { daysEndingOn } from '@/lib/rules/calendar';
-import { summarize } from '@/lib/rules/summary';
-import { DAY } from '@/lib/rules/time';
+import { daysEndingOn } from '@/lib/rules/time/calendar';
+import { summarize } from '@/lib/rules/stats/summary';
+import { DAY } from '@/lib/rules/time/instants';
 import { caseLog, locale, logOf, newYork, NOW, pump, TODAY } from '@/test/support/logs';
 
 import { reportHtml } from './document';

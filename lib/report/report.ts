@@ -1,84 +1,65 @@
-import { dayText, type Locale } from '@/lib/format/dates';
-import { boundsOf, daysIn } from '@/lib/rules/calendar';
-import { type Gap, gapsBetween } from '@/lib/rules/gaps';
-import type { DeviceType, Logbook, Paper, Placement, Prefs } from '@/lib/rules/logbook';
-import { openOfType } from '@/lib/rules/placements';
-import type { Summary } from '@/lib/rules/summary';
-import { countUnrested, type Wear } from '@/lib/rules/wears';
+import { CLINICAL } from '@/lib/drawing/figure';
+import type { Heatmap } from '@/lib/drawing/heatmap';
+import { type Locale, rangeDayWriter } from '@/lib/format/dates';
+import { describeFindings, type FindingText } from '@/lib/format/findingsText';
+import type { DayWriter } from '@/lib/format/markText';
+import { linesOf } from '@/lib/format/words';
+import type { Records } from '@/lib/rules/log/logbook';
+import { type DeviceUse, deviceUses } from '@/lib/rules/stats/deviceUse';
+import { type Findings, findingsOf } from '@/lib/rules/stats/findings';
+import type { Summary } from '@/lib/rules/stats/summary';
 
-import { paperFor } from './paper';
+import type { ReportOptions } from './options';
 
-export interface ReportOptions {
-  name: string;
-  notes: boolean;
-  paper: Paper;
-}
-
-export interface DeviceUse {
-  device: DeviceType;
-  placements: number;
-  unrested: number;
-  medianWear: number | null;
-  onNow?: Placement;
-}
-
+/** All that the PDF, the image and the spreadsheet are made from. */
 export interface Report {
   summary: Summary;
   options: ReportOptions;
   devices: DeviceUse[];
-  gaps: Gap[];
+  findings: Findings;
+  findingTexts: FindingText[];
+  heatmap: Heatmap;
+  /** "log began 12 Dec", for a log younger than the range. */
+  beginning?: string;
   locale: Locale;
   now: number;
-  /** An instant's day, with its year unless the report's range settles it. */
-  dayOf(instant: number): string;
+  dayOf: DayWriter;
 }
 
-export const REPORT_TITLE = 'Site rotation report';
-
-// In a longer range the same month can come twice.
-const LONGEST_RANGE_WITHOUT_YEARS = 330;
-
-export function reportOptionsFrom(prefs: Prefs, region: string | null): ReportOptions {
-  return {
-    name: prefs.reportName ?? '',
-    notes: prefs.reportNotes ?? true,
-    paper: prefs.reportPaper ?? paperFor(region),
-  };
-}
-
-function medianWearOf(wears: Wear[]): number | null {
-  const closed = wears.filter(({ end }) => end !== null);
-  if (closed.length === 0) return null;
-  const lengths = new Float64Array(closed.map(({ start, end }) => end! - start)).sort();
-  return (lengths[(lengths.length - 1) >> 1] + lengths[lengths.length >> 1]) / 2;
-}
+export const REPORT_TITLE = 'Pump and sensor site report';
 
 export function buildReport(
-  logbook: Logbook,
+  logbook: Records,
   summary: Summary,
   options: ReportOptions,
   locale: Locale,
   now: number,
 ): Report {
-  const { range } = summary;
-  const devices = logbook.deviceTypes
-    .map((device) => {
-      const wears = summary.wears.filter((wear) => wear.device === device);
-      return {
-        device,
-        placements: wears.length,
-        unrested: countUnrested(wears),
-        medianWear: medianWearOf(wears),
-        onNow: openOfType(logbook.placements, device.id),
-      };
-    })
-    .filter(({ device, placements, onNow }) => !device.archived || placements > 0 || onNow);
+  const { range, logStart, marks, wears } = summary;
+  const dayOf = rangeDayWriter(range, locale);
+  const findings = findingsOf(logbook, summary, now);
+  const oneLine = (text: string): string => linesOf(text).join(' ');
+  const isYoung = logStart !== null && locale.calendar.dayOf(logStart) > range.from;
+  return {
+    summary,
+    options: {
+      ...options,
+      name: oneLine(options.name),
+      reference: oneLine(options.reference),
+      question: oneLine(options.question),
+    },
+    devices: deviceUses(logbook, wears),
+    findings,
+    findingTexts: describeFindings(findings, dayOf),
+    heatmap: { summary, orientation: CLINICAL, marks, lettered: findings.zones },
+    beginning: isYoung ? `log began ${dayOf(logStart)}` : undefined,
+    locale,
+    now,
+    dayOf,
+  };
+}
 
-  function dayOf(instant: number): string {
-    const day = locale.calendar.dayOf(instant);
-    return dayText(day, day < range.from || day > range.to || daysIn(range) > LONGEST_RANGE_WITHOUT_YEARS);
-  }
-
-  const gaps = gapsBetween(logbook, ...boundsOf(range, locale.calendar), now);
-  return { summary, options, devices, gaps, locale, now, dayOf };
+export function countNotes({ wears, marks }: Summary): number {
+  return [...wears.map(({ placement }) => placement), ...marks].filter(({ note }) => note.trim() !== '')
+    .length;
 }

@@ -1,16 +1,17 @@
-import { DASHES, type Drawing, type LabelMark, type PathMark } from '@/lib/drawing/marks';
+import { type Drawing, type DrawnLabel, type DrawnPath, viewBoxOf } from '@/lib/drawing/drawing';
 
 import { html, type Html } from './html';
 
-function path({ d, fill = 'none', stroke = 'none', strokeWidth = 0, dashed, zoneId }: PathMark): Html {
-  const extras = html`${dashed && html` stroke-dasharray="${DASHES}"`}${zoneId && html` data-zone="${zoneId}"`}`;
+function path({ d, fill = 'none', stroke = 'none', strokeWidth = 0, dashes, name }: DrawnPath): Html {
+  const extras = html`${dashes && html` stroke-dasharray="${dashes}"`}${name && html` data-name="${name}"`}`;
   return html`<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}"${extras}/>`;
 }
 
-function label({ text, x, y, size, color, anchor, bold }: LabelMark): Html {
+function label({ text, x, y, size, color, anchor, bold }: DrawnLabel): Html {
   return html`<text x="${x}" y="${y}" font-size="${size}" fill="${color}" text-anchor="${anchor}" font-weight="${bold ? 700 : 400}">${text}</text>`;
 }
 
-export function svg({ width, height, paths, labels }: Drawing): Html {
-  return html`<svg width="${width}" height="${height}" viewBox="0 0 ${width} ${height}" stroke-linecap="round" stroke-linejoin="round">${paths.map(path)}${labels.map(label)}</svg>`;
+export function svg(drawing: Drawing): Html {
+  const { width, height, paths, labels } = drawing;
+  return html`<svg width="${width}" height="${height}" viewBox="${viewBoxOf(drawing)}" stroke-linecap="round" stroke-linejoin="round">${paths.map(path)}${labels.map(label)}</svg>`;
 }

@@ -1,33 +1,66 @@
-import { createTimeline, TIMELINE_KEY } from '@/lib/drawing/timeline';
-import { averageRestText, NO_VALUE, percent, wearText } from '@/lib/format/words';
-import { zonesByUse, type ZoneSummary } from '@/lib/rules/summary';
-import { ZONE_BY_ID } from '@/lib/rules/zones';
+import { letterBadge } from '@/lib/drawing/letters';
+import { createTimeline } from '@/lib/drawing/timeline';
+import { averageRestText, spotsMadeADifference, zoneRowName } from '@/lib/format/scoreText';
+import { NO_VALUE, percent, spreadText, wearText } from '@/lib/format/words';
+import { ZONE_BY_ID } from '@/lib/rules/log/zones';
+import type { DeviceUse } from '@/lib/rules/stats/deviceUse';
+import { wasWorn, zonesByUse, type ZoneSummary } from '@/lib/rules/stats/summary';
+import { LIGHT } from '@/lib/theme';
 
 import { html, type Html, userText } from './html';
-import type { DeviceUse, Report } from './report';
+import type { Report } from './report';
 import { svg } from './svg';
 
-export function deviceTable({ devices }: Report): Html {
-  const row = ({ device, placements, medianWear, unrested, onNow }: DeviceUse): Html =>
-    html`<tr><td class="device">${userText(device.name)}</td><td>${placements}</td>
-<td>${medianWear === null ? NO_VALUE : wearText(medianWear)}</td><td>${device.wearDays} d</td><td>${device.restDays} d</td>
-<td>${unrested}</td><td>${onNow ? ZONE_BY_ID[onNow.zoneId].label : device.archived ? 'Archived' : 'Not on'}</td></tr>`;
-  return html`<table class="figures-right devices"><thead><tr><th>Device</th><th>Placements</th><th>Median wear</th>
-<th>Planned wear</th><th>Planned rest</th><th>Not rested</th><th>On now</th></tr></thead><tbody>${devices.map(row)}</tbody></table>`;
+/** Drawn, because iOS can drop CSS backgrounds. */
+export function letterTag(letter: string): Html {
+  return html`<span class="letter">${svg(letterBadge(letter, LIGHT))}</span>`;
 }
 
-export function zoneTable({ summary, locale, now, dayOf }: Report): Html {
-  const timeline = createTimeline(summary.range, locale.calendar, now);
-  function row({ zone, off, wears, share, averageRest, lastUsed }: ZoneSummary): Html {
-    const sensors = wears.filter(({ device }) => device.kind === 'sensor').length;
-    return html`<tr class="${wears.length === 0 ? 'unused' : ''}"><td>${zone.label}${off ? ' (off)' : ''}</td>
-<td><b>${wears.length}</b></td><td>${wears.length - sensors}</td><td>${sensors}</td><td>${percent(share)}</td>
-<td>${averageRestText(averageRest)}</td><td>${lastUsed === null ? NO_VALUE : dayOf(lastUsed)}</td>
-<td class="strip">${svg(timeline.strip(wears))}</td></tr>`;
+export function deviceTable(devices: DeviceUse[]): Html {
+  function row({
+    device,
+    placements,
+    medianWear,
+    plans,
+    early,
+    long,
+    withProblem,
+    unrested,
+    onNow,
+  }: DeviceUse): Html {
+    const wear = spreadText(plans.map(({ wearDays }) => wearDays));
+    return html`<tr><td class="device">${userText(device.name)}</td><td>${placements}</td>
+<td>${medianWear === null ? NO_VALUE : wearText(medianWear)} of ${wear} d</td><td>${spreadText(plans.map(({ restDays }) => restDays))} d</td>
+<td>${early}</td><td>${long}</td><td>${withProblem}</td><td>${unrested}</td>
+<td>${onNow ? ZONE_BY_ID[onNow.zoneId].label : device.archived ? 'Archived' : 'Not on'}</td></tr>`;
   }
-  return html`<table class="figures-right zones"><thead><tr><th>Zone</th><th>Count</th><th>Sets</th><th>Sensors</th><th>Share</th>
-<th>Avg. rest</th><th>Last used</th><th class="strip">${svg(timeline.axis)}</th></tr></thead>
-<tbody>${zonesByUse(summary).map(row)}</tbody></table>
-<p class="key"><span>${svg(TIMELINE_KEY.set)} Infusion set</span><span>${svg(TIMELINE_KEY.sensor)} Sensor</span>
-<span>${svg(TIMELINE_KEY.unrested)} Not rested: the zone had not finished its rest</span></p>`;
+  return html`<table class="figures-right devices"><thead><tr><th>Device</th><th>Count</th><th>Median wear</th>
+<th>Planned rest</th><th>Early</th><th>Long</th><th>Problem</th><th>Not rested</th><th>On now</th></tr></thead><tbody>${devices.map(row)}</tbody></table>`;
+}
+
+/** Zones that are off and unused have no row. */
+export function zoneRows({ summary }: Report): ZoneSummary[] {
+  return zonesByUse(summary).filter(
+    (usage) => usage.standing === 'on' || wasWorn(usage) || usage.marks.length > 0,
+  );
+}
+
+export function zoneTable(
+  { summary, findings, devices, locale, now, dayOf }: Report,
+  rows: ZoneSummary[],
+): Html {
+  const timeline = createTimeline(summary.range, locale.calendar, now);
+  const hasBothKinds = new Set(devices.map(({ device }) => device.kind)).size > 1;
+  function row(usage: ZoneSummary): Html {
+    const { wears, carriedOver, placements, withProblem, share, lastUsed } = usage;
+    const sensors = wears.filter(({ device }) => device.kind === 'sensor').length;
+    const letter = findings.zones.find((finding) => finding.usage === usage)?.letter;
+    return html`<tr class="${wasWorn(usage) ? '' : 'unused'}"><td>${zoneRowName(usage)} ${letter && letterTag(letter)}</td>
+<td><b>${placements}</b></td>${hasBothKinds && html`<td>${placements - sensors}</td><td>${sensors}</td>`}<td>${percent(share)}</td>
+<td>${withProblem > 0 && html`<b>${withProblem}</b>`}</td><td>${averageRestText(usage)}</td><td>${lastUsed === null ? NO_VALUE : dayOf(lastUsed)}</td>
+<td class="strip">${svg(timeline.strip([...carriedOver, ...wears]))}</td></tr>`;
+  }
+  return html`<table class="figures-right zones"><thead><tr><th>Zone</th><th>Count</th>${hasBothKinds && html`<th>Sets</th><th>Sensors</th>`}<th>Share</th>
+<th>Problem</th><th>${spotsMadeADifference(summary) ? 'Zone rest' : 'Avg. rest'}</th><th>Last used</th><th class="strip">${svg(timeline.axis)}</th></tr></thead>
+<tbody>${rows.map(row)}</tbody></table>`;
 }

@@ -1,0 +1,55 @@
+import { counted } from '@/lib/format/words';
+import { fieldError, reportLine, reportQuestion } from '@/lib/rules/log/fields';
+import type { Paper, Prefs } from '@/lib/rules/log/records';
+import { DAY } from '@/lib/rules/time/instants';
+
+import { paperFor } from './paper';
+
+export interface ReportOptions {
+  name: string;
+  /** A date of birth or a record number. */
+  reference: string;
+  question: string;
+  notes: boolean;
+  paper: Paper;
+}
+
+export type OptionErrors = Partial<Record<'name' | 'reference' | 'question', string>>;
+
+/** A question is for one visit, and must not turn up on the next. */
+const QUESTION_LIFE = 7 * DAY;
+
+export function reportOptionsFrom(prefs: Prefs, region: string | null, now: number): ReportOptions {
+  const { reportQuestion: question } = prefs;
+  return {
+    name: prefs.reportName ?? '',
+    reference: prefs.reportReference ?? '',
+    question: question && now - Date.parse(question.typedAt) < QUESTION_LIFE ? question.text : '',
+    notes: prefs.reportNotes ?? true,
+    paper: prefs.reportPaper ?? paperFor(region),
+  };
+}
+
+/** "No name · 2 notes": what the files will hold about the person. */
+export function describeOptions(
+  { name, reference, question, notes }: ReportOptions,
+  noteCount?: number,
+): string {
+  const included = noteCount === undefined ? 'With notes' : counted(noteCount, 'note');
+  return [
+    name.trim() || 'No name',
+    reference.trim(),
+    question.trim() && 'A question',
+    notes ? included : 'No notes',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function optionErrors({ name, reference, question }: ReportOptions): OptionErrors {
+  return {
+    name: fieldError('The name', reportLine, name),
+    reference: fieldError('The date of birth or record number', reportLine, reference),
+    question: fieldError('The question', reportQuestion, question),
+  };
+}

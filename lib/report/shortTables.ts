@@ -1,0 +1,42 @@
+import { linesOf } from '@/lib/format/words';
+
+import { html, type Html } from './html';
+
+export interface Row {
+  cells: Html;
+  /** It stands under its row, across the page. */
+  note: string;
+  /** About how many lines the cells take. */
+  lines: number;
+}
+
+// iOS does not repeat `thead` and can split a row, so a list is many short tables that each stay whole.
+const LINES_PER_TABLE = 15;
+
+const MOST_NOTE_LINES = 4;
+const LETTERS_PER_LINE = 70;
+
+/** Many short lines are run together, so that no note outgrows a page and is parted from its row. */
+function noteLines(note: string): string[] {
+  const lines = linesOf(note);
+  return lines.length > MOST_NOTE_LINES ? [lines.join(' / ')] : lines;
+}
+
+export function shortTables(headings: Html, columns: number, rows: Row[]): Html {
+  const tables: Html[][] = [];
+  let used = Infinity;
+  for (const { cells, note, lines } of rows) {
+    const shown = note === '' ? [] : noteLines(note);
+    const height = shown.reduce((total, line) => total + Math.ceil(line.length / LETTERS_PER_LINE), lines);
+    if (used + height > LINES_PER_TABLE) {
+      tables.push([]);
+      used = 0;
+    }
+    used += height;
+    const noteRow =
+      shown.length > 0 &&
+      html`<tr><td class="note" dir="auto" colspan="${columns}">${shown.join('\n')}</td></tr>`;
+    tables[tables.length - 1].push(html`<tbody><tr>${cells}</tr>${noteRow}</tbody>`);
+  }
+  return html`${tables.map((bodies) => html`<div class="whole"><table><thead><tr>${headings}</tr></thead>${bodies}</table></div>`)}`;
+}

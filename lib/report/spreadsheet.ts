@@ -1,0 +1,76 @@
+import Papa from 'papaparse';
+
+import { clockText, sortableDay } from '@/lib/format/dates';
+import { markPhrase } from '@/lib/format/markText';
+import { daysRoundedDown, KIND_NAMES, PROBLEM_NAMES, SIDE_NAMES, spotWords } from '@/lib/format/words';
+import type { SkinMark } from '@/lib/rules/log/records';
+import { ZONE_BY_ID } from '@/lib/rules/log/zones';
+import type { Wear } from '@/lib/rules/stats/wears';
+import { DAY, HOUR } from '@/lib/rules/time/instants';
+
+import { NEVER_CLOSED } from './placementList';
+import type { Report } from './report';
+
+const HEADINGS = [
+  'Placed',
+  'Removed',
+  'End estimated',
+  'Time zone',
+  'Hours worn',
+  'Planned wear (days)',
+  'Device',
+  'Kind',
+  'Zone',
+  'Side',
+  'Spot',
+  'Rest before (days)',
+  'Rested',
+  'Problems',
+  'Skin marks',
+];
+
+const FORMULA_START = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
+
+const yesOrNo = (value: boolean): string => (value ? 'yes' : 'no');
+
+/** The range's placements as CSV. `marks` are all of the log's, since one can be left after the range has ended. */
+export function spreadsheetCsv(
+  { summary, options, locale: { calendar } }: Report,
+  marks: SkinMark[],
+): string {
+  const marksLeft = new Map<unknown, string[]>();
+  for (const mark of marks)
+    marksLeft.set(mark.placementId, [...(marksLeft.get(mark.placementId) ?? []), markPhrase(mark)]);
+
+  function localTime(instant: number): string {
+    const wallTime = calendar.wallTime(instant);
+    return `${sortableDay(Math.floor(wallTime / DAY))} ${clockText(wallTime, false)}`;
+  }
+
+  function row({ placement, device, start, end, restBefore, restFrom, rested }: Wear): string[] {
+    const zone = ZONE_BY_ID[placement.zoneId];
+    const rest = restBefore === null ? '' : daysRoundedDown(restBefore);
+    return [
+      localTime(start),
+      end === null ? '' : localTime(end),
+      yesOrNo(end !== null && placement.endEstimated),
+      calendar.timeZone,
+      end === null ? '' : ((end - start) / HOUR).toFixed(1),
+      String(placement.wearDays),
+      device.name,
+      KIND_NAMES[device.kind],
+      zone.label,
+      SIDE_NAMES[zone.side],
+      placement.spot ? spotWords(placement.spot) : '',
+      restFrom === 'neverClosed' ? NEVER_CLOSED : rest,
+      yesOrNo(rested),
+      placement.problems.map((problem) => PROBLEM_NAMES[problem]).join('; '),
+      marksLeft.get(placement.id)?.join('; ') ?? '',
+      ...(options.notes ? [placement.note] : []),
+    ];
+  }
+
+  const rows = [options.notes ? [...HEADINGS, 'Note'] : HEADINGS, ...summary.wears.map(row)];
+  // Excel reads UTF-8 only after a byte-order mark.
+  return `${Papa.BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`;
+}
