@@ -20,6 +20,8 @@ export default function RootLayout(): ReactElement {
         <Stack.Protected guard={isSetUp}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="export" />
+          <Stack.Screen name="report" />
+          <Stack.Screen name="zones/[kind]" />
           <Stack.Screen name="placement/[id]" />
         </Stack.Protected>
         <Stack.Protected guard={!isSetUp}>

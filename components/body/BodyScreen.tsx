@@ -1,90 +1,126 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
+import { Stage } from '@/components/figure/Stage';
 import { QuickLogSheet } from '@/components/log/QuickLogSheet';
 import { RemovalSheet } from '@/components/log/RemovalSheet';
-import type { LogTarget } from '@/components/log/useQuickLog';
+import { ZoneSheet } from '@/components/skin/ZoneSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { column, Screen } from '@/components/ui/Screen';
+import { goTo } from '@/components/ui/navigation';
+import { Screen } from '@/components/ui/Screen';
 import { useSheets } from '@/components/ui/SheetHost';
-import { zoneShortage } from '@/lib/rules/capacity';
-import { devicesInUse } from '@/lib/rules/devices';
-import type { BodyView, DeviceType } from '@/lib/rules/logbook';
-import { openOfType } from '@/lib/rules/placements';
-import { recommend } from '@/lib/rules/recommendation';
-import { zoneStates } from '@/lib/rules/status';
-import { ZONE_BY_ID } from '@/lib/rules/zones';
+import { figureFor } from '@/lib/drawing/figure';
+import { devicesInUse } from '@/lib/rules/log/devices';
+import type { DeviceType, Placement } from '@/lib/rules/log/records';
+import { allows, isLeftOut } from '@/lib/rules/log/zoneSettings';
+import { type BodyView, ZONE_BY_ID } from '@/lib/rules/log/zones';
+import { recommend } from '@/lib/rules/sites/recommendation';
+import { type ZoneState, zoneStates } from '@/lib/rules/sites/status';
+import { clockLooksWrong } from '@/lib/rules/time/instants';
 import { useApp } from '@/lib/state/store';
-import { space } from '@/lib/theme';
+import { useViewing } from '@/lib/state/useViewing';
 
-import { ClockNotice } from './ClockNotice';
+import { ClockQuestion, FutureNotice } from './ClockNotice';
 import { DeviceChips } from './DeviceChips';
 import { RecommendationCard } from './RecommendationCard';
-import { Stage } from './Stage';
 import { StatusFigure } from './StatusFigure';
+import { StatusLegend } from './StatusLegend';
 import { useSelectedDevice } from './useSelectedDevice';
-import { ZoneSheet } from './ZoneSheet';
 
 interface DeviceBodyProps {
   device: DeviceType;
   onSelectDevice(id: string): void;
 }
 
+function onlyViewFor(device: DeviceType, states: ZoneState[]): BodyView | undefined {
+  const [view, other] = new Set(
+    states.filter(({ setting }) => allows(setting, device.kind)).map(({ zone }) => zone.view),
+  );
+  return other ? undefined : view;
+}
+
 function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
   const logbook = useApp((state) => state.logbook);
-  const now = useApp((state) => state.latestSeen);
+  const asksAboutClock = useApp(
+    ({ now, latestSeen, clockIsWrong }) => !clockIsWrong && clockLooksWrong(now, latestSeen),
+  );
+  const viewing = useViewing();
   const sheets = useSheets();
-  const [view, setView] = useState<BodyView>(logbook.prefs.defaultView);
+  const [chosen, setChosen] = useState<{ view: BodyView; forDevice?: string }>({
+    view: logbook.prefs.defaultView,
+  });
 
-  const states = zoneStates(logbook, device, now);
-  const recommendation = recommend(states, logbook.placements, device, now);
-  const starred = recommendation.kind === 'ready' ? recommendation.state.zone : undefined;
-  const open = openOfType(logbook.placements, device.id);
+  const states = zoneStates(logbook, device, viewing.at);
+  const view = (chosen.forDevice !== device.id && onlyViewFor(device, states)) || chosen.view;
+  const figure = figureFor(view, logbook.prefs.orientation);
+  const shown = states.filter(
+    ({ zone, occupants, marks }) =>
+      !isLeftOut(zone, logbook.zoneSettings) || occupants.length + marks.length > 0,
+  );
+  const recommendation = recommend(states, logbook, device, viewing.at);
+  const site = recommendation.kind === 'none' ? undefined : recommendation;
+  const starred = asksAboutClock || site?.kind === 'waiting' ? undefined : site?.state.zone;
 
-  function showLogged({ zoneId, deviceTypeId }: LogTarget): void {
-    onSelectDevice(deviceTypeId);
-    setView(ZONE_BY_ID[zoneId].view);
+  function selectDevice(id: string): void {
+    setChosen({ view });
+    onSelectDevice(id);
   }
 
-  const log = (zoneId: string): void =>
-    sheets.open(<QuickLogSheet target={{ zoneId, deviceTypeId: device.id }} onLogged={showLogged} />);
+  function showLogged({ zoneId, deviceTypeId }: Pick<Placement, 'zoneId' | 'deviceTypeId'>): void {
+    onSelectDevice(deviceTypeId);
+    setChosen({ view: ZONE_BY_ID[zoneId].view, forDevice: deviceTypeId });
+  }
+
+  const remove = (placement: Placement): void => sheets.open(<RemovalSheet placement={placement} />);
+  const log = (zoneId: string, spot: string | null = null): void =>
+    sheets.open(<QuickLogSheet place={{ zoneId, spot }} deviceTypeId={device.id} onLogged={showLogged} />);
 
   return (
     <Screen scrollsItself>
-      <ScrollView contentContainerStyle={[column.width, styles.content]}>
-        <ClockNotice />
-        <RecommendationCard
-          device={device}
-          recommendation={recommendation}
-          shortage={zoneShortage(logbook, device)}
-          view={view}
-          onLog={log}
-        />
+      <Stage
+        figure={figure}
+        view={view}
+        starredView={starred?.view}
+        targetsEnd={Math.max(...shown.map(({ zone: { target } }) => target.y + target.height))}
+        onChangeView={(next) => setChosen({ view: next, forDevice: device.id })}
+        renderLegend={(upright) => (
+          <StatusLegend upright={upright} withMarks={shown.some(({ marks }) => marks.length > 0)} />
+        )}
+        renderFigure={(scale) => (
+          <StatusFigure
+            figure={figure}
+            scale={scale}
+            kind={device.kind}
+            states={shown}
+            viewing={viewing}
+            starred={starred}
+            onLog={(zoneId) => log(zoneId, zoneId === starred?.id ? site?.spot?.id : null)}
+            onInspect={(zoneId) =>
+              sheets.open(<ZoneSheet zoneId={zoneId} device={device} onLog={log} onRemove={remove} />)
+            }
+          />
+        )}
+      >
         <DeviceChips
           devices={devicesInUse(logbook.deviceTypes)}
           selectedId={device.id}
-          onSelect={onSelectDevice}
+          onSelect={selectDevice}
         />
-        <Stage
-          view={view}
-          starredView={starred?.view}
-          onChangeView={setView}
-          onRemove={open && (() => sheets.open(<RemovalSheet placement={open} />))}
-          renderFigure={(figure, scale) => (
-            <StatusFigure
-              figure={figure}
-              scale={scale}
+        {asksAboutClock ? (
+          <ClockQuestion />
+        ) : (
+          <>
+            <FutureNotice />
+            <RecommendationCard
               device={device}
-              states={states}
-              starred={starred}
+              recommendation={recommendation}
+              view={view}
               onLog={log}
-              onInspect={(zoneId) => sheets.open(<ZoneSheet zoneId={zoneId} device={device} onLog={log} />)}
+              onRemove={remove}
             />
-          )}
-        />
-      </ScrollView>
+          </>
+        )}
+      </Stage>
     </Screen>
   );
 }
@@ -100,10 +136,8 @@ export function BodyScreen(): ReactElement {
         title="Every device is archived"
         detail="To log a placement, bring a device back or add a new one."
       >
-        <Button label="Open Settings" onPress={() => router.navigate('/settings')} />
+        <Button label="Open Settings" onPress={() => goTo('/settings')} />
       </EmptyState>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: space.sm, paddingTop: space.sm } });

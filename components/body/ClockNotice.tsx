@@ -1,44 +1,63 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { Button, grow } from '@/components/ui/Button';
+import { goTo } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
+import { shielded } from '@/components/ui/TapShield';
 import { useSave } from '@/components/ui/useSave';
-import { dateText } from '@/lib/format/dates';
+import { momentText } from '@/lib/format/dates';
 import { counted } from '@/lib/format/words';
-import { datedInFuture } from '@/lib/rules/placements';
-import { clockLooksWrong } from '@/lib/rules/time';
-import { session, useApp } from '@/lib/state/store';
+import { datedInFuture } from '@/lib/rules/log/placements';
+import { clockLooksWrong } from '@/lib/rules/time/instants';
+import { actions, session, useApp } from '@/lib/state/store';
 
-const reviewFutureEntries = (): void => router.navigate({ pathname: '/history', params: { only: 'future' } });
+const reviewFutureEntries = (): void => goTo({ pathname: '/history', params: { only: 'future' } });
 
 /** Asks about a clock that has gone back, and then leads to what was logged while it was ahead. */
-export function ClockNotice(): ReactElement | null {
+export function ClockQuestion(): ReactElement {
   const { logbook, now, latestSeen, locale } = useApp((state) => state);
   const save = useSave();
-  const futureCount = datedInFuture(logbook.placements, now).length;
 
   async function trustClock(): Promise<void> {
-    if ((await save(session.trustClock)) && futureCount > 0) reviewFutureEntries();
+    if ((await save(session.trustClock)) && datedInFuture(logbook.placements, now).length > 0)
+      reviewFutureEntries();
   }
 
-  if (clockLooksWrong(now, latestSeen)) {
-    return (
-      <Notice
-        icon="time-outline"
-        title="Is the clock right?"
-        detail={`It says ${dateText(now, locale, latestSeen)}, but the app has already seen ${dateText(latestSeen, locale, now)}. If it is wrong, set it in the phone's settings.`}
-        testID="clock-notice"
-      >
-        <Button compact look="outlined" label="Yes, the clock is right" onPress={trustClock} />
-      </Notice>
-    );
-  }
-  if (futureCount === 0) return null;
   return (
     <Notice
       icon="time-outline"
-      title={`${counted(futureCount, 'placement')} dated in the future`}
+      title="Is the clock right?"
+      detail={`It says ${momentText(now, locale, latestSeen)}, but the app has already seen ${momentText(latestSeen, locale, now)}.`}
+      testID="clock-notice"
+    >
+      <Button
+        compact
+        look="outlined"
+        label="Yes, the clock is right"
+        style={grow.minor}
+        onPress={shielded(trustClock)}
+      />
+      <Button
+        compact
+        look="outlined"
+        label="The clock is wrong"
+        style={grow.minor}
+        onPress={shielded(actions.sayClockIsWrong)}
+      />
+    </Notice>
+  );
+}
+
+export function FutureNotice(): ReactElement | null {
+  // By a clock that is known to be behind, true entries would seem to be in the future.
+  const count = useApp(({ logbook, now, latestSeen }) =>
+    clockLooksWrong(now, latestSeen) ? 0 : datedInFuture(logbook.placements, now).length,
+  );
+  if (count === 0) return null;
+  return (
+    <Notice
+      icon="time-outline"
+      title={`${counted(count, 'placement')} dated in the future`}
       testID="future-notice"
     >
       <Button compact look="outlined" label="Correct or delete" onPress={reviewFutureEntries} />

@@ -4,9 +4,10 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Chip } from '@/components/ui/Chip';
 import { KIND_ICONS } from '@/components/ui/Icon';
 import { wearProgress } from '@/lib/format/statusText';
-import type { DeviceType } from '@/lib/rules/logbook';
-import { openOfType } from '@/lib/rules/placements';
+import type { DeviceType } from '@/lib/rules/log/records';
+import { openOfType } from '@/lib/rules/log/placements';
 import { useApp } from '@/lib/state/store';
+import { useViewing } from '@/lib/state/useViewing';
 import { space } from '@/lib/theme';
 
 interface DeviceChipsProps {
@@ -20,7 +21,8 @@ const PEEK = 40;
 
 /** One line however many devices there are, so that the figure keeps its room. */
 export function DeviceChips({ devices, selectedId, onSelect }: DeviceChipsProps): ReactElement {
-  const { logbook, latestSeen, locale } = useApp((state) => state);
+  const placements = useApp((state) => state.logbook.placements);
+  const viewing = useViewing();
   const maxWidth = useWindowDimensions().width - 2 * (devices.length > 1 ? PEEK : space.lg);
   const scroller = useRef<ScrollView>(null);
   const [lefts, setLefts] = useState<Record<string, number>>({});
@@ -48,7 +50,7 @@ export function DeviceChips({ devices, selectedId, onSelect }: DeviceChipsProps)
           >
             <Chip
               label={device.name}
-              detail={wearProgress(openOfType(logbook.placements, device.id), device, latestSeen, locale)}
+              detail={wearProgress(openOfType(placements, device.id), viewing)}
               icon={KIND_ICONS[device.kind]}
               chosen={device.id === selectedId}
               onPress={() => onSelect(device.id)}

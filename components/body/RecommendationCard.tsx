@@ -1,116 +1,120 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button, TextButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Hint, Overline, Text, useLargeText } from '@/components/ui/Text';
-import { explainRecommendation, explainShortage } from '@/lib/format/statusText';
-import type { Shortage } from '@/lib/rules/capacity';
-import type { BodyView, DeviceType } from '@/lib/rules/logbook';
-import type { Recommendation } from '@/lib/rules/recommendation';
+import { themedStyles } from '@/components/ui/palette';
+import { Hint, Overline, Text, useStackedLayout } from '@/components/ui/Text';
+import { openZonePicker } from '@/components/zones/ZonesLink';
+import { explainRecommendation } from '@/lib/format/statusText';
+import { placeText } from '@/lib/format/words';
+import { latestOfType } from '@/lib/rules/log/placements';
+import type { DeviceType, Placement } from '@/lib/rules/log/records';
+import { type BodyView, ZONE_BY_ID } from '@/lib/rules/log/zones';
+import type { Recommendation } from '@/lib/rules/sites/recommendation';
 import { useApp } from '@/lib/state/store';
-import { color, corner, size, space } from '@/lib/theme';
+import { useViewing } from '@/lib/state/useViewing';
+import { size, space } from '@/lib/theme';
+
+import { ShortageNotice } from './ShortageNotice';
 
 interface RecommendationCardProps {
   device: DeviceType;
   recommendation: Recommendation;
-  shortage?: Shortage;
   view: BodyView;
-  onLog(zoneId: string): void;
+  onLog(zoneId: string, spot: string | null): void;
+  onRemove(placement: Placement): void;
 }
 
 // Below this the longest zone name and the button do not share a line at the larger size.
 const ROOMY_WIDTH = 385;
 
-const openSettings = (): void => router.navigate('/settings');
-
-function ShortageLink({ shortage }: { shortage: Shortage }): ReactElement {
+function OnNow({ device, onRemove }: Pick<RecommendationCardProps, 'device' | 'onRemove'>): ReactElement {
+  const latest = useApp(({ logbook }) => latestOfType(logbook.placements, device.id));
+  const styles = useStyles();
   return (
-    <Pressable
-      role="link"
-      onPress={openSettings}
-      style={({ pressed }) => [styles.shortage, pressed && styles.pressed]}
-      testID="zone-shortage"
-    >
-      <Hint tint={color.caution} style={styles.grow}>
-        {explainShortage(shortage)}{' '}
-        <Hint bold tint={color.caution}>
-          Open Settings
-        </Hint>
-      </Hint>
-      <Icon name="chevron-forward" tint={color.caution} points={18} />
-    </Pressable>
+    <View style={styles.onNow} testID="on-now">
+      {latest?.removedAt === null ? (
+        <>
+          <Text kind="small">
+            On now:{' '}
+            <Text kind="small" bold>
+              {ZONE_BY_ID[latest.zoneId].label}
+            </Text>
+          </Text>
+          <TextButton label="Mark removed" onPress={() => onRemove(latest)} testID="mark-removed" />
+        </>
+      ) : (
+        <Hint>{latest ? 'None is on now.' : 'Wearing one already? Tap where it is now.'}</Hint>
+      )}
+    </View>
   );
 }
 
-export function RecommendationCard(props: RecommendationCardProps): ReactElement {
-  const { device, recommendation, shortage, view, onLog } = props;
-  const now = useApp((state) => state.latestSeen);
-  const locale = useApp((state) => state.locale);
+export function RecommendationCard({
+  device,
+  recommendation,
+  view,
+  onLog,
+  onRemove,
+}: RecommendationCardProps): ReactElement {
+  const styles = useStyles();
   const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
-  const largeText = useLargeText();
-  const { title, detail } = explainRecommendation(recommendation, now, locale);
-  const zone = recommendation.kind === 'none' ? undefined : recommendation.state.zone;
-  const line = largeText ? styles.stack : styles.row;
+  const stacked = useStackedLayout();
+  const { title, detail } = explainRecommendation(recommendation, useViewing());
+  const site = recommendation.kind === 'none' ? undefined : recommendation;
+  const place = site && { zoneId: site.state.zone.id, spot: site.spot?.id ?? null };
+  const otherView = site && site.state.zone.view !== view ? ` · On the ${site.state.zone.view}` : '';
 
   return (
-    <Card style={styles.card} testID="recommendation">
-      <View style={line}>
-        <Overline numberOfLines={largeText ? undefined : 1}>
-          {recommendation.kind === 'waiting' ? 'No zone is ready' : `Next ${device.name}`}
-        </Overline>
-        {zone && zone.view !== view && (
-          <View style={styles.otherView}>
-            <Icon name="sync-outline" tint={color.brand} points={16} />
-            <Hint bold tint={color.brand}>
-              On the {zone.view}
-            </Hint>
-          </View>
-        )}
-      </View>
-      <View style={line}>
-        <View style={!largeText && styles.grow}>
+    <Card style={styles.card}>
+      <View style={stacked ? styles.stack : styles.row} testID="recommendation">
+        <View style={!stacked && styles.grow}>
+          <Overline>{site?.kind === 'waiting' ? 'No zone is ready' : `Next${otherView}`}</Overline>
           <Text role="heading" kind={roomy ? 'lead' : 'body'} bold>
             {title}
           </Text>
           <Hint>{detail}</Hint>
         </View>
-        {zone ? (
+        {place ? (
           <Button
             label="Log here"
-            spoken={`Log here: ${device.name} on ${zone.label}`}
-            onPress={() => onLog(zone.id)}
+            spoken={`Log here: ${device.name} on ${placeText(place)}`}
+            onPress={() => onLog(place.zoneId, place.spot)}
             style={styles.button}
             testID="recommendation-log"
           />
         ) : (
-          <Button compact look="outlined" label="Settings" spoken="Open Settings" onPress={openSettings} />
+          <Button
+            compact
+            look="outlined"
+            label="Zones"
+            spoken="Choose zones"
+            onPress={() => openZonePicker(device.kind)}
+          />
         )}
       </View>
-      {shortage && <ShortageLink shortage={shortage} />}
+      <ShortageNotice kind={device.kind} />
+      <OnNow device={device} onRemove={onRemove} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 2, paddingVertical: 10, paddingRight: space.md },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
-  stack: { gap: space.xs },
+const useStyles = themedStyles(({ divider }) => ({
+  card: { gap: 6, paddingTop: 10, paddingBottom: 0, paddingRight: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stack: { gap: space.sm },
   grow: { flex: 1 },
-  otherView: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.xs },
   button: { paddingHorizontal: 14 },
-  shortage: {
-    minHeight: size.compactControl,
+  onNow: {
+    minHeight: size.compactControl + 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    marginTop: space.xs,
-    marginLeft: -space.xs,
-    paddingHorizontal: space.sm,
-    paddingVertical: 3,
-    borderRadius: corner.field,
-    backgroundColor: color.cautionTint,
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    paddingRight: space.xs,
+    borderTopWidth: 1,
+    borderColor: divider,
   },
-  pressed: { opacity: 0.6 },
-});
+}));

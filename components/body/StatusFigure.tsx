@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { DrawingView } from '@/components/ui/DrawingView';
-import { type Figure, FIGURE_HEIGHT, FIGURE_WIDTH, outlinePaths } from '@/lib/drawing/figure';
-import { statusPhrase } from '@/lib/format/statusText';
-import type { DeviceType } from '@/lib/rules/logbook';
-import { stateOfZone, type ZoneState } from '@/lib/rules/status';
-import type { Zone } from '@/lib/rules/zones';
-import { useApp } from '@/lib/state/store';
-import { zonePaint } from '@/lib/theme';
+import { FigureView } from '@/components/figure/FigureView';
+import { usePalette } from '@/components/ui/palette';
+import { type Figure, zonePath } from '@/lib/drawing/figure';
+import { layOutMarks } from '@/lib/drawing/skinMarks';
+import { statusPhrase, type Viewing } from '@/lib/format/statusText';
+import type { DeviceKind } from '@/lib/rules/log/records';
+import type { Zone } from '@/lib/rules/log/zones';
+import type { ZoneState } from '@/lib/rules/sites/status';
 
 import { ZoneCue } from './ZoneCue';
 import { ZoneTarget } from './ZoneTarget';
@@ -16,60 +15,53 @@ import { ZoneTarget } from './ZoneTarget';
 interface StatusFigureProps {
   figure: Figure;
   scale: number;
-  device: DeviceType;
+  kind: DeviceKind;
+  /** The zones to draw. */
   states: ZoneState[];
+  viewing: Viewing;
   starred?: Zone;
   onLog(zoneId: string): void;
   onInspect(zoneId: string): void;
 }
 
-/** Touches and screen readers go to plain views above the drawing: SVG shapes handle neither reliably. */
-export function StatusFigure({
-  figure,
-  scale,
-  device,
-  states,
-  starred,
-  onLog,
-  onInspect,
-}: StatusFigureProps): ReactElement {
-  const deviceTypes = useApp((state) => state.logbook.deviceTypes);
-  const now = useApp((state) => state.latestSeen);
-  const zones = figure.shapes.map((shape) => {
-    const state = stateOfZone(states, shape.zone.id);
+export function StatusFigure(props: StatusFigureProps): ReactElement {
+  const { figure, scale, kind, states, viewing, starred, onLog, onInspect } = props;
+  const palette = usePalette();
+  const zones = figure.shapes.flatMap((shape) => {
+    const state = states.find(({ zone }) => zone === shape.zone);
+    if (!state) return [];
     const isStarred = shape.zone === starred;
-    return { shape, state, isStarred, paint: zonePaint[isStarred ? 'recommended' : state.status] };
+    // A resting zone stays amber under the star of its rested spot.
+    const paint = palette.zone[isStarred && state.status === 'ready' ? 'recommended' : state.status];
+    return { shape, state, isStarred, paint, skin: layOutMarks(shape, state.marks, palette) };
   });
-  const paths = zones.map(({ shape, state, paint: { fill, stroke } }) => ({
-    d: shape.path,
-    zoneId: shape.zone.id,
-    fill,
-    stroke,
-    strokeWidth: state.status === 'active' ? 1.4 : 0.6,
-  }));
+  const paths = zones.flatMap(({ shape, state, skin, paint: { fill, stroke } }) => [
+    zonePath(shape, { fill, stroke, strokeWidth: state.status === 'active' ? 1.4 : 0.6 }),
+    ...skin.paths,
+  ]);
 
   return (
-    <View style={{ width: FIGURE_WIDTH * scale, alignSelf: 'center' }}>
-      <DrawingView
-        drawing={{
-          width: FIGURE_WIDTH,
-          height: FIGURE_HEIGHT,
-          paths: [...outlinePaths(figure), ...paths],
-          labels: [],
-        }}
-      />
-      {zones.map(({ shape, state, isStarred, paint }) => (
+    <FigureView figure={figure} scale={scale} paths={paths}>
+      {zones.map(({ shape, state, isStarred, paint, skin }) => (
         <ZoneTarget
           key={shape.zone.id}
           shape={shape}
           scale={scale}
-          name={`${shape.zone.label}, ${statusPhrase(state, device, deviceTypes, now)}${isStarred ? ', recommended' : ''}`}
-          onLog={() => onLog(shape.zone.id)}
-          onInspect={() => onInspect(shape.zone.id)}
+          name={`${shape.zone.label}, ${statusPhrase(state, kind, viewing)}${isStarred ? ', recommended' : ''}`}
+          cueAt={skin.labelAt}
+          onLog={onLog}
+          onInspect={onInspect}
         >
-          <ZoneCue state={state} starred={isStarred} narrow={shape.narrow} scale={scale} ink={paint.ink} />
+          <ZoneCue
+            state={state}
+            starred={isStarred}
+            cramped={shape.narrow || state.marks.length > 0}
+            scale={scale}
+            ink={paint.ink}
+            viewing={viewing}
+          />
         </ZoneTarget>
       ))}
-    </View>
+    </FigureView>
   );
 }

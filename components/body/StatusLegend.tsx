@@ -1,22 +1,30 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MarkGlyph } from '@/components/figure/MarkGlyph';
 import { Icon } from '@/components/ui/Icon';
+import { usePalette } from '@/components/ui/palette';
 import { Hint } from '@/components/ui/Text';
 import { STATUS_NAMES } from '@/lib/format/statusText';
-import { space, zonePaint } from '@/lib/theme';
+import { space, type ZoneLook } from '@/lib/theme';
 
-const ENTRIES = Object.entries({ recommended: 'Next', ...STATUS_NAMES }) as [
-  keyof typeof zonePaint,
-  string,
-][];
+const ENTRIES = Object.entries({ recommended: 'Next', ...STATUS_NAMES }) as [ZoneLook, string][];
+
+const SWATCH = 15;
 
 /** Hidden from screen readers, to which each zone says its own status. */
-export function StatusLegend({ upright }: { upright?: boolean }): ReactElement {
+export const StatusLegend = memo(function StatusLegend({
+  upright,
+  withMarks,
+}: {
+  upright: boolean;
+  withMarks: boolean;
+}): ReactElement {
+  const palette = usePalette();
   return (
     <View aria-hidden style={upright ? styles.upright : styles.level}>
       {ENTRIES.map(([look, name]) => {
-        const { fill, stroke, ink } = zonePaint[look];
+        const { fill, stroke, ink } = palette.zone[look];
         return (
           <View key={look} style={styles.entry}>
             <View
@@ -26,23 +34,29 @@ export function StatusLegend({ upright }: { upright?: boolean }): ReactElement {
                 look === 'active' && styles.outlined,
               ]}
             >
-              {look === 'recommended' && <Icon name="star" tint={ink} points={10} />}
+              {look === 'recommended' && <Icon name="star" ink={ink} points={10} />}
             </View>
             <Hint>{name}</Hint>
           </View>
         );
       })}
+      {withMarks && (
+        <View style={styles.entry}>
+          <MarkGlyph points={SWATCH} />
+          <Hint>Skin</Hint>
+        </View>
+      )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   upright: { gap: 1 },
   level: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   swatch: {
-    width: 15,
-    height: 15,
+    width: SWATCH,
+    height: SWATCH,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 5,

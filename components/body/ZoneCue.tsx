@@ -2,52 +2,54 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, KIND_ICONS } from '@/components/ui/Icon';
+import { usePalette } from '@/components/ui/palette';
 import { Text } from '@/components/ui/Text';
-import { daysLeft } from '@/lib/format/words';
-import { deviceById } from '@/lib/rules/devices';
-import { isOverdue } from '@/lib/rules/placements';
-import type { ZoneState } from '@/lib/rules/status';
-import { useApp } from '@/lib/state/store';
-import { color } from '@/lib/theme';
+import { restLeft, type Viewing } from '@/lib/format/statusText';
+import { deviceById } from '@/lib/rules/log/devices';
+import { isOverdue } from '@/lib/rules/log/placements';
+import type { ZoneState } from '@/lib/rules/sites/status';
 
 interface ZoneCueProps {
   state: ZoneState;
   starred: boolean;
-  narrow: boolean;
+  /** The zone is slim, or shares its room with a mark. */
+  cramped: boolean;
   scale: number;
   ink: string;
+  viewing: Viewing;
 }
 
 /** What tells a zone's status without its colour. It grows with the figure. */
-export function ZoneCue({ state, starred, narrow, scale, ink }: ZoneCueProps): ReactElement | null {
-  const deviceTypes = useApp((app) => app.logbook.deviceTypes);
-  const now = useApp((app) => app.latestSeen);
-  const points = scale * (narrow || state.occupants.length > 1 ? 7 : 9);
-  const fontSize = Math.max(scale * 5.4, narrow ? 12 : 14);
-  const words = (text: string, tint = ink): ReactElement => (
-    <Text fixed bold tint={tint} style={{ fontSize, lineHeight: fontSize * 1.1, textAlign: 'center' }}>
+export function ZoneCue({ state, starred, cramped, scale, ink, viewing }: ZoneCueProps): ReactElement | null {
+  const { alert } = usePalette();
+  const { status, occupants, closedByMarks } = state;
+  const points = scale * (cramped || occupants.length > 1 ? 7 : 9);
+  const fontSize = Math.max(scale * 5.4, cramped ? 12 : 14);
+  const words = (text: string, color = ink): ReactElement => (
+    <Text fixed bold style={{ color, fontSize, lineHeight: fontSize * 1.1, textAlign: 'center' }}>
       {text}
     </Text>
   );
 
-  if (starred) return <Icon name="star" tint={ink} points={points} />;
-  if (state.status === 'ready') return null;
-  if (state.status === 'resting') return words(`${daysLeft(state.readyAt, now)}${narrow ? '\n' : ' '}d`);
+  if (starred) return <Icon name="star" ink={ink} points={points} />;
+  if (status === 'ready') return null;
+  if (status === 'resting') {
+    const [left, unit] = restLeft(state.readyAt, viewing);
+    return words(cramped ? `${left}${unit === 'h' ? '\nh' : ''}` : `${left} ${unit}`);
+  }
 
-  const worn = state.occupants.map((placement) => ({
-    placement,
-    device: deviceById(deviceTypes, placement.deviceTypeId),
-  }));
-  const marks = [...new Set(worn.map(({ device }) => KIND_ICONS[device.kind]))];
+  const icons = new Set(
+    occupants.map(({ deviceTypeId }) => KIND_ICONS[deviceById(viewing.deviceTypes, deviceTypeId).kind]),
+  );
   return (
     <>
-      <View style={{ flexDirection: narrow ? 'column' : 'row', alignItems: 'center' }}>
-        {marks.map((name) => (
-          <Icon key={name} name={name} tint={ink} points={points} />
+      <View style={{ flexDirection: cramped ? 'column' : 'row', alignItems: 'center' }}>
+        {[...icons].map((name) => (
+          <Icon key={name} name={name} ink={ink} points={points} />
         ))}
-        {worn.some(({ placement, device }) => isOverdue(placement, device, now)) && words('!', color.alert)}
+        {occupants.some((placement) => isOverdue(placement, viewing.at)) && words('!', alert)}
       </View>
-      {state.status === 'disabled' && words('off')}
+      {status === 'disabled' && !closedByMarks && words('off')}
     </>
   );
 }

@@ -1,17 +1,21 @@
 import { type DOMAttributes, type ReactElement, type ReactNode, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { CueAt, frameOf } from '@/components/figure/FigureView';
+import { themedStyles } from '@/components/ui/palette';
 import type { ZoneShape } from '@/lib/drawing/figure';
+import type { Point } from '@/lib/rules/log/zones';
 import { corner } from '@/lib/theme';
 
 interface ZoneTargetProps {
   shape: ZoneShape;
   scale: number;
   name: string;
-  onLog(): void;
-  onInspect(): void;
-  /** Drawn at the zone's centre. */
+  onLog(zoneId: string): void;
+  onInspect(zoneId: string): void;
+  /** Where the children are drawn. */
+  cueAt: Point;
   children: ReactNode;
 }
 
@@ -20,16 +24,15 @@ const ACTIONS = [
   { name: 'details', label: 'Show details' },
 ];
 
-const CUE_BOX = 24;
 const FINGER_SLIP = 12;
 
 /** Browsers have no accessibility actions: a screen reader sends a bare click, or asks for the context menu. */
-function browserHandlers(onLog: () => void, onInspect: () => void): object {
+function browserHandlers(log: () => void, inspect: () => void): object {
   return {
-    onClick: ({ detail }) => detail === 0 && onLog(),
+    onClick: ({ detail }) => detail === 0 && log(),
     onContextMenu(event) {
       event.preventDefault();
-      onInspect();
+      inspect();
     },
     // The click that follows a touch would land on the sheet that the touch opened.
     onTouchEnd: (event) => event.cancelable && event.preventDefault(),
@@ -37,40 +40,31 @@ function browserHandlers(onLog: () => void, onInspect: () => void): object {
 }
 
 export function ZoneTarget({
-  shape,
+  shape: { zone, target },
   scale,
   name,
   onLog,
   onInspect,
+  cueAt,
   children,
 }: ZoneTargetProps): ReactElement {
-  const { zone, target, center } = shape;
+  const styles = useStyles();
   const [pressed, setPressed] = useState(false);
+  const log = (): void => onLog(zone.id);
+  const inspect = (): void => onInspect(zone.id);
   const hold = Gesture.LongPress()
     .runOnJS(true)
     .withTestId(`hold-${zone.id}`)
     .minDuration(450)
-    .onStart(onInspect);
+    .onStart(inspect);
   const tap = Gesture.Tap()
     .runOnJS(true)
     .withTestId(`tap-${zone.id}`)
     .maxDistance(FINGER_SLIP)
     .onBegin(() => setPressed(true))
-    .onStart(onLog)
+    .onStart(log)
     .onFinalize(() => setPressed(false));
 
-  const frame = {
-    left: target.x * scale,
-    top: target.y * scale,
-    width: target.width * scale,
-    height: target.height * scale,
-  };
-  const cue = {
-    left: (center.x - target.x - CUE_BOX / 2) * scale,
-    top: (center.y - target.y - CUE_BOX / 2) * scale,
-    width: CUE_BOX * scale,
-    height: CUE_BOX * scale,
-  };
   return (
     <GestureDetector gesture={Gesture.Exclusive(hold, tap)} touchAction="pan-y">
       <View
@@ -79,22 +73,22 @@ export function ZoneTarget({
         aria-label={name}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'activate' ? onLog() : onInspect()
+          nativeEvent.actionName === 'activate' ? log() : inspect()
         }
-        {...(Platform.OS === 'web' && browserHandlers(onLog, onInspect))}
+        // VoiceOver's double tap sends this, and never `activate`.
+        onAccessibilityTap={log}
+        {...(Platform.OS === 'web' && browserHandlers(log, inspect))}
         testID={`zone-${zone.id}`}
-        style={[styles.target, frame, pressed && styles.pressed]}
+        style={[frameOf(target, scale), pressed && styles.pressed]}
       >
-        <View aria-hidden style={[styles.cue, cue]}>
+        <CueAt at={{ x: cueAt.x - target.x, y: cueAt.y - target.y }} scale={scale}>
           {children}
-        </View>
+        </CueAt>
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({
-  target: { position: 'absolute' },
-  pressed: { borderRadius: corner.field, backgroundColor: 'rgba(23, 33, 31, 0.14)' },
-  cue: { position: 'absolute', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-});
+const useStyles = themedStyles(({ ripple }) => ({
+  pressed: { borderRadius: corner.field, backgroundColor: ripple },
+}));

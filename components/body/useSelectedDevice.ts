@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { devicesInUse, likelyDevice } from '@/lib/rules/devices';
-import type { DeviceType } from '@/lib/rules/logbook';
-import { HOUR } from '@/lib/rules/time';
+import { devicesInUse } from '@/lib/rules/log/devices';
+import type { DeviceType } from '@/lib/rules/log/records';
+import { likelyDevice } from '@/lib/rules/sites/likelyDevice';
+import { HOUR } from '@/lib/rules/time/instants';
 import { session, useApp } from '@/lib/state/store';
 
 function likelyDeviceId(): string | undefined {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import type { Delivery } from '@/lib/platform/delivery';
+import { prepareRawDataFile } from '@/lib/state/dataFiles';
 
 import { ExportFailure } from './ExportFailure';
 import { useExportJob } from './useExportJob';
@@ -27,4 +28,8 @@ export function DataExportButton({ label, prepare, testID }: DataExportButtonPro
       <ExportFailure job={job} />
     </>
   );
+}
+
+export function RawExportButton(): ReactElement {
+  return <DataExportButton label="Export raw data" prepare={prepareRawDataFile} testID="raw-export" />;
 }

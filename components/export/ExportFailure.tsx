@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import type { ExportJob } from './useExportJob';
 
 export function ExportFailure<Name extends string>({
-  job: { failure, run },
+  job: { failure, isBlocked, run },
 }: {
   job: ExportJob<Name>;
 }): ReactElement | null {
@@ -18,6 +18,7 @@ export function ExportFailure<Name extends string>({
         look="outlined"
         icon="refresh"
         label="Retry"
+        disabled={isBlocked}
         onPress={() => run(failure.name)}
         testID="export-retry"
       />

@@ -1,57 +1,64 @@
-import { type ReactElement, useRef } from 'react';
-import { Keyboard, Platform, type ScrollView, type View } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { Keyboard, Platform, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { RangePicker } from '@/components/patterns/RangePicker';
-import { Button, ButtonRow, grow } from '@/components/ui/Button';
-import { Section } from '@/components/ui/Card';
+import { Button, ButtonRow, grow, TextButton } from '@/components/ui/Button';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { counted } from '@/lib/format/words';
-import { capturePng } from '@/lib/platform/capture';
-import { prepareFile } from '@/lib/platform/exportFiles';
-import { preparePrintedPdf, prepareSharedPdf } from '@/lib/platform/pdf';
-import { reportFileName } from '@/lib/report/fileNames';
-import { buildReport, type Report } from '@/lib/report/report';
-import { session, useApp } from '@/lib/state/store';
-import { useSummary } from '@/lib/state/useSummary';
+import { Segments } from '@/components/ui/Segments';
+import { useSheetIsOpen, useSheets } from '@/components/ui/SheetHost';
+import { Hint } from '@/components/ui/Text';
+import { describeOptions, optionErrors } from '@/lib/report/options';
+import { countNotes } from '@/lib/report/report';
+import { firstError } from '@/lib/rules/log/fields';
+import { prepareImage, preparePdf, prepareSpreadsheet } from '@/lib/state/reportFiles';
+import { useReport, useReportOptions } from '@/lib/state/useReport';
+import { useRangeChoice } from '@/lib/state/useSummary';
+import { space } from '@/lib/theme';
 
 import { ExportFailure } from './ExportFailure';
+import { PagePreview } from './PagePreview';
 import { ReportImage } from './ReportImage';
-import { ReportOptionFields } from './ReportOptionFields';
+import { ReportOptionsSheet } from './ReportOptionsSheet';
 import { useExportJob } from './useExportJob';
-import { useReportOptions } from './useReportOptions';
+import { useImageCapture } from './useImageCapture';
 
 const IN_BROWSER = Platform.OS === 'web';
+const SHARE = IN_BROWSER ? 'Save' : 'Share';
+
+const PREVIEWS = [
+  { value: 'pdf', label: 'PDF', testID: 'show-pdf' },
+  { value: 'image', label: 'Image', testID: 'show-image' },
+];
 
 export function ExportScreen(): ReactElement {
-  const logbook = useApp((state) => state.logbook);
-  const locale = useApp((state) => state.locale);
-  const summary = useSummary();
-  const form = useReportOptions();
-  const options = { ...form.options, name: form.options.name.trim() };
-  const scroller = useRef<ScrollView>(null);
-  const image = useRef<View>(null);
+  const sheets = useSheets();
+  const options = useReportOptions();
+  // The preview is not built again for each keystroke in the options sheet.
+  const [settledOptions, setSettledOptions] = useState(options);
+  if (!useSheetIsOpen() && settledOptions !== options) setSettledOptions(options);
+  const report = useReport(settledOptions);
+  const obstacle = useRangeChoice().error ?? firstError(optionErrors(options));
 
-  const report = (): Report => buildReport(logbook, summary, options, locale, session.clock());
-  const job = useExportJob({
-    pdf: () => prepareSharedPdf(report()),
-    print: () => preparePrintedPdf(report()),
-    async image() {
-      // Only a view that is on screen is known to be captured.
-      scroller.current!.scrollTo({ y: 0, animated: false });
-      const content = await capturePng(image.current!);
-      return prepareFile({
-        name: reportFileName(summary.range, 'png'),
-        mimeType: 'image/png',
-        content,
-        encoding: 'base64',
-      });
+  const [preview, setPreview] = useState('pdf');
+  const scroller = useRef<ScrollView>(null);
+  const { imageRef, onImageLayout, capture } = useImageCapture(scroller, preview === 'image', () =>
+    setPreview('image'),
+  );
+
+  const job = useExportJob(
+    {
+      pdf: () => preparePdf(report!, 'share'),
+      print: () => preparePdf(report!, 'print'),
+      csv: () => prepareSpreadsheet(report!),
+      image: async () => prepareImage(report!, await capture()),
     },
-  });
+    obstacle !== undefined,
+  );
 
   const controlsOf = (name: Parameters<typeof job.run>[0]) => ({
     busy: job.running === name,
-    disabled: job.running !== undefined || form.nameError !== undefined,
+    disabled: job.running !== undefined || job.isBlocked,
     testID: `export-${name}`,
     onPress(): void {
       Keyboard.dismiss();
@@ -59,27 +66,20 @@ export function ExportScreen(): ReactElement {
     },
   });
 
-  const count = summary.wears.length;
   return (
     <Screen
       title="Export"
       place="pushed"
       scrollRef={scroller}
-      aside={
-        !IN_BROWSER && (
-          <Button compact look="outlined" icon="print-outline" label="Print" {...controlsOf('print')} />
-        )
-      }
+      aside={!IN_BROWSER && <TextButton label="Print" {...controlsOf('print')} />}
       footer={
         <>
           <ExportFailure job={job} />
+          {obstacle !== undefined && (
+            <Hint tint="alert" testID="export-obstacle">{`Can't export yet. ${obstacle}.`}</Hint>
+          )}
           <ButtonRow>
-            <Button
-              look="outlined"
-              label={IN_BROWSER ? 'Save image' : 'Share image'}
-              style={grow.minor}
-              {...controlsOf('image')}
-            />
+            <Button look="outlined" label={`${SHARE} image`} style={grow.minor} {...controlsOf('image')} />
             <Button
               label={IN_BROWSER ? 'Print or save PDF' : 'Share PDF'}
               style={grow.major}
@@ -89,19 +89,36 @@ export function ExportScreen(): ReactElement {
         </>
       }
     >
-      <RangePicker range={summary.range} />
-      <ReportImage ref={image} summary={summary} name={options.name} />
-      <Section title="In the PDF">
-        <Text testID="pdf-contents">
-          Page one has these heatmaps and the score, the trend, facts worth a look, and each device and zone.{' '}
-          {count === 0
-            ? 'This range has no placements to list.'
-            : `A list of ${counted(count, 'placement')} follows, ${options.notes ? 'with' : 'without'} your notes.`}
-        </Text>
-      </Section>
-      <Section title="Options">
-        <ReportOptionFields {...form} />
-      </Section>
+      <RangePicker quiet />
+      <LinkRow
+        raised
+        title="Name, notes, paper"
+        detail={describeOptions(options, report && countNotes(report.summary))}
+        onPress={() => sheets.open(<ReportOptionsSheet />)}
+        testID="export-options"
+      />
+      <Segments label="Preview" options={PREVIEWS} value={preview} onChange={setPreview} />
+      {report &&
+        (preview === 'pdf' ? (
+          <PagePreview report={report} />
+        ) : (
+          <ReportImage ref={imageRef} report={report} onLayout={onImageLayout} />
+        ))}
+      <View style={styles.below}>
+        <Hint>{report && preview === 'pdf' ? 'Tap the page to read it all.' : ''}</Hint>
+        <TextButton label={`${SHARE} spreadsheet`} {...controlsOf('csv')} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  below: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -space.sm,
+    marginBottom: -space.xl,
+  },
+});

@@ -1,43 +1,94 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { Heatmaps } from '@/components/patterns/Heatmaps';
 import { ScoreBlock } from '@/components/patterns/ScoreBlock';
-import { Hint, Text } from '@/components/ui/Text';
+import { DrawingView } from '@/components/ui/DrawingView';
+import { LightPalette } from '@/components/ui/palette';
+import { FixedTextSize, Hint, Overline, Text } from '@/components/ui/Text';
+import { letterBadge } from '@/lib/drawing/letters';
 import { rangeText } from '@/lib/format/dates';
+import type { FindingText } from '@/lib/format/findingsText';
 import { counted } from '@/lib/format/words';
-import { REPORT_TITLE } from '@/lib/report/report';
-import type { Summary } from '@/lib/rules/summary';
-import { color, softShadow, space } from '@/lib/theme';
+import { type Report, REPORT_TITLE } from '@/lib/report/report';
+import { LIGHT, space } from '@/lib/theme';
 
 interface ReportImageProps {
   ref: Ref<View>;
-  summary: Summary;
-  name: string;
+  report: Report;
+  onLayout(event: LayoutChangeEvent): void;
 }
 
-/** The preview is the very view that is captured. Its corners are square so that no pixel is transparent. */
-export function ReportImage({ ref, summary, name }: ReportImageProps): ReactElement {
+/** Every letter on the figures is explained, and other findings follow up to this many lines. */
+const FEWEST_FINDINGS = 3;
+
+function Finding({ letter, runs }: FindingText): ReactElement {
   return (
-    <View style={styles.frame}>
-      <View ref={ref} collapsable={false} style={styles.image} testID="export-preview">
-        <View style={styles.header}>
-          <Text fixed kind="lead" bold>
-            {REPORT_TITLE}
+    <View style={styles.finding}>
+      <View style={styles.bullet}>
+        {letter ? (
+          <DrawingView drawing={letterBadge(letter, LIGHT)} description={letter} />
+        ) : (
+          <Text kind="small" style={styles.dot}>
+            •
           </Text>
-          {name !== '' && <Text fixed>{name}</Text>}
-          <Hint fixed>{`${rangeText(summary.range)} · ${counted(summary.wears.length, 'placement')}`}</Hint>
-        </View>
-        <Heatmaps fixed summary={summary} viewpoint="clinical" />
-        <ScoreBlock fixed summary={summary} />
-        <Hint fixed>{"Left and right are the wearer's own.\nThe log is self-reported."}</Hint>
+        )}
       </View>
+      <Text kind="small">
+        {runs.map((run, index) => (
+          <Text key={index} kind="small" bold={index % 2 === 1}>
+            {run}
+          </Text>
+        ))}
+      </Text>
     </View>
   );
 }
 
+/** The preview is the very view that is captured. Its corners are square so that no pixel is transparent. */
+export function ReportImage({ ref, report, onLayout }: ReportImageProps): ReactElement {
+  const { summary, options, devices, findings, findingTexts, heatmap, beginning } = report;
+  const wearer = [options.name, options.reference].filter(Boolean).join(' · ');
+  const shown = findingTexts.slice(0, Math.max(findings.zones.length, FEWEST_FINDINGS));
+  const rest = findingTexts.length - shown.length;
+  return (
+    <LightPalette>
+      <FixedTextSize>
+        <View style={styles.frame} onLayout={onLayout}>
+          <View ref={ref} collapsable={false} style={styles.image} testID="export-preview">
+            <View style={styles.header}>
+              <Text kind="lead" bold>
+                {REPORT_TITLE}
+              </Text>
+              {wearer !== '' && <Text>{wearer}</Text>}
+              <Hint>{[rangeText(summary.range), beginning].filter(Boolean).join(' · ')}</Hint>
+              <Hint numberOfLines={2}>
+                {`${counted(summary.wears.length, 'placement')}: ${devices.map(({ device, placements }) => `${device.name} (${placements})`).join(', ')}`}
+              </Hint>
+            </View>
+            <Heatmaps heatmap={heatmap} />
+            <View style={styles.findings}>
+              <Overline>Worth a look</Overline>
+              {shown.map((finding, index) => (
+                <Finding key={index} {...finding} />
+              ))}
+              {rest > 0 && <Hint>{`And ${rest} more in the PDF.`}</Hint>}
+            </View>
+            <ScoreBlock small summary={summary} />
+            <Hint>{"Left and right are the wearer's own.\nThe log is self-reported."}</Hint>
+          </View>
+        </View>
+      </FixedTextSize>
+    </LightPalette>
+  );
+}
+
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: 440, alignSelf: 'center', boxShadow: softShadow },
-  image: { gap: space.md, padding: space.lg, backgroundColor: color.card },
-  header: { paddingBottom: space.sm, borderBottomWidth: 2, borderColor: color.brand },
+  frame: { width: '100%', maxWidth: 440, alignSelf: 'center', boxShadow: LIGHT.shadow },
+  image: { gap: space.md, padding: space.lg, backgroundColor: LIGHT.card },
+  header: { paddingBottom: space.sm, borderBottomWidth: 2, borderColor: LIGHT.brand },
+  findings: { gap: space.xs },
+  finding: { flexDirection: 'row', gap: 6 },
+  bullet: { width: 19 },
+  dot: { textAlign: 'center' },
 });

@@ -5,16 +5,18 @@ import { reasonFor } from '@/lib/rules/refusal';
 
 export interface ExportJob<Name extends string> {
   running?: Name;
+  isBlocked: boolean;
   failure?: { name: Name; reason: string };
   run(name: Name): Promise<void>;
 }
 
-// By then the system's sheet covers the app, and its promise may never settle.
+// By then the system's sheet covers the app. Its promise settles only when it closes, and never if iOS can't present it.
 const HANDOVER_TIME = 1500;
 
 /** Makes a file and hands it to the system, one job at a time. */
 export function useExportJob<Name extends string>(
   jobs: Record<Name, () => Promise<Delivery>>,
+  isBlocked = false,
 ): ExportJob<Name> {
   const [running, setRunning] = useState<Name>();
   const [failure, setFailure] = useState<ExportJob<Name>['failure']>();
@@ -26,24 +28,23 @@ export function useExportJob<Name extends string>(
   }, []);
 
   async function run(name: Name): Promise<void> {
-    if (taken.current) return;
+    if (taken.current || isBlocked) return;
     taken.current = true;
     setRunning(name);
     setFailure(undefined);
-    const fail = (step: string) => (error: unknown) => setFailure({ name, reason: reasonFor(error, step) });
+    const fail = (step: string) => (error: unknown) =>
+      setFailure({ name, reason: reasonFor(error, `${step}: ${Object(error).message ?? error}`) });
 
     // Waiting first lets the busy state be drawn before the work holds up the thread.
-    const deliver = await pause(0)
-      .then(jobs[name])
-      .catch(fail("The file couldn't be made. Check that there is free space."));
+    const deliver = await pause(0).then(jobs[name]).catch(fail("The file couldn't be made"));
     if (deliver && mounted.current) {
-      await Promise.race([deliver().catch(fail("The system couldn't take the file.")), pause(HANDOVER_TIME)]);
+      await Promise.race([deliver().catch(fail("The system couldn't take the file")), pause(HANDOVER_TIME)]);
     }
     taken.current = false;
     setRunning(undefined);
   }
 
-  return { running, failure, run };
+  return { running, isBlocked, failure, run };
 }
 
 function pause(milliseconds: number): Promise<void> {

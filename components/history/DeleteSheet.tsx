@@ -3,43 +3,50 @@ import { type ReactElement, useState } from 'react';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { Toggle } from '@/components/ui/Toggle';
+import { useSaveOnce } from '@/components/ui/useSave';
 import { momentText } from '@/lib/format/dates';
-import { explainReopen } from '@/lib/format/entryText';
-import { deviceById } from '@/lib/rules/devices';
-import type { Placement } from '@/lib/rules/logbook';
-import { reopenCandidate } from '@/lib/rules/logging';
-import { ZONE_BY_ID } from '@/lib/rules/zones';
-import { useApp } from '@/lib/state/store';
+import { explainRunOn, marksInSentence } from '@/lib/format/entryText';
+import { placeText } from '@/lib/format/words';
+import { deviceById } from '@/lib/rules/log/devices';
+import { marksOfPlacement } from '@/lib/rules/log/marks';
+import type { Placement } from '@/lib/rules/log/records';
+import { runOnOffer } from '@/lib/rules/log/runOn';
+import { actions, session } from '@/lib/state/store';
 
 interface DeleteSheetProps {
   placement: Placement;
-  onDelete(reopenPrevious: boolean): void;
+  onDeleted(): void;
 }
 
-export function DeleteSheet({ placement, onDelete }: DeleteSheetProps): ReactElement {
-  const { logbook, now, locale } = useApp((state) => state);
-  const [previous] = useState(() => reopenCandidate(logbook.placements, placement));
-  const [reopen, setReopen] = useState(false);
-  const device = deviceById(logbook.deviceTypes, placement.deviceTypeId);
+export function DeleteSheet({ placement, onDeleted }: DeleteSheetProps): ReactElement {
+  // As the log was when it opened, so that the sheet does not change while it slides away.
+  const [{ logbook, locale, now }] = useState(() => ({ ...session.store.getState(), now: session.clock() }));
+  const saveOnce = useSaveOnce();
+  const offer = runOnOffer(logbook, placement, undefined, now);
+  const marks = marksOfPlacement(logbook.skinMarks, placement.id);
+  const [runOn, setRunOn] = useState(offer?.likely ?? false);
+  const [withMarks, setWithMarks] = useState(false);
+  const { deviceTypes } = logbook;
+  const runOnText = offer && explainRunOn(offer.placement, { at: now, locale, deviceTypes });
+
+  async function remove(): Promise<void> {
+    const write = () => actions.deletePlacement({ original: placement, runOn, withMarks });
+    if (await saveOnce(write, { message: 'Placement deleted', undoable: true })) onDeleted();
+  }
+
   return (
     <Sheet
       title="Delete this placement?"
-      subtitle={`${device.name}, ${ZONE_BY_ID[placement.zoneId].label}, ${momentText(Date.parse(placement.placedAt), locale, now)}`}
-      footer={
-        <SheetButtons
-          label="Delete"
-          look="destructive"
-          onPress={() => onDelete(reopen)}
-          testID="delete-confirm"
-        />
-      }
+      subtitle={`${deviceById(deviceTypes, placement.deviceTypeId).name}, ${placeText(placement)}, ${momentText(Date.parse(placement.placedAt), locale, now)}`}
+      footer={<SheetButtons label="Delete" look="destructive" onPress={remove} testID="delete-confirm" />}
     >
-      {previous && (
+      {runOnText && <Toggle label={runOnText.title} hint={runOnText.detail} on={runOn} onChange={setRunOn} />}
+      {marks.length > 0 && (
         <Toggle
-          label={explainReopen(previous, device)}
-          hint="This placement ended it. Reopen it if it is still on."
-          on={reopen}
-          onChange={setReopen}
+          label={`Delete ${marksInSentence(marks)} that it left`}
+          hint="Otherwise the skin stays marked."
+          on={withMarks}
+          onChange={setWithMarks}
         />
       )}
     </Sheet>

@@ -7,10 +7,15 @@ import { Options } from '@/components/ui/Options';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
+import { fieldsToast, useShowToast } from '@/components/ui/Toast';
 import { Toggle } from '@/components/ui/Toggle';
-import { daysEndingOn } from '@/lib/rules/calendar';
-import type { Filters } from '@/lib/rules/search';
-import { todayOf } from '@/lib/state/appState';
+import type { Filters } from '@/lib/format/search';
+import { firstError } from '@/lib/rules/log/fields';
+import { isLeftOut } from '@/lib/rules/log/zoneSettings';
+import { ZONES } from '@/lib/rules/log/zones';
+import { daysEndingOn } from '@/lib/rules/time/calendar';
+import { rangeErrors, upToToday } from '@/lib/rules/time/ranges';
+import { todayOf } from '@/lib/state/snapshot';
 import { useApp } from '@/lib/state/store';
 
 interface FilterSheetProps {
@@ -19,19 +24,32 @@ interface FilterSheetProps {
 }
 
 export function FilterSheet({ initial, onApply }: FilterSheetProps): ReactElement {
-  const deviceTypes = useApp((state) => state.logbook.deviceTypes);
+  const { deviceTypes, zoneSettings, placements } = useApp((state) => state.logbook);
+  const showToast = useShowToast();
   const today = useApp(todayOf);
   const { close } = useSheets();
   const [filters, setFilters] = useState(initial);
   const update = (patch: Filters): void => setFilters({ ...filters, ...patch });
 
+  const zones = ZONES.filter(
+    (zone) => !isLeftOut(zone, zoneSettings) || placements.some(({ zoneId }) => zoneId === zone.id),
+  );
+
   function apply(): void {
-    onApply(filters);
+    const { range } = filters;
+    const error = range && firstError(rangeErrors(range, today));
+    if (error) return showToast({ ...fieldsToast(), message: error });
+
+    onApply({ ...filters, range: range && upToToday(range, today) });
     close();
   }
 
   return (
-    <Sheet title="Filter" footer={<SheetButtons label="Show placements" onPress={apply} />}>
+    <Sheet
+      title="Filter"
+      holdsInput={filters !== initial}
+      footer={<SheetButtons label="Show placements" onPress={apply} />}
+    >
       <Options
         label="Device"
         compact
@@ -51,6 +69,8 @@ export function FilterSheet({ initial, onApply }: FilterSheetProps): ReactElemen
       {filters.range && <DayRangeFields range={filters.range} onChange={(range) => update({ range })} />}
       <Labelled label="Zone" hint="Tap the chosen zone again for any zone.">
         <ZoneChooser
+          label="Zone"
+          zones={zones}
           zoneId={filters.zoneId}
           onChoose={(zoneId) => update({ zoneId: zoneId === filters.zoneId ? undefined : zoneId })}
         />

@@ -1,43 +1,53 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { KIND_ICONS } from '@/components/ui/Icon';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { Hint, Text, useLargeText } from '@/components/ui/Text';
+import { goTo } from '@/components/ui/navigation';
+import { Hint, Text, useStackedLayout } from '@/components/ui/Text';
 import { momentText } from '@/lib/format/dates';
-import { firstLine, SIDE_NAMES, wearText } from '@/lib/format/words';
-import type { Placement } from '@/lib/rules/logbook';
-import { ZONE_BY_ID } from '@/lib/rules/zones';
+import { wornText } from '@/lib/format/entryText';
+import { problemsText, SIDE_NAMES, spotName } from '@/lib/format/words';
+import type { Placement } from '@/lib/rules/log/records';
+import { ZONE_BY_ID } from '@/lib/rules/log/zones';
 import { useApp } from '@/lib/state/store';
-import { color, softShadow, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 
-export const HistoryRow = memo(function HistoryRow({ placement }: { placement: Placement }): ReactElement {
-  const { id, zoneId, deviceTypeId, placedAt, removedAt, note } = placement;
+interface HistoryRowProps {
+  placement: Placement;
+  noteLine?: string;
+}
+
+export const HistoryRow = memo(function HistoryRow({ placement, noteLine }: HistoryRowProps): ReactElement {
+  const { id, zoneId, deviceTypeId, placedAt, spot, problems } = placement;
   const device = useApp((state) => state.logbook.deviceTypes.find((type) => type.id === deviceTypeId));
   const when = useApp(({ locale, now }) => momentText(Date.parse(placedAt), locale, now));
-  const largeText = useLargeText();
+  const stacked = useStackedLayout();
   const zone = ZONE_BY_ID[zoneId];
-  const wear = removedAt ? wearText(Date.parse(removedAt) - Date.parse(placedAt)) : 'still on';
+  const where = `${SIDE_NAMES[zone.side]} side${spot ? `, ${spotName(spot)}` : ''}`;
   return (
     <LinkRow
-      icon={device && !largeText ? KIND_ICONS[device.kind] : undefined}
+      raised
+      icon={device && !stacked ? KIND_ICONS[device.kind] : undefined}
       title={zone.label}
       detail={when}
-      onPress={() => router.navigate({ pathname: '/placement/[id]', params: { id } })}
+      onPress={() => goTo({ pathname: '/placement/[id]', params: { id } })}
       style={styles.row}
       testID="history-row"
     >
-      <Hint>{`${device?.name} · ${SIDE_NAMES[zone.side]} side · ${wear}`}</Hint>
-      {note !== '' && (
+      <Hint>{`${device?.name} · ${where} · ${wornText(placement)}`}</Hint>
+      {problems.length > 0 && (
+        <Hint bold tint="caution">
+          {problemsText(problems)}
+        </Hint>
+      )}
+      {noteLine !== undefined && (
         <Text kind="small" numberOfLines={1}>
-          {firstLine(note)}
+          {noteLine}
         </Text>
       )}
     </LinkRow>
   );
 });
 
-const styles = StyleSheet.create({
-  row: { marginTop: space.sm, padding: space.md, backgroundColor: color.card, boxShadow: softShadow },
-});
+const styles = StyleSheet.create({ row: { marginTop: space.sm, paddingVertical: space.md } });

@@ -1,40 +1,43 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { goTo } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { column, Screen } from '@/components/ui/Screen';
 import { useSheets } from '@/components/ui/SheetHost';
-import { Hint, useLargeText } from '@/components/ui/Text';
+import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { rangeText } from '@/lib/format/dates';
 import { counted } from '@/lib/format/words';
-import { datedInFuture } from '@/lib/rules/placements';
-import { type Filters, findPlacements } from '@/lib/rules/search';
-import { ZONE_BY_ID } from '@/lib/rules/zones';
+import { datedInFuture } from '@/lib/rules/log/placements';
+import { type Filters, findPlacements, matchingLine } from '@/lib/format/search';
+import { ZONE_BY_ID } from '@/lib/rules/log/zones';
 import { useApp } from '@/lib/state/store';
 import { size, space } from '@/lib/theme';
 
 import { FilterSheet } from './FilterSheet';
 import { HistoryRow } from './HistoryRow';
 
-export function HistoryScreen(): ReactElement {
+function History(): ReactElement {
   const { placements, deviceTypes } = useApp((state) => state.logbook);
   const calendar = useApp((state) => state.locale.calendar);
   const now = useApp((state) => state.now);
   const wantsFuture = useLocalSearchParams<{ only?: string }>().only === 'future';
   const sheets = useSheets();
-  const largeText = useLargeText();
+  const stacked = useStackedLayout();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<Filters>({});
 
   const future = wantsFuture ? datedInFuture(placements, now).reverse() : [];
   const matches = useMemo(
-    () => findPlacements(placements, query, filters, calendar),
-    [placements, query, filters, calendar],
+    () => findPlacements({ placements, deviceTypes }, query, filters, calendar),
+    [placements, deviceTypes, query, filters, calendar],
   );
+  const list = useRef<FlatList>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters, wantsFuture]);
   const activeFilters = [
     filters.deviceTypeId &&
       (deviceTypes.find(({ id }) => id === filters.deviceTypeId)?.name ?? 'A deleted device'),
@@ -56,7 +59,7 @@ export function HistoryScreen(): ReactElement {
           title="No placements yet"
           detail="Tap a zone on the figure to log the first one."
         >
-          <Button label="Open Body" onPress={() => router.navigate('/')} />
+          <Button label="Open Body" onPress={() => goTo('/')} />
         </EmptyState>
       </Screen>
     );
@@ -76,8 +79,8 @@ export function HistoryScreen(): ReactElement {
       <View style={styles.header}>
         <TextField
           hideLabel
-          label="Search notes and zones"
-          placeholder={largeText ? 'Search' : 'Search notes and zones'}
+          label="Search notes, zones and devices"
+          placeholder={stacked ? 'Search' : 'Search notes, zones and devices'}
           returnKeyType="search"
           autoCorrect={false}
           autoCapitalize="none"
@@ -111,9 +114,10 @@ export function HistoryScreen(): ReactElement {
       }
     >
       <FlatList
+        ref={list}
         data={future.length > 0 ? future : matches}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <HistoryRow placement={item} />}
+        renderItem={({ item }) => <HistoryRow placement={item} noteLine={matchingLine(item.note, query)} />}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[column.width, column.content, styles.list]}
@@ -130,6 +134,11 @@ export function HistoryScreen(): ReactElement {
       />
     </Screen>
   );
+}
+
+/** Starts afresh after a restore, as its search and filters were about the old log. */
+export function HistoryScreen(): ReactElement {
+  return <History key={useApp((state) => state.replacements)} />;
 }
 
 const styles = StyleSheet.create({

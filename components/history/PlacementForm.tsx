@@ -1,88 +1,89 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { DeviceOptions } from '@/components/log/DeviceOptions';
+import type { EntryDraft } from '@/components/log/entryDraft';
+import { EntryWarning } from '@/components/log/EntryWarning';
 import { NoteField } from '@/components/log/NoteField';
+import { ProblemChips } from '@/components/log/SiteQuestions';
+import { SpotField } from '@/components/log/SpotField';
 import { ExactTimeField } from '@/components/log/TimeField';
-import { trimOffer } from '@/components/log/trimOffer';
-import { zoneChoice } from '@/components/log/zoneChoice';
+import { trimStep } from '@/components/log/trimStep';
+import { type EntryForm, useEntryForm } from '@/components/log/useEntryForm';
+import { zoneStep } from '@/components/log/zoneStep';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { inputBox, Labelled } from '@/components/ui/Labelled';
 import { LinkRow } from '@/components/ui/LinkRow';
+import { usePalette } from '@/components/ui/palette';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSheets } from '@/components/ui/SheetHost';
-import { CHECK_FIELDS, useShowToast } from '@/components/ui/Toast';
 import { Toggle } from '@/components/ui/Toggle';
-import { useSaveOnce } from '@/components/ui/useSave';
-import { explainTrim } from '@/lib/format/entryText';
-import { deviceById } from '@/lib/rules/devices';
-import { firstError } from '@/lib/rules/fields';
-import type { Placement } from '@/lib/rules/logbook';
-import {
-  type Entry,
-  entryErrors,
-  entryOf,
-  findClashes,
-  likelyRemoval,
-  needsTrimConsent,
-} from '@/lib/rules/logging';
-import { ZONE_BY_ID } from '@/lib/rules/zones';
-import type { Undo } from '@/lib/state/session';
-import { actions, useApp } from '@/lib/state/store';
+import { explainRunOn, marksInSentence } from '@/lib/format/entryText';
+import { entryOf, likelyEnd } from '@/lib/rules/log/entry';
+import type { Placement } from '@/lib/rules/log/records';
 
 import { DeleteSheet } from './DeleteSheet';
 import { useLeaveGuard } from './useLeaveGuard';
 
-export function PlacementForm({ placement }: { placement: Placement }): ReactElement {
-  const { logbook, now, locale } = useApp((state) => state);
-  const sheets = useSheets();
-  const showToast = useShowToast();
-  const saveOnce = useSaveOnce();
-  const stored = entryOf(placement);
-  const [entry, setEntry] = useState(stored);
-  const leave = useLeaveGuard(JSON.stringify(entry) !== JSON.stringify(stored), () =>
-    router.dismissTo('/history'),
+const SITE_FIELDS = ['zoneId', 'spot', 'deviceTypeId', 'placedAt', 'removedAt'] as const;
+
+function MoveMarksOffer({ form }: { form: EntryForm }): ReactElement | null {
+  const { strandedMarks } = form.outcome;
+  if (strandedMarks.length === 0) return null;
+  return (
+    <Toggle
+      label={`Move ${marksInSentence(strandedMarks)} with it`}
+      hint="This placement left that on the skin."
+      on={!form.choices.leaveMarks}
+      onChange={(on) => form.choose({ leaveMarks: !on })}
+    />
   );
+}
 
-  const update = (patch: Partial<Entry>): void => setEntry((before) => ({ ...before, ...patch }));
-  const device = deviceById(logbook.deviceTypes, entry.deviceTypeId);
-  const errors = entryErrors(entry, now);
+function RunOnOffer({ form }: { form: EntryForm }): ReactElement | null {
+  const { runOn } = form.outcome;
+  if (!runOn) return null;
+  const { title, detail } = explainRunOn(runOn.placement, form.viewing);
+  return (
+    <Toggle
+      label={title}
+      hint={detail}
+      on={form.choices.runOn ?? runOn.likely}
+      onChange={(on) => form.choose({ runOn: on })}
+    />
+  );
+}
 
-  async function finish(write: () => Promise<Undo>, message: string): Promise<void> {
-    if (!(await saveOnce(write, { message, undoable: true }))) return;
+export function PlacementForm({ draft, original }: { draft: EntryDraft; original: Placement }): ReactElement {
+  const sheets = useSheets();
+  const palette = usePalette();
+  const form = useEntryForm(draft, { confirmation: () => 'Placement saved', onSaved: finish });
+  const leave = useLeaveGuard(draft, form.holdsInput, () => router.dismissTo('/history'));
+  const { entry, device, site, outcome, errors, viewing, trim } = form;
+  const stored = entryOf(original);
+  const isOnAnotherZone = entry.zoneId !== stored.zoneId;
+  const wasMoved = SITE_FIELDS.some((key) => entry[key] !== stored[key]);
+
+  function finish(): void {
     sheets.close();
     leave();
   }
 
-  function save(): void {
-    if (firstError(errors)) return showToast(CHECK_FIELDS);
-    const write = (mayTrim: boolean): void =>
-      void finish(() => actions.saveEntry(entry, mayTrim), 'Placement saved');
-    const clashes = findClashes(logbook.placements, entry);
-    if (!needsTrimConsent(clashes, false)) return write(false);
-    sheets.open(
-      <Sheet {...trimOffer(explainTrim(clashes, entry, device, locale, now), () => write(true))} />,
-    );
-  }
+  const askAboutTrim = useEffectEvent(() => {
+    sheets.open(<Sheet {...trimStep({ ...trim!, decline: sheets.close })} />);
+    trim!.decline();
+  });
+  const hasQuestion = trim !== undefined;
+  useEffect(() => {
+    if (hasQuestion) askAboutTrim();
+  }, [hasQuestion]);
 
-  const askToDelete = (): void =>
-    sheets.open(
-      <DeleteSheet
-        placement={placement}
-        onDelete={(reopen) =>
-          finish(() => actions.deletePlacement(placement.id, reopen), 'Placement deleted')
-        }
-      />,
-    );
-
-  const chooseZone = (): void =>
-    sheets.open(
-      <Sheet
-        {...zoneChoice({ zoneId: entry.zoneId, onChoose: (zoneId) => update({ zoneId }) }, sheets.close)}
-      />,
-    );
+  const likelyRemoval = (): Pick<typeof stored, 'removedAt' | 'endEstimated'> =>
+    stored.removedAt === null
+      ? likelyEnd(outcome.saved, viewing.at)
+      : { removedAt: stored.removedAt, endEstimated: stored.endEstimated };
 
   return (
     <Screen
@@ -94,60 +95,52 @@ export function PlacementForm({ placement }: { placement: Placement }): ReactEle
             label="Delete"
             look="wary"
             style={grow.minor}
-            onPress={askToDelete}
+            onPress={() => sheets.open(<DeleteSheet placement={original} onDeleted={finish} />)}
             testID="detail-delete"
           />
-          <Button label="Save" style={grow.major} onPress={save} testID="detail-save" />
+          <Button
+            label={wasMoved && form.concern ? 'Save anyway' : 'Save'}
+            style={grow.major}
+            onPress={form.save}
+            testID="detail-save"
+          />
         </ButtonRow>
       }
     >
       <Card>
-        <Labelled label="Zone">
+        <Labelled label="Zone" hint={outcome.addsZone ? 'Saving adds this zone to yours.' : undefined}>
           <LinkRow
-            title={ZONE_BY_ID[entry.zoneId].label}
-            onPress={chooseZone}
-            style={inputBox}
+            title={site.zone.label}
+            onPress={() => sheets.open(<Sheet {...zoneStep(form, sheets.close)} />)}
+            style={inputBox(palette)}
             testID="detail-zone"
           />
         </Labelled>
-        <DeviceOptions
-          devices={logbook.deviceTypes.filter(
-            ({ id, archived }) => !archived || id === placement.deviceTypeId,
-          )}
-          deviceTypeId={device.id}
-          onChange={(deviceTypeId) => update({ deviceTypeId })}
-        />
-        <ExactTimeField
-          label="Placed at"
-          deviceTypeId={device.id}
-          stored={stored.placedAt}
-          value={entry.placedAt}
-          error={errors.placedAt}
-          onChange={(placedAt) => update({ placedAt })}
-        />
-        <Toggle
-          label="Still on"
-          on={entry.removedAt === null}
-          onChange={(on) =>
-            update({ removedAt: on ? null : (stored.removedAt ?? likelyRemoval(placement, device, now)) })
-          }
-        />
-        {entry.removedAt !== null && (
-          <ExactTimeField
-            label="Removed at"
-            deviceTypeId={device.id}
-            stored={stored.removedAt}
-            value={entry.removedAt}
-            error={errors.removedAt}
-            onChange={(removedAt) => update({ removedAt })}
+        {isOnAnotherZone && <MoveMarksOffer form={form} />}
+        <DeviceOptions form={form} />
+        <ExactTimeField form={form} time="placedAt" />
+        <RunOnOffer form={form} />
+        {wasMoved && <EntryWarning form={form} />}
+        <Labelled error={entry.removedAt === null ? errors.removedAt : undefined}>
+          <Toggle
+            label="Still on"
+            on={entry.removedAt === null}
+            onChange={(on) => form.update(on ? { removedAt: null } : likelyRemoval())}
           />
-        )}
-        <NoteField
-          note={entry.note}
-          error={errors.note}
-          onChange={(note) => update({ note })}
-          testID="detail-note"
-        />
+        </Labelled>
+        {entry.removedAt !== null && <ExactTimeField form={form} time="removedAt" />}
+        <NoteField values={draft.values} testID="detail-note" />
+        <Labelled label="Problems">
+          <ProblemChips
+            kind={device.kind}
+            problems={entry.problems}
+            onChange={(problems) => form.update({ problems })}
+          />
+        </Labelled>
+        <Labelled label="Spot">
+          <SpotField form={form} />
+        </Labelled>
+        {!isOnAnotherZone && <MoveMarksOffer form={form} />}
       </Card>
     </Screen>
   );

@@ -2,21 +2,25 @@ import type { ReactElement } from 'react';
 
 import { KIND_ICONS } from '@/components/ui/Icon';
 import { Options } from '@/components/ui/Options';
-import type { DeviceType } from '@/lib/rules/logbook';
 
-interface DeviceOptionsProps {
-  devices: DeviceType[];
-  deviceTypeId: string;
-  hideLabel?: boolean;
-  onChange(deviceTypeId: string): void;
-}
+import type { EntryForm } from './useEntryForm';
 
-export function DeviceOptions({ devices, deviceTypeId, ...props }: DeviceOptionsProps): ReactElement {
-  const options = devices.map(({ id, name, kind, archived }) => ({
-    value: id,
-    label: name,
-    detail: archived ? 'Archived' : undefined,
-    icon: KIND_ICONS[kind],
-  }));
-  return <Options label="Device" options={options} value={deviceTypeId} {...props} />;
+export function DeviceOptions({ form, hideLabel }: { form: EntryForm; hideLabel?: boolean }): ReactElement {
+  const options = form.logbook.deviceTypes
+    .filter(({ id, archived }) => !archived || id === form.draft.original?.deviceTypeId)
+    .map(({ id, name, kind, archived }) => ({
+      value: id,
+      label: name,
+      detail: archived ? 'Archived' : undefined,
+      icon: KIND_ICONS[kind],
+    }));
+  return (
+    <Options
+      label="Device"
+      hideLabel={hideLabel}
+      options={options}
+      value={form.device.id}
+      onChange={(deviceTypeId) => form.update({ deviceTypeId })}
+    />
+  );
 }

@@ -1,14 +1,15 @@
 import { type ReactElement, useContext } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { type StoreApi, useStore } from 'zustand';
 
 import { InSheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { NOTE_LENGTH } from '@/lib/rules/fields';
+import { fieldError, note as noteSchema, NOTE_LENGTH } from '@/lib/rules/log/fields';
 
-interface NoteFieldProps {
-  note: string;
-  error?: string;
-  onChange(note: string): void;
+interface NoteFieldProps<Values> {
+  label?: string;
+  /** The field alone follows its note, so that a keystroke draws nothing else. */
+  values: StoreApi<Values>;
   testID: string;
 }
 
@@ -16,13 +17,16 @@ const COUNT_FROM = 400;
 const MOST_ROWS = 4;
 
 /** It has no `maxLength`, which would silently cut a pasted note short. */
-export function NoteField({ note, error, onChange, testID }: NoteFieldProps): ReactElement {
+export function NoteField<Values extends { note: string }>(props: NoteFieldProps<Values>): ReactElement {
+  const { label = 'Note (optional)', values, testID } = props;
   const inSheet = useContext(InSheet);
+  const note = useStore(values, (state) => state.note);
+  const error = fieldError('Note', noteSchema, note);
   const length = [...note].length;
 
   return (
     <TextField
-      label="Note (optional)"
+      label={label}
       hideLabel={inSheet}
       multiline
       // A phone's field grows by itself.
@@ -35,7 +39,7 @@ export function NoteField({ note, error, onChange, testID }: NoteFieldProps): Re
       value={note}
       hint={length >= COUNT_FROM ? `${length} of ${NOTE_LENGTH} characters` : undefined}
       error={error && `${error}, and has ${length}`}
-      onChangeText={onChange}
+      onChangeText={(typed) => values.setState((state) => ({ ...state, note: typed }))}
       testID={testID}
     />
   );

@@ -1,136 +1,104 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, grow } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { ZoneSheet } from '@/components/skin/ZoneSheet';
+import { TextButton } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
-import { Hint, useLargeText } from '@/components/ui/Text';
-import { explainWarning, STATUS_NAMES } from '@/lib/format/statusText';
-import { SIDE_NAMES } from '@/lib/format/words';
-import { devicesInUse } from '@/lib/rules/devices';
-import { recommend } from '@/lib/rules/recommendation';
-import { stateOfZone, zoneStateAt, zoneStates } from '@/lib/rules/status';
-import { ZONE_BY_ID } from '@/lib/rules/zones';
-import { useApp } from '@/lib/state/store';
+import { Hint } from '@/components/ui/Text';
+import { STATUS_NAMES } from '@/lib/format/statusText';
+import { placeText, SIDE_NAMES } from '@/lib/format/words';
+import { type Entry, newEntry } from '@/lib/rules/log/entry';
+import { firstError } from '@/lib/rules/log/fields';
+import type { Place } from '@/lib/rules/log/zones';
+import { stateOfZone, zoneStates } from '@/lib/rules/sites/status';
+import { newId } from '@/lib/state/store';
+import { space } from '@/lib/theme';
 
-import { DeviceOptions } from './DeviceOptions';
+import { draftOf } from './entryDraft';
 import { NoteField } from './NoteField';
-import { RemovalSheet } from './RemovalSheet';
-import { NOW, RecentTimeField } from './TimeField';
-import { trimOffer } from './trimOffer';
-import { type LogTarget, useQuickLog } from './useQuickLog';
-import { zoneChoice } from './zoneChoice';
+import { QuickLogLines, type QuickLogPart } from './QuickLogLines';
+import { isWarned, QuickLogNotices } from './QuickLogNotices';
+import { SpotField } from './SpotField';
+import { trimStep } from './trimStep';
+import { useEntryForm } from './useEntryForm';
+import { zoneStep } from './zoneStep';
 
 interface QuickLogSheetProps {
-  target: LogTarget;
-  onLogged(target: LogTarget): void;
+  place: Place;
+  deviceTypeId: string;
+  onLogged(entry: Entry): void;
 }
 
-export function QuickLogSheet({ target, onLogged }: QuickLogSheetProps): ReactElement {
-  // As it was when the sheet opened, so that the entry does not warn about itself while the sheet slides away.
-  const [logbook] = useState(useApp((state) => state.logbook));
-  const { now, latestSeen, locale } = useApp((state) => state);
-  const log = useQuickLog(target, onLogged);
-  const { draft, update, device, errors } = log;
-  const sheets = useSheets();
-  const largeText = useLargeText();
-  const [choosingZone, setChoosingZone] = useState(false);
+export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetProps): ReactElement {
+  const { close } = useSheets();
+  const [draft] = useState(() =>
+    draftOf({ ...newEntry(newId(), deviceTypeId, place, NaN), placedAt: 'Now' }),
+  );
+  const [step, setStep] = useState<'zone' | 'skin'>();
+  const [unfolded, setUnfolded] = useState<QuickLogPart[]>([]);
+  const form = useEntryForm(draft, {
+    confirmation: (entry, { name }) => `${name} logged: ${placeText(entry)}`,
+    onSaved(entry) {
+      close();
+      onLogged(entry);
+    },
+  });
+  const { site, device, logbook, entry, viewing } = form;
+  const { zone } = site;
+  const back = (): void => setStep(undefined);
 
-  const holdsInput = draft.note !== '' || draft.when !== NOW;
-  const states = zoneStates(logbook, device, latestSeen);
-
-  if (log.trimQuestion)
-    return <Sheet holdsInput {...trimOffer(log.trimQuestion, log.save, log.declineTrim)} />;
-
-  if (choosingZone) {
-    const chooser = {
-      zoneId: draft.zoneId,
-      describe: (zoneId: string): string => STATUS_NAMES[stateOfZone(states, zoneId).status],
-      onChoose: (zoneId: string): void => update({ zoneId }),
-    };
-    return <Sheet holdsInput={holdsInput} {...zoneChoice(chooser, () => setChoosingZone(false))} />;
+  if (form.trim) return <Sheet {...trimStep(form.trim)} />;
+  if (step === 'skin') return <ZoneSheet zoneId={zone.id} device={device} onBack={back} />;
+  if (step === 'zone') {
+    const states = zoneStates(logbook, device, viewing.at);
+    const describe = (zoneId: string): string => STATUS_NAMES[stateOfZone(states, zoneId).status];
+    return <Sheet {...zoneStep(form, back, describe)} />;
   }
 
-  const zone = ZONE_BY_ID[draft.zoneId];
-  const devices = devicesInUse(logbook.deviceTypes);
-  const instant = errors.placedAt ? now : log.placedAt;
-  const state = zoneStateAt(logbook, device, zone.id, instant);
-  const warning = explainWarning(state, device, logbook.deviceTypes, { instant, now }, locale);
-  const recommended = recommend(states, logbook.placements, device, latestSeen);
-  const alternative =
-    instant >= now && recommended.kind === 'ready' && recommended.state.zone !== zone
-      ? `${recommended.state.zone.label} is ready now.`
-      : '';
-  const occupant = holdsInput ? undefined : stateOfZone(states, zone.id).occupants[0];
-  const sideEffects = log.sideEffects !== '' && <Hint testID="log-effects">{log.sideEffects}</Hint>;
-
+  const showsSpots =
+    unfolded.includes('spot') || logbook.prefs.trackSpots || site.marks.length > 0 || entry.spot !== null;
   return (
     <Sheet
       title={zone.label}
-      subtitle={`${SIDE_NAMES[zone.side]} side, ${zone.view}${devices.length === 1 ? ` · ${device.name}` : ''}`}
-      aside={
-        <Button
-          compact
-          look="plain"
-          label="Change"
-          spoken="Change zone"
-          onPress={() => setChoosingZone(true)}
-        />
-      }
-      holdsInput={holdsInput}
+      aside={<TextButton label="Change" spoken="Change zone" onPress={() => setStep('zone')} />}
+      holdsInput={form.holdsInput}
       footer={
-        <>
-          {!largeText && sideEffects}
-          <SheetButtons
-            label={warning ? 'Log anyway' : 'Save'}
-            disabled={Boolean(errors.placedAt ?? errors.note)}
-            onPress={log.save}
-            testID="log-save"
-          />
-        </>
+        <SheetButtons
+          label={isWarned(form) ? 'Log anyway' : 'Save'}
+          disabled={firstError(form.errors) !== undefined}
+          onPress={form.save}
+          testID="log-save"
+        />
       }
     >
-      {warning && (
-        <Notice
-          icon={state.status === 'resting' ? 'hourglass-outline' : undefined}
-          title={warning.title}
-          detail={`${warning.detail} ${alternative}`.trim()}
-          testID="log-warning"
-        >
-          {occupant && (
-            <Button
-              compact
-              look="outlined"
-              label="Mark it removed instead"
-              style={grow.minor}
-              onPress={() => sheets.open(<RemovalSheet placement={occupant} />)}
-            />
-          )}
-        </Notice>
-      )}
-      {largeText && sideEffects}
-      {devices.length > 1 && (
-        <DeviceOptions
-          hideLabel
-          devices={devices}
-          deviceTypeId={device.id}
-          onChange={(deviceTypeId) => update({ deviceTypeId })}
-        />
-      )}
-      <RecentTimeField
-        label="Placed at"
-        deviceTypeId={device.id}
-        when={draft.when}
-        error={errors.placedAt}
-        onChange={(when) => update({ when })}
+      <View style={styles.where}>
+        <Hint>{`${SIDE_NAMES[zone.side]} side, ${zone.view} ·`}</Hint>
+        <TextButton label="Skin and history" onPress={() => setStep('skin')} testID="log-skin" />
+      </View>
+      <QuickLogNotices form={form} />
+      {showsSpots && <SpotField form={form} />}
+      <QuickLogLines
+        form={form}
+        spotIsFolded={!showsSpots}
+        unfolded={unfolded}
+        onUnfold={(part) => setUnfolded([...unfolded, part])}
       />
-      <NoteField
-        note={draft.note}
-        error={errors.note}
-        onChange={(note) => update({ note })}
-        testID="log-note"
-      />
+      <NoteField label="Note on the new site (optional)" values={draft.values} testID="log-note" />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // The link is as tall as a thumb, so the line is drawn closer to the title than its box is.
+  where: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xs,
+    marginTop: -28,
+    marginBottom: -space.md,
+    pointerEvents: 'box-none',
+  },
+});

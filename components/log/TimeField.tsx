@@ -3,67 +3,64 @@ import type { ReactElement } from 'react';
 import { Labelled } from '@/components/ui/Labelled';
 import { MomentPicker } from '@/components/ui/MomentPicker';
 import { Options } from '@/components/ui/Options';
-import { changeTimesOf } from '@/lib/rules/placements';
-import { DAY, HOUR, keepKnownInstant } from '@/lib/rules/time';
-import { useApp } from '@/lib/state/store';
+import { entryOf, likelyEnd } from '@/lib/rules/log/entry';
+import { changeTimesOf } from '@/lib/rules/log/placements';
+import { keepKnownInstant } from '@/lib/rules/time/instants';
 
-/** A quick choice moves with the clock, so "Now" is the moment of saving however long the form was open. */
-export type When = { ago: number } | { at: number };
+import type { EntryForm } from './useEntryForm';
+import { QUICK_TIMES, type When } from './when';
 
-export const NOW: When = { ago: 0 };
-
-export function instantOf(when: When, now: number): number {
-  return 'at' in when ? when.at : now - when.ago;
-}
-
-const QUICK_CHOICES = [
-  { label: 'Now', value: 0 },
-  { label: '1 h ago', value: HOUR },
-  { label: '3 h ago', value: 3 * HOUR },
-  { label: 'Yesterday', value: DAY },
-];
-
-interface ExactTimeProps {
-  label: string;
+interface TimeFieldProps {
+  form: EntryForm;
+  time: 'placedAt' | 'removedAt';
   hideLabel?: boolean;
-  deviceTypeId: string;
-  /** The instant that the log holds for this field, if any. */
-  stored?: number | null;
-  value: number;
-  error?: string;
-  onChange(instant: number): void;
 }
 
-export function ExactTimeField(props: ExactTimeProps): ReactElement {
-  const { label, hideLabel, deviceTypeId, stored, value, error, onChange } = props;
-  const placements = useApp((state) => state.logbook.placements);
-  const pick = (picked: number): void =>
-    onChange(keepKnownInstant(picked, [stored ?? NaN, value, ...changeTimesOf(placements, deviceTypeId)]));
+const LABELS = { placedAt: 'Placed at', removedAt: 'Removed at' };
+const WHEN_DUE = 'When due';
+
+export function ExactTimeField({ form, time, hideLabel }: TimeFieldProps): ReactElement {
+  const { entry, outcome, logbook, draft, errors } = form;
+  // An end that the app fills in is shown as it will be saved.
+  const isFilledIn = time === 'removedAt' && (entry.removedAt === null || entry.endEstimated);
+  const value = (isFilledIn ? entryOf(outcome.saved).removedAt : entry[time]) ?? NaN;
+
+  function pick(picked: number): void {
+    const stored = draft.original && entryOf(draft.original)[time];
+    const known = [stored ?? NaN, value, ...changeTimesOf(logbook.placements, entry.deviceTypeId)];
+    form.update({ [time]: keepKnownInstant(picked, known) });
+  }
+
   return (
-    <Labelled label={hideLabel ? undefined : label} error={error}>
-      <MomentPicker label={label} mode="datetime" value={value} onChange={pick} />
+    <Labelled
+      label={hideLabel ? undefined : LABELS[time]}
+      error={errors[time]}
+      hint={
+        isFilledIn && outcome.saved.endEstimated
+          ? 'An estimate: about when it was due. Set it if you know.'
+          : undefined
+      }
+    >
+      <MomentPicker label={LABELS[time]} mode="datetime" value={value} onChange={pick} />
     </Labelled>
   );
 }
 
-interface RecentTimeProps extends Pick<ExactTimeProps, 'label' | 'deviceTypeId' | 'error'> {
-  when: When;
-  onChange(when: When): void;
-}
-
-export function RecentTimeField({ when, onChange, ...field }: RecentTimeProps): ReactElement {
-  const now = useApp((state) => state.now);
+export function RecentTimeField({ form, time }: TimeFieldProps): ReactElement {
+  const { fields, draft, viewing } = form;
+  const due = time === 'removedAt' && draft.original ? likelyEnd(draft.original, viewing.at) : undefined;
+  const choices = [...Object.keys(QUICK_TIMES), ...(due?.endEstimated ? [WHEN_DUE] : [])];
   return (
     <>
       <Options
-        label={`${field.label}, quick choices`}
+        label={`${LABELS[time]}, quick choices`}
         hideLabel
         compact
-        options={QUICK_CHOICES}
-        value={'ago' in when ? when.ago : NaN}
-        onChange={(ago) => onChange({ ago })}
+        options={choices.map((label) => ({ label, value: label }))}
+        value={due && fields.endEstimated ? WHEN_DUE : String(fields[time])}
+        onChange={(choice) => form.update(choice === WHEN_DUE ? due! : { [time]: choice as When })}
       />
-      <ExactTimeField {...field} hideLabel value={instantOf(when, now)} onChange={(at) => onChange({ at })} />
+      <ExactTimeField form={form} time={time} hideLabel />
     </>
   );
 }

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
-import { useLargeText } from '@/components/ui/Text';
-import { oppositeZone, ZONES } from '@/lib/rules/zones';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { useStackedLayout } from '@/components/ui/Text';
+import { isMirrored } from '@/lib/drawing/figure';
+import { oppositeZone, type Zone } from '@/lib/rules/log/zones';
 import { useApp } from '@/lib/state/store';
-import { space } from '@/lib/theme';
 
 interface ZoneChooserProps {
+  label: string;
+  zones: Zone[];
   zoneId?: string;
   /** A second line for each zone, such as its status. */
   describe?(zoneId: string): string;
@@ -15,26 +16,28 @@ interface ZoneChooserProps {
 }
 
 /** The zones in pairs, with each side where the figure has it. */
-export function ZoneChooser({ zoneId, describe, onChoose }: ZoneChooserProps): ReactElement {
-  const firstSide = useApp((state) => state.logbook.prefs.orientation) === 'self' ? 'left' : 'right';
-  const largeText = useLargeText();
-  const zones = ZONES.filter(({ side }) => side === firstSide).flatMap((zone) => [zone, oppositeZone(zone)]);
+export function ZoneChooser({ label, zones, zoneId, describe, onChoose }: ZoneChooserProps): ReactElement {
+  const orientation = useApp((state) => state.logbook.prefs.orientation);
+  const stacked = useStackedLayout();
+  const inPairs = zones.flatMap((zone) => {
+    if (!zones.includes(oppositeZone(zone))) return [zone];
+    const isDrawnAtLeft = (zone.side === 'left') !== isMirrored(zone.view, orientation);
+    return isDrawnAtLeft ? [zone, oppositeZone(zone)] : [];
+  });
   return (
-    <View role="radiogroup" aria-label="Zone" style={styles.grid}>
-      {zones.map(({ id, label }) => (
+    <ChipRow role="radiogroup" aria-label={label}>
+      {inPairs.map((zone) => (
         <Chip
-          key={id}
+          key={zone.id}
           compact
-          label={label}
-          detail={describe?.(id)}
-          chosen={id === zoneId}
-          onPress={() => onChoose(id)}
-          style={{ flexBasis: largeText ? '100%' : '45%' }}
-          testID={`choose-${id}`}
+          label={zone.label}
+          detail={describe?.(zone.id)}
+          chosen={zone.id === zoneId}
+          onPress={() => onChoose(zone.id)}
+          style={{ flexBasis: stacked || !zones.includes(oppositeZone(zone)) ? '100%' : '45%' }}
+          testID={`choose-${zone.id}`}
         />
       ))}
-    </View>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({ grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

@@ -1,51 +1,53 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { MarkGlyph } from '@/components/figure/MarkGlyph';
 import { DrawingView } from '@/components/ui/DrawingView';
+import { themedStyles, usePalette } from '@/components/ui/palette';
 import { Hint, Text } from '@/components/ui/Text';
-import type { Viewpoint } from '@/lib/drawing/figure';
-import { describeHeatmap, heatLegend, heatmapDrawing } from '@/lib/drawing/heatmap';
+import { describeHeatmap, heatLegend, type Heatmap, heatmapDrawing } from '@/lib/drawing/heatmap';
 import { VIEW_NAMES } from '@/lib/format/words';
-import { BODY_VIEWS } from '@/lib/rules/logbook';
-import type { Summary } from '@/lib/rules/summary';
-import { color, space } from '@/lib/theme';
+import { BODY_VIEWS } from '@/lib/rules/log/zones';
+import { space } from '@/lib/theme';
 
-interface HeatmapsProps {
-  summary: Summary;
-  viewpoint: Viewpoint;
-  fixed?: boolean;
-}
-
-export function Heatmaps({ summary, viewpoint, fixed }: HeatmapsProps): ReactElement {
+export function Heatmaps({ heatmap }: { heatmap: Heatmap }): ReactElement {
+  const palette = usePalette();
+  const styles = useStyles();
   return (
     <View style={styles.heatmaps}>
       <View style={styles.figures}>
         {BODY_VIEWS.map((view) => (
           <View key={view} style={styles.figure}>
-            <Text kind="small" bold fixed={fixed}>
+            <Text kind="small" bold>
               {VIEW_NAMES[view]}
             </Text>
             <DrawingView
-              drawing={heatmapDrawing(summary, view, viewpoint)}
-              description={describeHeatmap(summary, view)}
+              drawing={heatmapDrawing(heatmap, view, palette)}
+              description={describeHeatmap(heatmap, view)}
             />
           </View>
         ))}
       </View>
       <View style={styles.legend}>
-        <Hint fixed={fixed}>Placements</Hint>
-        {heatLegend(summary.highestCount).map(({ fill, counts }) => (
+        <Hint>Placements</Hint>
+        {heatLegend(heatmap.summary.highestCount, palette).map(({ fill, counts }) => (
           <View key={fill} style={styles.step}>
             <View style={[styles.swatch, { backgroundColor: fill }]} />
-            <Hint fixed={fixed}>{counts}</Hint>
+            <Hint>{counts}</Hint>
           </View>
         ))}
+        {heatmap.marks.length > 0 && (
+          <View style={styles.step}>
+            <MarkGlyph points={14} />
+            <Hint>Mark</Hint>
+          </View>
+        )}
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ outline }) => ({
   heatmaps: { gap: space.sm },
   figures: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
   figure: { flex: 1, maxWidth: 220, alignItems: 'center' },
@@ -57,5 +59,5 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   step: { alignItems: 'center' },
-  swatch: { width: 26, height: 12, borderRadius: 3, borderWidth: 1, borderColor: color.outline },
-});
+  swatch: { width: 24, height: 12, borderRadius: 3, borderWidth: 1, borderColor: outline },
+}));

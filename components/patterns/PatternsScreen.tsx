@@ -1,12 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { goTo } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
+import { marksInForce } from '@/lib/rules/log/marks';
+import type { Summary } from '@/lib/rules/stats/summary';
 import { useApp } from '@/lib/state/store';
 import { useSummary } from '@/lib/state/useSummary';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Heatmaps } from './Heatmaps';
 import { RangePicker } from './RangePicker';
@@ -14,9 +17,38 @@ import { ScoreBlock } from './ScoreBlock';
 import { TrendChart } from './TrendChart';
 import { ZoneTable } from './ZoneTable';
 
+function Patterns({ summary }: { summary: Summary }): ReactElement {
+  const orientation = useApp((state) => state.logbook.prefs.orientation);
+  const marks = useApp(useShallow(({ logbook, latestSeen }) => marksInForce(logbook.skinMarks, latestSeen)));
+  if (summary.score.value === null) {
+    return (
+      <EmptyState
+        icon="analytics-outline"
+        title="Not enough data in this range"
+        detail="Patterns need at least 2 placements. Log more, or choose a longer range."
+      />
+    );
+  }
+  return (
+    <>
+      <Card>
+        <ScoreBlock summary={summary} testID="score" />
+      </Card>
+      <Section title="Heatmap">
+        <Heatmaps heatmap={{ summary, orientation, marks, lettered: [] }} />
+      </Section>
+      <Section title="Weekly score">
+        <TrendChart summary={summary} />
+      </Section>
+      <Section title="Zones">
+        <ZoneTable summary={summary} />
+      </Section>
+    </>
+  );
+}
+
 export function PatternsScreen(): ReactElement {
   const summary = useSummary();
-  const orientation = useApp((state) => state.logbook.prefs.orientation);
   return (
     <Screen
       title="Patterns"
@@ -25,34 +57,14 @@ export function PatternsScreen(): ReactElement {
           compact
           icon="share-outline"
           label="Export"
-          onPress={() => router.navigate('/export')}
+          disabled={!summary}
+          onPress={() => goTo('/export')}
           testID="export-open"
         />
       }
     >
-      <RangePicker range={summary.range} />
-      {summary.score.value === null ? (
-        <EmptyState
-          icon="analytics-outline"
-          title="Not enough data in this range"
-          detail="Patterns need at least 2 placements. Log more, or choose a longer range."
-        />
-      ) : (
-        <>
-          <Card>
-            <ScoreBlock summary={summary} testID="score" />
-          </Card>
-          <Section title="Heatmap">
-            <Heatmaps summary={summary} viewpoint={orientation} />
-          </Section>
-          <Section title="Weekly score">
-            <TrendChart summary={summary} />
-          </Section>
-          <Section title="Zones">
-            <ZoneTable summary={summary} />
-          </Section>
-        </>
-      )}
+      <RangePicker />
+      {summary && <Patterns summary={summary} />}
     </Screen>
   );
 }

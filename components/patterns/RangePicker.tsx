@@ -2,37 +2,67 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { DayRangeFields } from '@/components/ui/DayRangeFields';
-import { Options } from '@/components/ui/Options';
+import { type Option, Options } from '@/components/ui/Options';
 import { Hint } from '@/components/ui/Text';
-import { rangeText } from '@/lib/format/dates';
-import type { DayRange } from '@/lib/rules/calendar';
+import { useSave } from '@/components/ui/useSave';
+import { dayText, rangeText } from '@/lib/format/dates';
+import { counted } from '@/lib/format/words';
+import type { Prefs } from '@/lib/rules/log/records';
+import { type RangePreset, upToToday } from '@/lib/rules/time/ranges';
+import { prefOf, todayOf } from '@/lib/state/snapshot';
 import { actions, useApp } from '@/lib/state/store';
+import { useRangeChoice } from '@/lib/state/useSummary';
 
-const PRESETS = [
-  { value: 30, label: '30 days' },
-  { value: 90, label: '90 days' },
-  { value: 'custom', label: 'Custom' },
-] as const;
+const ENDED_A_WHILE_AGO = 2;
 
-export function RangePicker({ range }: { range: DayRange }): ReactElement {
-  const choice = useApp((state) => state.rangeChoice);
+/** `quiet` leaves out the dates of a preset, where a preview shows them. */
+export function RangePicker({ quiet }: { quiet?: boolean }): ReactElement {
+  const { preset, dates, lastVisit, error } = useRangeChoice();
+  const custom = useApp((state) => prefOf(state, 'customRange'));
+  const today = useApp(todayOf);
+  const save = useSave();
   // Patterns stays mounted under Export, and a handle must name one element.
   const inFront = useIsFocused();
+  const choose = (patch: Partial<Prefs>): void => void save(() => actions.choosePrefs(patch));
+
+  const days = (count: '30' | '90'): Option<RangePreset> => ({
+    value: count,
+    label: lastVisit === undefined ? `${count} days` : `${count} d`,
+    spoken: `${count} days`,
+  });
+  const presets: Option<RangePreset>[] = [
+    ...(lastVisit === undefined
+      ? []
+      : [{ value: 'since' as const, label: `Since ${dayText(lastVisit, today - lastVisit > 330)}` }]),
+    days('30'),
+    days('90'),
+    { value: 'custom', label: 'Custom' },
+  ];
+  const daysSinceEnd = today - dates.to;
+
   return (
     <>
-      <Options<(typeof PRESETS)[number]['value']>
+      <Options
         label="Range"
         hideLabel
         compact
-        options={PRESETS.map((preset) => ({
-          ...preset,
-          testID: inFront ? `range-${preset.value}` : undefined,
+        options={presets.map((option) => ({
+          ...option,
+          testID: inFront ? `range-${option.value}` : undefined,
         }))}
-        value={typeof choice === 'number' ? choice : 'custom'}
-        onChange={(preset) => actions.chooseRange(preset === 'custom' ? range : preset)}
+        value={preset}
+        onChange={(rangePreset) =>
+          choose(rangePreset === 'custom' && !custom ? { rangePreset, customRange: dates } : { rangePreset })
+        }
       />
-      {typeof choice !== 'number' && <DayRangeFields range={choice} onChange={actions.chooseRange} />}
-      <Hint>{rangeText(range)}</Hint>
+      {preset === 'custom' && inFront && (
+        <DayRangeFields range={dates} onChange={(customRange) => choose({ customRange })} />
+      )}
+      {!error && daysSinceEnd >= ENDED_A_WHILE_AGO ? (
+        <Hint bold tint="caution">{`This range ended ${counted(daysSinceEnd, 'day')} ago.`}</Hint>
+      ) : (
+        !error && !quiet && <Hint>{rangeText(upToToday(dates, today))}</Hint>
+      )}
     </>
   );
 }

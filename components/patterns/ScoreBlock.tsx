@@ -2,35 +2,42 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Hint, Overline, Text } from '@/components/ui/Text';
+import { rangeDayWriter } from '@/lib/format/dates';
 import { describeScore, SCORE_TITLE } from '@/lib/format/scoreText';
-import type { Summary } from '@/lib/rules/summary';
+import type { Summary } from '@/lib/rules/stats/summary';
+import { useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
 
 interface ScoreBlockProps {
   summary: Summary;
-  fixed?: boolean;
+  /** For where the score is not the main thing. */
+  small?: boolean;
   testID?: string;
 }
 
-export function ScoreBlock({ summary, fixed, testID }: ScoreBlockProps): ReactElement {
-  const { value, previous, breakdown } = describeScore(summary);
+export function ScoreBlock({ summary, small, testID }: ScoreBlockProps): ReactElement {
+  const locale = useApp((state) => state.locale);
+  const { value, previous, breakdown } = describeScore(summary, rangeDayWriter(summary.range, locale));
+  // A large bold dash looks like a blot.
+  const hasScore = summary.score.value !== null;
   return (
     <View>
-      <Overline fixed={fixed}>{SCORE_TITLE}</Overline>
+      <Overline>{SCORE_TITLE}</Overline>
       <View style={styles.figure}>
-        <Text kind="figure" bold fixed={fixed} style={styles.number} testID={testID}>
+        <Text
+          kind={hasScore ? (small ? 'page' : 'figure') : 'body'}
+          bold={hasScore}
+          style={styles.number}
+          testID={testID}
+        >
           {value}
         </Text>
         <View style={styles.beside}>
-          <Text fixed={fixed}>of 100</Text>
-          {previous !== undefined && <Hint fixed={fixed}>{previous}</Hint>}
+          <Text kind={small ? 'small' : 'body'}>of 100</Text>
+          {previous !== undefined && <Hint>{previous}</Hint>}
         </View>
       </View>
-      {breakdown.map((line) => (
-        <Text key={line} kind="small" fixed={fixed}>
-          {line}
-        </Text>
-      ))}
+      <Text kind="small">{breakdown.join(small ? ' ' : '\n')}</Text>
     </View>
   );
 }

@@ -1,31 +1,39 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Hint, Text, useLargeText, useTextScale } from '@/components/ui/Text';
-import { dayText, yearOf } from '@/lib/format/dates';
-import { averageRestText, NO_VALUE, percent } from '@/lib/format/words';
-import { type Summary, zonesByUse, type ZoneSummary } from '@/lib/rules/summary';
-import { todayOf } from '@/lib/state/appState';
+import { themedStyles } from '@/components/ui/palette';
+import { Hint, Text, useStackedLayout, useTextScale } from '@/components/ui/Text';
+import { shortDayWriter } from '@/lib/format/dates';
+import { averageRestText, zoneRowName } from '@/lib/format/scoreText';
+import { NO_VALUE, percent } from '@/lib/format/words';
+import { type Summary, zonesByUse, type ZoneSummary } from '@/lib/rules/stats/summary';
 import { useApp } from '@/lib/state/store';
-import { color, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 
 const COLUMNS = [
   { name: 'Count', width: 44 },
   { name: 'Share', width: 46 },
-  { name: 'Avg. rest', width: 44 },
+  { name: 'Avg. rest', width: 52 },
   { name: 'Last used', width: 56 },
 ];
 
-export function ZoneTable({ summary }: { summary: Summary }): ReactElement {
-  const calendar = useApp((state) => state.locale.calendar);
-  const thisYear = yearOf(useApp(todayOf));
-  const largeText = useLargeText();
-  const textScale = useTextScale();
+/** On a narrower screen a zone's name has a line to itself, above its columns. */
+const ONE_LINE_WIDTH = 380;
 
-  function cellsOf({ wears, share, averageRest, lastUsed }: ZoneSummary): string[] {
-    const day = lastUsed === null ? null : calendar.dayOf(lastUsed);
-    const last = day === null ? NO_VALUE : dayText(day, yearOf(day) !== thisYear);
-    return [String(wears.length), percent(share), averageRestText(averageRest), last];
+export function ZoneTable({ summary }: { summary: Summary }): ReactElement {
+  const dayOf = shortDayWriter(
+    useApp((state) => state.locale),
+    useApp((state) => state.now),
+  );
+  const stacked = useStackedLayout();
+  const textScale = useTextScale();
+  const styles = useStyles();
+  const name = useWindowDimensions().width < ONE_LINE_WIDTH * textScale ? styles.nameAbove : styles.name;
+
+  function cellsOf(usage: ZoneSummary): string[] {
+    const { wears, share, lastUsed } = usage;
+    const last = lastUsed === null ? NO_VALUE : dayOf(lastUsed);
+    return [String(wears.length), percent(share), averageRestText(usage), last];
   }
 
   const inColumns = (cells: string[], bold = false): ReactElement[] =>
@@ -42,9 +50,9 @@ export function ZoneTable({ summary }: { summary: Summary }): ReactElement {
 
   return (
     <View testID="zone-table">
-      {!largeText && (
+      {!stacked && (
         <View aria-hidden style={styles.columns}>
-          <Text kind="small" bold style={styles.name}>
+          <Text kind="small" bold style={name}>
             Zone
           </Text>
           {inColumns(
@@ -54,21 +62,21 @@ export function ZoneTable({ summary }: { summary: Summary }): ReactElement {
         </View>
       )}
       {zonesByUse(summary).map((usage) => {
-        const name = `${usage.zone.label}${usage.off ? ' (off)' : ''}`;
+        const label = zoneRowName(usage);
         const cells = cellsOf(usage);
         const inWords = cells.map((cell, index) => `${COLUMNS[index].name} ${cell}`).join(', ');
         return (
           <View
-            key={name}
+            key={label}
             accessible
             role="group"
-            aria-label={`${name}: ${inWords}`}
-            style={[styles.row, !largeText && styles.columns]}
+            aria-label={`${label}: ${inWords}`}
+            style={[styles.row, !stacked && styles.columns]}
           >
-            <Text kind="small" bold={largeText} style={!largeText && styles.name}>
-              {name}
+            <Text kind="small" bold={stacked} style={!stacked && name}>
+              {label}
             </Text>
-            {largeText ? <Hint>{inWords}</Hint> : inColumns(cells)}
+            {stacked ? <Hint>{inWords}</Hint> : inColumns(cells)}
           </View>
         );
       })}
@@ -76,9 +84,17 @@ export function ZoneTable({ summary }: { summary: Summary }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((color) => ({
   row: { borderTopWidth: 1, borderColor: color.divider, paddingVertical: 6 },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: 6 },
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    columnGap: space.xs,
+    paddingVertical: 6,
+  },
   name: { flex: 1 },
+  nameAbove: { width: '100%' },
   cell: { flexShrink: 0, textAlign: 'right' },
-});
+}));

@@ -3,17 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { KIND_ICONS } from '@/components/ui/Icon';
 import { Options } from '@/components/ui/Options';
-import { Hint, useLargeText } from '@/components/ui/Text';
+import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { KIND_NAMES } from '@/lib/format/words';
-import { deviceErrors, STARTING_DETAILS } from '@/lib/rules/devices';
-import { DEVICE_KINDS, type DeviceKind } from '@/lib/rules/logbook';
+import { type DeviceDetails, deviceErrors } from '@/lib/rules/log/devices';
+import { DEVICE_KINDS, type DeviceKind } from '@/lib/rules/log/records';
 import { space } from '@/lib/theme';
 
-import { detailsOf, type DeviceDraft, draftOf } from './deviceDraft';
+import { detailsOf, type DeviceDraft, startingDraft } from './deviceDraft';
 
 interface DeviceFieldsProps {
   draft: DeviceDraft;
+  /** The devices whose names it may not take. */
+  others: DeviceDetails[];
   /** A new device takes its kind's starting values in each field that the user has not typed in. */
   isNew: boolean;
   showErrors: boolean;
@@ -22,16 +24,22 @@ interface DeviceFieldsProps {
 
 const KINDS = DEVICE_KINDS.map((value) => ({ value, label: KIND_NAMES[value], icon: KIND_ICONS[value] }));
 
-export function DeviceFields({ draft, isNew, showErrors, onChange }: DeviceFieldsProps): ReactElement {
+export function DeviceFields({
+  draft,
+  others,
+  isNew,
+  showErrors,
+  onChange,
+}: DeviceFieldsProps): ReactElement {
   const [typed, setTyped] = useState<Partial<DeviceDraft>>({});
-  const largeText = useLargeText();
-  const errors = showErrors ? deviceErrors(detailsOf(draft)) : {};
+  const stacked = useStackedLayout();
+  const errors = showErrors ? deviceErrors(detailsOf(draft), others) : {};
 
   const changeKind = (kind: DeviceKind): void =>
-    onChange(isNew ? { ...draftOf(STARTING_DETAILS[kind]), ...typed } : { ...draft, kind });
+    onChange(isNew ? { ...startingDraft(kind, others), ...typed } : { ...draft, kind });
 
   const field = (key: 'name' | 'wearDays' | 'restDays', label: string): ReactElement => (
-    <View style={key !== 'name' && !largeText && styles.half}>
+    <View style={key !== 'name' && !stacked && styles.half}>
       <TextField
         label={label}
         inputMode={key === 'name' ? 'text' : 'numeric'}
@@ -50,7 +58,7 @@ export function DeviceFields({ draft, isNew, showErrors, onChange }: DeviceField
     <>
       <Options label="Kind" options={KINDS} value={draft.kind} onChange={changeKind} />
       {field('name', 'Name')}
-      <View style={[styles.pair, !largeText && styles.sideBySide]}>
+      <View style={[styles.pair, !stacked && styles.sideBySide]}>
         {field('wearDays', 'Wear (days)')}
         {field('restDays', 'Rest (days)')}
       </View>

@@ -5,61 +5,86 @@ import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
+import { fieldsToast, useShowToast } from '@/components/ui/Toast';
+import { Toggle } from '@/components/ui/Toggle';
 import { useSaveOnce } from '@/components/ui/useSave';
-import { deviceErrors } from '@/lib/rules/devices';
-import { firstError } from '@/lib/rules/fields';
-import type { DeviceType } from '@/lib/rules/logbook';
-import { latestOfType } from '@/lib/rules/placements';
+import { type DeviceEdit, deviceErrors, devicesInUse } from '@/lib/rules/log/devices';
+import { firstError } from '@/lib/rules/log/fields';
+import { latestOfType } from '@/lib/rules/log/placements';
+import type { DeviceType } from '@/lib/rules/log/records';
 import type { Undo } from '@/lib/state/session';
-import { actions, useApp } from '@/lib/state/store';
+import { actions, session } from '@/lib/state/store';
 
 import { detailsOf, draftOf, nextDraft } from './deviceDraft';
 import { DeviceFields } from './DeviceFields';
 
 /** Edits `device`, or adds one. */
 export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
-  const { deviceTypes, placements } = useApp((state) => state.logbook);
+  // As the log was when it opened, so that a new device does not meet its own name while the sheet slides away.
+  const [{ deviceTypes, placements }] = useState(() => session.store.getState().logbook);
   const sheets = useSheets();
+  const showToast = useShowToast();
   const saveOnce = useSaveOnce();
   const [initial] = useState(() => (device ? draftOf(device) : nextDraft(deviceTypes)));
   const [draft, setDraft] = useState(initial);
+  const [correctEarlier, setCorrectEarlier] = useState(false);
   const [tried, setTried] = useState(false);
+  const [archiving, setArchiving] = useState<DeviceEdit>();
+  const others = deviceTypes.filter(({ id }) => id !== device?.id);
   const latest = device && latestOfType(placements, device.id);
+  const details = detailsOf(draft);
 
   async function finish(write: () => Promise<Undo>, message: string): Promise<void> {
     if (await saveOnce(write, { message, undoable: device !== undefined })) sheets.close();
   }
 
-  function save(): void {
-    const details = detailsOf(draft);
+  /** Archiving and bringing back keep what has been typed, as saving does. */
+  function save(archived?: boolean): void {
     setTried(true);
-    if (firstError(deviceErrors(details))) return;
+    if (firstError(deviceErrors(details, others))) return showToast(fieldsToast());
+    if (!device) return void finish(() => actions.addDevice(details), `${details.name} saved`);
+
+    const changed = Object.entries({ ...details, archived: archived ?? device.archived }).filter(
+      ([key, value]) => value !== device[key as keyof DeviceType],
+    );
+    const edit = { id: device.id, patch: Object.fromEntries(changed), correctEarlier };
+    if (archived && latest?.removedAt === null) return setArchiving(edit);
     finish(
-      () => (device ? actions.updateDevice(device.id, details) : actions.addDevices([details])),
-      `${details.name} saved`,
+      () => actions.editDevice(edit),
+      `${details.name} ${archived === undefined ? 'saved' : archived ? 'archived' : 'is back'}`,
     );
   }
 
-  /** Deleting a device that has placements archives it, so both first ask when an open one came off. */
-  function retire({ id, name }: DeviceType, deleting: boolean): void {
-    if (latest?.removedAt === null) {
-      return sheets.open(<RemovalSheet archiving placement={latest} />);
-    }
-    const write = () => (deleting ? actions.deleteDevice(id) : actions.updateDevice(id, { archived: true }));
-    finish(write, `${name} ${deleting && !latest ? 'deleted' : 'archived'}`);
-  }
+  const remove = ({ id, name }: DeviceType): void =>
+    latest ? save(true) : void finish(() => actions.deleteOrArchiveDevice(id), `${name} deleted`);
 
-  const bringBack = ({ id, name }: DeviceType): void =>
-    void finish(() => actions.updateDevice(id, { archived: false }), `${name} is back`);
+  if (archiving)
+    return <RemovalSheet archiving={archiving} placement={latest!} onBack={() => setArchiving(undefined)} />;
 
   return (
     <Sheet
       title={device ? 'Edit device' : 'Add a device'}
       subtitle={latest && 'It has placements, so deleting it only archives it.'}
-      holdsInput={draft !== initial}
+      holdsInput={draft !== initial || correctEarlier}
       footer={<SheetButtons label="Save" onPress={save} testID="save-device" />}
     >
-      <DeviceFields draft={draft} isNew={!device} showErrors={tried} onChange={setDraft} />
+      <DeviceFields draft={draft} others={others} isNew={!device} showErrors={tried} onChange={setDraft} />
+      {latest && (
+        <Toggle
+          label="Also correct earlier placements"
+          hint="They are otherwise judged by the wear and rest that they had."
+          on={correctEarlier}
+          onChange={setCorrectEarlier}
+        />
+      )}
+      {draft.kind === 'infusion' && devicesInUse(others).some(({ kind }) => kind === 'sensor') && (
+        <Toggle
+          label="Same side as the sensor"
+          hint="Suggests zones on the sensor's side while one is ready there."
+          on={draft.sameSideAsSensor}
+          onChange={(sameSideAsSensor) => setDraft({ ...draft, sameSideAsSensor })}
+        />
+      )}
       {device && (
         <ButtonRow>
           <Button
@@ -67,16 +92,10 @@ export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
             look="outlined"
             label={device.archived ? 'Bring back' : 'Archive'}
             style={grow.minor}
-            onPress={() => (device.archived ? bringBack(device) : retire(device, false))}
+            onPress={() => save(!device.archived)}
           />
           {!(latest && device.archived) && (
-            <Button
-              compact
-              look="wary"
-              label="Delete"
-              style={grow.minor}
-              onPress={() => retire(device, true)}
-            />
+            <Button compact look="wary" label="Delete" style={grow.minor} onPress={() => remove(device)} />
           )}
         </ButtonRow>
       )}

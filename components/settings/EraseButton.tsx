@@ -33,7 +33,7 @@ function EraseSheet(): ReactElement {
         />
       }
     >
-      <Text>Every placement, device and setting goes, and only a backup can bring them back.</Text>
+      <Text>Every placement, skin mark, device and setting goes, and only a backup can bring them back.</Text>
       <TextField
         label={`Type ${CONFIRMATION} to confirm`}
         autoCapitalize="characters"

@@ -10,9 +10,13 @@ import { type Option, Options } from '@/components/ui/Options';
 import { Screen } from '@/components/ui/Screen';
 import { useSheets } from '@/components/ui/SheetHost';
 import { Hint, Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
 import { useSave } from '@/components/ui/useSave';
+import { openZonePicker, ZonesLink } from '@/components/zones/ZonesLink';
+import { dateText } from '@/lib/format/dates';
 import { VIEW_NAMES } from '@/lib/format/words';
-import { BODY_VIEWS, type Orientation } from '@/lib/rules/logbook';
+import { DEVICE_KINDS, type Orientation } from '@/lib/rules/log/records';
+import { BODY_VIEWS } from '@/lib/rules/log/zones';
 import { prepareBackupFile } from '@/lib/state/dataFiles';
 import { actions, useApp } from '@/lib/state/store';
 
@@ -22,15 +26,32 @@ import { RestoreButton } from './RestoreButton';
 import { ZoneRows } from './ZoneRows';
 
 const ORIENTATIONS: Option<Orientation>[] = [
-  { value: 'self', label: 'As I see myself', detail: "Your left is on the screen's left" },
-  { value: 'mirror', label: 'Facing me', detail: "Your left is on the screen's right" },
+  {
+    value: 'self',
+    label: 'As I see myself',
+    detail: "Left is on the screen's left, from the front and from behind",
+  },
+  {
+    value: 'mirror',
+    label: 'Facing me',
+    detail: "Left is on the screen's right, from the front and from behind",
+  },
+  {
+    value: 'caregiver',
+    label: 'Someone I care for',
+    detail: "Their left is on the screen's right from the front, and on its left from behind",
+  },
 ];
 
 const VIEWS = BODY_VIEWS.map((value) => ({ value, label: VIEW_NAMES[value] }));
 
 export function SettingsScreen(): ReactElement {
   const deviceTypes = useApp((state) => state.logbook.deviceTypes);
+  const zoneSettings = useApp((state) => state.logbook.zoneSettings);
   const prefs = useApp((state) => state.logbook.prefs);
+  const lastExport = useApp(
+    ({ locale, now }) => prefs.lastExportAt && dateText(Date.parse(prefs.lastExportAt), locale, now),
+  );
   const sheets = useSheets();
   const save = useSave();
   return (
@@ -55,6 +76,7 @@ export function SettingsScreen(): ReactElement {
       <Section title="Diagram">
         <Options
           label="Orientation"
+          listed
           options={ORIENTATIONS}
           value={prefs.orientation}
           onChange={(orientation) => save(() => actions.updatePrefs({ orientation }))}
@@ -67,6 +89,15 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       <Section title="Zones">
+        {DEVICE_KINDS.map((kind) => (
+          <ZonesLink key={kind} kind={kind} settings={zoneSettings} onOpen={openZonePicker} />
+        ))}
+        <Toggle
+          label="Track spots"
+          hint="Each zone has three or four spots. The card names one, and rest goes by spot."
+          on={prefs.trackSpots}
+          onChange={(trackSpots) => save(() => actions.updatePrefs({ trackSpots }))}
+        />
         <ZoneRows />
       </Section>
       <Section title="Your data">
@@ -78,6 +109,7 @@ export function SettingsScreen(): ReactElement {
           prepare={prepareBackupFile}
           testID="backup-export"
         />
+        <Hint testID="last-export">{lastExport ? `Last exported ${lastExport}.` : 'Not exported yet.'}</Hint>
         <RestoreButton />
         <EraseButton />
       </Section>

@@ -6,8 +6,9 @@ import { useSheets } from '@/components/ui/SheetHost';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSave } from '@/components/ui/useSave';
 import { KIND_NAMES } from '@/lib/format/words';
-import type { ZoneSetting } from '@/lib/rules/logbook';
-import { ZONE_BY_ID } from '@/lib/rules/zones';
+import type { ZoneSetting } from '@/lib/rules/log/records';
+import { isLeftOut } from '@/lib/rules/log/zoneSettings';
+import { ZONE_BY_ID } from '@/lib/rules/log/zones';
 import { actions, useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
 
@@ -25,25 +26,27 @@ export function ZoneRows(): ReactElement {
   const save = useSave();
   return (
     <View>
-      {settings.map((setting) => {
-        const { id, label } = ZONE_BY_ID[setting.zoneId];
-        return (
-          <View key={id} style={styles.row}>
-            <Toggle
-              hideLabel
-              label={label}
-              on={setting.enabled}
-              onChange={(enabled) => save(() => actions.updateZone(id, { enabled }))}
-            />
-            <LinkRow
-              title={label}
-              detail={describe(setting)}
-              style={styles.link}
-              onPress={() => sheets.open(<ZoneSettingSheet setting={setting} />)}
-            />
-          </View>
-        );
-      })}
+      {settings
+        .filter(({ zoneId }) => !isLeftOut(ZONE_BY_ID[zoneId], settings))
+        .map((setting) => {
+          const { id, label } = ZONE_BY_ID[setting.zoneId];
+          return (
+            <View key={id} style={styles.row}>
+              <Toggle
+                hideLabel
+                label={label}
+                on={setting.enabled}
+                onChange={(enabled) => save(() => actions.updateZone(id, { enabled }))}
+              />
+              <LinkRow
+                title={label}
+                detail={describe(setting)}
+                style={styles.link}
+                onPress={() => sheets.open(<ZoneSettingSheet setting={setting} />)}
+              />
+            </View>
+          );
+        })}
     </View>
   );
 }

@@ -8,13 +8,12 @@ import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
 import { TextField } from '@/components/ui/TextField';
 import { useSaveOnce } from '@/components/ui/useSave';
+import { wholeNumberFrom } from '@/lib/format/digits';
 import { KIND_NAMES } from '@/lib/format/words';
-import { fieldError, restDays } from '@/lib/rules/fields';
-import { DEVICE_KINDS, type DeviceKind, type ZoneSetting } from '@/lib/rules/logbook';
-import { ZONE_BY_ID } from '@/lib/rules/zones';
+import { fieldError, restDays } from '@/lib/rules/log/fields';
+import { DEVICE_KINDS, type DeviceKind, type ZoneSetting } from '@/lib/rules/log/records';
+import { ZONE_BY_ID } from '@/lib/rules/log/zones';
 import { actions } from '@/lib/state/store';
-
-import { daysFrom } from './deviceDraft';
 
 export function ZoneSettingSheet({ setting }: { setting: ZoneSetting }): ReactElement {
   const { close } = useSheets();
@@ -24,7 +23,7 @@ export function ZoneSettingSheet({ setting }: { setting: ZoneSetting }): ReactEl
   const [rest, setRest] = useState(storedRest);
 
   const { label } = ZONE_BY_ID[setting.zoneId];
-  const restDaysOverride = rest.trim() === '' ? null : daysFrom(rest);
+  const restDaysOverride = rest.trim() === '' ? null : wholeNumberFrom(rest);
   const restError = restDaysOverride === null ? undefined : fieldError('Rest', restDays, restDaysOverride);
 
   const toggleKind = (toggled: DeviceKind): void =>
@@ -38,7 +37,7 @@ export function ZoneSettingSheet({ setting }: { setting: ZoneSetting }): ReactEl
   return (
     <Sheet
       title={label}
-      holdsInput={rest !== storedRest}
+      holdsInput={rest !== storedRest || allowedKinds !== setting.allowedKinds}
       footer={
         <SheetButtons label="Save" disabled={restError !== undefined} onPress={save} testID="save-zone" />
       }

@@ -1,27 +1,30 @@
-import { type DeviceDetails, STARTING_DETAILS } from '@/lib/rules/devices';
-import type { DeviceKind } from '@/lib/rules/logbook';
+import { wholeNumberFrom } from '@/lib/format/digits';
+import { type DeviceDetails, freeName, STARTING_DETAILS } from '@/lib/rules/log/devices';
+import type { DeviceKind, Plan } from '@/lib/rules/log/records';
 
 /** A device type as its form holds it, with the numbers as typed. */
-export interface DeviceDraft {
-  name: string;
-  kind: DeviceKind;
-  wearDays: string;
-  restDays: string;
+export type DeviceDraft = Omit<DeviceDetails, keyof Plan> & Record<keyof Plan, string>;
+
+export function draftOf({ name, kind, sameSideAsSensor, wearDays, restDays }: DeviceDetails): DeviceDraft {
+  return { name, kind, sameSideAsSensor, wearDays: String(wearDays), restDays: String(restDays) };
 }
 
-export function draftOf({ name, kind, wearDays, restDays }: DeviceDetails): DeviceDraft {
-  return { name, kind, wearDays: String(wearDays), restDays: String(restDays) };
+export function detailsOf(draft: DeviceDraft): DeviceDetails {
+  return {
+    ...draft,
+    name: draft.name.trim(),
+    wearDays: wholeNumberFrom(draft.wearDays),
+    restDays: wholeNumberFrom(draft.restDays),
+  };
 }
 
-export function daysFrom(text: string): number {
-  return /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
-}
+type Others = Pick<DeviceDetails, 'name' | 'kind'>[];
 
-export function detailsOf({ name, kind, wearDays, restDays }: DeviceDraft): DeviceDetails {
-  return { name: name.trim(), kind, wearDays: daysFrom(wearDays), restDays: daysFrom(restDays) };
+export function startingDraft(kind: DeviceKind, others: Others): DeviceDraft {
+  return draftOf({ ...STARTING_DETAILS[kind], name: freeName(STARTING_DETAILS[kind].name, others) });
 }
 
 /** For a further device: the kind that is not there yet. */
-export function nextDraft(existing: { kind: DeviceKind }[]): DeviceDraft {
-  return draftOf(STARTING_DETAILS[existing.some(({ kind }) => kind === 'infusion') ? 'sensor' : 'infusion']);
+export function nextDraft(others: Others): DeviceDraft {
+  return startingDraft(others.some(({ kind }) => kind === 'infusion') ? 'sensor' : 'infusion', others);
 }

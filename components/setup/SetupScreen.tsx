@@ -1,45 +1,68 @@
-import { type ReactElement, useRef, useState } from 'react';
-import { Image, type ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Image, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { detailsOf, type DeviceDraft, nextDraft } from '@/components/settings/deviceDraft';
 import { DeviceFields } from '@/components/settings/DeviceFields';
 import { RestoreButton } from '@/components/settings/RestoreButton';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { type Option, Options } from '@/components/ui/Options';
+import { usePalette } from '@/components/ui/palette';
 import { Screen } from '@/components/ui/Screen';
+import { Coverable } from '@/components/ui/SheetHost';
+import { shielded } from '@/components/ui/TapShield';
 import { Hint, Text } from '@/components/ui/Text';
-import { CHECK_FIELDS, useShowToast } from '@/components/ui/Toast';
+import { fieldsToast, useShowToast } from '@/components/ui/Toast';
 import { useSaveOnce } from '@/components/ui/useSave';
-import { deviceErrors } from '@/lib/rules/devices';
-import { firstError } from '@/lib/rules/fields';
+import { ZonePicker } from '@/components/zones/ZonePicker';
+import { ZonesLink } from '@/components/zones/ZonesLink';
+import { claimInput } from '@/lib/platform/modalInput';
+import { type DeviceDetails, deviceErrors } from '@/lib/rules/log/devices';
+import { firstError } from '@/lib/rules/log/fields';
+import { EMPTY_LOGBOOK } from '@/lib/rules/log/logbook';
+import type { DeviceKind, Orientation } from '@/lib/rules/log/records';
+import { withZonesChosen } from '@/lib/rules/log/zoneSettings';
 import { actions } from '@/lib/state/store';
-import { color, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 
 interface Form {
   key: number;
   draft: DeviceDraft;
 }
 
+const WEARERS: Option<Orientation>[] = [
+  { value: 'self', label: 'Me' },
+  { value: 'caregiver', label: 'Someone I care for' },
+];
+
+const hasPlan = ({ wearDays, restDays }: DeviceDetails): boolean => wearDays > 0 && restDays > 0;
+
 export function SetupScreen(): ReactElement {
   const saveOnce = useSaveOnce();
   const showToast = useShowToast();
+  const { brand } = usePalette();
   const scroller = useRef<ScrollView>(null);
   const [forms, setForms] = useState<Form[]>([{ key: 0, draft: nextDraft([]) }]);
+  const [zoneSettings, setZoneSettings] = useState(EMPTY_LOGBOOK.zoneSettings);
+  const [prefs, setPrefs] = useState(EMPTY_LOGBOOK.prefs);
+  const [picking, setPicking] = useState<DeviceKind>();
   const [tried, setTried] = useState(false);
-  const drafts = forms.map(({ draft }) => draft);
+  const devices = forms.map(({ draft }) => detailsOf(draft));
   const lastKey = useRef(0);
   const keyToReveal = useRef<number>(undefined);
 
+  useEffect(() => picking && claimInput(() => setPicking(undefined)), [picking]);
+
   function addAnother(): void {
     keyToReveal.current = lastKey.current += 1;
-    setForms([...forms, { key: lastKey.current, draft: nextDraft(drafts) }]);
+    setForms([...forms, { key: lastKey.current, draft: nextDraft(devices) }]);
   }
 
   function done(): void {
-    const details = drafts.map(detailsOf);
     setTried(true);
-    if (details.some((device) => firstError(deviceErrors(device)))) showToast(CHECK_FIELDS);
-    else saveOnce(() => actions.addDevices(details));
+    if (devices.some((device, index) => firstError(deviceErrors(device, devices.slice(0, index)))))
+      showToast(fieldsToast());
+    else saveOnce(() => actions.setUp({ devices, zoneSettings, prefs }));
   }
 
   function revealIfNew(key: number, top: number): void {
@@ -48,23 +71,37 @@ export function SetupScreen(): ReactElement {
     scroller.current?.scrollTo({ y: top - space.xl, animated: false });
   }
 
-  return (
+  const form = (
     <Screen
       title="Site Rotation"
-      aside={<Image source={require('@/assets/splash.png')} style={styles.mark} aria-hidden />}
+      aside={
+        <Image source={require('@/assets/splash.png')} tintColor={brand} style={styles.mark} aria-hidden />
+      }
       place="alone"
       scrollRef={scroller}
       footer={
         <ButtonRow>
-          <Button look="outlined" icon="add" label="Add another" style={grow.minor} onPress={addAnother} />
+          <Button
+            look="outlined"
+            icon="add"
+            label="Add another"
+            style={grow.minor}
+            onPress={() => shielded(addAnother)()}
+          />
           <Button label="Done" style={grow.major} onPress={done} testID="setup-done" />
         </ButtonRow>
       }
     >
-      <Text tint={color.inkQuiet}>
-        Add the pump set or sensor that you wear. There is no account, and the log stays on this phone.
+      <Text tint="inkQuiet">
+        Add the pump set or sensor. There is no account, and the log stays on this phone.
       </Text>
-      {forms.map(({ key, draft }) => (
+      <Options
+        label="Who wears it?"
+        options={WEARERS}
+        value={prefs.orientation}
+        onChange={(orientation) => setPrefs({ ...prefs, orientation })}
+      />
+      {forms.map(({ key, draft }, index) => (
         <Card
           key={key}
           onLayout={({ nativeEvent }) => revealIfNew(key, nativeEvent.layout.y)}
@@ -73,17 +110,24 @@ export function SetupScreen(): ReactElement {
           <DeviceFields
             isNew
             draft={draft}
+            others={devices.slice(0, index)}
             showErrors={tried}
             onChange={(changed) =>
-              setForms(forms.map((form) => (form.key === key ? { key, draft: changed } : form)))
+              setForms(forms.map((each) => (each.key === key ? { key, draft: changed } : each)))
             }
+          />
+          <ZonesLink
+            kind={draft.kind}
+            settings={zoneSettings}
+            onOpen={shielded(setPicking)}
+            hasHandle={devices.findIndex(({ kind }) => kind === draft.kind) === index}
           />
           {forms.length > 1 && (
             <Button
               compact
               look="plain"
               label="Remove this device"
-              onPress={() => setForms(forms.filter((form) => form.key !== key))}
+              onPress={shielded(() => setForms(forms.filter((each) => each.key !== key)))}
             />
           )}
         </Card>
@@ -94,6 +138,26 @@ export function SetupScreen(): ReactElement {
         device.
       </Hint>
     </Screen>
+  );
+
+  return (
+    <>
+      <Coverable covered={picking !== undefined}>{form}</Coverable>
+      {picking && (
+        <View style={StyleSheet.absoluteFill}>
+          <ZonePicker
+            kind={picking}
+            devices={devices.filter(hasPlan)}
+            settings={zoneSettings}
+            marksInForce={[]}
+            prefs={prefs}
+            onChoose={(choices) => setZoneSettings((before) => withZonesChosen(before, picking, choices))}
+            onTrackSpots={() => setPrefs({ ...prefs, trackSpots: true })}
+            onDone={shielded(() => setPicking(undefined))}
+          />
+        </View>
+      )}
+    </>
   );
 }
 

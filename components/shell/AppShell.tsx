@@ -1,42 +1,60 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { iconFont } from '@/components/ui/Icon';
-import { SheetHost } from '@/components/ui/SheetHost';
+import { Coverable, SheetHost } from '@/components/ui/SheetHost';
+import { TapShield } from '@/components/ui/TapShield';
 import { ToastProvider } from '@/components/ui/Toast';
 import { useApp } from '@/lib/state/store';
 import { useLifecycle } from '@/lib/state/useLifecycle';
-import { color } from '@/lib/theme';
+import { typeface } from '@/lib/theme';
 
-import { DamageScreen } from './DamageScreen';
+import { Appearance } from './Appearance';
+import { DamageScreen, NewerLogScreen } from './DamageScreen';
+import { OtherTabCover } from './OtherTabCover';
 
 preventAutoHideAsync();
+
+// scripts/subset-fonts.mjs makes these.
+const FONTS = {
+  [typeface.regular]: require('@/assets/fonts/regular.ttf'),
+  [typeface.bold]: require('@/assets/fonts/bold.ttf'),
+  [typeface.icons]: require('@/assets/fonts/icons.ttf'),
+};
 
 /** Shows `children` once the log has been read, and never if it could not be. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
   useLifecycle();
   const phase = useApp((state) => state.phase);
-  const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_700Bold, ...iconFont });
+  const openElsewhere = useApp((state) => state.openElsewhere);
+  const [fontsLoaded, fontError] = useFonts(FONTS);
   const started = phase !== 'loading' && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (started) hideSplash();
   }, [started]);
 
+  const screen = { loading: null, ready: children, damaged: <DamageScreen />, newer: <NewerLogScreen /> }[
+    phase
+  ];
   return (
     <GestureHandlerRootView style={styles.app}>
-      <StatusBar style="dark" />
-      <ToastProvider>
-        <SheetHost>{started && (phase === 'damaged' ? <DamageScreen /> : children)}</SheetHost>
-      </ToastProvider>
+      <Appearance>
+        <Coverable covered={openElsewhere}>
+          <ToastProvider>
+            <SheetHost>{started && screen}</SheetHost>
+          </ToastProvider>
+        </Coverable>
+        {openElsewhere && <OtherTabCover />}
+        <TapShield />
+      </Appearance>
     </GestureHandlerRootView>
   );
 }
 
-const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: color.page } });
+const styles = StyleSheet.create({
+  // A right-to-left layout would swap the touch targets and not the drawing under them. A page's direction is its own.
+  app: { flex: 1, ...(Platform.OS !== 'web' && { direction: 'ltr' }) },
+});

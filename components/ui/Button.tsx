@@ -1,23 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { color, corner, size, space } from '@/lib/theme';
+import { BUTTON_LOOKS, type ButtonLook, corner, size, space } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
+import { usePalette } from './palette';
 import { Text } from './Text';
-
-const LOOKS = {
-  filled: { fill: color.brand, pressed: color.brandPressed, edge: color.brand, ink: color.onBrand },
-  outlined: { fill: color.card, pressed: color.brandTint, edge: color.outline, ink: color.ink },
-  plain: { fill: 'transparent', pressed: color.brandTint, edge: 'transparent', ink: color.brand },
-  destructive: { fill: color.alert, pressed: color.alertPressed, edge: color.alert, ink: color.onBrand },
-  wary: { fill: color.card, pressed: color.alertTint, edge: color.alert, ink: color.alert },
-};
+import { Touch } from './Touch';
 
 interface ButtonProps {
   label: string;
   onPress(): void;
-  look?: keyof typeof LOOKS;
+  look?: keyof typeof BUTTON_LOOKS;
   icon?: IconName;
   compact?: boolean;
   busy?: boolean;
@@ -30,33 +24,40 @@ interface ButtonProps {
 
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, look = 'filled', icon, compact, busy, disabled, spoken, style, testID } = props;
-  const { fill, pressed: pressedFill, edge, ink } = LOOKS[look];
+  const { fill, pressed, edge, ink }: ButtonLook = BUTTON_LOOKS[look];
+  const palette = usePalette();
   return (
-    <Pressable
+    <Touch
       role="button"
       aria-label={spoken}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
       testID={testID}
-      style={({ pressed }) => [
+      pressedFill={pressed}
+      style={[
         styles.button,
         compact && styles.compact,
-        { backgroundColor: pressed ? pressedFill : fill, borderColor: edge },
+        fill && edge ? { backgroundColor: palette[fill], borderColor: palette[edge] } : styles.bare,
         disabled && !busy && styles.disabled,
         style,
       ]}
     >
       {busy ? (
-        <ActivityIndicator color={ink} aria-hidden />
+        <ActivityIndicator color={palette[ink]} aria-hidden />
       ) : (
         icon && <Icon name={icon} tint={ink} points={20} />
       )}
       <Text bold kind={compact ? 'small' : 'body'} tint={ink} style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </Touch>
   );
+}
+
+/** Words that act, in a line of text. Its padding reaches past the line, so that it still takes a thumb. */
+export function TextButton({ style, ...props }: ButtonProps): ReactElement {
+  return <Button compact look="plain" style={[styles.inLine, style]} {...props} />;
 }
 
 /** Buttons share a line while they fit, and stack when the text is large. */
@@ -85,6 +86,8 @@ const styles = StyleSheet.create({
     gap: space.xs,
     borderRadius: corner.card,
   },
+  bare: { borderWidth: 0 },
+  inLine: { paddingHorizontal: space.sm, marginHorizontal: -space.sm },
   disabled: { opacity: 0.5 },
   label: { textAlign: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

@@ -1,17 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
-import { color, corner, softShadow, space } from '@/lib/theme';
+import { corner, space } from '@/lib/theme';
 
+import { themedStyles } from './palette';
 import { Text } from './Text';
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
-  return <View style={[styles.card, style]} {...props} />;
+  return <View style={[useStyles().card, style]} {...props} />;
 }
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
-    <View style={styles.section}>
+    <View style={useStyles().section}>
       <Text role="heading" aria-level={2} kind="lead" bold>
         {title}
       </Text>
@@ -20,13 +21,19 @@ export function Section({ title, children }: { title: string; children: ReactNod
   );
 }
 
-const styles = StyleSheet.create({
+/** A tinted group inside a card or a sheet. */
+export function Panel({ style, ...props }: ViewProps): ReactElement {
+  return <View style={[useStyles().panel, style]} {...props} />;
+}
+
+const useStyles = themedStyles(({ card, page, shadow }) => ({
   card: {
     gap: space.md,
     padding: space.lg,
     borderRadius: corner.card,
-    backgroundColor: color.card,
-    boxShadow: softShadow,
+    backgroundColor: card,
+    boxShadow: shadow,
   },
   section: { gap: space.sm, marginTop: space.xs },
-});
+  panel: { gap: space.sm, padding: space.md, borderRadius: corner.field, backgroundColor: page },
+}));

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
-import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewProps, type ViewStyle } from 'react-native';
 
-import { color, size, space } from '@/lib/theme';
+import { BUTTON_LOOKS, size, space } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
+import { themedStyles } from './palette';
 import { Text } from './Text';
+import { Touch } from './Touch';
 
 export interface ChipProps {
   label: string;
+  /** In place of a label that is cut short. */
+  spoken?: string;
   detail?: string;
   /** Shown in place of the tick while not chosen. */
   icon?: IconName;
@@ -21,25 +25,38 @@ export interface ChipProps {
 
 /** A choice shows by a tick as well as a fill. */
 export function Chip(props: ChipProps): ReactElement {
-  const { label, detail, icon, chosen, onPress, role = 'radio', compact, style, testID } = props;
-  const ink = chosen ? color.onBrand : color.ink;
+  const {
+    label,
+    spoken = label,
+    detail,
+    icon,
+    chosen,
+    onPress,
+    role = 'radio',
+    compact,
+    style,
+    testID,
+  } = props;
+  const styles = useStyles();
+  const { ink, pressed } = BUTTON_LOOKS[chosen ? 'filled' : 'outlined'];
   const mark = chosen ? 'checkmark' : icon;
   return (
-    <Pressable
+    <Touch
       role={role}
       aria-checked={chosen}
-      aria-label={detail ? `${label}, ${detail}` : label}
+      aria-label={detail ? `${spoken}, ${detail}` : spoken}
       onPress={onPress}
       testID={testID}
-      style={({ pressed }) => [
+      pressedFill={pressed}
+      style={[
         styles.chip,
         compact && styles.compact,
         chosen && styles.chosen,
-        pressed && { backgroundColor: chosen ? color.brandPressed : color.brandTint },
+        compact && mark && styles.marked,
         style,
       ]}
     >
-      {mark && <Icon name={mark} tint={ink} points={compact ? 16 : 20} />}
+      {mark && <Icon name={mark} tint={ink} points={compact ? 14 : 20} />}
       <View style={[styles.words, compact && styles.centered]}>
         <Text bold kind={compact ? 'small' : 'body'} tint={ink} style={compact && styles.centered}>
           {label}
@@ -50,13 +67,22 @@ export function Chip(props: ChipProps): ReactElement {
           </Text>
         )}
       </View>
-    </Pressable>
+    </Touch>
   );
 }
 
-const styles = StyleSheet.create({
+export function ChipRow(props: ViewProps): ReactElement {
+  return <View style={useStyles().row} {...props} />;
+}
+
+/** The list with the item added, or taken out if it is there. */
+export function toggled<T>(list: T[], item: T): T[] {
+  return list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
+}
+
+const useStyles = themedStyles(({ outline, card, brand }) => ({
   chip: {
-    minHeight: size.control,
+    minHeight: size.control - 4,
     maxWidth: '100%',
     flexGrow: 1,
     flexDirection: 'row',
@@ -67,11 +93,19 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: size.control / 2,
     borderWidth: 1,
-    borderColor: color.outline,
-    backgroundColor: color.card,
+    borderColor: outline,
+    backgroundColor: card,
   },
-  compact: { minHeight: size.compactControl, paddingHorizontal: space.sm, gap: 2 },
-  chosen: { backgroundColor: color.brand, borderColor: color.brand },
+  compact: {
+    minHeight: size.compactControl,
+    minWidth: size.compactControl,
+    paddingHorizontal: space.md,
+    gap: 2,
+  },
+  // As wide with its tick as without, so that choosing one moves no other under the finger.
+  marked: { paddingHorizontal: space.xs },
+  chosen: { backgroundColor: brand, borderColor: brand },
   words: { flexShrink: 1 },
   centered: { alignItems: 'center', textAlign: 'center' },
-});
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+}));

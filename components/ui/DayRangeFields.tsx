@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import type { DayRange } from '@/lib/rules/calendar';
-import { HOUR } from '@/lib/rules/time';
-import { todayOf } from '@/lib/state/appState';
+import type { DayRange } from '@/lib/rules/time/calendar';
+import { HOUR } from '@/lib/rules/time/instants';
+import { rangeErrors } from '@/lib/rules/time/ranges';
+import { todayOf } from '@/lib/state/snapshot';
 import { useApp } from '@/lib/state/store';
 
 import { Labelled } from './Labelled';
@@ -10,37 +11,28 @@ import { MomentPicker } from './MomentPicker';
 
 interface DayRangeFieldsProps {
   range: DayRange;
-  /** Called with valid ranges only. */
+  /** Called with whatever the fields show, wrong or not. */
   onChange(range: DayRange): void;
-}
-
-function errorsOf({ from, to }: DayRange, today: number): Partial<Record<keyof DayRange, string>> {
-  if (Number.isNaN(from)) return { from: 'Enter a full date' };
-  if (Number.isNaN(to)) return { to: 'Enter a full date' };
-  if (to > today) return { to: "The end can't be after today" };
-  return from > to ? { from: "The start can't be after the end" } : {};
 }
 
 export function DayRangeFields({ range, onChange }: DayRangeFieldsProps): ReactElement {
   const calendar = useApp((state) => state.locale.calendar);
   const today = useApp(todayOf);
-  const [rejected, setRejected] = useState<{ draft: DayRange; instead: DayRange }>();
-  const shown = rejected?.instead === range ? rejected.draft : range;
-  const errors = errorsOf(shown, today);
-
-  function pick(end: keyof DayRange, instant: number): void {
-    const draft = { ...shown, [end]: Number.isNaN(instant) ? NaN : calendar.dayOf(instant) };
-    if (Object.keys(errorsOf(draft, today)).length === 0) onChange(draft);
-    else setRejected({ draft, instead: range });
-  }
+  const errors = rangeErrors(range, today);
 
   const field = (end: keyof DayRange, label: string): ReactElement => (
-    <Labelled label={label} error={errors[end]}>
+    <Labelled
+      label={label}
+      error={errors[end]}
+      hint={range[end] > today ? 'That is after today, so the range ends today.' : undefined}
+    >
       <MomentPicker
         label={label}
         mode="date"
-        value={Number.isNaN(shown[end]) ? NaN : calendar.startOf(shown[end]) + 12 * HOUR}
-        onChange={(instant) => pick(end, instant)}
+        value={Number.isNaN(range[end]) ? NaN : calendar.startOf(range[end]) + 12 * HOUR}
+        onChange={(instant) =>
+          onChange({ ...range, [end]: Number.isNaN(instant) ? NaN : calendar.dayOf(instant) })
+        }
       />
     </Labelled>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 
-import { DASHES, type Drawing } from '@/lib/drawing/marks';
+import { type Drawing, viewBoxOf } from '@/lib/drawing/drawing';
 import { typeface } from '@/lib/theme';
 
 interface DrawingViewProps {
@@ -12,25 +12,23 @@ interface DrawingViewProps {
 }
 
 /** Fills the width that it is given. */
-export function DrawingView({
-  drawing: { width, height, paths, labels },
-  description,
-}: DrawingViewProps): ReactElement {
+export function DrawingView({ drawing, description }: DrawingViewProps): ReactElement {
+  const { width, height, paths, labels } = drawing;
   const access = description
     ? ({ accessible: true, role: 'img', 'aria-label': description } as const)
     : { 'aria-hidden': true };
   return (
     <View {...access} style={{ width: '100%', aspectRatio: width / height }}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-        {paths.map(({ d, fill = 'none', stroke, strokeWidth, dashed, zoneId }, index) => (
+      <Svg width="100%" height="100%" viewBox={viewBoxOf(drawing)}>
+        {paths.map(({ d, fill = 'none', stroke, strokeWidth, dashes, name }, index) => (
           <Path
             key={index}
-            testID={zoneId && `shape-${zoneId}`}
+            testID={name}
             d={d}
             fill={fill}
             stroke={stroke}
             strokeWidth={strokeWidth}
-            strokeDasharray={dashed ? DASHES : undefined}
+            strokeDasharray={dashes}
             strokeLinecap="round"
             strokeLinejoin="round"
           />

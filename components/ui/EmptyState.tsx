@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { color, corner, space } from '@/lib/theme';
+import { corner, space } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
+import { themedStyles } from './palette';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -15,15 +16,16 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, detail, children }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.empty}>
       <View style={styles.badge}>
-        <Icon name={icon} tint={color.brand} points={32} />
+        <Icon name={icon} tint="brand" points={32} />
       </View>
       <Text role="heading" aria-level={2} kind="lead" bold style={styles.centered}>
         {title}
       </Text>
-      <Text tint={color.inkQuiet} style={styles.centered}>
+      <Text tint="inkQuiet" style={styles.centered}>
         {detail}
       </Text>
       {children}
@@ -31,7 +33,7 @@ export function EmptyState({ icon, title, detail, children }: EmptyStateProps): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((color) => ({
   empty: { gap: space.md, paddingVertical: space.xl },
   badge: {
     alignSelf: 'center',
@@ -40,4 +42,4 @@ const styles = StyleSheet.create({
     backgroundColor: color.brandTint,
   },
   centered: { textAlign: 'center' },
-});
+}));

@@ -1,23 +1,38 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import type { ColorValue } from 'react-native';
+import { type ColorValue, StyleSheet, Text } from 'react-native';
 
-import type { DeviceKind } from '@/lib/rules/logbook';
-import { color, size } from '@/lib/theme';
+import glyphs from '@/assets/icons.json';
+import type { DeviceKind } from '@/lib/rules/log/records';
+import { type ColorName, size, typeface } from '@/lib/theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+import { usePalette } from './palette';
+
+/** The font holds only these Ionicons. */
+export type IconName = keyof typeof glyphs;
 
 export const KIND_ICONS: Record<DeviceKind, IconName> = { infusion: 'water', sensor: 'radio-outline' };
 
-export const iconFont: typeof Ionicons.font = Ionicons.font;
-
 interface IconProps {
   name: IconName;
-  tint?: ColorValue;
+  tint?: ColorName;
+  /** In place of `tint`, for a colour that is not one of the palette's named ones. */
+  ink?: ColorValue;
   points?: number;
 }
 
 /** Always beside words or inside a named control, so screen readers skip it. */
-export function Icon({ name, tint = color.ink, points = size.icon }: IconProps): ReactElement {
-  return <Ionicons name={name} size={points} color={tint} aria-hidden />;
+export function Icon({ name, tint = 'ink', ink, points = size.icon }: IconProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={[styles.icon, { fontSize: points, color: ink ?? palette[tint] }]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ icon: { fontFamily: typeface.icons } });

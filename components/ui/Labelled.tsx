@@ -1,50 +1,61 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { color, corner, size, space } from '@/lib/theme';
+import { corner, type Palette, size, space } from '@/lib/theme';
 
 import { Icon } from './Icon';
+import { useRevealWhenRefused } from './RevealArea';
 import { Hint, Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 interface LabelledProps {
-  ref?: Ref<View>;
+  ref?: RefObject<View | null>;
   label?: string;
   hint?: string;
   error?: string;
   children: ReactNode;
 }
 
-/** A control with its name above, and its error or hint below. */
-export function Labelled({ ref, label, hint, error, children }: LabelledProps): ReactElement {
+function ErrorLine({ error, field }: { error: string; field: RefObject<View | null> }): ReactElement {
   useAnnouncement(error);
+  useRevealWhenRefused(field);
   return (
-    <View ref={ref} style={styles.field}>
-      {label !== undefined && <Text bold>{label}</Text>}
-      {children}
-      {error ? (
-        <View role="alert" style={styles.error}>
-          <Icon name="alert-circle" tint={color.alert} points={19} />
-          <Hint tint={color.alert}>{error}</Hint>
-        </View>
-      ) : (
-        hint !== undefined && <Hint>{hint}</Hint>
-      )}
+    <View role="alert" style={styles.error}>
+      <Icon name="alert-circle" tint="alert" points={19} />
+      <Hint tint="alert">{error}</Hint>
     </View>
   );
 }
 
-/** The box of anything that takes input. */
-export const inputBox = {
+/** A control with its name above, and its error or hint below. */
+export function Labelled({ ref, label, hint, error, children }: LabelledProps): ReactElement {
+  const ownRef = useRef<View>(null);
+  const field = ref ?? ownRef;
+  return (
+    <View ref={field} style={styles.field}>
+      {label !== undefined && <Text bold>{label}</Text>}
+      {children}
+      {error ? <ErrorLine error={error} field={field} /> : hint !== undefined && <Hint>{hint}</Hint>}
+    </View>
+  );
+}
+
+const INPUT_SHAPE = {
   minHeight: size.control,
   paddingLeft: space.lg,
   paddingRight: space.lg,
   borderRadius: corner.field,
   borderWidth: 1,
   borderStyle: 'solid',
-  borderColor: color.outline,
-  backgroundColor: color.card,
 } as const;
+
+/** The box of anything that takes input. */
+export function inputBox({
+  outline,
+  card,
+}: Palette): typeof INPUT_SHAPE & Record<'borderColor' | 'backgroundColor', string> {
+  return { ...INPUT_SHAPE, borderColor: outline, backgroundColor: card };
+}
 
 const styles = StyleSheet.create({
   field: { gap: 6 },

@@ -1,15 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { color, corner, size, space } from '@/lib/theme';
+import { corner, size, space } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
+import { themedStyles } from './palette';
 import { Hint, Text } from './Text';
+import { Touch } from './Touch';
 
 interface LinkRowProps {
   title: string;
   detail?: string;
   icon?: IconName;
+  /** On a card of its own. */
+  raised?: boolean;
   onPress(): void;
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -21,21 +25,23 @@ export function LinkRow({
   title,
   detail,
   icon,
+  raised,
   onPress,
   children,
   style,
   testID,
 }: LinkRowProps): ReactElement {
+  const styles = useStyles();
   return (
-    <Pressable
+    <Touch
       role="button"
-      onPress={onPress}
+      onPress={() => onPress()}
       testID={testID}
-      style={({ pressed }) => [styles.row, style, pressed && styles.pressed]}
+      style={[styles.row, raised && styles.raised, style]}
     >
       {icon && (
         <View style={styles.tile}>
-          <Icon name={icon} tint={color.brand} />
+          <Icon name={icon} tint="brand" />
         </View>
       )}
       <View style={styles.words}>
@@ -43,12 +49,12 @@ export function LinkRow({
         {detail !== undefined && <Hint>{detail}</Hint>}
         {children}
       </View>
-      <Icon name="chevron-forward" tint={color.inkQuiet} points={20} />
-    </Pressable>
+      <Icon name="chevron-forward" tint="inkQuiet" points={20} />
+    </Touch>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ brandTint, card, shadow }) => ({
   row: {
     minHeight: size.control,
     flexDirection: 'row',
@@ -56,7 +62,12 @@ const styles = StyleSheet.create({
     gap: space.md,
     borderRadius: corner.field,
   },
-  pressed: { backgroundColor: color.brandTint },
-  tile: { padding: 11, borderRadius: corner.field, backgroundColor: color.brandTint },
+  raised: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    backgroundColor: card,
+    boxShadow: shadow,
+  },
+  tile: { padding: 11, borderRadius: corner.field, backgroundColor: brandTint },
   words: { flex: 1 },
-});
+}));

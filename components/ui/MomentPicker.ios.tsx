@@ -2,22 +2,22 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { color } from '@/lib/theme';
-
 import { Icon } from './Icon';
 import { inputBox } from './Labelled';
+import { usePalette } from './palette';
 import type { MomentPickerProps } from './pickerProps';
 
 export function MomentPicker({ label, mode, value, onChange }: MomentPickerProps): ReactElement {
+  const palette = usePalette();
   return (
-    <View style={styles.box}>
-      <Icon name="calendar-outline" tint={color.brand} points={20} />
+    <View style={[inputBox(palette), styles.box]}>
+      <Icon name="calendar-outline" tint="brand" points={20} />
       <DateTimePicker
         accessibilityLabel={label}
         mode={mode}
         display="compact"
-        themeVariant="light"
-        accentColor={color.brand}
+        themeVariant={palette.scheme}
+        accentColor={palette.brand}
         value={new Date(value)}
         onValueChange={(_, picked) => onChange(picked.getTime())}
       />
@@ -25,4 +25,4 @@ export function MomentPicker({ label, mode, value, onChange }: MomentPickerProps
   );
 }
 
-const styles = StyleSheet.create({ box: { ...inputBox, flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({ box: { flexDirection: 'row', alignItems: 'center' } });

@@ -1,28 +1,31 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { dateText, timeText } from '@/lib/format/dates';
 import { useApp } from '@/lib/state/store';
-import { color, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 
 import { Icon } from './Icon';
 import { inputBox } from './Labelled';
+import { usePalette } from './palette';
 import type { MomentPickerProps } from './pickerProps';
 import { Text } from './Text';
 import { useShowToast } from './Toast';
+import { Touch } from './Touch';
 
 /** Android has one dialog for the date and another for the time. */
 export function MomentPicker({ label, mode, value, onChange }: MomentPickerProps): ReactElement {
   const locale = useApp((state) => state.locale);
   const now = useApp((state) => state.now);
+  const palette = usePalette();
   const showToast = useShowToast();
 
   const button = (part: 'date' | 'time', text: string): ReactElement => (
-    <Pressable
+    <Touch
       role="button"
       aria-label={`${label}, ${part}: ${text}`}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      style={[inputBox(palette), styles.button]}
       onPress={() =>
         DateTimePickerAndroid.open({
           mode: part,
@@ -33,9 +36,9 @@ export function MomentPicker({ label, mode, value, onChange }: MomentPickerProps
         })
       }
     >
-      <Icon name={part === 'date' ? 'calendar-outline' : 'time-outline'} tint={color.brand} points={20} />
+      <Icon name={part === 'date' ? 'calendar-outline' : 'time-outline'} tint="brand" points={20} />
       <Text>{text}</Text>
-    </Pressable>
+    </Touch>
   );
 
   return (
@@ -49,12 +52,10 @@ export function MomentPicker({ label, mode, value, onChange }: MomentPickerProps
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: {
-    ...inputBox,
     flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
   },
-  pressed: { backgroundColor: color.brandTint },
 });

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { EARLIEST_INSTANT, toIso } from '@/lib/rules/time';
+import { EARLIEST_INSTANT, toIso } from '@/lib/rules/time/instants';
 import { useApp } from '@/lib/state/store';
-import { color, textStyle, typeface } from '@/lib/theme';
+import { textStyle, typeface } from '@/lib/theme';
 
 import { inputBox } from './Labelled';
+import { usePalette } from './palette';
 import type { MomentPickerProps } from './pickerProps';
 import { useTextScale } from './Text';
 
@@ -12,6 +13,7 @@ import { useTextScale } from './Text';
 const LARGEST_SCALE = 1.2;
 
 export function MomentPicker({ label, mode, value, onChange }: MomentPickerProps): ReactElement {
+  const palette = usePalette();
   const calendar = useApp((state) => state.locale.calendar);
   const fontSize = textStyle.body.size * Math.min(useTextScale(), LARGEST_SCALE);
   // Kept so that a year is not wiped while its digits are being typed.
@@ -32,12 +34,12 @@ export function MomentPicker({ label, mode, value, onChange }: MomentPickerProps
       value={Number.isNaN(value) ? typed : toIso(calendar.wallTime(value)).slice(0, hasTime ? 16 : 10)}
       onChange={(event) => onType(event.target.value)}
       style={{
-        ...inputBox,
+        ...inputBox(palette),
         boxSizing: 'border-box',
         width: '100%',
         fontFamily: typeface.regular,
         fontSize,
-        color: color.ink,
+        color: palette.ink,
       }}
     />
   );

@@ -1,17 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { color, corner, space } from '@/lib/theme';
+import { corner, space } from '@/lib/theme';
 
 import { ButtonRow } from './Button';
 import { Icon, type IconName } from './Icon';
+import { usePalette } from './palette';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
-  caution: { fill: color.cautionTint, ink: color.caution },
-  error: { fill: color.alertTint, ink: color.alert },
-};
+  caution: { fill: 'cautionTint', ink: 'caution' },
+  error: { fill: 'alertTint', ink: 'alert' },
+} as const;
 
 interface NoticeProps {
   title: string;
@@ -26,9 +27,10 @@ interface NoticeProps {
 export function Notice(props: NoticeProps): ReactElement {
   const { title, detail, tone = 'caution', icon = 'alert-circle-outline', children, testID } = props;
   const { fill, ink } = TONES[tone];
+  const palette = usePalette();
   useAnnouncement(`${title}. ${detail ?? ''}`);
   return (
-    <View style={[styles.notice, { backgroundColor: fill }]} testID={testID}>
+    <View style={[styles.notice, { backgroundColor: palette[fill] }]} testID={testID}>
       <View role="alert" style={styles.message}>
         <Icon name={icon} tint={ink} />
         <View style={styles.words}>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { space } from '@/lib/theme';
+import { corner, space } from '@/lib/theme';
 
-import { Chip, type ChipProps } from './Chip';
+import { Chip, type ChipProps, ChipRow } from './Chip';
 import { Labelled } from './Labelled';
 
-export interface Option<T> extends Pick<ChipProps, 'label' | 'detail' | 'icon' | 'testID'> {
+export interface Option<T> extends Pick<ChipProps, 'label' | 'spoken' | 'detail' | 'icon' | 'testID'> {
   value: T;
 }
 
@@ -17,6 +17,8 @@ interface OptionsProps<T> {
   value: T;
   onChange(value: T): void;
   compact?: boolean;
+  /** One to a line, for options that are explained. */
+  listed?: boolean;
 }
 
 /** One choice out of a few. */
@@ -27,22 +29,31 @@ export function Options<T>({
   value,
   onChange,
   compact,
+  listed,
 }: OptionsProps<T>): ReactElement {
   return (
     <Labelled label={hideLabel ? undefined : label}>
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
+      <ChipRow role="radiogroup" aria-label={label}>
         {options.map(({ value: option, ...chip }) => (
           <Chip
             key={String(option)}
             {...chip}
             compact={compact}
+            style={listed && styles.listed}
             chosen={option === value}
             onPress={() => onChange(option)}
           />
         ))}
-      </View>
+      </ChipRow>
     </Labelled>
   );
 }
 
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });
+const styles = StyleSheet.create({
+  listed: {
+    width: '100%',
+    justifyContent: 'flex-start',
+    paddingVertical: space.sm,
+    borderRadius: corner.field,
+  },
+});

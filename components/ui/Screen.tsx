@@ -1,15 +1,18 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { color, corner, size, space } from '@/lib/theme';
+import { corner, size, space } from '@/lib/theme';
 
 import { Icon } from './Icon';
+import { goBack } from './navigation';
+import { themedStyles } from './palette';
 import { RevealArea } from './RevealArea';
 import { useSheetIsOpen } from './SheetHost';
 import { Text } from './Text';
 import { ToastDock } from './Toast';
+import { Touch } from './Touch';
 
 interface ScreenProps {
   title?: string;
@@ -17,6 +20,7 @@ interface ScreenProps {
   aside?: ReactNode;
   /** A tab has the tab bar below it; a pushed screen has a back button. */
   place?: 'tab' | 'pushed' | 'alone';
+  onBack?(): void;
   /** Pinned above the keyboard and the home bar. */
   footer?: ReactNode;
   /** For content that brings its own list or scroll view. */
@@ -25,26 +29,14 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-function BackButton(): ReactElement {
-  return (
-    <Pressable
-      role="button"
-      aria-label="Back"
-      onPress={() => router.back()}
-      style={({ pressed }) => [styles.back, pressed && styles.pressed]}
-    >
-      <Icon name="arrow-back" tint={color.brand} points={26} />
-    </Pressable>
-  );
-}
-
 export function Screen(props: ScreenProps): ReactElement {
-  const { title, aside, place = 'tab', footer, scrollsItself, scrollRef, children } = props;
+  const { title, aside, place = 'tab', onBack = goBack, footer, scrollsItself, scrollRef, children } = props;
+  const styles = useStyles();
   const ownScroller = useRef<ScrollView>(null);
   const scroller = scrollRef ?? ownScroller;
   const insets = useSafeAreaInsets();
   const sheetIsOpen = useSheetIsOpen();
-  const showsToast = useIsFocused() && !sheetIsOpen;
+  const isFocused = useIsFocused();
   return (
     <View
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: place === 'tab' ? 0 : insets.bottom }]}
@@ -52,7 +44,11 @@ export function Screen(props: ScreenProps): ReactElement {
       <KeyboardAvoidingView behavior="padding" enabled={!sheetIsOpen} style={styles.fill}>
         {title !== undefined && (
           <View style={[column.width, styles.header]}>
-            {place === 'pushed' && <BackButton />}
+            {place === 'pushed' && (
+              <Touch role="button" aria-label="Back" onPress={() => onBack()} style={styles.back}>
+                <Icon name="arrow-back" tint="brand" points={26} />
+              </Touch>
+            )}
             <Text role="heading" kind={place === 'pushed' ? 'title' : 'page'} bold style={styles.fill}>
               {title}
             </Text>
@@ -68,7 +64,11 @@ export function Screen(props: ScreenProps): ReactElement {
             </RevealArea>
           </ScrollView>
         )}
-        {showsToast && <ToastDock style={[column.width, styles.toast]} />}
+        {/* An open sheet shows its own failures. */}
+        <ToastDock
+          shows={({ failed }) => isFocused && !(failed && sheetIsOpen)}
+          style={[column.width, styles.toast]}
+        />
         {!!footer && (
           <View style={styles.footer}>
             <View style={[column.width, styles.footerContent]}>{footer}</View>
@@ -85,8 +85,8 @@ export const column = StyleSheet.create({
   content: { gap: space.md, paddingTop: space.xs, paddingBottom: space.xl },
 });
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: color.page },
+const useStyles = themedStyles(({ page, divider }) => ({
+  screen: { flex: 1, backgroundColor: page },
   fill: { flex: 1 },
   header: {
     minHeight: 64,
@@ -95,9 +95,15 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.sm,
   },
-  back: { padding: 9, marginLeft: -9, borderRadius: corner.pill },
-  pressed: { backgroundColor: color.brandTint },
+  back: {
+    width: size.compactControl,
+    height: size.compactControl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: -9,
+    borderRadius: corner.pill,
+  },
   toast: { paddingVertical: 6 },
-  footer: { borderTopWidth: 1, borderColor: color.divider },
+  footer: { borderTopWidth: 1, borderColor: divider },
   footerContent: { gap: space.sm, paddingVertical: space.md },
-});
+}));

@@ -1,33 +1,29 @@
-import BottomSheet, {
-  type BottomSheetBackdropProps,
-  BottomSheetBackdrop,
-  type BottomSheetBackgroundProps,
-  BottomSheetFooter,
-  type BottomSheetFooterProps,
-  BottomSheetScrollView,
-  type BottomSheetScrollViewMethods,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import {
   createContext,
   type ReactElement,
   type ReactNode,
-  useContext,
   useEffect,
+  useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { claimInput, moveFocusTo } from '@/lib/platform/modalInput';
-import { color, corner, size, space } from '@/lib/theme';
+import { size, space } from '@/lib/theme';
 
+import { themedStyles } from './palette';
 import { RevealArea } from './RevealArea';
-import { DOUBLE_TAP_TIME, useSheetIsOpen, useSheets } from './SheetHost';
+import { Backdrop, Background, Footer, Handle, SheetParts } from './SheetChrome';
+import { useSheetIsOpen, useSheets } from './SheetHost';
+import { shieldFromSecondTap } from './TapShield';
 import { Hint, Text } from './Text';
 import { ToastDock } from './Toast';
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   subtitle?: string;
   /** Beside the title. */
@@ -36,82 +32,56 @@ interface SheetProps {
   footer: ReactNode;
   /** A stray tap outside then leaves the sheet open. */
   holdsInput?: boolean;
+  /** For a step of a longer form: where the back button and Escape lead, in place of closing. */
+  onBack?(): void;
   children?: ReactNode;
 }
 
 export const InSheet = createContext(false);
 
-// The library takes these parts as components, which remount if they are redefined, so their content comes by context.
-const SheetParts = createContext<{ footer: ReactNode; onTapOutside?(): void }>({ footer: null });
-
 const SLIDE = { duration: 220 };
 
-function Footer(props: BottomSheetFooterProps): ReactElement {
-  return <BottomSheetFooter {...props}>{useContext(SheetParts).footer}</BottomSheetFooter>;
-}
-
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <Pressable
-      aria-hidden
-      tabIndex={-1}
-      style={StyleSheet.absoluteFill}
-      onPress={useContext(SheetParts).onTapOutside}
-    >
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.4}
-        pressBehavior="none"
-      />
-    </Pressable>
-  );
-}
-
-// The library's own background and handle are extra stops for a screen reader.
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, styles.background]} />;
-}
-
-function Handle(): ReactElement {
-  return <View style={styles.handle} />;
-}
-
-export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  subtitle,
+  aside,
+  footer,
+  holdsInput,
+  onBack,
+  children,
+}: SheetProps): ReactElement {
   const { close } = useSheets();
   const isOpen = useSheetIsOpen();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sideMargin = Math.max(0, (useWindowDimensions().width - size.contentWidth) / 2);
   const sheet = useRef<BottomSheet>(null);
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
   const heading = useRef<View>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
-  const [settledTitle, setSettledTitle] = useState<string>();
-  // The second half of a double tap must not answer a new step, nor reach the screen under a closing sheet.
-  const takesTouches = isOpen && settledTitle === title;
+  const [footerHeight, setFooterHeight] = useState(size.control + space.sm + space.md + insets.bottom);
+  const back = onBack ?? close;
 
+  const onBackKey = useEffectEvent(back);
   useEffect(() => {
-    if (isOpen) return claimInput(close);
+    if (isOpen) return claimInput(() => onBackKey());
     sheet.current?.close();
-  }, [isOpen, close]);
+  }, [isOpen]);
 
   // A new title is a new step, such as a question, which is read from its top.
+  useLayoutEffect(shieldFromSecondTap, [title]);
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
     moveFocusTo(heading.current!);
-    const timer = setTimeout(() => setSettledTitle(title), DOUBLE_TAP_TIME);
-    return () => clearTimeout(timer);
   }, [title]);
 
   const parts = {
-    onTapOutside: holdsInput ? undefined : close,
+    onTapOutside: holdsInput ? undefined : back,
     footer: (
       <View
         style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
-        {isOpen && <ToastDock />}
+        <ToastDock shows={({ failed }) => isOpen && Boolean(failed)} />
         {footer}
       </View>
     ),
@@ -122,7 +92,8 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
       role="dialog"
       aria-label={title}
       aria-modal={isOpen}
-      onAccessibilityEscape={close}
+      accessibilityViewIsModal={isOpen}
+      onAccessibilityEscape={back}
       style={styles.layer}
     >
       <SheetParts value={parts}>
@@ -140,7 +111,7 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
           backgroundComponent={Background}
           handleComponent={Handle}
           footerComponent={Footer}
-          onClose={close}
+          onClose={isOpen ? close : undefined}
         >
           <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
             <RevealArea
@@ -161,28 +132,14 @@ export function Sheet({ title, subtitle, aside, footer, holdsInput, children }: 
           </BottomSheetScrollView>
         </BottomSheet>
       </SheetParts>
-      {!takesTouches && <View style={StyleSheet.absoluteFill} collapsable={false} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ card }) => ({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  background: {
-    backgroundColor: color.card,
-    borderTopLeftRadius: corner.card,
-    borderTopRightRadius: corner.card,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginVertical: space.sm,
-    borderRadius: corner.pill,
-    backgroundColor: color.landmark,
-  },
   content: { gap: space.md, paddingHorizontal: space.lg },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   heading: { maxWidth: '100%', outlineStyle: 'solid', outlineWidth: 0 },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, backgroundColor: color.card },
-});
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, backgroundColor: card },
+}));

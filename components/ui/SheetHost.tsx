@@ -10,8 +10,7 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { session } from '@/lib/state/store';
-
+import { DOUBLE_TAP_TIME, shielded } from './TapShield';
 import { useShowToast } from './Toast';
 
 export interface Sheets {
@@ -26,9 +25,6 @@ interface Shown {
   closing: boolean;
 }
 
-/** Also long enough for a sheet to slide in or out. */
-export const DOUBLE_TAP_TIME = 300;
-
 const SheetsContext = createContext<Sheets>({ open() {}, close() {} });
 const SheetIsOpen = createContext(false);
 
@@ -40,23 +36,32 @@ export function useSheetIsOpen(): boolean {
   return useContext(SheetIsOpen);
 }
 
-/** Shows one sheet at a time above the whole app, and hides the app from screen readers meanwhile. */
+/** Keeps its content mounted, and out of reach of screen readers and keyboards while it is covered. */
+export function Coverable({ covered, children }: { covered: boolean; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.fill} collapsable={false} aria-hidden={covered} {...{ inert: covered }}>
+      {children}
+    </View>
+  );
+}
+
+/** Shows one sheet at a time above the whole app. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [shown, setShown] = useState<Shown | null>(null);
   const showToast = useShowToast();
   const sheets = useMemo<Sheets>(
     () => ({
       open(sheet) {
-        // Sheets prefill and judge times, and the store's clock can be a minute old.
-        session.tick();
-        showToast(null);
+        // An old failure would pass for this sheet's. An Undo keeps its time.
+        showToast((toast) => (toast?.failed ? null : toast));
         Keyboard.dismiss();
         setShown((before) => ({ sheet, opening: (before?.opening ?? 0) + 1, closing: false }));
       },
-      close() {
+      close: shielded(() => {
+        showToast((toast) => (toast?.aboutFields ? null : toast));
         Keyboard.dismiss();
         setShown((before) => before && { ...before, closing: true });
-      },
+      }),
     }),
     [showToast],
   );
@@ -72,13 +77,11 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <SheetsContext value={sheets}>
       <SheetIsOpen value={isOpen}>
-        <View style={styles.app} collapsable={false} aria-hidden={isOpen} {...{ inert: isOpen }}>
-          {children}
-        </View>
+        <Coverable covered={isOpen}>{children}</Coverable>
         {shown && <Fragment key={shown.opening}>{shown.sheet}</Fragment>}
       </SheetIsOpen>
     </SheetsContext>
   );
 }
 
-const styles = StyleSheet.create({ app: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,10 +1,11 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactElement, useContext, useState } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
-import { color, textStyle } from '@/lib/theme';
+import { textStyle } from '@/lib/theme';
 
 import { inputBox, Labelled } from './Labelled';
+import { themedStyles, usePalette } from './palette';
 import { useRevealWhile } from './RevealArea';
 import { InSheet } from './Sheet';
 import { fontFor } from './Text';
@@ -19,6 +20,8 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, hideLabel, hint, error, style, ...props }: TextFieldProps): ReactElement {
   const inSheet = useContext(InSheet);
+  const palette = usePalette();
+  const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const field = useRevealWhile(focused);
   // A sheet rises with the keyboard only for its own input, which throws on blur in a browser.
@@ -28,7 +31,7 @@ export function TextField({ label, hideLabel, hint, error, style, ...props }: Te
       <Input
         aria-label={label}
         placeholder={hideLabel ? label : undefined}
-        placeholderTextColor={color.inkQuiet}
+        placeholderTextColor={palette.inkQuiet}
         maxFontSizeMultiplier={textStyle.body.maxScale}
         autoComplete="off"
         onFocus={() => setFocused(true)}
@@ -42,8 +45,15 @@ export function TextField({ label, hideLabel, hint, error, style, ...props }: Te
 
 const { fontFamily, fontSize } = fontFor('body');
 
-const styles = StyleSheet.create({
-  input: { ...inputBox, fontFamily, fontSize, color: color.ink, paddingTop: 16, paddingBottom: 16 },
-  focused: { borderColor: color.brand, boxShadow: `0 0 0 1px ${color.brand}` },
-  invalid: { borderColor: color.alert },
-});
+const useStyles = themedStyles((palette) => ({
+  input: {
+    ...inputBox(palette),
+    fontFamily,
+    fontSize,
+    color: palette.ink,
+    paddingTop: 16,
+    paddingBottom: 16,
+  },
+  focused: { borderColor: palette.brand, boxShadow: `0 0 0 1px ${palette.brand}` },
+  invalid: { borderColor: palette.alert },
+}));

@@ -1,31 +1,41 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { color, corner, size, space } from '@/lib/theme';
+import { corner, size, space } from '@/lib/theme';
 
 import { Icon } from './Icon';
+import { themedStyles } from './palette';
+import { shielded } from './TapShield';
 import { Text } from './Text';
+import { Touch } from './Touch';
 
 export interface Toast {
   message: string;
   failed?: boolean;
+  /** The first field that has an error scrolls into sight. */
+  aboutFields?: boolean;
   undo?(): void;
 }
 
-/** For a form whose wrong field may be scrolled out of sight. */
-export const CHECK_FIELDS: Toast = { message: 'Not saved. Check the marked field.', failed: true };
+type ShowToast = (toast: Toast | null | ((shown: Toast | null) => Toast | null)) => void;
+
+export const fieldsToast = (): Toast => ({
+  message: 'Not saved. Check the marked field.',
+  failed: true,
+  aboutFields: true,
+});
 
 const SHOWN_FOR = 8000;
 
 const CurrentToast = createContext<Toast | null>(null);
-const ShowToast = createContext<(toast: Toast | null) => void>(() => {});
+const ToastSetter = createContext<ShowToast>(() => {});
 
-export function useShowToast(): (toast: Toast | null) => void {
-  return useContext(ShowToast);
+export function useShowToast(): ShowToast {
+  return useContext(ToastSetter);
 }
 
-export function useToastIsShown(): boolean {
-  return useContext(CurrentToast) !== null;
+export function useToast(): Toast | null {
+  return useContext(CurrentToast);
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
@@ -39,54 +49,63 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [toast]);
   return (
-    <ShowToast value={setToast}>
+    <ToastSetter value={setToast}>
       <CurrentToast value={toast}>{children}</CurrentToast>
-    </ShowToast>
+    </ToastSetter>
   );
 }
 
+interface ToastDockProps {
+  /** Which toasts show here. */
+  shows(toast: Toast): boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Where a screen or sheet shows the toast. It takes room in the layout, so it covers no control. */
-export function ToastDock({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
-  const toast = useContext(CurrentToast);
+export function ToastDock({ shows, style }: ToastDockProps): ReactElement | null {
+  const toast = useToast();
   const show = useShowToast();
-  if (!toast) return null;
+  const styles = useStyles();
+  if (!toast || !shows(toast)) return null;
+  const act = shielded(() => {
+    show(null);
+    toast.undo?.();
+  });
   return (
     <View style={style}>
       <View style={styles.toast} testID="toast">
         <View role="alert" style={styles.message}>
           <Icon
             name={toast.failed ? 'alert-circle' : 'checkmark-circle'}
-            tint={toast.failed ? color.alertTint : color.toastAction}
+            tint={toast.failed ? 'toastAlert' : 'toastAction'}
           />
-          <Text kind="small" bold tint={color.page}>
+          <Text kind="small" bold tint="onToast">
             {toast.message}
           </Text>
         </View>
-        <Pressable
+        <Touch
           role="button"
           aria-label={toast.undo ? 'Undo' : 'Dismiss'}
           testID={toast.undo && 'toast-undo'}
-          onPress={() => {
-            show(null);
-            toast.undo?.();
-          }}
-          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+          onPress={act}
+          pressedFill="toastPressed"
+          style={styles.action}
         >
           {toast.undo ? (
-            <Text bold tint={color.toastAction}>
+            <Text bold tint="toastAction">
               Undo
             </Text>
           ) : (
-            <Icon name="close" tint={color.page} />
+            <Icon name="close" tint="onToast" />
           )}
-        </Pressable>
+        </Touch>
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  toast: { flexDirection: 'row', borderRadius: corner.field, backgroundColor: color.ink },
+const useStyles = themedStyles(({ toast }) => ({
+  toast: { flexDirection: 'row', borderRadius: corner.field, backgroundColor: toast },
   message: {
     flex: 1,
     flexDirection: 'row',
@@ -95,6 +114,10 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
     paddingVertical: 6,
   },
-  action: { minHeight: size.compactControl + 6, justifyContent: 'center', paddingHorizontal: space.lg },
-  pressed: { opacity: 0.6 },
-});
+  action: {
+    minHeight: size.compactControl + 6,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: corner.field,
+  },
+}));

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { color, corner, size, space } from '@/lib/theme';
+import { corner, size, space } from '@/lib/theme';
 
 import { Icon } from './Icon';
+import { themedStyles } from './palette';
 import { Hint, Text } from './Text';
+import { Touch } from './Touch';
 
 interface ToggleProps {
   label: string;
@@ -16,14 +18,15 @@ interface ToggleProps {
 
 /** The whole row is the switch. A native `Switch` inside it would be a second control. */
 export function Toggle({ label, hideLabel, hint, on, onChange }: ToggleProps): ReactElement {
+  const styles = useStyles();
   return (
-    <Pressable
+    <Touch
       role="switch"
       aria-checked={on}
       aria-label={label}
       accessibilityHint={hint}
       onPress={() => onChange(!on)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       {!hideLabel && (
         <View style={styles.words}>
@@ -33,26 +36,31 @@ export function Toggle({ label, hideLabel, hint, on, onChange }: ToggleProps): R
       )}
       <View style={[styles.track, on && styles.trackOn]}>
         <View style={[styles.thumb, !on && styles.thumbOff]}>
-          {on && <Icon name="checkmark" tint={color.brand} points={18} />}
+          {on && <Icon name="checkmark" tint="brand" points={18} />}
         </View>
       </View>
-    </Pressable>
+    </Touch>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { minHeight: size.control, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  pressed: { opacity: 0.6 },
+const useStyles = themedStyles(({ outline, brand, card }) => ({
+  row: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    borderRadius: space.xs,
+  },
   words: { flex: 1 },
-  track: { width: 52, padding: 2, borderRadius: corner.pill, borderWidth: 1, borderColor: color.outline },
-  trackOn: { backgroundColor: color.brand, borderColor: color.brand, alignItems: 'flex-end' },
+  track: { width: 52, padding: 2, borderRadius: corner.pill, borderWidth: 1, borderColor: outline },
+  trackOn: { backgroundColor: brand, borderColor: brand, alignItems: 'flex-end' },
   thumb: {
     width: 26,
     height: 26,
     borderRadius: corner.pill,
-    backgroundColor: color.card,
+    backgroundColor: card,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  thumbOff: { backgroundColor: color.outline, transform: [{ scale: 0.7 }] },
-});
+  thumbOff: { backgroundColor: outline, transform: [{ scale: 0.7 }] },
+}));

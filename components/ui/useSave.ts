@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { reasonFor, Refusal } from '@/lib/rules/refusal';
 import type { Undo } from '@/lib/state/session';
 
+import { shieldFromSecondTap } from './TapShield';
 import { useShowToast } from './Toast';
 
 /** `undoable` adds Undo to the toast, for a write that gives one. */
@@ -54,6 +55,7 @@ export function useSaveOnce(): Save {
     if (taken.current) return false;
     taken.current = true;
     taken.current = await save(write, confirmation);
+    if (taken.current) shieldFromSecondTap();
     return taken.current;
   };
 }

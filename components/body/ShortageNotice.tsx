@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { themedStyles } from '@/components/ui/palette';
+import { shielded } from '@/components/ui/TapShield';
+import { Hint, useStackedLayout } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import { useSave } from '@/components/ui/useSave';
+import { openZonePicker } from '@/components/zones/ZonesLink';
+import { explainShortage } from '@/lib/format/statusText';
+import { devicesInUse } from '@/lib/rules/log/devices';
+import { marksInForce } from '@/lib/rules/log/marks';
+import type { DeviceKind } from '@/lib/rules/log/records';
+import { capacityFor, fallsShort } from '@/lib/rules/sites/capacity';
+import { actions, useApp } from '@/lib/state/store';
+import { corner, size, space } from '@/lib/theme';
+
+const TRACKING = { message: 'Tracking spots. The card now names one.', undoable: true };
+
+/** Says when the zones cannot give the rest, and leads to the two ways out: more zones, or spots. */
+export function ShortageNotice({ kind }: { kind: DeviceKind }): ReactElement | null {
+  const { deviceTypes, zoneSettings, skinMarks, prefs } = useApp((state) => state.logbook);
+  const latestSeen = useApp((state) => state.latestSeen);
+  const styles = useStyles();
+  const stacked = useStackedLayout();
+  const save = useSave();
+  const capacity = capacityFor(
+    kind,
+    devicesInUse(deviceTypes),
+    zoneSettings,
+    marksInForce(skinMarks, latestSeen),
+  );
+  if (!fallsShort(capacity, prefs.trackSpots)) return null;
+
+  const text = explainShortage(capacity, kind);
+  return (
+    <View style={[styles.notice, !stacked && styles.row]}>
+      <Touch
+        role="link"
+        aria-label={`${text} Choose zones`}
+        onPress={() => openZonePicker(kind)}
+        pressedFill="page"
+        style={[styles.link, styles.row, !stacked && styles.grow]}
+        testID="zone-shortage"
+      >
+        <Hint tint="caution" style={styles.grow}>
+          {text}
+        </Hint>
+        <Icon name="chevron-forward" tint="caution" points={16} />
+      </Touch>
+      {capacity.spotsSuffice && (
+        <Button
+          compact
+          look="outlined"
+          label="Track spots"
+          onPress={shielded(() => save(() => actions.updatePrefs({ trackSpots: true }), TRACKING))}
+          style={styles.button}
+          testID="track-spots"
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ cautionTint }) => ({
+  notice: { marginLeft: -space.xs, borderRadius: corner.field, backgroundColor: cautionTint },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1 },
+  link: {
+    minHeight: size.compactControl,
+    paddingLeft: space.sm,
+    paddingVertical: 2,
+    borderRadius: corner.field,
+  },
+  button: { paddingHorizontal: space.sm, borderRadius: corner.field },
+}));

@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, KIND_ICONS } from '@/components/ui/Icon';
+import { usePalette } from '@/components/ui/palette';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import { restLeft, spotPhrase, type Viewing } from '@/lib/format/statusText';
+import { deviceById } from '@/lib/rules/log/devices';
+import type { Point } from '@/lib/rules/log/zones';
+import type { SpotState } from '@/lib/rules/sites/status';
+import { size } from '@/lib/theme';
+
+import { MarkGlyph } from './MarkGlyph';
+
+interface SpotTargetProps {
+  spot: SpotState;
+  at: Point;
+  viewing: Viewing;
+  chosen: boolean;
+  suggested: boolean;
+  onPress(): void;
+}
+
+const SIDE = size.compactControl;
+
+export function SpotTarget({ spot, at, viewing, chosen, suggested, onPress }: SpotTargetProps): ReactElement {
+  const palette = usePalette();
+  const { status } = spot;
+  const paint = {
+    ...palette.zone[status],
+    ...(status === 'ready' && { fill: palette.card }),
+    ...(status === 'disabled' && { fill: palette.card, stroke: palette.skin }),
+    ...(chosen && { fill: palette.brand, stroke: palette.brand, ink: palette.onBrand }),
+  };
+
+  function cue(): ReactNode {
+    if (chosen) return <Icon name="checkmark" ink={paint.ink} points={24} />;
+    if (status === 'disabled') return <MarkGlyph points={28} />;
+    if (status === 'active') {
+      return (
+        <Icon
+          name={KIND_ICONS[deviceById(viewing.deviceTypes, spot.occupants[0].deviceTypeId).kind]}
+          ink={paint.ink}
+        />
+      );
+    }
+    return (
+      <>
+        {suggested && <Icon name="star" ink={paint.ink} points={status === 'ready' ? 20 : 10} />}
+        {status === 'resting' && (
+          <Text fixed bold kind="small" style={{ color: paint.ink, lineHeight: 16 }}>
+            {restLeft(spot.readyAt, viewing).join(' ')}
+          </Text>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Touch
+      role="checkbox"
+      aria-checked={chosen}
+      aria-label={`${spotPhrase(spot, viewing)}${suggested ? ', suggested' : ''}`}
+      onPress={onPress}
+      onAccessibilityTap={onPress}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={onPress}
+      pressedFill="ripple"
+      style={[styles.target, { left: at.x - SIDE / 2, top: at.y - SIDE / 2 }]}
+      testID={`spot-${spot.id}`}
+    >
+      <View style={[styles.disc, { backgroundColor: paint.fill, borderColor: paint.stroke }]}>{cue()}</View>
+    </Touch>
+  );
+}
+
+const ACTIONS = [{ name: 'activate' }];
+
+const styles = StyleSheet.create({
+  target: { position: 'absolute', width: SIDE, height: SIDE, padding: 2, borderRadius: 12 },
+  disc: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: SIDE / 2, borderWidth: 1.5 },
+});

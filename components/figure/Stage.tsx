@@ -1,0 +1,130 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { column } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { Text, useStackedLayout } from '@/components/ui/Text';
+import { useToast } from '@/components/ui/Toast';
+import { type Figure, FIGURE_HEIGHT, FIGURE_WIDTH } from '@/lib/drawing/figure';
+import { VIEW_NAMES } from '@/lib/format/words';
+import { BODY_VIEWS, type BodyView } from '@/lib/rules/log/zones';
+import { size, space } from '@/lib/theme';
+
+interface StageProps {
+  figure: Figure;
+  view: BodyView;
+  /** The view that holds the recommended zone, which gets a star while it is out of sight. */
+  starredView?: BodyView;
+  /** In figure units, where the lowest target ends. What is below may be cropped. */
+  targetsEnd: number;
+  onChangeView(view: BodyView): void;
+  /** `scale` is in points per unit of the figure. */
+  renderFigure(scale: number): ReactNode;
+  renderLegend?(upright: boolean): ReactNode;
+  /** Above the figure. */
+  children: ReactNode;
+}
+
+/** At this scale the slimmest touch target is 44 points wide. */
+const THUMB_SCALE = 2.45;
+const SMALL_PHONE_SCALE = 2;
+const SMALL_PHONE_HEIGHT = 740;
+
+/** In figure units: so much of the head may be cropped before the screen has to scroll. */
+const SPARE_HEAD = 12;
+/** In figure units from the midline, the reach of the thigh targets, beside which the controls stand. */
+const THIGH_REACH = 36;
+const CONTROL_WIDTH = 70;
+
+/** Gives the figure all the room that is left, and stands the controls beside its legs, always in sight. */
+export function Stage(props: StageProps): ReactElement {
+  const { figure, view, starredView, targetsEnd, onChangeView, renderFigure, renderLegend, children } = props;
+  const window = useWindowDimensions();
+  const stacked = useStackedLayout();
+  const [height, setHeight] = useState(0);
+  // The zones must not move under a thumb when a toast takes room, so the screen scrolls meanwhile.
+  const heldHeight = useToast() ? height : 0;
+
+  const width = Math.min(window.width, size.contentWidth) - 2 * space.lg;
+  const views = BODY_VIEWS.map((value) => {
+    const starred = value === starredView && value !== view;
+    return {
+      value,
+      label: VIEW_NAMES[value],
+      spoken: `${VIEW_NAMES[value]}${starred ? ', has the recommended zone' : ''}`,
+      icon: starred ? ('star' as const) : undefined,
+      testID: `view-${value}`,
+    };
+  });
+  const viewSwitch = (
+    <Segments label="View" options={views} value={view} upright={!stacked} onChange={onChangeView} />
+  );
+  const sides = (
+    <View style={[styles.sides, !stacked && styles.besideHead]}>
+      {(['left', 'right'] as const).map((edge, index) => (
+        <Text key={edge} bold tint="inkQuiet" style={{ textAlign: edge }} testID={`side-at-${edge}`}>
+          {`${figure.sides[index]}${stacked ? ' ' : '\n'}side`}
+        </Text>
+      ))}
+    </View>
+  );
+
+  if (stacked) {
+    return (
+      <ScrollView contentContainerStyle={[column.width, styles.content, styles.stacked]}>
+        {children}
+        {viewSwitch}
+        {sides}
+        {renderFigure(Math.min(width / FIGURE_WIDTH, 4))}
+        {renderLegend?.(false)}
+      </ScrollView>
+    );
+  }
+
+  const smallest = window.height < SMALL_PHONE_HEIGHT ? SMALL_PHONE_SCALE : THUMB_SCALE;
+  const widest = (width / 2 - CONTROL_WIDTH) / THIGH_REACH;
+  const scale = Math.min(Math.max((height - space.xs) / FIGURE_HEIGHT, smallest), widest);
+
+  return (
+    <View style={styles.fill}>
+      <ScrollView contentContainerStyle={[column.width, styles.content]}>
+        {children}
+        <View
+          style={[styles.stage, { minHeight: Math.max((targetsEnd - SPARE_HEAD) * smallest, heldHeight) }]}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        >
+          {height > 0 && (
+            <View style={[styles.figure, { top: Math.min(0, height - 1 - targetsEnd * scale) }]}>
+              {renderFigure(scale)}
+            </View>
+          )}
+          {sides}
+        </View>
+      </ScrollView>
+      <View style={styles.controlsLayer}>
+        <View style={[column.width, styles.controls]}>
+          <View style={styles.untouchable}>{renderLegend?.(true)}</View>
+          {viewSwitch}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.sm, paddingTop: space.xs },
+  stacked: { gap: space.md, paddingBottom: space.lg },
+  stage: { flexGrow: 1, overflow: 'hidden' },
+  figure: { position: 'absolute', left: 0, right: 0 },
+  sides: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
+  besideHead: { paddingTop: space.xs, pointerEvents: 'none' },
+  controlsLayer: { position: 'absolute', left: 0, right: 0, bottom: space.md, pointerEvents: 'box-none' },
+  controls: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  untouchable: { pointerEvents: 'none' },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { Button, grow } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { explainConcern } from '@/lib/format/concernText';
+import { deviceInSentence } from '@/lib/format/words';
+import { deviceById } from '@/lib/rules/log/devices';
+import type { Placement } from '@/lib/rules/log/records';
+
+import type { EntryForm } from './useEntryForm';
+
+interface EntryWarningProps {
+  form: EntryForm;
+  /** A sentence that follows the warning. */
+  alternative?: string;
+  /** Offered when a device is on the zone now. */
+  onRemove?(occupant: Placement): void;
+}
+
+export function EntryWarning({ form, alternative = '', onRemove }: EntryWarningProps): ReactElement | null {
+  const { concern, outcome, site, viewing, logbook } = form;
+  if (!concern) return null;
+  const { title, detail } = explainConcern(concern, outcome.saved, site, viewing);
+  const occupantId = concern.kind === 'occupied' && concern.occupant.id;
+  const occupant = logbook.placements.findLast(
+    ({ id, removedAt }) => id === occupantId && removedAt === null,
+  );
+  return (
+    <Notice
+      icon={concern.kind === 'resting' ? 'hourglass-outline' : undefined}
+      title={title}
+      detail={`${detail} ${alternative}`.trim()}
+      testID="log-warning"
+    >
+      {occupant && onRemove && (
+        <Button
+          compact
+          look="outlined"
+          label={`Mark the ${deviceInSentence(deviceById(logbook.deviceTypes, occupant.deviceTypeId))} removed instead`}
+          style={grow.minor}
+          onPress={() => onRemove(occupant)}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,174 @@
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { fieldsToast, useShowToast } from '@/components/ui/Toast';
+import { useSaveOnce } from '@/components/ui/useSave';
+import { momentText } from '@/lib/format/dates';
+import { explainTrim } from '@/lib/format/entryText';
+import type { Viewing } from '@/lib/format/statusText';
+import { lightTap } from '@/lib/platform/haptics';
+import { deviceById } from '@/lib/rules/log/devices';
+import { type Entry, type EntryErrors, entryErrors, entryOf } from '@/lib/rules/log/entry';
+import { firstError } from '@/lib/rules/log/fields';
+import type { Logbook } from '@/lib/rules/log/logbook';
+import { archivedError, type EntryRequest, type Outcome, outcomeOf } from '@/lib/rules/log/logging';
+import type { DeviceType } from '@/lib/rules/log/records';
+import { type Concern, concernWith, siteBefore } from '@/lib/rules/sites/concern';
+import type { ZoneState } from '@/lib/rules/sites/status';
+import type { Undo } from '@/lib/state/session';
+import { actions, session, useApp } from '@/lib/state/store';
+import { useClock } from '@/lib/state/useClock';
+
+import { type EntryChoices, type EntryDraft, type EntryFields, holdsInput, requestAt } from './entryDraft';
+
+interface Judgement {
+  entry: Entry;
+  device: DeviceType;
+  errors: EntryErrors;
+  /** While a time is wrong, it is for the stored times, or for now. */
+  outcome: Outcome;
+  timesAreWhole: boolean;
+  site: ZoneState;
+  concern?: Concern;
+}
+
+/** The one form behind Quick Log, Mark removed and Placement Detail. */
+export interface EntryForm extends Judgement {
+  draft: EntryDraft;
+  fields: EntryFields;
+  choices: EntryChoices;
+  logbook: Logbook;
+  /** At the clock. */
+  viewing: Viewing;
+  holdsInput: boolean;
+  update(patch: Partial<EntryFields>): void;
+  choose(patch: EntryChoices): void;
+  /** Set while the user is being asked whether to trim. */
+  trim?: { question: string; accept(): void; decline(): void };
+  save(): void;
+  /** Writes another request in place of the form's own. */
+  saveInstead(request: EntryRequest, message: string): void;
+}
+
+interface Ending {
+  /** For the toast. */
+  confirmation(entry: Entry, device: DeviceType): string;
+  write?(request: EntryRequest): Promise<Undo>;
+  onSaved(entry: Entry): void;
+}
+
+function judge(logbook: Logbook, request: EntryRequest, viewing: Viewing): Judgement {
+  const { entry, original } = request;
+  const { at: now, locale } = viewing;
+  const errors = entryErrors(entry, now);
+  const timesAreWhole = !errors.placedAt && !errors.removedAt;
+  const { placedAt, removedAt } = original
+    ? entryOf(original)
+    : { placedAt: errors.placedAt ? now : entry.placedAt, removedAt: null };
+  const outcome = outcomeOf(
+    logbook,
+    timesAreWhole ? request : { ...request, entry: { ...entry, placedAt, removedAt } },
+    now,
+  );
+
+  errors.removedAt ??= archivedError(logbook, outcome, original);
+  if (!original && entry.removedAt !== null && outcome.stopsForNext) {
+    errors.removedAt ??= `It must end by ${momentText(Date.parse(outcome.next!.placedAt), locale, now)}, when the next was placed`;
+  }
+  const site = siteBefore(outcome);
+  const concern = errors.placedAt ? undefined : concernWith(outcome, site);
+  return {
+    entry,
+    device: deviceById(logbook.deviceTypes, entry.deviceTypeId),
+    errors,
+    outcome,
+    timesAreWhole,
+    site,
+    concern,
+  };
+}
+
+/** Choices that were made about other times, another device or another zone do not carry over. */
+function dependents(fields: EntryFields, patch: Partial<EntryFields>, isNew: boolean): Partial<EntryFields> {
+  const changes = (key: keyof EntryFields): boolean => key in patch && patch[key] !== fields[key];
+  return {
+    ...(changes('zoneId') && { spot: null }),
+    ...('removedAt' in patch && { endEstimated: false }),
+    ...(isNew && (changes('placedAt') || changes('deviceTypeId')) && { removedAt: null }),
+  };
+}
+
+export function useEntryForm(
+  draft: EntryDraft,
+  { confirmation, write = actions.saveEntry, onSaved }: Ending,
+): EntryForm {
+  const { original, values } = draft;
+  const saveOnce = useSaveOnce();
+  const showToast = useShowToast();
+  // Held from the save on, so that the entry does not meet itself in the log while the form slides away.
+  const [held, setHeld] = useState<{ logbook: Logbook; now: number }>();
+  const clock = useClock();
+  const logbook = useApp((state) => held?.logbook ?? state.logbook);
+  const locale = useApp((state) => state.locale);
+  const now = held?.now ?? clock;
+  const fields = useStore(values, (state) => state.fields);
+  const choices = useStore(values, (state) => state.choices);
+  const isTouched = useStore(values, () => holdsInput(draft));
+  const [trim, setTrim] = useState<{ question: string; request: EntryRequest }>();
+
+  const viewing = useMemo(
+    () => ({ at: now, locale, deviceTypes: logbook.deviceTypes }),
+    [now, locale, logbook],
+  );
+  const judgement = useMemo(
+    () => judge(logbook, requestAt(original, { fields, choices, note: '' }, now, locale.calendar), viewing),
+    [logbook, original, fields, choices, now, locale, viewing],
+  );
+
+  async function commit(request: EntryRequest, message: string): Promise<void> {
+    setHeld((before) => before ?? { logbook, now });
+    const stored = await saveOnce(
+      () =>
+        write(request).catch((error) => {
+          setHeld(undefined);
+          throw error;
+        }),
+      { message, undoable: true },
+    );
+    if (!stored) return;
+    lightTap();
+    onSaved(request.entry);
+  }
+
+  function save(): void {
+    const atSave = { ...viewing, at: session.clock() };
+    const request = requestAt(original, values.getState(), atSave.at, locale.calendar);
+    const { errors, outcome, device } = judge(logbook, request, atSave);
+    if (firstError(errors)) return showToast(fieldsToast());
+    if (outcome.needsConsent) return setTrim({ request, question: explainTrim(outcome, !original, atSave) });
+    commit(request, confirmation(request.entry, device));
+  }
+
+  return {
+    ...judgement,
+    draft,
+    fields,
+    choices,
+    logbook,
+    viewing,
+    holdsInput: isTouched,
+    update: (patch) =>
+      values.setState((state) => ({
+        fields: { ...state.fields, ...dependents(state.fields, patch, !original), ...patch },
+      })),
+    choose: (patch) => values.setState((state) => ({ choices: { ...state.choices, ...patch } })),
+    trim: trim && {
+      question: trim.question,
+      accept: () =>
+        commit({ ...trim.request, mayTrim: true }, confirmation(trim.request.entry, judgement.device)),
+      decline: () => setTrim(undefined),
+    },
+    save,
+    saveInstead: commit,
+  };
+}

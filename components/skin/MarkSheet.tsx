@@ -1,0 +1,149 @@
+import { type ReactElement, useState } from 'react';
+import { createStore, useStore } from 'zustand';
+
+import { CloseUp } from '@/components/figure/CloseUp';
+import { NoteField } from '@/components/log/NoteField';
+import { Button, ButtonRow, grow } from '@/components/ui/Button';
+import { Options } from '@/components/ui/Options';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetButtons } from '@/components/ui/SheetButtons';
+import { useSheets } from '@/components/ui/SheetHost';
+import { Hint, Text } from '@/components/ui/Text';
+import { useSaveOnce } from '@/components/ui/useSave';
+import { shortDayWriter } from '@/lib/format/dates';
+import { avoidedUntil, markNoun } from '@/lib/format/markText';
+import { capitalized, MARK_NAMES, placeText, spotName } from '@/lib/format/words';
+import { avoidEnd, hasEnded, type MarkDetails, STARTING_AVOID_DAYS } from '@/lib/rules/log/marks';
+import { MARK_KINDS, type MarkKind, type SkinMark } from '@/lib/rules/log/records';
+import type { ZoneState } from '@/lib/rules/sites/status';
+import { toIso } from '@/lib/rules/time/instants';
+import type { Undo } from '@/lib/state/session';
+import { actions, newId, session } from '@/lib/state/store';
+import { useViewing } from '@/lib/state/useViewing';
+
+interface MarkSheetProps {
+  state: ZoneState;
+  /** Where a new mark starts. */
+  spot: string | null;
+  original?: SkinMark;
+  onBack(): void;
+  /** Without it, the whole sheet closes. */
+  onDone?(): void;
+}
+
+const KINDS = MARK_KINDS.map((value) => ({ value, label: MARK_NAMES[value], testID: `mark-kind-${value}` }));
+
+const LENGTHS = [
+  { value: 7, label: '1 week' },
+  { value: 14, label: '2 weeks' },
+  { value: 30, label: '1 month' },
+  { value: 90, label: '3 months' },
+  { value: null, label: 'Until I clear it' },
+];
+
+/** Adds a mark, or changes, clears or deletes `original`. */
+export function MarkSheet({
+  state,
+  spot: firstSpot,
+  original,
+  onBack,
+  onDone,
+}: MarkSheetProps): ReactElement {
+  const { close } = useSheets();
+  const viewing = useViewing();
+  const saveOnce = useSaveOnce();
+  const [id] = useState(() => original?.id ?? newId());
+  const [spot, setSpot] = useState(original ? original.spot : firstSpot);
+  const [kind, setKind] = useState<MarkKind>(original?.kind ?? 'lump');
+  const [chosenDays, setChosenDays] = useState<number | null>();
+  const [values] = useState(() => createStore(() => ({ note: original?.note ?? '' })));
+  const hasNewNote = useStore(values, ({ note }) => note !== values.getInitialState().note);
+
+  // A mark that is being changed keeps its end until a length is chosen. A new one follows its kind.
+  const startingDays = original ? (original.avoidUntil ? undefined : null) : STARTING_AVOID_DAYS[kind];
+  const days = chosenDays === undefined ? startingDays : chosenDays;
+
+  function detailsAt(now: number): MarkDetails {
+    const notedAt = original?.notedAt ?? toIso(now);
+    const from = Math.max(now, viewing.at, Date.parse(notedAt));
+    const avoidUntil = days === undefined ? original!.avoidUntil : avoidEnd(from, days);
+    return {
+      ...original,
+      id,
+      zoneId: state.zone.id,
+      spot,
+      kind,
+      notedAt,
+      avoidUntil,
+      note: values.getState().note,
+    };
+  }
+
+  async function finish(write: () => Promise<Undo>, done: string): Promise<void> {
+    const message = `${capitalized(markNoun(kind))} ${done}: ${placeText({ zoneId: state.zone.id, spot })}`;
+    if (await saveOnce(write, { message, undoable: true })) (onDone ?? close)();
+  }
+
+  return (
+    <Sheet
+      title="Mark the skin"
+      subtitle={state.zone.label}
+      holdsInput={
+        hasNewNote ||
+        chosenDays !== undefined ||
+        kind !== (original?.kind ?? 'lump') ||
+        spot !== (original ? original.spot : firstSpot)
+      }
+      onBack={onBack}
+      footer={
+        <SheetButtons
+          label="Save"
+          onCancel={onBack}
+          onPress={() => finish(() => actions.saveMark(detailsAt(session.clock()), original), 'saved')}
+          testID="mark-save"
+        />
+      }
+    >
+      {original && (
+        <ButtonRow>
+          {!hasEnded(original, viewing.at) && (
+            <Button
+              compact
+              look="outlined"
+              label="It has gone: clear it"
+              style={grow.major}
+              onPress={() => finish(() => actions.clearMark(detailsAt(session.clock()), original), 'cleared')}
+              testID="mark-clear"
+            />
+          )}
+          <Button
+            compact
+            look="wary"
+            label="Delete"
+            spoken="Delete this mark"
+            style={grow.minor}
+            onPress={() => finish(() => actions.deleteMark(id), 'deleted')}
+            testID="mark-delete"
+          />
+        </ButtonRow>
+      )}
+      <CloseUp state={state} viewing={viewing} chosen={spot} onChoose={setSpot}>
+        <Text bold>{spot ? capitalized(spotName(spot)) : 'Whole zone'}</Text>
+        <Hint>{spot ? 'The other spots stay in use.' : 'Tap a spot to mark only that one.'}</Hint>
+        {spot !== null && <Button compact look="outlined" label="Whole zone" onPress={() => setSpot(null)} />}
+      </CloseUp>
+      <Options label="What is there" compact options={KINDS} value={kind} onChange={setKind} />
+      <Options<number | null | undefined>
+        label="Avoid it for"
+        compact
+        options={LENGTHS}
+        value={days}
+        onChange={setChosenDays}
+      />
+      {days !== null && (
+        <Hint>{`Avoided ${avoidedUntil(detailsAt(viewing.at), shortDayWriter(viewing.locale, viewing.at))}.`}</Hint>
+      )}
+      <NoteField values={values} testID="mark-note" />
+    </Sheet>
+  );
+}

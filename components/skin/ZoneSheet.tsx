@@ -1,0 +1,130 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CloseUp } from '@/components/figure/CloseUp';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetButtons } from '@/components/ui/SheetButtons';
+import { Hint, Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
+import { useSave } from '@/components/ui/useSave';
+import { dateText } from '@/lib/format/dates';
+import { explainSpot, statusPhrase } from '@/lib/format/statusText';
+import { capitalized, counted, deviceInSentence } from '@/lib/format/words';
+import { deviceById } from '@/lib/rules/log/devices';
+import type { DeviceType, Placement, SkinMark } from '@/lib/rules/log/records';
+import { stateOfZone, zoneStates } from '@/lib/rules/sites/status';
+import { actions, useApp } from '@/lib/state/store';
+import { useViewing } from '@/lib/state/useViewing';
+import { space } from '@/lib/theme';
+
+import { MarkList } from './MarkList';
+import { MarkSheet } from './MarkSheet';
+import { RecentPlacements } from './RecentPlacements';
+
+interface ZoneSheetProps {
+  zoneId: string;
+  device: DeviceType;
+  onLog?(zoneId: string, spot: string | null): void;
+  onRemove?(placement: Placement): void;
+  /** In place of those two, for when it is a step of Quick Log. */
+  onBack?(): void;
+}
+
+function Fact({ name, value }: { name: string; value: string }): ReactElement {
+  return (
+    <View accessible style={styles.fact}>
+      <Text tint="inkQuiet">{name}</Text>
+      <Text bold>{value}</Text>
+    </View>
+  );
+}
+
+export function ZoneSheet({ zoneId, device, onLog, onRemove, onBack }: ZoneSheetProps): ReactElement {
+  const logbook = useApp((state) => state.logbook);
+  const viewing = useViewing();
+  const save = useSave();
+  const [spot, setSpot] = useState<string | null>(null);
+  const [marking, setMarking] = useState<{ original?: SkinMark }>();
+  const state = stateOfZone(zoneStates(logbook, device, viewing.at), zoneId);
+  const { zone, latest } = state;
+  const deviceOf = ({ deviceTypeId }: Placement): DeviceType => deviceById(logbook.deviceTypes, deviceTypeId);
+  const about = explainSpot(state, spot, viewing);
+
+  if (marking)
+    return (
+      <MarkSheet
+        state={state}
+        spot={spot}
+        {...marking}
+        onBack={() => setMarking(undefined)}
+        onDone={onBack}
+      />
+    );
+
+  return (
+    <Sheet
+      title={zone.label}
+      onBack={onBack}
+      footer={
+        onBack ? (
+          <Button label="Go back" look="outlined" onPress={onBack} />
+        ) : (
+          <SheetButtons cancelLabel="Close" label="Log here" onPress={() => onLog?.(zoneId, spot)} />
+        )
+      }
+    >
+      <CloseUp state={state} viewing={viewing} chosen={spot} onChoose={setSpot}>
+        <Text bold>{spot ? about.title : 'Whole zone'}</Text>
+        <Hint>{spot ? about.detail : 'Or tap a spot.'}</Hint>
+        <Button
+          compact
+          look="outlined"
+          icon="add"
+          label="Mark the skin"
+          onPress={() => setMarking({})}
+          testID="mark-add"
+        />
+      </CloseUp>
+      <MarkList zoneId={zoneId} onEdit={(original) => setMarking({ original })} />
+      <View style={styles.facts}>
+        <Fact
+          name="Status"
+          value={capitalized(
+            statusPhrase({ ...state, marks: state.closedByMarks ? state.marks : [] }, device.kind, viewing),
+          )}
+        />
+        <Fact
+          name="Last used"
+          value={
+            latest
+              ? `${dateText(Date.parse(latest.placedAt), viewing.locale, viewing.at)}, ${deviceOf(latest).name}`
+              : 'Never'
+          }
+        />
+        <Fact name="Last 90 days" value={counted(state.recentCount, 'placement')} />
+      </View>
+      <RecentPlacements zoneId={zoneId} />
+      <Toggle
+        label="Use this zone"
+        hint="Turn it off if you never use it."
+        on={state.setting.enabled}
+        onChange={(enabled) => save(() => actions.updateZone(zoneId, { enabled }))}
+      />
+      {onRemove &&
+        state.occupants.map((placement) => (
+          <Button
+            key={placement.id}
+            look="outlined"
+            label={`Mark the ${deviceInSentence(deviceOf(placement))} removed`}
+            onPress={() => onRemove(placement)}
+          />
+        ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: space.xs },
+  fact: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+});

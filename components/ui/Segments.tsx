@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { corner, size } from '@/lib/theme';
+
+import { Icon } from './Icon';
+import type { Option } from './Options';
+import { themedStyles } from './palette';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+interface SegmentsProps<T> {
+  label: string;
+  options: Option<T>[];
+  value: T;
+  upright?: boolean;
+  onChange(value: T): void;
+}
+
+/** Switches between views of one thing. The one on show is raised. */
+export function Segments<T>({ label, options, value, upright, onChange }: SegmentsProps<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, !upright && styles.level]}>
+      {options.map((option) => (
+        <Touch
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          aria-label={option.spoken ?? option.label}
+          onPress={() => onChange(option.value)}
+          testID={option.testID}
+          pressedFill="page"
+          style={[styles.segment, !upright && styles.grow, option.value === value && styles.chosen]}
+        >
+          {option.icon && <Icon name={option.icon} tint="brand" points={14} />}
+          <Text bold kind="small" tint="brand">
+            {option.label}
+          </Text>
+        </Touch>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ brandTint, card, outline }) => ({
+  track: { padding: 2, borderRadius: corner.field + 2, backgroundColor: brandTint },
+  level: { flexDirection: 'row' },
+  segment: {
+    minWidth: 56,
+    minHeight: size.compactControl + 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.field,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  grow: { flex: 1 },
+  chosen: { backgroundColor: card, borderColor: outline },
+}));

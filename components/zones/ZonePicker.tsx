@@ -1,0 +1,126 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Stage } from '@/components/figure/Stage';
+import { Button, ButtonRow, grow } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Screen } from '@/components/ui/Screen';
+import { shielded } from '@/components/ui/TapShield';
+import { Hint, useStackedLayout } from '@/components/ui/Text';
+import { FIGURE_HEIGHT, figureFor } from '@/lib/drawing/figure';
+import { explainCapacity } from '@/lib/format/statusText';
+import { spreadText } from '@/lib/format/words';
+import type { DeviceDetails } from '@/lib/rules/log/devices';
+import type { DeviceKind, Prefs, SkinMark, ZoneSetting } from '@/lib/rules/log/records';
+import { allows, restDaysFor, settingOf } from '@/lib/rules/log/zoneSettings';
+import { type BodyView, type Zone, ZONES } from '@/lib/rules/log/zones';
+import { capacityFor, fallsShort } from '@/lib/rules/sites/capacity';
+
+import { PickerFigure } from './PickerFigure';
+import { pickerTitle } from './ZonesLink';
+
+interface ZonePickerProps {
+  kind: DeviceKind;
+  devices: DeviceDetails[];
+  settings: ZoneSetting[];
+  marksInForce: SkinMark[];
+  prefs: Pick<Prefs, 'orientation' | 'trackSpots'>;
+  /** By zone id, whether the kind goes there. */
+  onChoose(choices: Record<string, boolean>): void;
+  onTrackSpots(): void;
+  onDone(): void;
+}
+
+const STARTING_SETS: { label: string; has(zone: Zone): boolean; view?: BodyView }[] = [
+  { label: 'All usual', has: ({ extra }) => !extra },
+  { label: 'Abdomen', has: ({ region }) => region === 'abdomen', view: 'front' },
+  { label: 'Arms', has: ({ region, extra }) => region === 'arm' && !extra, view: 'back' },
+  { label: 'None', has: () => false },
+];
+
+/** Turns zones on and off for one kind of device. */
+export function ZonePicker(props: ZonePickerProps): ReactElement {
+  const { kind, devices, settings, marksInForce, prefs, onChoose, onTrackSpots, onDone } = props;
+  const stacked = useStackedLayout();
+  const [view, setView] = useState<BodyView>('front');
+  const figure = figureFor(view, prefs.orientation);
+  const isOn = (zoneId: string): boolean => allows(settingOf(settings, zoneId), kind);
+
+  const capacity = capacityFor(kind, devices, settings, marksInForce);
+  const rests = devices
+    .filter((device) => device.kind === kind)
+    .flatMap((device) =>
+      settings.filter((setting) => allows(setting, kind)).map((setting) => restDaysFor(setting, device)),
+    );
+  const isShort = fallsShort(capacity, prefs.trackSpots);
+  const verdict = (
+    <Hint
+      aria-live="polite"
+      tint={isShort ? 'caution' : 'inkQuiet'}
+      style={styles.verdict}
+      testID="pick-verdict"
+    >
+      {explainCapacity(capacity, rests.length > 0 ? spreadText(rests) : undefined, prefs.trackSpots)}
+    </Hint>
+  );
+
+  return (
+    <Screen
+      title={pickerTitle(kind)}
+      place="pushed"
+      scrollsItself
+      onBack={onDone}
+      footer={
+        <>
+          {verdict}
+          <ButtonRow>
+            {isShort && capacity.spotsSuffice && (
+              <Button
+                look="outlined"
+                compact={stacked}
+                label="Track spots"
+                style={grow.minor}
+                onPress={shielded(onTrackSpots)}
+                testID="pick-track-spots"
+              />
+            )}
+            <Button label="Done" compact={stacked} style={grow.major} onPress={onDone} testID="pick-done" />
+          </ButtonRow>
+        </>
+      }
+    >
+      <Stage
+        figure={figure}
+        view={view}
+        targetsEnd={FIGURE_HEIGHT}
+        onChangeView={setView}
+        renderFigure={(scale) => (
+          <PickerFigure
+            figure={figure}
+            scale={scale}
+            isOn={isOn}
+            onToggle={(zoneId) => onChoose({ [zoneId]: !isOn(zoneId) })}
+          />
+        )}
+      >
+        <Hint>Tap the zones in use. Only those are suggested.</Hint>
+        <ChipRow role="radiogroup" aria-label="Starting sets">
+          {STARTING_SETS.map(({ label, has, view: shownOn }) => (
+            <Chip
+              key={label}
+              compact
+              label={label}
+              chosen={ZONES.every((zone) => has(zone) === isOn(zone.id))}
+              onPress={() => {
+                onChoose(Object.fromEntries(ZONES.map((zone) => [zone.id, has(zone)])));
+                setView(shownOn ?? view);
+              }}
+            />
+          ))}
+        </ChipRow>
+      </Stage>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ verdict: { textAlign: 'center', marginTop: -4 } });

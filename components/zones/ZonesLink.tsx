@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { LinkRow } from '@/components/ui/LinkRow';
+import { goTo } from '@/components/ui/navigation';
+import { counted, KIND_NOUNS } from '@/lib/format/words';
+import type { DeviceKind, ZoneSetting } from '@/lib/rules/log/records';
+import { allows } from '@/lib/rules/log/zoneSettings';
+
+export function openZonePicker(kind: DeviceKind): void {
+  goTo({ pathname: '/zones/[kind]', params: { kind } });
+}
+
+export const pickerTitle = (kind: DeviceKind): string => `Where do ${KIND_NOUNS[kind]}s go?`;
+
+interface ZonesLinkProps {
+  kind: DeviceKind;
+  settings: ZoneSetting[];
+  onOpen(kind: DeviceKind): void;
+  /** False for a second link to the same picker, since a handle must name one element. */
+  hasHandle?: boolean;
+}
+
+export function ZonesLink({ kind, settings, onOpen, hasHandle = true }: ZonesLinkProps): ReactElement {
+  return (
+    <LinkRow
+      icon="body-outline"
+      title={pickerTitle(kind)}
+      detail={counted(settings.filter((setting) => allows(setting, kind)).length, 'zone')}
+      onPress={() => onOpen(kind)}
+      testID={hasHandle ? `zones-${kind}` : undefined}
+    />
+  );
+}

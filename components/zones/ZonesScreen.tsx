@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { goBack } from '@/components/ui/navigation';
+import { useSave } from '@/components/ui/useSave';
+import { devicesInUse } from '@/lib/rules/log/devices';
+import { marksInForce } from '@/lib/rules/log/marks';
+import type { DeviceKind } from '@/lib/rules/log/records';
+import { actions, useApp } from '@/lib/state/store';
+
+import { ZonePicker } from './ZonePicker';
+
+/** The picker on the stored settings. Each tap is saved, as in the list in Settings. */
+export function ZonesScreen({ kind }: { kind: DeviceKind }): ReactElement {
+  const { deviceTypes, zoneSettings, skinMarks, prefs } = useApp((state) => state.logbook);
+  const latestSeen = useApp((state) => state.latestSeen);
+  const save = useSave();
+  return (
+    <ZonePicker
+      kind={kind}
+      devices={devicesInUse(deviceTypes)}
+      settings={zoneSettings}
+      marksInForce={marksInForce(skinMarks, latestSeen)}
+      prefs={prefs}
+      onChoose={(choices) => save(() => actions.chooseZones(kind, choices))}
+      onTrackSpots={() => save(() => actions.updatePrefs({ trackSpots: true }))}
+      onDone={goBack}
+    />
+  );
+}
