@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppShell } from '@/components/shell/AppShell';
 import { ScreenCrash } from '@/components/shell/CrashScreen';
+import { useLessMotion } from '@/components/shell/useLessMotion';
 import { useApp } from '@/lib/state/store';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -13,7 +13,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactElement {
   const isSetUp = useApp((state) => state.logbook.deviceTypes.length > 0);
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const animation = useLessMotion() ? 'none' : 'default';
   return (
     <AppShell>
       <Stack screenOptions={{ headerShown: false, animation }} unstable_screenErrorBoundary={ScreenCrash}>

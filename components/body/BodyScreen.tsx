@@ -14,7 +14,7 @@ import { devicesInUse } from '@/lib/rules/log/devices';
 import type { DeviceType, Placement } from '@/lib/rules/log/records';
 import { allows, isLeftOut } from '@/lib/rules/log/zoneSettings';
 import { type BodyView, ZONE_BY_ID } from '@/lib/rules/log/zones';
-import { recommend } from '@/lib/rules/sites/recommendation';
+import { placeOf, recommend } from '@/lib/rules/sites/recommendation';
 import { type ZoneState, zoneStates } from '@/lib/rules/sites/status';
 import { clockLooksWrong } from '@/lib/rules/time/instants';
 import { useApp } from '@/lib/state/store';
@@ -58,8 +58,7 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
       !isLeftOut(zone, logbook.zoneSettings) || occupants.length + marks.length > 0,
   );
   const recommendation = recommend(states, logbook, device, viewing.at);
-  const site = recommendation.kind === 'none' ? undefined : recommendation;
-  const starred = asksAboutClock || site?.kind === 'waiting' ? undefined : site?.state.zone;
+  const starred = asksAboutClock || recommendation.kind === 'waiting' ? undefined : placeOf(recommendation);
 
   function selectDevice(id: string): void {
     setChosen({ view });
@@ -80,7 +79,7 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
       <Stage
         figure={figure}
         view={view}
-        starredView={starred?.view}
+        starredView={starred && ZONE_BY_ID[starred.zoneId].view}
         targetsEnd={Math.max(...shown.map(({ zone: { target } }) => target.y + target.height))}
         onChangeView={(next) => setChosen({ view: next, forDevice: device.id })}
         renderLegend={(upright) => (
@@ -94,10 +93,11 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
             states={shown}
             viewing={viewing}
             starred={starred}
-            onLog={(zoneId) => log(zoneId, zoneId === starred?.id ? site?.spot?.id : null)}
-            onInspect={(zoneId) =>
-              sheets.open(<ZoneSheet zoneId={zoneId} device={device} onLog={log} onRemove={remove} />)
-            }
+            actions={{
+              log: (zoneId) => log(zoneId, zoneId === starred?.zoneId ? starred.spot : null),
+              inspect: (zoneId) =>
+                sheets.open(<ZoneSheet zoneId={zoneId} device={device} onLog={log} onRemove={remove} />),
+            }}
           />
         )}
       >

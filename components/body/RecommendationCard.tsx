@@ -11,7 +11,7 @@ import { placeText } from '@/lib/format/words';
 import { latestOfType } from '@/lib/rules/log/placements';
 import type { DeviceType, Placement } from '@/lib/rules/log/records';
 import { type BodyView, ZONE_BY_ID } from '@/lib/rules/log/zones';
-import type { Recommendation } from '@/lib/rules/sites/recommendation';
+import { placeOf, type Recommendation } from '@/lib/rules/sites/recommendation';
 import { useApp } from '@/lib/state/store';
 import { useViewing } from '@/lib/state/useViewing';
 import { size, space } from '@/lib/theme';
@@ -32,8 +32,9 @@ const ROOMY_WIDTH = 385;
 function OnNow({ device, onRemove }: Pick<RecommendationCardProps, 'device' | 'onRemove'>): ReactElement {
   const latest = useApp(({ logbook }) => latestOfType(logbook.placements, device.id));
   const styles = useStyles();
+  const stacked = useStackedLayout();
   return (
-    <View style={styles.onNow} testID="on-now">
+    <View style={[styles.onNow, stacked && styles.wrapped]} testID="on-now">
       {latest?.removedAt === null ? (
         <>
           <Text kind="small">
@@ -62,15 +63,15 @@ export function RecommendationCard({
   const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
   const stacked = useStackedLayout();
   const { title, detail } = explainRecommendation(recommendation, useViewing());
-  const site = recommendation.kind === 'none' ? undefined : recommendation;
-  const place = site && { zoneId: site.state.zone.id, spot: site.spot?.id ?? null };
-  const otherView = site && site.state.zone.view !== view ? ` · On the ${site.state.zone.view}` : '';
+  const place = placeOf(recommendation);
+  const placeView = place ? ZONE_BY_ID[place.zoneId].view : view;
+  const otherView = placeView === view ? '' : ` · On the ${placeView}`;
 
   return (
     <Card style={styles.card}>
       <View style={stacked ? styles.stack : styles.row} testID="recommendation">
         <View style={!stacked && styles.grow}>
-          <Overline>{site?.kind === 'waiting' ? 'No zone is ready' : `Next${otherView}`}</Overline>
+          <Overline>{recommendation.kind === 'waiting' ? 'No zone is ready' : `Next${otherView}`}</Overline>
           <Text role="heading" kind={roomy ? 'lead' : 'body'} bold>
             {title}
           </Text>
@@ -104,14 +105,14 @@ const useStyles = themedStyles(({ divider }) => ({
   card: { gap: 6, paddingTop: 10, paddingBottom: 0, paddingRight: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   stack: { gap: space.sm },
+  wrapped: { flexWrap: 'wrap' },
   grow: { flex: 1 },
   button: { paddingHorizontal: 14 },
   onNow: {
     minHeight: size.compactControl + 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
+    columnGap: space.sm,
     justifyContent: 'space-between',
     paddingRight: space.xs,
     borderTopWidth: 1,

@@ -1,16 +1,17 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 
-import { FigureView } from '@/components/figure/FigureView';
+import { CueAt, FigureView } from '@/components/figure/FigureView';
 import { usePalette } from '@/components/ui/palette';
+import { SheetWarmUp } from '@/components/ui/SheetWarmUp';
 import { type Figure, zonePath } from '@/lib/drawing/figure';
 import { layOutMarks } from '@/lib/drawing/skinMarks';
 import { statusPhrase, type Viewing } from '@/lib/format/statusText';
 import type { DeviceKind } from '@/lib/rules/log/records';
-import type { Zone } from '@/lib/rules/log/zones';
+import type { Place } from '@/lib/rules/log/zones';
 import type { ZoneState } from '@/lib/rules/sites/status';
 
 import { ZoneCue } from './ZoneCue';
-import { ZoneTarget } from './ZoneTarget';
+import { type ZoneAction, ZoneTarget } from './ZoneTarget';
 
 interface StatusFigureProps {
   figure: Figure;
@@ -19,21 +20,33 @@ interface StatusFigureProps {
   /** The zones to draw. */
   states: ZoneState[];
   viewing: Viewing;
-  starred?: Zone;
-  onLog(zoneId: string): void;
-  onInspect(zoneId: string): void;
+  /** The star stands on the spot, if one is named. */
+  starred?: Place;
+  actions: Record<ZoneAction, (zoneId: string) => void>;
 }
 
-export function StatusFigure(props: StatusFigureProps): ReactElement {
-  const { figure, scale, kind, states, viewing, starred, onLog, onInspect } = props;
+export function StatusFigure({
+  figure,
+  scale,
+  kind,
+  states,
+  viewing,
+  starred,
+  actions,
+}: StatusFigureProps): ReactElement {
   const palette = usePalette();
+  const latestActions = useRef(actions);
+  useLayoutEffect(() => void (latestActions.current = actions));
+  const act = useCallback((action: ZoneAction, zoneId: string) => latestActions.current[action](zoneId), []);
+
   const zones = figure.shapes.flatMap((shape) => {
     const state = states.find(({ zone }) => zone === shape.zone);
     if (!state) return [];
-    const isStarred = shape.zone === starred;
+    const isStarred = shape.zone.id === starred?.zoneId;
+    const starredSpot = shape.spots.find(({ id }) => isStarred && id === starred.spot);
     // A resting zone stays amber under the star of its rested spot.
     const paint = palette.zone[isStarred && state.status === 'ready' ? 'recommended' : state.status];
-    return { shape, state, isStarred, paint, skin: layOutMarks(shape, state.marks, palette) };
+    return { shape, state, isStarred, starredSpot, paint, skin: layOutMarks(shape, state.marks, palette) };
   });
   const paths = zones.flatMap(({ shape, state, skin, paint: { fill, stroke } }) => [
     zonePath(shape, { fill, stroke, strokeWidth: state.status === 'active' ? 1.4 : 0.6 }),
@@ -42,26 +55,29 @@ export function StatusFigure(props: StatusFigureProps): ReactElement {
 
   return (
     <FigureView figure={figure} scale={scale} paths={paths}>
-      {zones.map(({ shape, state, isStarred, paint, skin }) => (
-        <ZoneTarget
-          key={shape.zone.id}
-          shape={shape}
-          scale={scale}
-          name={`${shape.zone.label}, ${statusPhrase(state, kind, viewing)}${isStarred ? ', recommended' : ''}`}
-          cueAt={skin.labelAt}
-          onLog={onLog}
-          onInspect={onInspect}
-        >
-          <ZoneCue
-            state={state}
-            starred={isStarred}
-            cramped={shape.narrow || state.marks.length > 0}
+      {zones.map(({ shape, state, isStarred, starredSpot, paint, skin }) => (
+        <Fragment key={shape.zone.id}>
+          {(isStarred || state.status !== 'ready') && (
+            <CueAt at={starredSpot ?? skin.labelAt} scale={scale}>
+              <ZoneCue
+                state={state}
+                starred={isStarred}
+                cramped={shape.narrow || state.marks.length > 0 || starredSpot !== undefined}
+                scale={scale}
+                ink={paint.ink}
+                viewing={viewing}
+              />
+            </CueAt>
+          )}
+          <ZoneTarget
+            shape={shape}
             scale={scale}
-            ink={paint.ink}
-            viewing={viewing}
+            name={`${shape.zone.label}, ${statusPhrase(state, kind, viewing)}${isStarred ? ', recommended' : ''}`}
+            onAction={act}
           />
-        </ZoneTarget>
+        </Fragment>
       ))}
+      <SheetWarmUp />
     </FigureView>
   );
 }

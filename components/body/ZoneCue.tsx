@@ -19,8 +19,8 @@ interface ZoneCueProps {
   viewing: Viewing;
 }
 
-/** What tells a zone's status without its colour. It grows with the figure. */
-export function ZoneCue({ state, starred, cramped, scale, ink, viewing }: ZoneCueProps): ReactElement | null {
+/** What tells, without its colour, that a zone is recommended or not ready. It grows with the figure. */
+export function ZoneCue({ state, starred, cramped, scale, ink, viewing }: ZoneCueProps): ReactElement {
   const { alert } = usePalette();
   const { status, occupants, closedByMarks } = state;
   const points = scale * (cramped || occupants.length > 1 ? 7 : 9);
@@ -32,7 +32,7 @@ export function ZoneCue({ state, starred, cramped, scale, ink, viewing }: ZoneCu
   );
 
   if (starred) return <Icon name="star" ink={ink} points={points} />;
-  if (status === 'ready') return null;
+
   if (status === 'resting') {
     const [left, unit] = restLeft(state.readyAt, viewing);
     return words(cramped ? `${left}${unit === 'h' ? '\nh' : ''}` : `${left} ${unit}`);

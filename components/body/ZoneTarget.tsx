@@ -1,22 +1,19 @@
-import { type DOMAttributes, type ReactElement, type ReactNode, useState } from 'react';
+import { type DOMAttributes, memo, type ReactElement, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { CueAt, frameOf } from '@/components/figure/FigureView';
+import { frameOf } from '@/components/figure/FigureView';
 import { themedStyles } from '@/components/ui/palette';
 import type { ZoneShape } from '@/lib/drawing/figure';
-import type { Point } from '@/lib/rules/log/zones';
 import { corner } from '@/lib/theme';
+
+export type ZoneAction = 'log' | 'inspect';
 
 interface ZoneTargetProps {
   shape: ZoneShape;
   scale: number;
   name: string;
-  onLog(zoneId: string): void;
-  onInspect(zoneId: string): void;
-  /** Where the children are drawn. */
-  cueAt: Point;
-  children: ReactNode;
+  onAction(action: ZoneAction, zoneId: string): void;
 }
 
 const ACTIONS = [
@@ -39,19 +36,17 @@ function browserHandlers(log: () => void, inspect: () => void): object {
   } satisfies DOMAttributes<HTMLElement>;
 }
 
-export function ZoneTarget({
+/** Drawn again only when its name changes, since setting up its gestures is slow. */
+export const ZoneTarget = memo(function ZoneTarget({
   shape: { zone, target },
   scale,
   name,
-  onLog,
-  onInspect,
-  cueAt,
-  children,
+  onAction,
 }: ZoneTargetProps): ReactElement {
   const styles = useStyles();
   const [pressed, setPressed] = useState(false);
-  const log = (): void => onLog(zone.id);
-  const inspect = (): void => onInspect(zone.id);
+  const log = (): void => onAction('log', zone.id);
+  const inspect = (): void => onAction('inspect', zone.id);
   const hold = Gesture.LongPress()
     .runOnJS(true)
     .withTestId(`hold-${zone.id}`)
@@ -80,14 +75,10 @@ export function ZoneTarget({
         {...(Platform.OS === 'web' && browserHandlers(log, inspect))}
         testID={`zone-${zone.id}`}
         style={[frameOf(target, scale), pressed && styles.pressed]}
-      >
-        <CueAt at={{ x: cueAt.x - target.x, y: cueAt.y - target.y }} scale={scale}>
-          {children}
-        </CueAt>
-      </View>
+      />
     </GestureDetector>
   );
-}
+});
 
 const useStyles = themedStyles(({ ripple }) => ({
   pressed: { borderRadius: corner.field, backgroundColor: ripple },

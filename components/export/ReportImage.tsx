@@ -49,7 +49,9 @@ function Finding({ letter, runs }: FindingText): ReactElement {
 export function ReportImage({ ref, report, onLayout }: ReportImageProps): ReactElement {
   const { summary, options, devices, findings, findingTexts, heatmap, beginning } = report;
   const wearer = [options.name, options.reference].filter(Boolean).join(' · ');
-  const shown = findingTexts.slice(0, Math.max(findings.zones.length, FEWEST_FINDINGS));
+  const room = Math.max(findings.zones.length, FEWEST_FINDINGS);
+  // A last one takes no more room than saying that there is one.
+  const shown = findingTexts.length > room + 1 ? findingTexts.slice(0, room) : findingTexts;
   const rest = findingTexts.length - shown.length;
   return (
     <LightPalette>

@@ -36,14 +36,32 @@ const SPARE_HEAD = 12;
 const THIGH_REACH = 36;
 const CONTROL_WIDTH = 70;
 
+interface RoomProps {
+  least: number;
+  height: number;
+  onHeight(height: number): void;
+  children: ReactNode;
+}
+
+/** The zones must not move under a thumb when a toast takes room, so the height holds and the screen scrolls. */
+function Room({ least, height, onHeight, children }: RoomProps): ReactElement {
+  const minHeight = useToast() ? Math.max(least, height) : least;
+  return (
+    <View
+      style={[styles.stage, { minHeight }]}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** Gives the figure all the room that is left, and stands the controls beside its legs, always in sight. */
 export function Stage(props: StageProps): ReactElement {
   const { figure, view, starredView, targetsEnd, onChangeView, renderFigure, renderLegend, children } = props;
   const window = useWindowDimensions();
   const stacked = useStackedLayout();
   const [height, setHeight] = useState(0);
-  // The zones must not move under a thumb when a toast takes room, so the screen scrolls meanwhile.
-  const heldHeight = useToast() ? height : 0;
 
   const width = Math.min(window.width, size.contentWidth) - 2 * space.lg;
   const views = BODY_VIEWS.map((value) => {
@@ -59,10 +77,16 @@ export function Stage(props: StageProps): ReactElement {
   const viewSwitch = (
     <Segments label="View" options={views} value={view} upright={!stacked} onChange={onChangeView} />
   );
-  const sides = (
+  const sides = (withHandles: boolean): ReactElement => (
     <View style={[styles.sides, !stacked && styles.besideHead]}>
       {(['left', 'right'] as const).map((edge, index) => (
-        <Text key={edge} bold tint="inkQuiet" style={{ textAlign: edge }} testID={`side-at-${edge}`}>
+        <Text
+          key={edge}
+          bold
+          tint="inkQuiet"
+          style={{ textAlign: edge }}
+          testID={withHandles ? `side-at-${edge}` : undefined}
+        >
           {`${figure.sides[index]}${stacked ? ' ' : '\n'}side`}
         </Text>
       ))}
@@ -74,8 +98,10 @@ export function Stage(props: StageProps): ReactElement {
       <ScrollView contentContainerStyle={[column.width, styles.content, styles.stacked]}>
         {children}
         {viewSwitch}
-        {sides}
+        {sides(true)}
         {renderFigure(Math.min(width / FIGURE_WIDTH, 4))}
+        {/* Again, since the figure is taller than the screen. */}
+        {sides(false)}
         {renderLegend?.(false)}
       </ScrollView>
     );
@@ -89,17 +115,14 @@ export function Stage(props: StageProps): ReactElement {
     <View style={styles.fill}>
       <ScrollView contentContainerStyle={[column.width, styles.content]}>
         {children}
-        <View
-          style={[styles.stage, { minHeight: Math.max((targetsEnd - SPARE_HEAD) * smallest, heldHeight) }]}
-          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-        >
+        <Room least={(targetsEnd - SPARE_HEAD) * smallest} height={height} onHeight={setHeight}>
           {height > 0 && (
             <View style={[styles.figure, { top: Math.min(0, height - 1 - targetsEnd * scale) }]}>
               {renderFigure(scale)}
             </View>
           )}
-          {sides}
-        </View>
+          {sides(true)}
+        </Room>
       </ScrollView>
       <View style={styles.controlsLayer}>
         <View style={[column.width, styles.controls]}>

@@ -47,7 +47,7 @@ export function FilterSheet({ initial, onApply }: FilterSheetProps): ReactElemen
   return (
     <Sheet
       title="Filter"
-      holdsInput={filters !== initial}
+      holdsInput={() => filters !== initial}
       footer={<SheetButtons label="Show placements" onPress={apply} />}
     >
       <Options

@@ -60,7 +60,7 @@ export function PlacementForm({ draft, original }: { draft: EntryDraft; original
   const sheets = useSheets();
   const palette = usePalette();
   const form = useEntryForm(draft, { confirmation: () => 'Placement saved', onSaved: finish });
-  const leave = useLeaveGuard(draft, form.holdsInput, () => router.dismissTo('/history'));
+  const leave = useLeaveGuard(draft, () => router.dismissTo('/history'));
   const { entry, device, site, outcome, errors, viewing, trim } = form;
   const stored = entryOf(original);
   const isOnAnotherZone = entry.zoneId !== stored.zoneId;

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { type EntryDraft, holdsInput } from '@/components/log/entryDraft';
+import { type EntryDraft, holdsInput, useHoldsInput } from '@/components/log/entryDraft';
 import { goTo } from '@/components/ui/navigation';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
@@ -41,12 +41,12 @@ function DiscardQuestion({ onKeep, onDiscard }: { onKeep?(): void; onDiscard(): 
 }
 
 /** Asks before unsaved changes are left behind. The function that it gives leaves without asking. */
-export function useLeaveGuard(draft: EntryDraft, unsaved: boolean, leave: () => void): () => void {
+export function useLeaveGuard(draft: EntryDraft, leave: () => void): () => void {
   const navigation = useNavigation();
   const sheets = useSheets();
   const [finished, setFinished] = useState(false);
   const wasAnswered = useRef(false);
-  const guarded = unsaved && !finished;
+  const guarded = useHoldsInput(draft) && !finished;
 
   useEffect(() => (guarded ? askBeforeUnload() : undefined), [guarded]);
 

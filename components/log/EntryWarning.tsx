@@ -7,18 +7,20 @@ import { deviceInSentence } from '@/lib/format/words';
 import { deviceById } from '@/lib/rules/log/devices';
 import type { Placement } from '@/lib/rules/log/records';
 
+import { useHoldsInput } from './entryDraft';
 import type { EntryForm } from './useEntryForm';
 
 interface EntryWarningProps {
   form: EntryForm;
   /** A sentence that follows the warning. */
   alternative?: string;
-  /** Offered when a device is on the zone now. */
+  /** Offered when a device is on the zone now, unless it would lose what has been entered. */
   onRemove?(occupant: Placement): void;
 }
 
 export function EntryWarning({ form, alternative = '', onRemove }: EntryWarningProps): ReactElement | null {
   const { concern, outcome, site, viewing, logbook } = form;
+  const holdsInput = useHoldsInput(form.draft);
   if (!concern) return null;
   const { title, detail } = explainConcern(concern, outcome.saved, site, viewing);
   const occupantId = concern.kind === 'occupied' && concern.occupant.id;
@@ -32,7 +34,7 @@ export function EntryWarning({ form, alternative = '', onRemove }: EntryWarningP
       detail={`${detail} ${alternative}`.trim()}
       testID="log-warning"
     >
-      {occupant && onRemove && (
+      {occupant && onRemove && !holdsInput && (
         <Button
           compact
           look="outlined"

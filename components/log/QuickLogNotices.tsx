@@ -51,9 +51,7 @@ export function QuickLogNotices({ form }: { form: EntryForm }): ReactElement {
         <EntryWarning
           form={form}
           alternative={readyInstead(form)}
-          onRemove={
-            form.holdsInput ? undefined : (occupant) => sheets.open(<RemovalSheet placement={occupant} />)
-          }
+          onRemove={(occupant) => sheets.open(<RemovalSheet placement={occupant} />)}
         />
       )}
     </>

@@ -6,7 +6,7 @@ import { TextButton } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
-import { Hint } from '@/components/ui/Text';
+import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { STATUS_NAMES } from '@/lib/format/statusText';
 import { placeText, SIDE_NAMES } from '@/lib/format/words';
 import { type Entry, newEntry } from '@/lib/rules/log/entry';
@@ -33,6 +33,7 @@ interface QuickLogSheetProps {
 
 export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetProps): ReactElement {
   const { close } = useSheets();
+  const stacked = useStackedLayout();
   const [draft] = useState(() =>
     draftOf({ ...newEntry(newId(), deviceTypeId, place, NaN), placedAt: 'Now' }),
   );
@@ -73,8 +74,8 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
         />
       }
     >
-      <View style={styles.where}>
-        <Hint>{`${SIDE_NAMES[zone.side]} side, ${zone.view} ·`}</Hint>
+      <View style={[styles.where, !stacked && styles.underTitle]}>
+        <Hint>{`${SIDE_NAMES[zone.side]} side, ${zone.view}${stacked ? '' : ' ·'}`}</Hint>
         <TextButton label="Skin and history" onPress={() => setStep('skin')} testID="log-skin" />
       </View>
       <QuickLogNotices form={form} />
@@ -91,14 +92,13 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
 }
 
 const styles = StyleSheet.create({
-  // The link is as tall as a thumb, so the line is drawn closer to the title than its box is.
   where: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.xs,
-    marginTop: -28,
-    marginBottom: -space.md,
     pointerEvents: 'box-none',
   },
+  // The link is as tall as a thumb, so the line is drawn closer to the title than its box is.
+  underTitle: { marginTop: -28, marginBottom: -space.md },
 });

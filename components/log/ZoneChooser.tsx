@@ -5,6 +5,7 @@ import { useStackedLayout } from '@/components/ui/Text';
 import { isMirrored } from '@/lib/drawing/figure';
 import { oppositeZone, type Zone } from '@/lib/rules/log/zones';
 import { useApp } from '@/lib/state/store';
+import { space } from '@/lib/theme';
 
 interface ZoneChooserProps {
   label: string;
@@ -34,7 +35,10 @@ export function ZoneChooser({ label, zones, zoneId, describe, onChoose }: ZoneCh
           detail={describe?.(zone.id)}
           chosen={zone.id === zoneId}
           onPress={() => onChoose(zone.id)}
-          style={{ flexBasis: stacked || !zones.includes(oppositeZone(zone)) ? '100%' : '45%' }}
+          style={{
+            paddingHorizontal: space.xs,
+            flexBasis: stacked || !zones.includes(oppositeZone(zone)) ? '100%' : '45%',
+          }}
           testID={`choose-${zone.id}`}
         />
       ))}

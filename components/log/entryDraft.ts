@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { type Entry, entryOf } from '@/lib/rules/log/entry';
 import type { EntryRequest } from '@/lib/rules/log/logging';
@@ -51,4 +51,8 @@ export function requestAt(
 
 export function holdsInput({ values }: EntryDraft): boolean {
   return JSON.stringify(values.getState()) !== JSON.stringify(values.getInitialState());
+}
+
+export function useHoldsInput(draft: EntryDraft): boolean {
+  return useStore(draft.values, () => holdsInput(draft));
 }

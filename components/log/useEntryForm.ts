@@ -17,7 +17,7 @@ import { type Concern, concernWith, siteBefore } from '@/lib/rules/sites/concern
 import type { ZoneState } from '@/lib/rules/sites/status';
 import type { Undo } from '@/lib/state/session';
 import { actions, session, useApp } from '@/lib/state/store';
-import { useClock } from '@/lib/state/useClock';
+import { useFormView } from '@/lib/state/useFormView';
 
 import { type EntryChoices, type EntryDraft, type EntryFields, holdsInput, requestAt } from './entryDraft';
 
@@ -40,7 +40,7 @@ export interface EntryForm extends Judgement {
   logbook: Logbook;
   /** At the clock. */
   viewing: Viewing;
-  holdsInput: boolean;
+  holdsInput(): boolean;
   update(patch: Partial<EntryFields>): void;
   choose(patch: EntryChoices): void;
   /** Set while the user is being asked whether to trim. */
@@ -105,15 +105,10 @@ export function useEntryForm(
   const { original, values } = draft;
   const saveOnce = useSaveOnce();
   const showToast = useShowToast();
-  // Held from the save on, so that the entry does not meet itself in the log while the form slides away.
-  const [held, setHeld] = useState<{ logbook: Logbook; now: number }>();
-  const clock = useClock();
-  const logbook = useApp((state) => held?.logbook ?? state.logbook);
+  const { logbook, now, holdFor } = useFormView();
   const locale = useApp((state) => state.locale);
-  const now = held?.now ?? clock;
   const fields = useStore(values, (state) => state.fields);
   const choices = useStore(values, (state) => state.choices);
-  const isTouched = useStore(values, () => holdsInput(draft));
   const [trim, setTrim] = useState<{ question: string; request: EntryRequest }>();
 
   const viewing = useMemo(
@@ -126,16 +121,7 @@ export function useEntryForm(
   );
 
   async function commit(request: EntryRequest, message: string): Promise<void> {
-    setHeld((before) => before ?? { logbook, now });
-    const stored = await saveOnce(
-      () =>
-        write(request).catch((error) => {
-          setHeld(undefined);
-          throw error;
-        }),
-      { message, undoable: true },
-    );
-    if (!stored) return;
+    if (!(await saveOnce(() => holdFor(() => write(request)), { message, undoable: true }))) return;
     lightTap();
     onSaved(request.entry);
   }
@@ -156,7 +142,7 @@ export function useEntryForm(
     choices,
     logbook,
     viewing,
-    holdsInput: isTouched,
+    holdsInput: () => holdsInput(draft),
     update: (patch) =>
       values.setState((state) => ({
         fields: { ...state.fields, ...dependents(state.fields, patch, !original), ...patch },

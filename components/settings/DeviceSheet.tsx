@@ -65,7 +65,7 @@ export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
     <Sheet
       title={device ? 'Edit device' : 'Add a device'}
       subtitle={latest && 'It has placements, so deleting it only archives it.'}
-      holdsInput={draft !== initial || correctEarlier}
+      holdsInput={() => draft !== initial || correctEarlier}
       footer={<SheetButtons label="Save" onPress={save} testID="save-device" />}
     >
       <DeviceFields draft={draft} others={others} isNew={!device} showErrors={tried} onChange={setDraft} />

@@ -37,7 +37,7 @@ export function ZoneSettingSheet({ setting }: { setting: ZoneSetting }): ReactEl
   return (
     <Sheet
       title={label}
-      holdsInput={rest !== storedRest || allowedKinds !== setting.allowedKinds}
+      holdsInput={() => rest !== storedRest || allowedKinds !== setting.allowedKinds}
       footer={
         <SheetButtons label="Save" disabled={restError !== undefined} onPress={save} testID="save-zone" />
       }

@@ -1,6 +1,6 @@
-import { useFonts } from 'expo-font';
+import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -17,20 +17,22 @@ import { OtherTabCover } from './OtherTabCover';
 
 preventAutoHideAsync();
 
-// scripts/subset-fonts.mjs makes these.
-const FONTS = {
+// scripts/subset-fonts.mjs makes these. They load while the log is read.
+const fonts = loadFonts({
   [typeface.regular]: require('@/assets/fonts/regular.ttf'),
   [typeface.bold]: require('@/assets/fonts/bold.ttf'),
   [typeface.icons]: require('@/assets/fonts/icons.ttf'),
-};
+  // The system's font stands in for one that fails.
+}).catch(() => {});
 
 /** Shows `children` once the log has been read, and never if it could not be. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
   useLifecycle();
   const phase = useApp((state) => state.phase);
   const openElsewhere = useApp((state) => state.openElsewhere);
-  const [fontsLoaded, fontError] = useFonts(FONTS);
-  const started = phase !== 'loading' && (fontsLoaded || fontError !== null);
+  const [hasFonts, setHasFonts] = useState(false);
+  useEffect(() => void fonts.then(() => setHasFonts(true)), []);
+  const started = phase !== 'loading' && hasFonts;
 
   useEffect(() => {
     if (started) hideSplash();

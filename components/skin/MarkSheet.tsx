@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { createStore } from 'zustand';
 
 import { CloseUp } from '@/components/figure/CloseUp';
 import { NoteField } from '@/components/log/NoteField';
@@ -57,7 +57,6 @@ export function MarkSheet({
   const [kind, setKind] = useState<MarkKind>(original?.kind ?? 'lump');
   const [chosenDays, setChosenDays] = useState<number | null>();
   const [values] = useState(() => createStore(() => ({ note: original?.note ?? '' })));
-  const hasNewNote = useStore(values, ({ note }) => note !== values.getInitialState().note);
 
   // A mark that is being changed keeps its end until a length is chosen. A new one follows its kind.
   const startingDays = original ? (original.avoidUntil ? undefined : null) : STARTING_AVOID_DAYS[kind];
@@ -88,8 +87,8 @@ export function MarkSheet({
     <Sheet
       title="Mark the skin"
       subtitle={state.zone.label}
-      holdsInput={
-        hasNewNote ||
+      holdsInput={() =>
+        values.getState() !== values.getInitialState() ||
         chosenDays !== undefined ||
         kind !== (original?.kind ?? 'lump') ||
         spot !== (original ? original.spot : firstSpot)

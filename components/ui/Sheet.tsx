@@ -20,7 +20,7 @@ import { RevealArea } from './RevealArea';
 import { Backdrop, Background, Footer, Handle, SheetParts } from './SheetChrome';
 import { useSheetIsOpen, useSheets } from './SheetHost';
 import { shieldFromSecondTap } from './TapShield';
-import { Hint, Text } from './Text';
+import { Hint, Text, useStackedLayout } from './Text';
 import { ToastDock } from './Toast';
 
 export interface SheetProps {
@@ -31,7 +31,7 @@ export interface SheetProps {
   /** Stays in sight above the keyboard. */
   footer: ReactNode;
   /** A stray tap outside then leaves the sheet open. */
-  holdsInput?: boolean;
+  holdsInput?(): boolean;
   /** For a step of a longer form: where the back button and Escape lead, in place of closing. */
   onBack?(): void;
   children?: ReactNode;
@@ -53,6 +53,7 @@ export function Sheet({
   const { close } = useSheets();
   const isOpen = useSheetIsOpen();
   const styles = useStyles();
+  const stacked = useStackedLayout();
   const insets = useSafeAreaInsets();
   const sideMargin = Math.max(0, (useWindowDimensions().width - size.contentWidth) / 2);
   const sheet = useRef<BottomSheet>(null);
@@ -70,12 +71,15 @@ export function Sheet({
   // A new title is a new step, such as a question, which is read from its top.
   useLayoutEffect(shieldFromSecondTap, [title]);
   useEffect(() => {
-    scroller.current?.scrollTo({ y: 0, animated: false });
-    moveFocusTo(heading.current!);
+    const frame = requestAnimationFrame(() => {
+      scroller.current?.scrollTo({ y: 0, animated: false });
+      moveFocusTo(heading.current!);
+    });
+    return () => cancelAnimationFrame(frame);
   }, [title]);
 
   const parts = {
-    onTapOutside: holdsInput ? undefined : back,
+    onTapOutside: (): void => (holdsInput?.() ? undefined : back()),
     footer: (
       <View
         style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}
@@ -118,7 +122,7 @@ export function Sheet({
               scroller={scroller}
               style={[styles.content, { paddingBottom: footerHeight + space.xs }]}
             >
-              <View style={styles.header}>
+              <View style={[styles.header, stacked && styles.wrapped]}>
                 <View ref={heading} accessible tabIndex={-1} style={styles.heading}>
                   <Text role="heading" aria-level={2} kind="title" bold>
                     {title}
@@ -139,7 +143,13 @@ export function Sheet({
 const useStyles = themedStyles(({ card }) => ({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
   content: { gap: space.md, paddingHorizontal: space.lg },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  heading: { maxWidth: '100%', outlineStyle: 'solid', outlineWidth: 0 },
+  header: {
+    flexDirection: 'row',
+    columnGap: space.sm,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  wrapped: { flexWrap: 'wrap' },
+  heading: { flexShrink: 1, maxWidth: '100%', outlineStyle: 'solid', outlineWidth: 0 },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, backgroundColor: card },
 }));

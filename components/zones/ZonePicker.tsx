@@ -72,7 +72,7 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
       onBack={onDone}
       footer={
         <>
-          {verdict}
+          {!stacked && verdict}
           <ButtonRow>
             {isShort && capacity.spotsSuffice && (
               <Button
@@ -118,6 +118,7 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
             />
           ))}
         </ChipRow>
+        {stacked && verdict}
       </Stage>
     </Screen>
   );

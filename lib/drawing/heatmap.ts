@@ -49,7 +49,12 @@ export function heatmapDrawing(
       true,
     ),
   }));
-  const letters = letterDrawing(figure, lettered, palette);
+  const letters = letterDrawing(
+    figure,
+    lettered,
+    zones.flatMap(({ skin }) => skin.points),
+    palette,
+  );
   const side = { y: 18, size: 8.5, color: palette.inkQuiet, bold: true };
   return {
     width: FIGURE_WIDTH,

@@ -3,7 +3,7 @@ import type { ZoneFinding } from '@/lib/rules/stats/findings';
 import type { Palette } from '@/lib/theme';
 
 import { centeredLabel, circle, type Drawing, round } from './drawing';
-import { type Figure, FIGURE_WIDTH } from './figure';
+import { type Figure, FIGURE_WIDTH, type ZoneShape } from './figure';
 
 /** Where a letter stands clear of the body, on the drawing's left. */
 const PLACES: Point[] = [
@@ -16,15 +16,26 @@ const PLACES: Point[] = [
 ];
 
 const RADIUS = 5.2;
-/** A line to a zone stops short of the count in its middle. */
-const LABEL_CLEARANCE = 4.6;
-const MARK_CLEARANCE = 2.6;
+/** How far short of its target a line stops: at the edge of a mark, or of the count in a zone's middle. */
+const CLEARANCE = { mark: 2.8, narrowCount: 4.4, count: 6.6 };
+/** A line that passes this near another mark could be read as pointing to it, so a longer way round is better. */
+const NEAR = 5;
+const DETOUR = 80;
 
 const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
 function towards(from: Point, to: Point, length: number): Point {
   const share = length / distance(from, to);
   return { x: round(from.x + (to.x - from.x) * share), y: round(from.y + (to.y - from.y) * share) };
+}
+
+function costOf(place: Point, target: Point, marks: Point[]): number {
+  const length = distance(place, target);
+  function isPassed(mark: Point): boolean {
+    const along = distance(mark, target);
+    return along > 0 && along < length && distance(mark, towards(target, place, along)) < NEAR;
+  }
+  return length + DETOUR * marks.filter(isPassed).length;
 }
 
 /** A letter by itself, for the text that explains it. */
@@ -38,38 +49,57 @@ export function letterBadge(letter: string, { ink, card }: Palette): Drawing {
   };
 }
 
-/** Each finding's letter beside the figure, with a line to its spots or its zone. */
+function pointer(
+  { letter, usage, spots }: ZoneFinding,
+  shape: ZoneShape,
+  place: Point,
+  targets: Point[],
+  palette: Palette,
+): Drawing['paths'] {
+  const countClearance = shape.narrow ? CLEARANCE.narrowCount : CLEARANCE.count;
+  // A spot that has no mark to point at gets a dot, unless the count stands on it.
+  const isDotted =
+    usage.marks.length === 0 &&
+    spots.length > 0 &&
+    distance(targets[0], shape.center) > CLEARANCE.narrowCount;
+  const ends = targets.map((target) =>
+    isDotted ? target : towards(target, place, usage.marks.length > 0 ? CLEARANCE.mark : countClearance),
+  );
+  const lines = ends.map(({ x, y }) => `M${place.x} ${place.y}L${x} ${y}`).join('');
+  return [
+    { d: lines, stroke: palette.card, strokeWidth: 1.7 },
+    { d: lines, stroke: palette.ink, strokeWidth: 0.7, name: `pointer-${letter}` },
+    {
+      d: (isDotted ? circle(ends[0], 1.4) : '') + circle(place, RADIUS),
+      fill: palette.ink,
+      stroke: palette.card,
+      strokeWidth: 0.5,
+    },
+  ];
+}
+
+/** Each finding's letter beside the figure, with a line to its spots or its zone. `marks` are where marks are drawn. */
 export function letterDrawing(
   figure: Figure,
   findings: ZoneFinding[],
+  marks: Point[],
   palette: Palette,
 ): Pick<Drawing, 'paths' | 'labels'> {
   const free = new Set([...PLACES, ...PLACES.map(({ x, y }) => ({ x: FIGURE_WIDTH - x, y }))]);
-  const letters = findings.flatMap(({ letter, usage, spots }) => {
-    const shape = figure.shapes.find(({ zone }) => zone === usage.zone);
+  const isAtLeft = ({ x }: Point): boolean => x < FIGURE_WIDTH / 2;
+  const letters = findings.flatMap((finding) => {
+    const shape = figure.shapes.find(({ zone }) => zone === finding.usage.zone);
     if (!shape) return [];
-    const isAtLeft = ({ x }: Point): boolean => x < FIGURE_WIDTH / 2;
-    const [place] = [...free]
+    const targets =
+      finding.spots.length > 0 ? shape.spots.filter(({ id }) => finding.spots.includes(id)) : [shape.center];
+    const [{ place }] = [...free]
       .filter((point) => isAtLeft(point) === isAtLeft(shape.center))
-      .sort((a, b) => distance(a, shape.center) - distance(b, shape.center));
+      .map((point) => ({ place: point, cost: costOf(point, targets[0], marks) }))
+      .sort((a, b) => a.cost - b.cost);
     free.delete(place);
-
-    const isMarked = usage.marks.length > 0;
-    const targets = spots.length > 0 ? shape.spots.filter(({ id }) => spots.includes(id)) : [shape.center];
-    const endsOnSpot = (target: Point): boolean =>
-      !isMarked && distance(target, shape.center) > LABEL_CLEARANCE;
-    const ends = targets.map((target) =>
-      endsOnSpot(target) ? target : towards(target, place, isMarked ? MARK_CLEARANCE : LABEL_CLEARANCE),
-    );
-    const lines = ends.map(({ x, y }) => `M${place.x} ${place.y}L${x} ${y}`).join('');
-    const dots = isMarked ? '' : ends.map((end) => circle(end, 1.3)).join('');
     return {
-      paths: [
-        { d: lines, stroke: palette.card, strokeWidth: 1.5 },
-        { d: lines, stroke: palette.ink, strokeWidth: 0.7, name: `pointer-${letter}` },
-        { d: dots + circle(place, RADIUS), fill: palette.ink, stroke: palette.card, strokeWidth: 0.5 },
-      ],
-      label: centeredLabel(letter, place, 7.2, palette.card),
+      paths: pointer(finding, shape, place, targets, palette),
+      label: centeredLabel(finding.letter, place, 7.2, palette.card),
     };
   });
   return { paths: letters.flatMap(({ paths }) => paths), labels: letters.map(({ label }) => label) };

@@ -14,7 +14,7 @@ export function markPaths({ x, y }: Point, radius: number, palette: Palette, nam
       d: `M${x} ${at(-1)}l${radius} ${radius}l${-radius} ${radius}l${-radius} ${-radius}z`,
       fill: palette.skin,
       stroke: palette.card,
-      strokeWidth: radius * 0.14,
+      strokeWidth: radius * 0.2,
       name,
     },
     {
@@ -26,6 +26,7 @@ export function markPaths({ x, y }: Point, radius: number, palette: Palette, nam
 }
 
 export interface MarkLayout {
+  points: Point[];
   paths: DrawnPath[];
   /** Where the zone's own label or cue stands clear of its marks. */
   labelAt: Point;
@@ -49,6 +50,7 @@ export function layOutMarks(
     points.every(({ x, y }) => Math.hypot(x - at.x, y - at.y) > CLEARANCE);
   const halfway = spots.map(({ x, y }) => ({ x: (x + center.x) / 2, y: (y + center.y) / 2 }));
   return {
+    points,
     paths: points.flatMap((point) => markPaths(point, RADIUS, palette, `mark-${zone.id}`)),
     labelAt: [center, ...halfway, ...spots].find(isClear) ?? center,
   };

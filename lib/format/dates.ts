@@ -39,12 +39,14 @@ export function dateText(instant: number, { calendar }: Locale, now: number): st
   return `${weekday} ${dayText(day, yearOf(day) !== yearOf(calendar.dayOf(now)))}`;
 }
 
+const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
+
 /** "7:42 am" or "07:42", from a `Calendar`'s wall time. */
 export function clockText(wallTime: number, hour12: boolean): string {
   const minutes = Math.floor((wallTime - Math.floor(wallTime / DAY) * DAY) / MINUTE);
   const hour = Math.floor(minutes / 60);
-  const minute = String(minutes % 60).padStart(2, '0');
-  if (!hour12) return `${String(hour).padStart(2, '0')}:${minute}`;
+  const minute = twoDigits(minutes % 60);
+  if (!hour12) return `${twoDigits(hour)}:${minute}`;
   return `${hour % 12 || 12}:${minute} ${hour < 12 ? 'am' : 'pm'}`;
 }
 

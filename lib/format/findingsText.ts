@@ -1,6 +1,11 @@
 import { compareText } from '@/lib/rules/log/placements';
 import type { SkinMark } from '@/lib/rules/log/records';
-import type { Findings, ProblemRate, ZoneFinding } from '@/lib/rules/stats/findings';
+import {
+  type Findings,
+  type ProblemRate,
+  WORTH_A_LOOK_FROM,
+  type ZoneFinding,
+} from '@/lib/rules/stats/findings';
 import { DAY } from '@/lib/rules/time/instants';
 
 import { type DayWriter, markNoun, markPlace } from './markText';
@@ -46,8 +51,8 @@ function problemText({ kind, here, elsewhere, counts }: ProblemRate): string {
     );
   const others = counts.length > MOST_PROBLEM_KINDS ? ', others' : '';
   const against =
-    elsewhere.placements > 0 ? `, ${elsewhere.withProblem} of ${elsewhere.placements} elsewhere` : '';
-  return `*${here.withProblem} of ${counted(here.placements, KIND_NOUNS[kind])} here*${against} had a problem (${named.join(', ')}${others}).`;
+    elsewhere.placements > 0 ? `, against ${elsewhere.withProblem} of ${elsewhere.placements} elsewhere` : '';
+  return `*${here.withProblem} of ${counted(here.placements, KIND_NOUNS[kind])} here had a problem* (${named.join(', ')}${others})${against}.`;
 }
 
 function zoneText({ letter, usage, problems }: ZoneFinding, dayOf: DayWriter): FindingText {
@@ -58,8 +63,8 @@ function zoneText({ letter, usage, problems }: ZoneFinding, dayOf: DayWriter): F
   const facts = [
     marks.length > 0 && marksText(marks, dayOf),
     ...problems.map(problemText),
-    early > 0 && `${early} of ${placements} came off early.`,
-    unrested > 0 && `${unrested} of ${placements} not rested${average}.`,
+    early >= WORTH_A_LOOK_FROM && `${early} of ${placements} came off early.`,
+    unrested >= WORTH_A_LOOK_FROM && `${unrested} of ${placements} not rested${average}.`,
   ];
   return line(`*${zone.label}:* ${facts.filter(Boolean).join(' ')}`, letter);
 }
@@ -105,7 +110,7 @@ export function describeFindings(findings: Findings, dayOf: DayWriter): FindingT
     longText(findings, dayOf),
     totals.early > 0 && `*${totals.early} came off early*${mostAt('early')}.`,
     totals.unrested > 0 &&
-      `*${totals.unrested} went into skin that had not finished resting*${mostAt('unrested')}.`,
+      `*${counted(totals.unrested, 'placement')} went into skin that had not finished resting*${mostAt('unrested')}.`,
     unused.length > 0 &&
       `*Not used:* ${unused.length > MOST_ZONES_NAMED ? `${unused.length} zones, marked 0 on the figures` : zoneList(unused)}.`,
     gaps.length > 0 && gapsText(findings, dayOf),

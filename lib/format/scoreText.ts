@@ -79,13 +79,13 @@ export function trendCaption({ windowDays }: Trend): string {
   return `The dashed line is the best score possible with that many placements.${covers}`;
 }
 
-/** To the nearest day, unless that would read as a planned rest that it falls short of. "~" rests on an estimate. */
+/** To the nearest day, unless that would read as a planned rest that it falls short of. "≈" rests on an estimate. */
 export function averageRestText({ averageRest, wears }: ZoneSummary): string {
   if (averageRest === null) return NO_VALUE;
   const days = Math.round(averageRest / DAY);
   const flatters = days * DAY > averageRest && wears.some(({ placement }) => placement.restDays === days);
   const isEstimate = wears.some(({ restFrom }) => restFrom !== 'removal');
-  return `${isEstimate ? '~' : ''}${flatters ? daysRoundedDown(averageRest) : days} d`;
+  return `${isEstimate ? '≈' : ''}${flatters ? daysRoundedDown(averageRest) : days} d`;
 }
 
 const STANDING_SUFFIXES = { on: '', off: ' (off)', otherKind: '', marked: ' (avoided)' };

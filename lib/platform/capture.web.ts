@@ -7,12 +7,14 @@ import { withTimeLimit } from './timeLimit';
 const SCALE = 4;
 
 export async function capturePng(view: View): Promise<string> {
+  const image = view as unknown as HTMLElement;
   const canvas = await withTimeLimit(
-    html2canvas(view as unknown as HTMLElement, {
+    html2canvas(image, {
       scale: SCALE,
       logging: false,
-      // It copies the whole page first, and would copy a report's frame with it.
-      ignoreElements: ({ tagName }) => tagName === 'IFRAME',
+      // It would first copy the whole page, with every other screen and a report's frame.
+      ignoreElements: (other) =>
+        !other.contains(image) && !image.contains(other) && !document.head.contains(other),
     }),
   );
   return canvas.toDataURL('image/png').split(',')[1];

@@ -34,7 +34,7 @@ export function footerText({ summary }: Report): string {
     'The log is self-reported, and the score is not a clinical measure.',
     'Score = 60% placements into rested skin (by spot, where one was recorded) + 40% evenness over the zones that are on today.',
     'Early: under two thirds of the planned wear. Long: over a day past it.',
-    ...(hasEstimates ? ['~ Takes a due time for an end that was not logged.'] : []),
+    ...(hasEstimates ? ['≈ takes a due time for an end that was not logged.'] : []),
     "Left and right are the wearer's own.",
   ].join(' ');
 }

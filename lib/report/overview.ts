@@ -99,7 +99,7 @@ export function overview(report: Report): { pageOne: Html; overflow: Html } {
   return {
     pageOne: html`<section class="overview" style="font-size:${fit.fontSize}px">
 ${heading(report)}
-<div class="top">${heatmaps(report)}<div class="reading"><h2>Worth a look</h2><ul>${findingTexts.map(finding)}</ul>${score(report, scoreText)}</div></div>
+<div class="top">${heatmaps(report)}<div class="reading"><h2>Worth a look</h2><ul style="font-size:${fit.findingsSize}px">${findingTexts.map(finding)}</ul>${score(report, scoreText)}</div></div>
 ${deviceTable(devices.slice(0, fit.devices))}${zoneTable(report, zones.slice(0, fit.zones))}
 <div class="below"><p>${moved.length > 0 && html`<b>${moved.join(' and ')} on page 2.</b>`}</p>${timelineKey()}</div>
 <p class="footnotes">${footnotes}</p><footer>${footer}</footer>

@@ -17,6 +17,7 @@ export interface PageContent {
 
 export interface PageFit {
   fontSize: number;
+  findingsSize: number;
   /** How many rows of each table stay on page one. */
   devices: number;
   zones: number;
@@ -25,7 +26,18 @@ export interface PageFit {
 export const LINE_HEIGHT = 1.25;
 export const FIGURES_SHARE = 0.4;
 
-const FONT_SIZES = [11, 10.5, 10, 9.5, 9, 8.5, 8];
+/** The findings are what is read first, so they are larger while there is room. */
+const TYPE_SIZES = [
+  [11, 13],
+  [11, 12],
+  [10.5, 11.5],
+  [10, 11],
+  [10, 10],
+  [9.5, 9.5],
+  [9, 9],
+  [8.5, 8.5],
+  [8, 8],
+].map(([fontSize, findingsSize]) => ({ fontSize, findingsSize }));
 /** Smaller type is used only to keep the promised rows. */
 const SMALLEST_FOR_ALL_ROWS = 10;
 const PROMISED = { devices: 4, zones: 16 };
@@ -41,20 +53,26 @@ function widthOf(text: string): number {
   );
 }
 
-function heightOf(content: PageContent, { fontSize, devices, zones }: PageFit, width: number): number {
+function heightOf(
+  content: PageContent,
+  { fontSize, findingsSize, devices, zones }: PageFit,
+  width: number,
+): number {
   const line = fontSize * LINE_HEIGHT;
-  const lines = (text: string, room: number): number =>
-    Math.ceil((widthOf(text) * fontSize) / (room - 2 * fontSize));
-  const stacked = (texts: string[], room: number): number =>
-    texts.reduce((height, text) => height + lines(text, room) * line + 0.3 * fontSize, 0);
+  // A line wraps up to a word short of its room.
+  const stacked = (texts: string[], room: number, size = fontSize): number =>
+    texts.reduce(
+      (height, text) => height + (Math.ceil(widthOf(text) / (room / size - 2)) * LINE_HEIGHT + 0.3) * size,
+      0,
+    );
 
   const column = width * (1 - FIGURES_SHARE) - 14;
-  const header = 34 + Math.max(lines(content.names, (width - 250) / 1.2), 1) * 1.2 * line;
-  const figures = width * FIGURES_SHARE * 0.98 + 3.4 * line;
-  const reading =
-    stacked(content.findings, column - 1.9 * fontSize) + stacked([content.score], column) + 3 * line + 52;
+  const header = 31 + stacked([content.names], width - 230, 1.2 * fontSize);
+  const figures = width * FIGURES_SHARE + 3 * line;
+  const findings = stacked(content.findings, column - 1.9 * findingsSize, findingsSize);
+  const reading = findings + stacked([content.score], column) + 3 * line + 50;
   const tables = (devices + 1) * (line + 3) + (zones + 1) * (Math.max(line + 2, 13.5) + 1) + 2 * line;
-  return header + Math.max(figures, reading) + tables + stacked(content.paragraphs, width) + 2 * fontSize;
+  return header + Math.max(figures, reading) + tables + stacked(content.paragraphs, width) + fontSize;
 }
 
 /** The largest type in which the page fits, and then as many rows as it has room for. */
@@ -65,12 +83,11 @@ export function fitPageOne(content: PageContent, paper: Paper): PageFit {
     devices: Math.min(content.devices, PROMISED.devices),
     zones: Math.min(content.zones, PROMISED.zones),
   };
-  const fontSize =
-    FONT_SIZES.find((size) =>
-      fits({ ...(size > SMALLEST_FOR_ALL_ROWS ? content : least), fontSize: size }),
-    ) ?? FONT_SIZES.at(-1)!;
+  const sizes = TYPE_SIZES.find((type) =>
+    fits({ ...(type.fontSize > SMALLEST_FOR_ALL_ROWS ? content : least), ...type }),
+  );
 
-  const fit = { ...least, fontSize };
+  const fit = { ...least, ...(sizes ?? TYPE_SIZES.at(-1)!) };
   for (const table of ['devices', 'zones'] as const) {
     while (fit[table] < content[table] && fits({ ...fit, [table]: fit[table] + 1 })) fit[table] += 1;
   }

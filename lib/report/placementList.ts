@@ -41,6 +41,7 @@ export function placementList(report: Report): Html {
   const strongCell = cellsOf((text: string) => html`<b>${text}</b>`);
   const deviceCell = cellsOf(userText);
   const spotCell = cellsOf((spot: string | null) => (spot ? spotWords(spot) : ''));
+  const noProblem = textCell('');
 
   function row(wear: Wear): Row {
     const { placement, device, start, end, rested } = wear;
@@ -54,9 +55,9 @@ export function placementList(report: Report): Html {
       textCell(ZONE_BY_ID[placement.zoneId].label),
       spotCell(placement.spot),
       rested ? textCell(restBeforeText(wear)) : strongCell(`${restBeforeText(wear)} ▼`),
-      problems.length > 0 ? strongCell(problemsText(problems)) : textCell(''),
+      problems.length > 0 ? strongCell(problemsText(problems)) : noProblem,
     ];
-    return { cells: html`${cells}`, note: options.notes ? placement.note : '', lines: problems.length || 1 };
+    return { cells, note: options.notes ? placement.note : '', lines: problems.length || 1 };
   }
 
   const headings = html`<th class="time">Placed</th><th class="time">Removed</th><th class="worn">Worn</th><th class="kind">Device</th><th class="zone">Zone</th><th class="spot">Spot</th><th class="rest">Rest before</th><th>Problem</th>`;

@@ -3,7 +3,7 @@ import { linesOf } from '@/lib/format/words';
 import { html, type Html } from './html';
 
 export interface Row {
-  cells: Html;
+  cells: Html | Html[];
   /** It stands under its row, across the page. */
   note: string;
   /** About how many lines the cells take. */
@@ -23,20 +23,27 @@ function noteLines(note: string): string[] {
 }
 
 export function shortTables(headings: Html, columns: number, rows: Row[]): Html {
+  function noteRow(note: string): { row: Html; lines: number } | undefined {
+    const shown = noteLines(note);
+    if (shown.length === 0) return undefined;
+    return {
+      row: html`<tr><td class="note" dir="auto" colspan="${columns}">${shown.join('\n')}</td></tr>`,
+      lines: shown.reduce((total, line) => total + Math.ceil(line.length / LETTERS_PER_LINE), 0),
+    };
+  }
+
   const tables: Html[][] = [];
   let used = Infinity;
   for (const { cells, note, lines } of rows) {
-    const shown = note === '' ? [] : noteLines(note);
-    const height = shown.reduce((total, line) => total + Math.ceil(line.length / LETTERS_PER_LINE), lines);
+    const below = note === '' ? undefined : noteRow(note);
+    const height = lines + (below?.lines ?? 0);
     if (used + height > LINES_PER_TABLE) {
       tables.push([]);
       used = 0;
     }
     used += height;
-    const noteRow =
-      shown.length > 0 &&
-      html`<tr><td class="note" dir="auto" colspan="${columns}">${shown.join('\n')}</td></tr>`;
-    tables[tables.length - 1].push(html`<tbody><tr>${cells}</tr>${noteRow}</tbody>`);
+
+    tables[tables.length - 1].push(html`<tbody><tr>${cells}</tr>${below?.row}</tbody>`);
   }
   return html`${tables.map((bodies) => html`<div class="whole"><table><thead><tr>${headings}</tr></thead>${bodies}</table></div>`)}`;
 }

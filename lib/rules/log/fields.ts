@@ -1,7 +1,6 @@
-import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
-import { EARLIEST_INSTANT, type Iso, toIso } from '@/lib/rules/time/instants';
+import { EARLIEST_INSTANT, HOUR, type Iso, MINUTE, toIso } from '@/lib/rules/time/instants';
 
 /** The rules for single values, shared by the forms, stored data and backups. */
 
@@ -39,13 +38,35 @@ export const reportQuestion = textUpTo(200);
 /** From 1900 to 9998, as instants are. */
 export const day = wholeNumber(-25_568, 2_932_532);
 
-const WITH_OFFSET = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d([.,]\d+)?)?(Z|[+-]([01]\d|2[0-3])(:?\d\d)?)$/;
+const WITH_OFFSET =
+  /^(\d{4}-(?:0[1-9]|1[0-2])-(\d\d))[T ]((?:[01]\d|2[0-3]):[0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)?(?:Z|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)$/;
 const LATEST_INSTANT = Date.UTC(9999, 0, 1);
 
-/** The same instant in UTC, or '' for text that names none. */
+/**
+ * The same instant in UTC, or '' for text that names none. Every stored time passes here at launch, where
+ * date-fns's `parseISO` made the whole load four times slower.
+ */
 function inUtc(text: string): Iso {
-  const parsed = WITH_OFFSET.test(text) ? parseISO(text).getTime() : NaN;
-  return parsed >= EARLIEST_INSTANT && parsed < LATEST_INSTANT ? toIso(parsed) : '';
+  const parts = WITH_OFFSET.exec(text);
+  if (!parts) return '';
+  const {
+    1: date,
+    2: dayOfMonth,
+    3: time,
+    4: seconds = '00',
+    5: fraction = '',
+    6: sign,
+    7: hours = 0,
+    8: minutes = 0,
+  } = parts;
+  const wallTime = `${date}T${time}:${seconds}.${`${fraction}000`.slice(0, 3)}Z`;
+  const wall = new Date(wallTime);
+  const offset = (sign === '-' ? -1 : 1) * (Number(hours) * HOUR + Number(minutes) * MINUTE);
+  const parsed = wall.getTime() - offset;
+  // `Date` rolls 30 February over into March.
+  if (wall.getUTCDate() !== Number(dayOfMonth) || parsed < EARLIEST_INSTANT || parsed >= LATEST_INSTANT)
+    return '';
+  return offset === 0 ? wallTime : toIso(parsed);
 }
 
 const INSTANT_RULE = 'must be a real date and time with its offset, such as 2027-01-06T17:00:00Z';

@@ -3,7 +3,7 @@ import type { Logbook } from '@/lib/rules/log/logbook';
 import { compareText, latestOfType } from '@/lib/rules/log/placements';
 import type { DeviceType, Placement } from '@/lib/rules/log/records';
 import { allows } from '@/lib/rules/log/zoneSettings';
-import { type Zone, ZONE_BY_ID } from '@/lib/rules/log/zones';
+import { type Place, type Zone, ZONE_BY_ID } from '@/lib/rules/log/zones';
 import { DAY } from '@/lib/rules/time/instants';
 
 import type { SpotState, ZoneState } from './status';
@@ -23,6 +23,11 @@ export type Recommendation =
 const MAX_REST_RATIO = 3;
 const SHARE_WEIGHT = 2;
 const TIE = 1e-9;
+
+export function placeOf(recommendation: Recommendation): Place | undefined {
+  if (recommendation.kind === 'none') return undefined;
+  return { zoneId: recommendation.state.zone.id, spot: recommendation.spot?.id ?? null };
+}
 
 function pickBest(states: ZoneState[], merit: (state: ZoneState) => number, last?: Placement): ZoneState {
   const best = Math.max(...states.map(merit));

@@ -44,7 +44,7 @@ export interface Findings {
 }
 
 const LETTERS = ['A', 'B', 'C', 'D'];
-const WORTH_A_LOOK_FROM = 2;
+export const WORTH_A_LOOK_FROM = 2;
 
 const ofKind = (wears: Wear[], kind: DeviceKind): Wear[] =>
   wears.filter(({ device }) => device.kind === kind);

@@ -57,8 +57,8 @@ export interface Summary {
   /** In the figure's order, without extra zones that are off and to which nothing refers. */
   zones: ZoneSummary[];
   highestCount: number;
-  /** A window of so many days up to each week's end, counted back from the range's. */
-  windows(days: number): ScoredWindow[];
+  /** A window of so many days up to each week's end, counted back from the range's. Past `most`, weeks are skipped evenly. */
+  windows(days: number, most?: number): ScoredWindow[];
 }
 
 export const HEAT_STEPS = 5;
@@ -136,13 +136,14 @@ export function summarize(logbook: Records, range: DayRange, calendar: Calendar)
   const before = boundsOf(daysEndingOn(range.from - 1, daysIn(range)), calendar);
   const isComparable = logStart !== null && logStart <= before[0] + LATEST_COMPARABLE_START;
 
-  function windows(days: number): ScoredWindow[] {
-    const weeks = Math.ceil(daysIn(range) / WEEK_WINDOW);
+  function windows(days: number, most = Infinity): ScoredWindow[] {
+    const step = WEEK_WINDOW * Math.max(1, Math.ceil(daysIn(range) / WEEK_WINDOW / most));
+    const count = Math.ceil(daysIn(range) / step);
     // Each closure is taken up when it starts and dropped when it ends, so that a long log stays linear.
     let open: Closure[] = [];
     let next = 0;
-    return Array.from({ length: weeks }, (_, week) => {
-      const day = range.to - (weeks - 1 - week) * WEEK_WINDOW;
+    return Array.from({ length: count }, (_, index) => {
+      const day = range.to - (count - 1 - index) * step;
       const span = boundsOf(daysEndingOn(day, days), calendar);
       while (closures[next]?.start < span[1]) open.push(closures[next++]);
       open = open.filter((closure) => closure.end > span[0]);

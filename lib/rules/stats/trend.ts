@@ -27,11 +27,14 @@ export function weeklyTrend(summary: Summary): Trend {
   return scoredPoints(weekly) >= 2 ? weekly : trend(MONTH_WINDOW);
 }
 
+/** Its chart is too small to show more, so a range of years gets a point every few weeks. */
+const MOST_REPORT_POINTS = 60;
+
 /** For the PDF. A window that starts before the log does would show a change that is only the log filling up. */
 export function reportTrend(summary: Summary): Trend | undefined {
   if (summary.score.value === null) return undefined;
   const points = summary
-    .windows(MONTH_WINDOW)
+    .windows(MONTH_WINDOW, MOST_REPORT_POINTS)
     .filter(({ start }) => start >= summary.logStart!)
     .map(({ day, score }) => ({ day, score: score.value }));
   const trend = { windowDays: MONTH_WINDOW, points };

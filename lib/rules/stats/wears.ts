@@ -25,6 +25,8 @@ export interface Wear {
 
 interface LastEnd {
   at: Iso;
+  /** The same, parsed when it is first needed. */
+  instant?: number | null;
   estimated: boolean;
 }
 
@@ -39,6 +41,10 @@ interface ZoneHistory {
 
 const later = (a?: LastEnd, b?: LastEnd): LastEnd | undefined => (!a || (b && b.at > a.at) ? b : a);
 
+function restSince(last: LastEnd | undefined, start: number): number | null {
+  return last ? Math.max(0, start - (last.instant ??= Date.parse(last.at))) : null;
+}
+
 function lengthOf({ wearDays, endEstimated }: Placement, worn: number): Wear['length'] {
   if (endEstimated) return undefined;
   if (worn > 2 * wearDays * DAY) return 'overlong';
@@ -51,8 +57,8 @@ function judge(placement: Placement, device: DeviceType, zone: ZoneHistory): Wea
   const start = Date.parse(placedAt);
   const end = removedAt === null ? null : Date.parse(removedAt);
   const own = spot === null ? zone.any : later(zone.bySpot[spot], zone.unspotted);
-  const zoneRest = zone.any ? Math.max(0, start - Date.parse(zone.any.at)) : null;
-  const restBefore = own === zone.any ? zoneRest : own ? Math.max(0, start - Date.parse(own.at)) : null;
+  const zoneRest = restSince(zone.any, start);
+  const restBefore = restSince(own, start);
   return {
     placement,
     device,
@@ -79,11 +85,16 @@ export function wearsBetween({ deviceTypes, placements }: Records, bounds: Bound
     const { placedAt, removedAt, spot } = placement;
     if (placedAt >= to) break;
     const zone = zones[placement.zoneId];
-    if (removedAt === null || removedAt >= from)
-      wears.push(judge(placement, devices.get(placement.deviceTypeId)!, zone));
+    const isInBounds = removedAt === null || removedAt >= from;
+    const wear = isInBounds ? judge(placement, devices.get(placement.deviceTypeId)!, zone) : undefined;
+    if (wear) wears.push(wear);
 
     // One never closed ends when due, so a forgotten sensor does not count against its zone for ever.
-    const end = { at: removedAt ?? toIso(dueAt(placement)), estimated: placement.endEstimated };
+    const end = {
+      at: removedAt ?? toIso(dueAt(placement)),
+      instant: wear?.end,
+      estimated: placement.endEstimated,
+    };
     if (removedAt === null && !(zone.openDue && zone.openDue < end.at)) zone.openDue = end.at;
     zone.any = later(zone.any, end);
     if (spot === null) zone.unspotted = later(zone.unspotted, end);
