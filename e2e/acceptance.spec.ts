@@ -1,5 +1,5 @@
-import { ZONES } from '@/lib/rules/zones';
-import { zonePaint } from '@/lib/theme';
+import { ZONES } from '@/lib/rules/log/zones';
+import { LIGHT } from '@/lib/theme';
 import { caseLog, logOf, pump, sensor } from '@/test/support/logs';
 
 import { expect, printToPdf, test } from './app';
@@ -16,13 +16,13 @@ test('1. Fresh install', async ({ app, page }) => {
   await app.button('Done').click();
 
   await expect(app.id('recommendation')).toContainText('Abdomen lower-leftNever used');
-  for (const { id, label, view } of ZONES) {
+  for (const { id, label, view } of ZONES.filter(({ extra }) => !extra)) {
     await app.id(`view-${view}`).click();
     const starred = id === 'abdomen-lower-left';
     await expect(app.zone(id)).toHaveAccessibleName(`${label}, ready${starred ? ', recommended' : ''}`);
     await expect(app.id(`shape-${id}`)).toHaveAttribute(
       'fill',
-      zonePaint[starred ? 'recommended' : 'ready'].fill,
+      LIGHT.zone[starred ? 'recommended' : 'ready'].fill,
     );
   }
   expect(await app.stored('deviceTypes')).toMatchObject([
@@ -35,7 +35,7 @@ test('2. Logging a placement', async ({ app }) => {
   await app.log('abdomen-upper-left');
   await expect(app.id('toast')).toContainText('Sensor logged: Abdomen upper-left');
   await expect(app.zone('abdomen-upper-left')).toHaveAccessibleName(/^Abdomen upper-left, active/);
-  await expect(app.id('shape-abdomen-upper-left')).toHaveAttribute('stroke', zonePaint.active.stroke);
+  await expect(app.id('shape-abdomen-upper-left')).toHaveAttribute('stroke', LIGHT.zone.active.stroke);
   await app.tab('History');
   await expect(app.id('history-row')).toContainText(['Abdomen upper-left', 'Back of left arm']);
 });
@@ -45,7 +45,7 @@ test('3. Auto-close', async ({ app }) => {
   await app.log('thigh-front-right');
   const [first, second] = await app.stored();
   expect([first.removedAt, second.zoneId]).toEqual([second.placedAt, 'thigh-front-right']);
-  await expect(app.id('shape-abdomen-upper-left')).toHaveAttribute('fill', zonePaint.resting.fill);
+  await expect(app.id('shape-abdomen-upper-left')).toHaveAttribute('fill', LIGHT.zone.resting.fill);
   await expect(app.zone('abdomen-upper-left')).toHaveAccessibleName(
     'Abdomen upper-left, resting, ready in 14 days',
   );
@@ -128,7 +128,7 @@ test('10. PDF export', async ({ app, context }) => {
   await app.id('export-open').click();
   const { pages } = await printToPdf(context, await app.printedHtml());
   expect(pages[0]).toContain('73 of 100');
-  expect(pages[0]).toContain('Abdomen lower-left 11 11 0 25% 5 d 25 Dec');
+  expect(pages[0]).toContain('Abdomen lower-left A 11 11 0 25% 5 d 25 Dec');
 });
 
 test('11. Offline', async ({ app, context }) => {

@@ -28,6 +28,7 @@ export function drive(page) {
       if (!logbook) return;
       await app.pickBackup(writeBackup(logbook, NOW));
       await button('Dismiss').click();
+      await app.settled();
       if (path) await page.goto(path);
     },
 
@@ -39,15 +40,33 @@ export function drive(page) {
       ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
     },
 
+    /** Waits until taps are taken again. */
+    settled: () => id('tap-shield').waitFor({ state: 'detached' }),
+
     /** Presses a sheet's button, and waits for the sheet to go. */
     async finish(control) {
       await control.click();
       await expect(sheet).toHaveCount(0);
+      await app.settled();
     },
 
     async log(zoneId) {
       await app.zone(zoneId).tap();
       await app.finish(id('log-save'));
+    },
+
+    /** Unfolds Quick Log's time, and types one. */
+    async backDate(time) {
+      await id('log-when').click();
+      await app.field('Placed at').fill(time);
+    },
+
+    /** Two taps on one point, whatever is there by the second. */
+    async doubleTap(locator) {
+      await locator.click({ trial: true });
+      const { x, y, width, height } = await locator.boundingBox();
+      await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 40 });
+      await app.settled();
     },
 
     async touch(locator, { holdFor = 0, dragDown = 0 }) {

@@ -1,18 +1,29 @@
-import { DAY, HOUR, toIso } from '@/lib/rules/time';
-import { ZONES } from '@/lib/rules/zones';
-import { caseLog, daysAgo, logOf, NOW, pump, sensor } from '@/test/support/logs';
+import { HOUR, toIso } from '@/lib/rules/time/instants';
+import { isLeftOut } from '@/lib/rules/log/zoneSettings';
+import { ZONES } from '@/lib/rules/log/zones';
+import { caseLog, daysAgo, logOf, pump, sensor } from '@/test/support/logs';
 
-import { drive, expect, test } from './app';
+import { expect, test } from './app';
 
 const wearing = () => logOf([[pump, 'abdomen-upper-left', 2]]);
 
-for (const name of ['two-devices', 'child-none-ready']) {
+const EVERY_ZONE = ZONES.map(({ id }) => id);
+
+for (const [name, log] of [
+  ...['two-devices', 'child-none-ready', 'abdomen-only', 'failing-sites'].map((name) => [
+    name,
+    caseLog(name),
+  ]),
+  ['all 26 zones', logOf([[pump, 'calf-left', 2]], { only: EVERY_ZONE })],
+]) {
   test(`for ${name} at 390×844, every zone takes a thumb and nothing scrolls`, async ({ app, page }) => {
-    await app.open(caseLog(name));
+    await app.open(log);
+    await page.setViewportSize({ width: 360, height: 640 });
+    await expect(app.id('view-back')).toBeInViewport({ ratio: 1 });
     // Less a phone's status bar and home bar, which a browser does not have.
     await page.setViewportSize({ width: 390, height: 844 - 47 - 34 });
     const tabBarTop = (await page.getByRole('tablist').boundingBox()).y;
-    for (const { id, view } of ZONES) {
+    for (const { id, view } of ZONES.filter((zone) => !isLeftOut(zone, log.zoneSettings))) {
       await app.id(`view-${view}`).click();
       const { y, width, height } = await app.zone(id).boundingBox();
       expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
@@ -34,7 +45,7 @@ test('two taps log the recommended zone, even on the other view, and it is there
   app,
   page,
 }) => {
-  await app.open(logOf([], { only: ['arm-left'], devices: [pump] }));
+  await app.open(logOf([[pump, 'chest-left', 2]], { only: ['arm-left', 'chest-left'], devices: [pump] }));
   await expect(app.id('recommendation')).toContainText('On the back');
   await app.id('recommendation-log').tap();
   await app.finish(app.id('log-save'));
@@ -43,21 +54,21 @@ test('two taps log the recommended zone, even on the other view, and it is there
   await expect(app.id('device-pump')).toHaveAccessibleName('Pump set, Day 1 of 3');
 });
 
-test('with too few zones the card names the first to free up, and leads to Settings', async ({
+test('with too few zones the card names the first to free up, and leads to the picker', async ({
   app,
   page,
 }) => {
   await app.open(caseLog('child-none-ready'));
   await expect(app.id('recommendation')).toContainText('Back of left armFrees up first, on Mon 11 Jan');
-  await expect(app.id('zone-shortage')).toContainText('needs about 9 zones, and 6 are on');
+  await expect(app.id('zone-shortage')).toContainText('needs about 9 zones, and 6 allow sets');
   await app.id('zone-shortage').click();
-  await expect(page).toHaveURL('/settings');
+  await expect(page).toHaveURL('/zones/infusion');
 });
 
 test('a double tap opens and saves once, and Undo restores what was there', async ({ app }) => {
   await app.open(wearing());
-  await app.zone('chest-right').dblclick({ delay: 30 });
-  await app.id('log-save').dblclick({ delay: 30 });
+  await app.doubleTap(app.zone('chest-right'));
+  await app.doubleTap(app.id('log-save'));
   await expect(app.sheet).toHaveCount(0);
   expect(await app.stored()).toHaveLength(2);
   await app.id('toast-undo').click();
@@ -85,7 +96,9 @@ test('zone, device, time and note can all be changed in the sheet', async ({ app
   await app.id('log-note').pressSequentially('typed with one hand');
   await app.button('Change zone').click();
   await app.id('choose-arm-right').click();
+  await app.id('log-device').click();
   await app.sheet.getByRole('radio', { name: 'Sensor' }).click();
+  await app.id('log-when').click();
   await app.choose('3 h ago');
   await app.finish(app.id('log-save'));
 
@@ -101,11 +114,12 @@ test('back-dating offers a trim; declining saves nothing and keeps the form', as
     [pump, 'chest-right', 1],
   ]);
   await app.open(log);
+  await app.id('device-pump').click();
   await app.zone('thigh-front-left').tap();
-  await app.field('Placed at').fill('2027-01-02T12:00');
+  await app.backDate('2027-01-02T12:00');
   await expect(app.id('log-effects')).toContainText('This one ends Tue 5 Jan, 12:00 pm');
   // The second half of this double tap falls where "Trim and save" appears.
-  await app.id('log-save').dblclick();
+  await app.doubleTap(app.id('log-save'));
   await app.button('Go back').click();
   await expect(app.field('Placed at')).toHaveValue('2027-01-02T12:00');
   expect(await app.stored()).toEqual(log.placements);
@@ -122,7 +136,7 @@ test('back-dating offers a trim; declining saves nothing and keeps the form', as
 test('a half-typed time blocks Save, and is not wiped while it is typed', async ({ app }) => {
   await app.open(wearing());
   await app.id('recommendation-log').tap();
-  await app.field('Placed at').fill('0002-01-05T10:00');
+  await app.backDate('0002-01-05T10:00');
   await expect(app.sheet).toContainText('Enter a full date and time');
   await expect(app.field('Placed at')).toHaveValue('0002-01-05T10:00');
   await expect(app.id('log-save')).toBeDisabled();
@@ -193,8 +207,8 @@ test('a device is marked removed without a long press, and is selected at the ne
 }) => {
   await app.open(
     logOf([
-      [pump, 'chest-left', 3],
-      [sensor, 'chest-right', 2],
+      [pump, 'chest-left', 1],
+      [sensor, 'chest-right', 0.9],
     ]),
   );
   await app.id('device-sensor').click();
@@ -205,7 +219,7 @@ test('a device is marked removed without a long press, and is selected at the ne
   await page.reload();
   await expect(app.id('device-sensor')).toBeChecked();
   await expect(app.id('device-sensor')).toHaveAccessibleName('Sensor, Not on');
-  expect((await app.stored())[1].note).toBe('Fell off');
+  expect((await app.stored())[1]).toMatchObject({ problems: ['fellOff'], note: '' });
 });
 
 test('statuses stay current while the app is open', async ({ app, page }) => {
@@ -215,34 +229,38 @@ test('statuses stay current while the app is open', async ({ app, page }) => {
   await expect(app.zone('chest-left')).toHaveAccessibleName('Left upper chest, ready');
 });
 
-test('a clock that was a year ahead is asked about, and leads to the entry made meanwhile', async ({
-  app,
-  page,
-}) => {
-  await app.open(logOf([[pump, 'chest-left', 5, 2]]));
-  await page.clock.setSystemTime(NOW + 365 * DAY);
-  await app.log('chest-right');
-  await page.clock.setSystemTime(NOW);
-  await page.reload();
-  await expect(app.zone('chest-left')).toHaveAccessibleName(/ready/);
+test('a device whose zones are all on the back shows the back', async ({ app }) => {
+  const setsOnly = EVERY_ZONE.filter((id) => id !== 'arm-left').map((id) => [
+    id,
+    { allowedKinds: ['infusion'] },
+  ]);
+  await app.open(logOf([], { zones: Object.fromEntries(setsOnly) }));
+  for (const [device, view] of [
+    ['pump', 'front'],
+    ['sensor', 'back'],
+  ]) {
+    await app.id(`device-${device}`).click();
 
-  await app.button('Yes, the clock is right').click();
-  await expect(app.id('history-row')).toHaveText([/Right upper chest.*2028/]);
-  await app.id('history-row').click();
-  await app.id('detail-delete').click();
-  await app.finish(app.id('delete-confirm'));
-  await app.tab('Body');
-  await expect(app.zone('chest-left')).toHaveAccessibleName(/resting/);
-  await expect(app.id('future-notice')).toHaveCount(0);
+    await expect(app.id(`view-${view}`)).toBeChecked();
+  }
 });
 
-test("two browser tabs do not undo each other's entries", async ({ app, context }) => {
-  await app.open(logOf());
-  const other = drive(await context.newPage());
-  await other.open();
-  await expect(other.zone('chest-left')).toBeVisible();
+test('before its first placement, a device invites a tap on where it is now', async ({ app }) => {
+  await app.open(wearing());
+  await app.id('device-pump').click();
+  await expect(app.id('on-now')).toHaveText('On now: Abdomen upper-leftMark removed');
+  await app.id('device-sensor').click();
+  await expect(app.id('on-now')).toContainText('Tap where it is now');
+});
+
+test('opening a sheet writes nothing, and Undo outlasts it', async ({ app, page }) => {
+  const everything = () => page.evaluate(() => ({ ...localStorage }));
+  await app.open(wearing());
   await app.log('chest-left');
-  await expect(other.zone('chest-left')).toHaveAccessibleName(/active/);
-  await other.log('chest-right');
-  expect(await app.stored()).toHaveLength(2);
+  const before = await everything();
+  await app.zone('chest-right').tap();
+  await app.finish(app.button('Cancel'));
+  expect(await everything()).toEqual(before);
+  await app.id('toast-undo').click();
+  await expect.poll(app.stored).toEqual(wearing().placements);
 });

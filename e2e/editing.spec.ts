@@ -1,5 +1,4 @@
-import { simulateLog } from '@/bench/simulate';
-import { toIso } from '@/lib/rules/time';
+import { toIso } from '@/lib/rules/time/instants';
 import { writeBackup } from '@/lib/storage/backup';
 import { version } from '@/package.json';
 import { caseLog, daysAgo, logOf, NOW, pump, sensor } from '@/test/support/logs';
@@ -77,11 +76,19 @@ test('a removal can be set and cleared', async ({ app, page }) => {
 });
 
 test('deleting an open placement offers to reopen the one before', async ({ app }) => {
-  await app.open(threeSets(), '/placement/p2');
+  await app.open(
+    logOf([
+      [pump, 'chest-right', 3],
+      [pump, 'arm-left', 0.1],
+    ]),
+    '/placement/p1',
+  );
   await app.id('detail-delete').click();
-  await app.sheet.getByRole('switch', { name: 'Reopen the pump set on Right upper chest' }).click();
+  await expect(
+    app.sheet.getByRole('switch', { name: 'Reopen the pump set on Right upper chest' }),
+  ).toBeChecked();
   await app.finish(app.id('delete-confirm'));
-  expect((await app.stored()).at(-1)).toMatchObject({ id: 'p1', removedAt: null });
+  expect((await app.stored()).at(-1)).toMatchObject({ id: 'p0', removedAt: null });
 });
 
 test('leaving with unsaved changes asks first', async ({ app, page }) => {
@@ -154,7 +161,7 @@ test("a zone's kinds and rest, and the default view, take effect on Body", async
 
 const FORMS = {
   setup: [undefined, undefined, 'Name', 'setup-done'],
-  'Quick Log': ['/', 'Log here', 'Note (optional)', 'log-save'],
+  'Quick Log': ['/', 'Log here', 'Note on the new site (optional)', 'log-save'],
   removal: ['/', 'Mark removed', 'Note (optional)', 'removal-save'],
   'Placement Detail': ['/placement/p0', undefined, 'Note (optional)', 'detail-save'],
   device: ['/settings', 'Add a device', 'Name', 'save-device'],
@@ -191,53 +198,115 @@ test('Settings gives the version, and says what the app is and where the log liv
   await expect(page.getByText('only on this phone and is in no cloud backup')).toBeVisible();
 });
 
-test('export, erase and restore give back identical data', async ({ app }) => {
-  await app.open(caseLog('two-devices'));
-  await app.log('chest-left');
+test('History finds a device by name and shows the line that matches', async ({ app }) => {
+  await app.open(
+    logOf([
+      [pump, 'chest-left', 9, 6, 'first\nsecond'],
+      [sensor, 'arm-left', 3],
+    ]),
+    '/history',
+  );
+  await app.id('history-search').fill('sensor');
+  await expect(app.id('history-row')).toHaveText([/Back of left arm/]);
+  await app.id('history-search').fill('second');
+  await expect(app.id('history-row')).toHaveText([/3\.0 dsecond/]);
+});
+
+test('History goes to the top when its filter changes, and drops it on restore', async ({ app, page }) => {
+  await app.open(caseLog('two-devices'), '/history');
+  await app.id('history-row').nth(9).scrollIntoViewIfNeeded();
+  await expect(app.id('history-row').first()).not.toBeInViewport();
+  await app.id('history-filter').click();
+  await app.choose('Pump set');
+  await app.finish(app.button('Show placements'));
+  await expect(app.id('history-row').first()).toBeInViewport({ ratio: 1 });
+
   await app.tab('Settings');
-  const everything = () =>
-    Promise.all(['deviceTypes', 'zones', 'zoneSettings', 'placements', 'prefs'].map(app.stored));
-  const before = await everything();
-  const { name, bytes } = await app.download('backup-export');
-  expect(name).toBe('site-rotation-backup-2027-01-06.json');
-
-  await app.button('Erase all data').click();
-  await app.field('Type ERASE to confirm').fill('ERASE');
-  await app.finish(app.id('erase-confirm'));
-  await app.pickBackup(bytes, 'renamed.txt');
-  await expect(app.id('recommendation')).toBeVisible();
-  expect(await everything()).toEqual(before);
-});
-
-test('a restore says what it replaces; cancelled, refused or too big for a browser, it changes nothing', async ({
-  app,
-}) => {
-  await app.open(threeSets(), '/settings');
-  await app.pickBackup(writeBackup(caseLog('two-devices'), NOW));
-  await expect(app.sheet).toContainText(/holds 96 placements up to 4 Jan 2027.*here now: 3 placements/);
-  await app.finish(app.button('Cancel'));
-
-  await app.pickBackup('{"format":"site-rotation-backup","version":2}');
-  await expect(app.id('backup-error')).toContainText('made by a newer version of the app');
-
-  await app.pickBackup(writeBackup(simulateLog({ count: 20_000, seed: 1, now: NOW }), NOW));
+  await app.pickBackup(writeBackup(logOf([[sensor, 'arm-left', 3]]), NOW));
   await app.finish(app.id('backup-confirm'));
-  await expect(app.id('backup-error')).toContainText('a browser stores about 5 MB');
-  expect(await app.stored()).toEqual(threeSets().placements);
+  await app.tab('History');
+  await expect(page.getByText('1 placement', { exact: true })).toBeVisible();
 });
 
-test('damaged data is never taken for a first run, and can be exported raw and restored over', async ({
+test('Placement Detail scrolls to its error', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open(threeSets(), '/placement/p0');
+  await app.field('Removed at').fill('2026-12-01T08:00');
+  await app.id('spot-lower-outer').click();
+  await app.id('close-up').evaluate((closeUp) => closeUp.scrollIntoView());
+  await app.id('detail-save').click();
+  await expect(page.getByText("Removal can't be earlier than placement").first()).toBeInViewport();
+});
+
+test("Placement Detail keeps listing an entry's archived device, and does not put it back on", async ({
   app,
   page,
 }) => {
-  await app.open(threeSets());
-  await page.evaluate(() => localStorage.setItem('placements.v1', '[{"id'));
-  await page.reload();
-  await app.button('Retry').click();
-  await expect(app.id('load-error')).toContainText('"placements.v1" is not readable');
-  expect(JSON.parse((await app.download('raw-export')).bytes)['placements.v1']).toBe('[{"id');
+  const log = logOf([[sensor, 'arm-left', 8, 2]], { devices: [pump, { ...sensor, archived: true }] });
+  await app.open(log, '/placement/p0');
+  await app.choose('Pump set');
+  await app.choose('Sensor');
+  await page.getByRole('switch', { name: 'Still on' }).click();
+  await app.id('detail-save').click();
+  await expect(page.getByText(/is archived/).first()).toBeVisible();
+  expect(await app.stored()).toEqual(log.placements);
+});
 
-  await app.pickBackup(writeBackup(threeSets(), NOW));
-  await app.finish(app.id('backup-confirm'));
-  await expect(app.id('device-pump')).toHaveAccessibleName('Pump set, Due today');
+test('renaming a device is kept when it is archived or brought back', async ({ app, page }) => {
+  await app.open(logOf([[sensor, 'arm-left', 20, 10]]), '/settings');
+  for (const [before, name, action, archived] of [
+    ['Sensor', 'Old', 'Archive', true],
+    ['Old', 'New', 'Bring back', false],
+  ]) {
+    await page.getByRole('button', { name: new RegExp(`^${before}`) }).click();
+    await app.field('Name').fill(name);
+    await app.finish(app.button(action));
+    expect((await app.stored('deviceTypes'))[1]).toMatchObject({ name, archived });
+  }
+});
+
+test('a picked removal time outlasts a tap outside the sheet', async ({ app, page }) => {
+  await app.open(threeSets());
+  await app.id('device-pump').click();
+  await app.id('mark-removed').click();
+  await app.field('Removed at').fill('2027-01-06T09:30');
+  await page.touchscreen.tap(195, 30);
+  await app.finish(app.id('removal-save'));
+  expect((await app.stored())[2].removedAt).toBe('2027-01-06T14:30:00.000Z');
+});
+
+test("the browser's Back asks before it drops an edit", async ({ app, page }) => {
+  await app.open(threeSets(), '/history');
+  await app.id('history-row').first().click();
+  await app.id('detail-note').fill('not saved yet');
+  await page.goBack();
+  await app.finish(app.button('Keep editing'));
+  await expect(app.id('detail-note')).toHaveValue('not saved yet');
+});
+
+test('a double tap on Add another, Done, a History row or Save is one action', async ({ app, page }) => {
+  await app.open();
+  await app.doubleTap(app.button('Add another'));
+  await expect(app.id('setup-device')).toHaveCount(2);
+  await app.doubleTap(app.button('Done'));
+  await expect(page).toHaveURL('/');
+  await app.log('chest-left');
+  await app.tab('History');
+  await app.doubleTap(app.id('history-row'));
+  await expect(app.sheet).toHaveCount(0);
+  await app.doubleTap(app.id('detail-save'));
+  await expect(page).toHaveURL('/history');
+});
+
+test('two devices cannot be given one name, and digits of any script are read', async ({ app, page }) => {
+  await app.open(logOf(), '/settings');
+  await app.button('Add a device').click();
+  await app.field('Name').fill(' sensor');
+  await app.field('Wear (days)').fill('۳');
+  await app.field('Rest (days)').fill('٢１');
+  await app.id('save-device').click();
+  await expect(page.getByText(/already/)).toBeVisible();
+  await app.field('Name').fill('Pod');
+  await app.finish(app.id('save-device'));
+  expect((await app.stored('deviceTypes'))[2]).toMatchObject({ name: 'Pod', wearDays: 3, restDays: 21 });
 });

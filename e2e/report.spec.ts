@@ -1,15 +1,17 @@
-import sharp from 'sharp';
-
 import { simulateLog } from '@/bench/simulate';
-import { ZONE_BY_ID, ZONES } from '@/lib/rules/zones';
-import { heatPaint } from '@/lib/theme';
+import { ZONE_BY_ID, ZONES } from '@/lib/rules/log/zones';
+import { LIGHT } from '@/lib/theme';
 import { caseJson, caseLog, logOf, NOW, pump, sensor } from '@/test/support/logs';
+import { findingsIn, TABLES, timelineOf } from '@/test/support/reports';
+import { WORKED_OUT } from '@/test/support/workedOut';
 
 import { expect, printToPdf, test } from './app';
 
-const LIST_HEADINGS = 'Placed Removed Worn Device Zone Rest before';
-const ROW =
-  /(\d+ \w{3} \d{4}, \d+:\d\d [ap]m) (?:\d+ \w{3} \d{4}, \d+:\d\d [ap]m|still on) [\d.]+ (?:d|h|min) (?:Pump set|Sensor) ([A-Za-z -]+?) (?:\d+ d|first use)/g;
+const LIST_HEADINGS = 'Placed Removed Worn Device Zone';
+const ROW = new RegExp(
+  String.raw`(\d+ \w{3} \d{4}, \d+:\d\d [ap]m) (?:\d+ \w{3} \d{4}, \d+:\d\d [ap]m|still on) [\d.]+ (?:d|h|min) (?:\D*?)(${ZONES.map(({ label }) => label).join('|')})`,
+  'g',
+);
 
 const inNewYork = new Intl.DateTimeFormat('en-US', {
   timeZone: 'America/New_York',
@@ -28,14 +30,16 @@ const expectedRow = ({ placedAt, zoneId }) => [
 const rowsIn = (pages) =>
   pages.slice(1).flatMap((text) => [...text.matchAll(ROW)].map(([, placed, zone]) => [placed, zone]));
 
-/** WebKit prints 1.25 CSS pixels to the point: this is A4's width and Letter's height inside the margins. */
-const TIGHTEST_PAGE = { width: 654, height: 900 };
+/** WebKit prints only 1.25 CSS pixels to the point, and iOS prints without the stylesheet's zoom. */
+const IN_WEBKIT = { A4: { width: 654, height: 962 }, Letter: { width: 675, height: 900 } };
 
-async function expectOverviewToFit({ page, pages }) {
+async function expectOverviewToFit({ page, pages }, paper = 'Letter') {
   expect(pages[0]).toContain('The log is self-reported');
-  await page.setViewportSize(TIGHTEST_PAGE);
-  expect((await page.locator('.overview').boundingBox()).height).toBeLessThan(TIGHTEST_PAGE.height - 15);
-  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(TIGHTEST_PAGE.width);
+  await page.emulateMedia({ media: 'print' });
+  await page.addStyleTag({ content: 'body { zoom: 1 !important }' });
+  await page.setViewportSize(IN_WEBKIT[paper]);
+  expect((await page.locator('.overview').boundingBox()).height).toBeLessThan(IN_WEBKIT[paper].height - 10);
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(IN_WEBKIT[paper].width);
 }
 
 for (const [name, { last90Days }] of Object.entries(caseJson('expected').cases)) {
@@ -54,8 +58,8 @@ for (const [name, { last90Days }] of Object.entries(caseJson('expected').cases))
     expect(pages[0].includes(`best possible score is ${last90Days.bestPossibleScore}`)).toBe(
       last90Days.bestPossibleScore < 95,
     );
-    for (const { id, label } of ZONES)
-      expect(pages[0]).toMatch(new RegExp(`${label}( \\(off\\))? ${last90Days.zones[id]?.count ?? 0} `));
+    for (const [id, { count }] of Object.entries(last90Days.zones))
+      expect(pages[0]).toMatch(new RegExp(`${ZONE_BY_ID[id].label}( \\(\\w+\\))?( [A-Z])? ${count} `));
     expect(rowsIn(pages)).toEqual(caseLog(name).placements.slice(-last90Days.placements).map(expectedRow));
     expect(pages.length).toBeLessThanOrEqual(3);
     expect(pages.at(-1)).toContain(`Page ${pages.length} of ${pages.length}`);
@@ -69,8 +73,8 @@ test("one right front thigh placement shades that shape alone, at the page's lef
 }) => {
   await app.open(logOf([[pump, 'thigh-front-right', 1]]), '/export');
   const { page, pages } = await printToPdf(context, await app.printedHtml());
-  const shaded = page.locator(`[data-zone]:not([fill="${heatPaint[0].fill}"])`);
-  await expect(shaded).toHaveAttribute('data-zone', 'thigh-front-right');
+  const shaded = page.locator(`[data-name^=shape-]:not([fill="${LIGHT.heat[0].fill}"])`);
+  await expect(shaded).toHaveAttribute('data-name', 'shape-thigh-front-right');
   const [shape, figure] = await Promise.all([
     shaded.boundingBox(),
     page.locator('figure').first().boundingBox(),
@@ -85,7 +89,7 @@ test('a range with no placement gives one honest page', async ({ app, page, cont
   await expect(page.getByText('Not enough data in this range')).toBeVisible();
   await app.id('export-open').click();
   const { pages } = await printToPdf(context, await app.printedHtml());
-  expect(pages).toEqual([expect.stringMatching(/— of 100.*No placement was logged in this range/)]);
+  expect(pages).toEqual([expect.stringMatching(/No placement was logged in this range/)]);
 });
 
 test('250 placements with 500-character notes lose no row, and split none', async ({ app, context }) => {
@@ -128,71 +132,76 @@ for (const paper of ['A4', 'Letter']) {
         ZONES[index < 11 ? index + 5 : 8 + (index % 3)].id,
         88 - index * 2,
         87 - index * 2,
-        HARD_NOTES[index % 3],
+        { note: HARD_NOTES[index % 3], problems: index % 4 ? [] : ['blocked', 'highGlucose', 'bled'] },
       ]);
-      const only = ZONES.filter((_, index) => index < 5 || index % 2).map(({ id }) => id);
-      await app.open(logOf(placements, { devices, only }), '/export');
+      const only = ZONES.filter((_, index) => index < 15).map(({ id }) => id);
+      const marks = ZONES.slice(2, 8).map(({ id, spots }) => ['lump', `${id}/${spots[0].id}`, 40]);
+      await app.open(logOf(placements, { devices, only, marks }), '/export');
+      await app.id('export-options').click();
+      await app.id('export-reference').fill('1 January 2016');
+      await app.id('export-question').fill('Is this lump new? '.repeat(11));
       await app.id('export-name').fill(`<u>${'Long Name '.repeat(5)}</u>`);
       await app.choose(paper);
+      await app.finish(app.id('export-options-done'));
       const html = await app.printedHtml();
       const pdf = await printToPdf(context, html);
 
       expect(html).toContain(`size: ${paper}`);
-      await expectOverviewToFit(pdf);
+      await expectOverviewToFit(pdf, paper);
       expect(pdf.pages[0]).toMatch(
-        /<u>Long Name.*overused.*Not used.*Turned off.*Gaps in the log.*Zones with notes/,
+        /<u>Long Name.*1 January 2016.*Is this lump new.*Worth a look.*lump at the.*came off early.*Gaps in the log.*Zones with notes/i,
       );
+      for (const { label } of ZONES.slice(0, 16)) expect(pdf.pages[0]).toContain(label);
+      for (const { name } of devices) expect(pdf.pages[0]).toContain(name);
       expect(pdf.pages[1]).toContain('<b>bold</b> &');
       await expect(pdf.page.locator('script, u, td b:text("bold")')).toHaveCount(0);
-      expect(await pdf.page.locator('.list .note').nth(1).innerText()).toBe(HARD_NOTES[1]);
+      expect(await pdf.page.locator('.placements .note').nth(1).innerText()).toBe(HARD_NOTES[1]);
     });
   }
 }
 
-test('Export opens with the range of Patterns, and remembers its options', async ({ app, page }) => {
-  await app.open(caseLog('two-devices'), '/patterns');
-  await app.id('range-30').click();
-  await app.id('export-open').click();
-  await expect(app.id('export-preview')).toContainText(/8 Dec 2026 – 6 Jan 2027.*61of 100/);
-  await app.id('export-name').pressSequentially('A. B.');
-  await page.getByRole('switch', { name: 'Include notes' }).click();
-  await app.choose('A4');
+for (const [name, { findings, score, rows, timelines }] of Object.entries(WORKED_OUT)) {
+  test(`the PDF for ${name} prints the findings, rows and timelines that were worked out`, async ({
+    app,
+    context,
+  }) => {
+    await app.open(caseLog(name), '/export');
+    const html = await app.printedHtml();
+    const { pages } = await printToPdf(context, html);
+    // A line may break anywhere, so the pages are compared without their spaces.
+    const bare = (text) => text.replace(/[\s|•]/g, '');
+    expect(findingsIn(html)).toEqual(findings);
+    for (const text of [...findings, score, ...rows.devices, ...rows.zones.slice(1)])
+      expect(bare(pages[0])).toContain(bare(text));
+    for (const row of [...rows.marks, ...rows.placements])
+      expect(bare(pages.slice(1).join(''))).toContain(bare(row));
+    for (const [table, expected] of Object.entries(rows))
+      expect(TABLES[table](html)).toEqual(expect.arrayContaining(expected));
+    for (const [zone, layer, starts] of timelines) expect(timelineOf(html, zone, layer)).toEqual(starts);
+  });
+}
 
-  await page.reload();
-  await expect(app.id('export-preview')).toContainText('A. B.');
-  const html = await app.printedHtml();
-  expect([html.includes('A. B.'), html.includes('size: A4'), html.includes('itchy')]).toEqual([
-    true,
-    true,
-    false,
-  ]);
+test('with all 26 zones in use, the least used move to page two and none is lost', async ({
+  app,
+  context,
+}) => {
+  const devices = [pump, sensor, { ...pump, id: 'c', name: 'C' }, { ...sensor, id: 'd', name: 'D' }];
+  const placements = ZONES.map(({ id }, index) => [devices[index % 4], id, 80 - index * 3, 79 - index * 3]);
+  const marks = ZONES.slice(0, 12).map(({ id }) => ['lump', id, 1]);
+  await app.open(logOf(placements, { devices, marks, only: ZONES.map(({ id }) => id) }), '/export');
+  const pdf = await printToPdf(context, await app.printedHtml());
+  await expectOverviewToFit(pdf);
+  for (const { label } of ZONES)
+    expect(pdf.pages.slice(0, 2).join()).toMatch(new RegExp(`${label}( \\(\\w+\\))?( [A-Z])? 1 `));
 });
 
-test('a custom range that ends before it starts is refused', async ({ app, page }) => {
-  await app.open(caseLog('two-devices'), '/patterns');
-  await app.id('range-custom').click();
-  await app.field('End date').fill('2026-10-08');
-  await expect(page.getByText("The start can't be after the end")).toBeVisible();
-  await app.field('Start date').fill('2026-07-11');
-  await expect(app.id('score')).toHaveText('58');
-});
-
-test('the image is a sharp, opaque PNG that shows the heatmap', async ({ app }) => {
-  await app.open(caseLog('two-devices'), '/export');
-  const { name, bytes } = await app.download('export-image');
-  expect(name).toBe('site-rotation-2026-10-09-to-2027-01-06.png');
-  expect((await sharp(bytes).stats()).isOpaque).toBe(true);
-  const { data, info } = await sharp(bytes).removeAlpha().raw().toBuffer({ resolveWithObject: true });
-  expect(info.width).toBeGreaterThan(1200);
-
-  const [card, shape] = await Promise.all([
-    app.id('export-preview').boundingBox(),
-    app.id('export-preview').getByTestId('shape-abdomen-lower-left').boundingBox(),
-  ]);
-  const scale = info.width / card.width;
-  const [x, y] = [shape.x + shape.width * 0.5 - card.x, shape.y + shape.height * 0.15 - card.y].map((value) =>
-    Math.round(value * scale),
-  );
-  const pixel = (y * info.width + x) * 3;
-  expect(`#${data.subarray(pixel, pixel + 3).toString('hex')}`).toBe(heatPaint[5].fill.toLowerCase());
+test('a note of 120 short lines stays with its row, and leaves no page nearly empty', async ({
+  app,
+  context,
+}) => {
+  const note = Array.from({ length: 120 }, (_, line) => line).join('\n');
+  await app.open(logOf([9, 6, 3].map((days) => [pump, 'arm-left', days, null, note])), '/export');
+  const { pages } = await printToPdf(context, await app.printedHtml());
+  expect(pages).toHaveLength(2);
+  expect(pages[1].match(/\b119\b/g)).toHaveLength(3);
 });

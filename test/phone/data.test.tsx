@@ -1,7 +1,7 @@
 import storage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import * as summaries from '@/lib/state/useSummary';
+import * as summaries from '@/lib/rules/stats/summary';
 import { session } from '@/lib/state/store';
 import { caseLog } from '@/test/support/logs';
 
@@ -23,7 +23,11 @@ test('export, erase and restore give back identical data, and leave no file behi
   phone.picked = Buffer.concat([Buffer.from('\ufeff'), content]);
   await tap('backup-restore');
   expect(screen).toHavePathname('/');
-  expect(session.store.getState().logbook).toEqual(caseLog('two-devices'));
+  const { prefs, ...lists } = caseLog('two-devices');
+  expect(session.store.getState().logbook).toEqual({
+    ...lists,
+    prefs: { ...prefs, lastExportAt: expect.any(String) },
+  });
   expect(phone.files.size).toBe(0);
 });
 
@@ -46,7 +50,7 @@ test('unreadable data is shown as such, and can be shared raw', async () => {
 
 test.each(['/patterns', '/export'])('a crash while drawing %s shows a way back', async (url) => {
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const crash = jest.spyOn(summaries, 'useSummary').mockImplementation(() => {
+  const crash = jest.spyOn(summaries, 'summarize').mockImplementation(() => {
     throw new Error('It broke');
   });
   await openApp(caseLog('four-even'), { url });

@@ -7,11 +7,26 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { session } from '@/lib/state/store';
 import { NOW } from '@/test/support/logs';
 
-import { datePicker, phone } from './fakes';
+import { closeSystemSheets, datePicker, phone } from './fakes';
 
 export const isAndroid = Platform.OS === 'android';
 
-export const wait = (milliseconds = 500) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+const laidOut = new WeakSet();
+
+/** Nothing lays views out under Jest, so each that waits for its layout is given one, once. */
+function layOut() {
+  for (const view of screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.onLayout)) {
+    if (laidOut.has(view)) continue;
+    laidOut.add(view);
+    view.props.onLayout({ persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 500 } } });
+  }
+}
+
+export async function wait(milliseconds = 500) {
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  act(layOut);
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
 
 /** Opens the app on a phone whose storage holds `logbook`, or nothing. */
 export async function openApp(logbook, { url = '/', settings, beforeLaunch } = {}) {
@@ -20,9 +35,12 @@ export async function openApp(logbook, { url = '/', settings, beforeLaunch } = {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: settings?.fontScale ?? 1 } });
   Object.assign(
     phone,
-    { shared: [], picked: null, timeZone: 'America/New_York', uses24hourClock: false, regionCode: 'US' },
+    { picked: null, timeZone: 'America/New_York', uses24hourClock: false, regionCode: 'US' },
     settings,
   );
+  closeSystemSheets();
+  await jest.advanceTimersByTimeAsync(0);
+  phone.shared = [];
   phone.files.clear();
   phone.folders.clear();
   storage.failWrites({ count: 0 });
@@ -80,7 +98,13 @@ export async function returnAfter(milliseconds) {
   await wait(0);
 }
 
-export const storedPlacements = () => JSON.parse(storage.values.get('placements.v1'));
+export async function perform(testId, actionName) {
+  fireEvent(screen.getByTestId(testId), 'accessibilityAction', { nativeEvent: { actionName } });
+  await wait();
+}
+
+export const stored = (name) => JSON.parse(storage.values.get(`${name}.v1`));
+export const storedPlacements = () => stored('placements');
 
 export const zoneName = (zoneId) => {
   const { props } = screen.getByTestId(`zone-${zoneId}`);

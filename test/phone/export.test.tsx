@@ -1,14 +1,26 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { EXPORT_TIME_LIMIT } from '@/lib/platform/timeLimit';
 import { caseLog } from '@/test/support/logs';
 
 import { isAndroid, openApp, tap, wait } from './driver';
-import { CACHE, fileSystem, phone, PNG, print, putFile, sharing, viewShot } from './fakes';
+import {
+  CACHE,
+  closeSystemSheets,
+  fileSystem,
+  followLink,
+  phone,
+  PNG,
+  print,
+  putFile,
+  sharing,
+  viewShot,
+} from './fakes';
 
 const NAME = 'site-rotation-2026-10-09-to-2027-01-06';
 const openExport = (options) => openApp(caseLog('two-devices'), { url: '/export', ...options });
 const never = () => new Promise(() => {});
+const EXTENSIONS = { pdf: 'pdf', image: 'png', csv: 'csv' };
 const fail = () => {
   throw new Error('It broke');
 };
@@ -62,8 +74,81 @@ test('Print sends the same PDF to the print dialog, and cancelling there is no f
   await openExport();
   print.printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
   await tap('export-print');
-  expect(print.printAsync).toHaveBeenCalledWith({ uri: `${CACHE}/exports/${NAME}.pdf` });
+  const [{ uri }] = print.printAsync.mock.lastCall;
   expect(screen.queryByTestId('export-error')).toBeNull();
+
+  // Android's dialog reads the file later, perhaps after another export.
+  await tap('export-pdf');
+  expect(phone.files.get(uri)).toEqual(phone.shared[0].content);
+});
+
+test('the spreadsheet reaches the share sheet', async () => {
+  await openExport();
+  await tap('export-csv');
+  const [{ content, ...file }] = phone.shared;
+  expect(file).toEqual({ name: `${NAME}.csv`, mimeType: 'text/csv' });
+  expect(content.toString().trim().split('\r\n')).toHaveLength(1 + 44);
+});
+
+test('the preview is the document that is printed, with no script and no way out', async () => {
+  await openExport();
+  await tap('export-pdf');
+  const bodyOf = (html) => html.slice(html.indexOf('<body'));
+  const printed = print.printToFileAsync.mock.lastCall[0].html;
+  const pageOne = screen.getByTestId('report-page-one', { includeHiddenElements: true }).props.source.html;
+  expect(printed).toContain(pageOne.match(/<section class="overview[^]*<\/section>/)[0]);
+
+  await tap('preview-pdf');
+  const view = screen.getByTestId('report-document');
+  expect(bodyOf(view.props.source.html)).toBe(bodyOf(printed));
+  expect(view.props.javaScriptEnabled).toBe(false);
+  expect(['about:blank', 'https://example.org'].map((url) => followLink(view, url))).toEqual([
+    'here',
+    'nowhere',
+  ]);
+});
+
+test.each(['onError', isAndroid ? 'onRenderProcessGone' : 'onContentProcessDidTerminate'])(
+  'after %s in the preview, Retry shows it again',
+  async (event) => {
+    await openExport();
+    for (const handle of ['report-page-one', 'report-document']) {
+      const find = () => screen.queryByTestId(handle, { includeHiddenElements: true });
+      act(() => find().props[event]({ nativeEvent: {} }));
+      expect(find()).toBeNull();
+      await tap('preview-retry');
+      expect(find().props.source.html).toContain('Worth a look');
+      if (handle === 'report-page-one') await tap('preview-pdf');
+    }
+  },
+);
+
+test('a share that is still open keeps its file, and on Android a second one says so until it closes', async () => {
+  await openExport();
+  phone.keepsOpen = true;
+  await tap('export-pdf');
+  await wait(2000);
+  phone.keepsOpen = false;
+  await tap('export-csv');
+  expect(screen.queryByText(/The last share is still open/) !== null).toBe(isAndroid);
+  closeSystemSheets();
+  await wait();
+  if (isAndroid) await tap('export-retry');
+  expect(phone.shared.map(({ name, content }) => [name, content.length > 0]).sort()).toEqual([
+    [`${NAME}.csv`, true],
+    [`${NAME}.pdf`, true],
+  ]);
+});
+
+test('Retry obeys the checks that the button does', async () => {
+  await openExport();
+  sharing.shareAsync.mockRejectedValueOnce(new Error('It broke'));
+  await tap('export-csv');
+  await tap('export-options');
+  fireEvent.changeText(screen.getByTestId('export-question'), 'x'.repeat(201));
+  await tap('export-options-done');
+  expect(screen.getByTestId('export-obstacle')).toHaveTextContent(/200/);
+  expect(screen.getByTestId('export-retry')).toBeDisabled();
 });
 
 test.each([
@@ -89,6 +174,18 @@ test.each([
     "couldn't be made",
   ],
   [
+    'the spreadsheet is not written',
+    'csv',
+    () => jest.spyOn(fileSystem.File.prototype, 'write').mockImplementationOnce(fail),
+    "couldn't be made: It broke",
+  ],
+  [
+    'the spreadsheet is not taken',
+    'csv',
+    () => sharing.shareAsync.mockRejectedValueOnce(new Error('It broke')),
+    "couldn't take the file: It broke",
+  ],
+  [
     'sharing is unavailable',
     'pdf',
     () => sharing.isAvailableAsync.mockResolvedValueOnce(false),
@@ -109,7 +206,7 @@ test.each([
   expect(phone.shared).toEqual([]);
 
   await tap('export-retry');
-  expect(phone.shared.map(({ name }) => name)).toEqual([`${NAME}.${kind === 'pdf' ? 'pdf' : 'png'}`]);
+  expect(phone.shared.map(({ name }) => name)).toEqual([`${NAME}.${EXTENSIONS[kind]}`]);
   expect(screen.queryByTestId('export-error')).toBeNull();
 });
 

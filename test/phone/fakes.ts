@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 /** Stand-ins for the native modules, with the quirks listed in docs/platforms.md. */
@@ -12,7 +13,23 @@ export const phone = {
   uses24hourClock: false,
   regionCode: 'US',
   picked: null,
+  /** While true, the system's share sheet or print dialog has not been closed. */
+  keepsOpen: false,
+  pending: new Map(),
 };
+
+/** Resolves when the system's sheet closes. Android refuses a second call until then. */
+async function present(name, busyCode) {
+  if (Platform.OS === 'android' && phone.pending.has(name))
+    throw Object.assign(new Error('Another request is being processed'), { code: busyCode });
+  if (phone.keepsOpen) await new Promise((close) => phone.pending.set(name, close));
+}
+
+export function closeSystemSheets() {
+  phone.keepsOpen = false;
+  phone.pending.forEach((close) => close());
+  phone.pending.clear();
+}
 
 const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
 const folderOf = (uri) => uri.slice(0, uri.lastIndexOf('/'));
@@ -47,7 +64,7 @@ class File {
     return phone.files.has(this.uri);
   }
   get size() {
-    return phone.files.get(this.uri).length;
+    return Platform.OS === 'ios' ? null : phone.files.get(this.uri).length;
   }
   async bytes() {
     return new Uint8Array(phone.files.get(this.uri));
@@ -77,7 +94,7 @@ export const crypto = {
 };
 
 export const print = {
-  printAsync: jest.fn(async () => {}),
+  printAsync: jest.fn(() => present('print', 'ERR_UNEXPECTED')),
   printToFileAsync: jest.fn(async ({ html }) => {
     const uri = `${CACHE}/Print/${crypto.randomUUID()}.pdf`;
     putFile(uri, `%PDF ${html}`);
@@ -89,6 +106,8 @@ export const sharing = {
   isAvailableAsync: jest.fn(async () => true),
   shareAsync: jest.fn(async (uri, { mimeType }) => {
     if (!uri.startsWith(`${CACHE}/`)) throw new Error('Not allowed to read the file');
+    // The receiver reads the file once it has been chosen.
+    await present('share', 'ERR_SHARING_IN_PROGRESS');
     phone.shared.push({ name: uri.split('/').pop(), mimeType, content: phone.files.get(uri) });
   }),
 };
@@ -125,6 +144,21 @@ export const haptics = {
   }),
   performAndroidHapticsAsync: jest.fn(async () => {}),
 };
+
+export const navigationBar = {
+  __esModule: true,
+  default: { setStyle: jest.fn(async () => {}), setHidden: jest.fn(async () => {}) },
+};
+
+export const systemUi = { setBackgroundColorAsync: jest.fn(async () => {}) };
+
+export const webView = { WebView: (props) => createElement('WebView', props) };
+
+/** Whether a web view opens an address. One that is off its list goes to the system's browser instead. */
+export function followLink({ props }, url) {
+  if (!props.originWhitelist.includes('*')) return 'browser';
+  return props.onShouldStartLoadWithRequest({ url }) ? 'here' : 'nowhere';
+}
 
 export const datePicker = {
   __esModule: true,

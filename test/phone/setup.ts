@@ -12,6 +12,12 @@ jest.mock('expo-document-picker', () => jest.requireActual('./fakes').documentPi
 jest.mock('expo-file-system', () => jest.requireActual('./fakes').fileSystem);
 jest.mock('expo-haptics', () => jest.requireActual('./fakes').haptics);
 jest.mock('expo-localization', () => jest.requireActual('./fakes').localization);
+jest.mock(
+  '../../node_modules/expo-navigation-bar/src/ExpoNavigationBar',
+  () => jest.requireActual('./fakes').navigationBar,
+);
+jest.mock('expo-system-ui', () => jest.requireActual('./fakes').systemUi);
+jest.mock('react-native-webview', () => jest.requireActual('./fakes').webView);
 jest.mock('expo-print', () => jest.requireActual('./fakes').print);
 jest.mock('expo-sharing', () => jest.requireActual('./fakes').sharing);
 jest.mock('react-native-view-shot', () => jest.requireActual('./fakes').viewShot);

@@ -1,0 +1,132 @@
+import { readFileSync } from 'node:fs';
+
+import { simulateLog } from '@/bench/simulate';
+import { writeBackup } from '@/lib/storage/backup';
+import { caseLog, logOf, NOW, pump } from '@/test/support/logs';
+
+import { drive, expect, test } from './app';
+
+const threeSets = () =>
+  logOf([
+    [pump, 'chest-left', 9, 6],
+    [pump, 'chest-right', 6],
+    [pump, 'arm-left', 3],
+  ]);
+
+test('export, erase and restore give back identical data', async ({ app }) => {
+  await app.open(caseLog('failing-sites'));
+  await app.log('chest-left');
+  await app.tab('Settings');
+  const everything = () =>
+    Promise.all(['deviceTypes', 'zones', 'zoneSettings', 'placements', 'skinMarks'].map(app.stored));
+  const before = await everything();
+  const { name, bytes } = await app.download('backup-export');
+  expect(name).toBe('site-rotation-backup-2027-01-06.json');
+  await expect(app.id('last-export')).toHaveText('Last exported Wed 6 Jan.');
+
+  await app.button('Erase all data').click();
+  await app.field('Type ERASE to confirm').fill('ERASE');
+  await app.finish(app.id('erase-confirm'));
+  await app.pickBackup(bytes, 'renamed.txt');
+  await expect(app.id('recommendation')).toBeVisible();
+  expect(await everything()).toEqual(before);
+});
+
+test('a restore says what it replaces; cancelled, refused or too big for a browser, it changes nothing', async ({
+  app,
+}) => {
+  await app.open(threeSets(), '/settings');
+  await app.pickBackup(writeBackup(caseLog('two-devices'), NOW));
+  await expect(app.sheet).toContainText(/holds 96 placements up to 4 Jan 2027.*here now: 3 placements/);
+  await app.finish(app.button('Cancel'));
+
+  await app.pickBackup('{"format":"site-rotation-backup","version":3}');
+  await expect(app.id('backup-error')).toContainText('made by a newer version of the app');
+
+  await app.pickBackup(writeBackup(simulateLog({ count: 20_000, seed: 1, now: NOW }), NOW));
+  await app.finish(app.id('backup-confirm'));
+  await expect(app.id('backup-error')).toContainText('a browser stores about 5 MB');
+  expect(await app.stored()).toEqual(threeSets().placements);
+});
+
+test('damaged data is never taken for a first run, and can be exported raw and restored over', async ({
+  app,
+  page,
+}) => {
+  await app.open(threeSets());
+  await page.evaluate(() => localStorage.setItem('placements.v1', '[{"id'));
+  await page.reload();
+  await app.button('Retry').click();
+  await expect(app.id('load-error')).toContainText('"placements.v1" is not readable');
+  expect(JSON.parse((await app.download('raw-export')).bytes)['placements.v1']).toBe('[{"id');
+
+  await app.pickBackup(writeBackup(threeSets(), NOW));
+  await app.finish(app.id('backup-confirm'));
+  await expect(app.id('device-pump')).toHaveAccessibleName(/^Pump set, Was due/);
+});
+
+test('what release 1.0.0 stored opens whole, and takes the next entry', async ({ app, page }) => {
+  const keys = JSON.parse(readFileSync('test/stored/1.0.0-keys.json', 'utf8'));
+  const idsIn = (stored) =>
+    ['placements.v1', 'placements.v1.1'].flatMap((page) => JSON.parse(stored[page])).map(({ id }) => id);
+  await app.open();
+  await app.button('Done').waitFor();
+  await page.evaluate((stored) => Object.assign(localStorage, stored), keys);
+  await page.reload();
+  await app.id('recommendation-log').click();
+  await app.finish(app.id('log-save'));
+  expect(idsIn(await page.evaluate(() => ({ ...localStorage })))).toEqual([
+    ...idsIn(keys),
+    expect.any(String),
+  ]);
+  expect(await app.stored('format')).toMatchObject({ version: 2 });
+});
+
+test('one damaged key does not lock the placements away', async ({ app, page }) => {
+  await app.open(threeSets());
+  await page.evaluate(() => localStorage.setItem('prefs.v1', '{'));
+  await page.reload();
+  await expect(app.id('salvage-kept')).toContainText('3 placements');
+  await expect(app.id('salvage-lost')).toContainText(/preferences|settings/i);
+  await app.id('salvage-keep').click();
+  await expect(app.zone('chest-right')).toHaveAccessibleName(/resting/);
+  expect(await app.stored()).toEqual(threeSets().placements);
+});
+
+test('a restore counts what the file lacks, and offers to export first', async ({ app }) => {
+  await app.open(threeSets());
+  await app.log('chest-left');
+  await app.tab('Settings');
+  await app.pickBackup(writeBackup(threeSets(), NOW));
+  await expect(app.id('backup-missing')).toContainText('1 placement here is not in the file');
+  expect(JSON.parse((await app.download('backup-export-first')).bytes).placements).toHaveLength(4);
+});
+
+test('one browser tab writes at a time, and a form left in another does not bring a deleted entry back', async ({
+  app,
+  context,
+}) => {
+  await app.open(threeSets(), '/placement/p0');
+  await app.id('detail-note').fill('stale');
+  const other = drive(await context.newPage());
+  await other.open();
+  await expect(app.id('other-tab')).toBeVisible();
+  await other.tab('History');
+  await other.id('history-row').last().click();
+  await other.id('detail-delete').click();
+  await other.finish(other.id('delete-confirm'));
+
+  await app.button('Use it here').click();
+  await expect(other.id('other-tab')).toBeVisible();
+  await app.id('detail-save').click();
+  await expect(app.id('toast')).toContainText('this was deleted elsewhere');
+  await app.button('Back').click();
+  await app.finish(app.button('Discard'));
+  await app.tab('Body');
+  await app.log('thigh-front-left');
+  expect((await app.stored()).map(({ zoneId }) => zoneId)).toEqual([
+    'chest-right',
+    'arm-left',
+    'thigh-front-left',
+  ]);
+});
