@@ -17,7 +17,7 @@ interface SegmentsProps<T> {
   onChange(value: T): void;
 }
 
-/** Switches between views of one thing. The one on show is raised. */
+/** Switches between views of one thing. The one on show is filled. */
 export function Segments<T>({ label, options, value, upright, onChange }: SegmentsProps<T>): ReactElement {
   const styles = useStyles();
   return (
@@ -30,11 +30,11 @@ export function Segments<T>({ label, options, value, upright, onChange }: Segmen
           aria-label={option.spoken ?? option.label}
           onPress={() => onChange(option.value)}
           testID={option.testID}
-          pressedFill="page"
+          pressedFill={option.value === value ? 'brand' : 'page'}
           style={[styles.segment, !upright && styles.grow, option.value === value && styles.chosen]}
         >
           {option.icon && <Icon name={option.icon} tint="brand" points={14} />}
-          <Text bold kind="small" tint="brand">
+          <Text bold kind="small" tint={option.value === value ? 'onBrand' : 'brand'}>
             {option.label}
           </Text>
         </Touch>
@@ -43,7 +43,7 @@ export function Segments<T>({ label, options, value, upright, onChange }: Segmen
   );
 }
 
-const useStyles = themedStyles(({ brandTint, card, outline }) => ({
+const useStyles = themedStyles(({ brandTint, brand }) => ({
   track: { padding: 2, borderRadius: corner.field + 2, backgroundColor: brandTint },
   level: { flexDirection: 'row' },
   segment: {
@@ -52,9 +52,7 @@ const useStyles = themedStyles(({ brandTint, card, outline }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.field,
-    borderWidth: 1,
-    borderColor: 'transparent',
   },
   grow: { flex: 1 },
-  chosen: { backgroundColor: card, borderColor: outline },
+  chosen: { backgroundColor: brand },
 }));

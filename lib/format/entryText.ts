@@ -19,7 +19,7 @@ function placementText(placement: Placement, { deviceTypes }: Viewing): string {
 }
 
 /** "about Wed 6 Jan, 7:42 am", for a closed placement. */
-export function endText({ removedAt, endEstimated }: Placement, viewing: Viewing): string {
+function endText({ removedAt, endEstimated }: Placement, viewing: Viewing): string {
   return `${endEstimated ? 'about ' : ''}${moment(removedAt!, viewing)}`;
 }
 
@@ -73,7 +73,7 @@ export function explainCorrection(original: Placement, corrected: Outcome, viewi
     ? ` ${zoneOf(corrected.handover.after)} then ends at that time too.`
     : '';
   return {
-    title: `Already logged here at ${moment(original.placedAt, viewing)}`,
+    title: `Already logged here: ${moment(original.placedAt, viewing)}`,
     detail: `If that is this one, correct its time to ${moment(corrected.saved.placedAt, viewing)}.${trimmed}`,
   };
 }

@@ -24,7 +24,11 @@ const MOST_PROBLEM_KINDS = 2;
 const MOST_GAPS = 2;
 const MOST_ZONES_NAMED = 4;
 
-const line = (text: string, letter?: string): FindingText => ({ letter, runs: text.split('*') });
+/** A number stays with the word after it, or "until 1 Dec. 1" could end one line and "of 2" begin the next. */
+const line = (text: string, letter?: string): FindingText => ({
+  letter,
+  runs: text.replace(/(\d) (?=[a-z])/gi, '$1\u00a0').split('*'),
+});
 
 const andMore = (count: number): string => (count > 0 ? `; and ${count} more` : '');
 
@@ -81,7 +85,8 @@ function longText({ long, overlong }: Findings, dayOf: DayWriter): string {
       ({ wear, worn }) =>
         `*A ${KIND_NOUNS[wear.device.kind]}* from ${dayOf(wear.start)} ${wear.end === null ? 'has been' : 'was'} on for ${restText(worn)}, or a change not logged${andMore(overlong.length - 1)}.`,
     );
-  const sentence = `*${counts} stayed on over a day past the plan*: the longest ${longest.join(', ')}.`;
+  const ofSeveral = long.some(({ count }) => count > 1) ? 'the longest ' : '';
+  const sentence = `*${counts} stayed on over a day past the plan*: ${ofSeveral}${longest.join(', ')}.`;
   return [...(long.length > 0 ? [sentence] : []), ...named].join(' ');
 }
 
@@ -108,7 +113,7 @@ export function describeFindings(findings: Findings, dayOf: DayWriter): FindingT
       `*${counted(moreZones.length, 'more zone')}* worth a look${moreZones.length > MOST_ZONES_NAMED ? ', in the tables' : `: ${zoneList(moreZones)}`}.`,
     totals.placements === 0 && 'No placement was logged in this range.',
     longText(findings, dayOf),
-    totals.early > 0 && `*${totals.early} came off early*${mostAt('early')}.`,
+    totals.early > 0 && `*${counted(totals.early, 'placement')} came off early*${mostAt('early')}.`,
     totals.unrested > 0 &&
       `*${counted(totals.unrested, 'placement')} went into skin that had not finished resting*${mostAt('unrested')}.`,
     unused.length > 0 &&

@@ -52,7 +52,7 @@ figure { width: 49%; }
 figcaption { text-align: center; font-weight: 700; }
 figure svg, .trend svg, .strip svg { display: block; width: 100%; height: auto; }
 .legend { display: flex; justify-content: center; align-items: flex-start; margin-top: .4em; font-size: 9px; line-height: 1.1; white-space: nowrap; }
-.legend span { flex: none; min-width: 25px; padding: 0 1px; text-align: center; }
+.legend span { flex: none; min-width: 26px; padding: 0 2px; text-align: center; }
 .legend span:first-child { margin-left: 3px; }
 .legend svg { display: block; margin: 0 auto 1px; }
 .reading { flex: 1; min-width: 0; display: flex; flex-direction: column; padding-left: 14px; }

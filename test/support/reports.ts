@@ -17,7 +17,7 @@ export const pageOf = (log, options) => reportHtml(reportOf(log, options), 'styl
 
 export const textOf = (markup) =>
   unescape(markup.replace(/<style>[^]*<\/style>|<[^>]+>/g, ''))
-    .replace(/[ \n]+/g, ' ')
+    .replace(/[ \n\u00a0]+/g, ' ')
     .trim();
 
 /** The markup from an element of a class up to a closing tag. */
@@ -25,7 +25,7 @@ export const partOf = (page, className, end) =>
   page.match(new RegExp(`<\\w+ class="[^"]*\\b${className}"[^]*?</${end}>`))?.[0] ?? '';
 
 /** Each row as its cells, joined by bars. A row of headings is given once, and a timeline is left out. */
-export function rowsOf(markup) {
+function rowsOf(markup) {
   const rows = [
     ...markup.replace(/<t[hd] class="strip">[^]*?<\/t[hd]>/g, '').matchAll(/<tr[^]*?<\/tr>/g),
   ].map(([row]) => [...row.matchAll(/<t[hd][ >][^]*?<\/t[hd]>/g)].map(([cell]) => textOf(cell)).join('|'));

@@ -5,7 +5,7 @@ export const WORKED_OUT = {
       'A Abdomen lower-left: lump at the upper outer spot, noted 30 Dec, still avoided. 5 of 6 sets here had a problem (high glucose 4, blocked or leaking 1), against 0 of 26 elsewhere. 5 of 6 came off early.',
       'B Back of right arm: rash, noted 17 Nov, avoided until 1 Dec. 1 of 2 sensors here had a problem (fell off), against 0 of 8 elsewhere.',
       '• 3 sets and 2 sensors stayed on over a day past the plan: the longest set 4.8 d against 3 planned, sensor 11.3 d against 10 planned.',
-      '• 6 came off early, 5 of them at A.',
+      '• 6 placements came off early, 5 of them at A.',
     ],
     score:
       '42 of 42 rested by spot, 41 by zone. Planned rest: sets 10 d, then 14 d from 9 Nov; sensors 14 d. Evenness over 18 enabled zones: 97%.',
@@ -47,7 +47,7 @@ export const WORKED_OUT = {
       'A Abdomen upper-right: lump at the lower outer spot, noted 29 Aug 2026, avoided until 27 Nov.',
       'B Abdomen lower-left: lump at the upper inner spot, noted 29 Aug 2026, still avoided.',
       'C Abdomen lower-right: bruise, noted 31 Dec, avoided until 14 Jan 2027.',
-      '• 2 came off early.',
+      '• 2 placements came off early.',
     ],
     score: '33 of 33 rested by spot, 0 by zone. Planned rest: 14 d. Evenness over 4 enabled zones: 100%.',
     rows: {

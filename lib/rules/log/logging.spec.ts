@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { markPlace } from '@/lib/format/markText';
 import { MINUTE } from '@/lib/rules/time/instants';
 import { ago, daysAgo, entryAt, isoAgo, logOf, NOW, pump, sensor } from '@/test/support/logs';
 

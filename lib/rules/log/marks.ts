@@ -26,7 +26,7 @@ export function avoidEnd(start: number, days: number | null): Iso | null {
   return days === null ? null : toIso(start + days * DAY);
 }
 
-export function isInForce(mark: MarkDetails, at: Iso): boolean {
+function isInForce(mark: MarkDetails, at: Iso): boolean {
   return mark.notedAt <= at && at < lastsUntil(mark);
 }
 

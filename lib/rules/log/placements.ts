@@ -12,7 +12,7 @@ export function endOf(span: Span): Iso {
   return span.removedAt ?? NO_END;
 }
 
-export function compareSpans(a: Span, b: Span): number {
+function compareSpans(a: Span, b: Span): number {
   return compareText(a.placedAt, b.placedAt) || compareText(endOf(a), endOf(b));
 }
 
