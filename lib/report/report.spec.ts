@@ -583,3 +583,15 @@ test('files are named after the range or the day', () => {
     'site-rotation-backup-2027-01-06.json',
   ]);
 });
+
+test('the table of marks is in the order that they were noted, however they were entered', () => {
+  const marks = [
+    ['rash', 'arm-left', 5],
+    ['scar', 'arm-right', 50],
+  ];
+  expect(
+    TABLES.marks(pageOf(logOf([], { marks })))
+      .slice(1)
+      .map((row) => row.split('|')[1]),
+  ).toEqual(['Scar', 'Rash']);
+});

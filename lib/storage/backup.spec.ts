@@ -271,3 +271,29 @@ test('a mutated backup is restored whole or refused', async () => {
   );
   expect(outcomes).toEqual(new Set(['refused', 'restored']));
 });
+
+test.each([
+  ['id', 'has a space', /id of up to 64/],
+  ['id', 'x'.repeat(65), /id of up to 64/],
+  ['id', 7, /id of up to 64/],
+  ['endEstimated', 'yes', /must be true or false/],
+  ['problems', 'bled', /must be a list/],
+  ['problems', ['itch'], /must be "highGlucose" or "blocked"/],
+  ['zoneId', 'nose', /must be one of the 26 zones/],
+  ...['on 2026-05-01T10:00Z', '2026-05-01T10:00Z!', '2026-04-31T10:00Z', '1899-05-01T10:00Z'].map((time) => [
+    'createdAt',
+    time,
+    /must be a real date and time/,
+  ]),
+])('a placement whose %s is %j is refused, with the cause', async (key, value, cause) => {
+  const backup = JSON.parse(clean);
+  backup.placements[0][key] = value;
+  await expect(read(JSON.stringify(backup))).rejects.toThrow(new RegExp(`^Placement 1\\b.*${cause.source}`));
+});
+
+test('a placement that came off as it went on is restored', async () => {
+  const backup = JSON.parse(clean);
+  const [first] = backup.placements;
+  first.removedAt = first.placedAt;
+  expect((await read(JSON.stringify(backup))).placements[0]).toEqual(first);
+});

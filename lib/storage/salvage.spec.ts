@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { firstFormatValues } from '@/bench/firstFormat';
 import { simulateLog } from '@/bench/simulate';
 import { storeOf } from '@/bench/tasks';
-import { fileOf, logOf, NOW, pump } from '@/test/support/logs';
+import { launchWith } from '@/test/support/launch';
+import { entryAt, fileOf, logOf, NOW, pump } from '@/test/support/logs';
 
 import { readBackup, writeBackup } from './backup';
 import { salvage } from './salvage';
@@ -75,4 +76,18 @@ test('a damaged store of 1.0.0 is upgraded too, and misses no list that it never
   const values = firstFormatValues(logOf([[pump, 'arm-left', 5, 2, 'Lump']])).set('deviceTypes.v1', '[]');
   const { logbook, losses } = salvage(values);
   expect([logbook.skinMarks.length, logbook.placements[0].wearDays, losses.length]).toEqual([1, 3, 1]);
+});
+
+test('a change that was committed but not finished is kept', async () => {
+  const { storage, actions } = await launchWith(logOf());
+  const before = new Map(storage.values);
+  const setItem = storage.setItem;
+  let committed;
+  storage.setItem = async (key, value) => {
+    await setItem(key, value);
+    if (key === 'journal.v1') committed ??= new Map(storage.values);
+  };
+  await actions.saveEntry({ entry: entryAt(1) });
+  expect(committed.get('placements.v1')).toBe(before.get('placements.v1'));
+  expect(salvage(committed).logbook.placements).toHaveLength(1);
 });

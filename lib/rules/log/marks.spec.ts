@@ -44,3 +44,9 @@ test.each([
 ])('a wrong mark is refused %#', (patch, reason) => {
   expect(() => withMark([], { ...markOf(5), ...patch }, NOW)).toThrow(reason);
 });
+
+test('a new mark is created now, whatever others there are', () => {
+  const first = markOf(5);
+  const [, second] = withMark([first], { ...first, id: 'second' }, daysAgo(-1));
+  expect(second).toMatchObject({ id: 'second', createdAt: isoAgo(-1) });
+});

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { ZONE_BY_ID } from '@/lib/rules/log/zones';
 import { ABDOMEN, logOf, NOW, pump, sensor } from '@/test/support/logs';
 
-import { recommend } from './recommendation';
+import { placeOf, recommend } from './recommendation';
 import { zoneStates } from './status';
 
 const recommended = (log, device = pump) => recommend(zoneStates(log, device, NOW), log, device, NOW);
@@ -208,4 +208,13 @@ test('the card never names marked skin, and names a spot whenever its zone has a
     { seed: 5, numRuns: 1000 },
   );
   expect(seen.size).toBe(6);
+});
+
+test('the place to log is the zone, with a spot only when one is named', () => {
+  const options = [{ only: ARMS }, { only: ARMS, prefs: { trackSpots: true } }, { only: [] }];
+  expect(options.map((each) => placeOf(recommended(logOf([], each))))).toEqual([
+    { zoneId: 'arm-left', spot: null },
+    { zoneId: 'arm-left', spot: 'upper' },
+    undefined,
+  ]);
 });

@@ -269,3 +269,13 @@ describe('Body opens on', () => {
     expect(likelyDevice(logOf([], { devices: [{ ...pump, archived: true }] }), NOW)).toBeUndefined();
   });
 });
+
+test('a spot that is both marked and worn is not suggested', () => {
+  const worn = [
+    [pump, 'arm-left/lower', 9, 6],
+    [pump, 'arm-left/middle', 6, 3],
+    [sensor, 'arm-left/upper', 1],
+  ];
+  const states = zoneStates(logOf(worn, { marks: [['lump', 'arm-left/upper', 1]] }), pump, NOW);
+  expect(states.find(({ zone }) => zone.id === 'arm-left').suggestedSpot.id).toBe('lower');
+});

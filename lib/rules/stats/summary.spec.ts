@@ -368,3 +368,19 @@ describe('a gap', () => {
     expect(gaps(placements, { devices, to: 20 })).toEqual([]);
   });
 });
+
+test('each point of a trend leaves a zone out only while a mark closed it', () => {
+  const arms = Array.from({ length: 28 }, (_, turn) => [
+    pump,
+    turn % 2 ? 'arm-left' : 'arm-right',
+    83 - 3 * turn,
+  ]);
+  const log = logOf(arms, {
+    only: ['arm-left', 'arm-right', 'chest-left'],
+    marks: [['rash', 'chest-left', 55, 28]],
+  });
+  const whole = (day) => summarize(log, daysEndingOn(day, 7), newYork).score.value;
+  const { points } = weeklyTrend(lastDays(log, 84));
+  expect(points.map(({ score }) => score)).toEqual(points.map(({ day }) => whole(day)));
+  expect([1, 5, 10].map((week) => points[week].score > 35)).toEqual([false, true, false]);
+});
