@@ -23,7 +23,7 @@ export interface Journal {
   removeAll(): Promise<void>;
 }
 
-const JOURNAL_KEY = 'journal.v1';
+export const JOURNAL_KEY = 'journal.v1';
 
 const temporaryKey = (key: string): string => `${key}.tmp`;
 const isTemporary = (key: string): boolean => key.endsWith('.tmp');
