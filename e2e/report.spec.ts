@@ -170,7 +170,7 @@ for (const [name, { findings, score, rows, timelines }] of Object.entries(WORKED
     const { pages } = await printToPdf(context, html);
     // A line may break anywhere, so the pages are compared without their spaces.
     const bare = (text) => text.replace(/[\s|•]/g, '');
-    expect(findingsIn(html)).toEqual(findings);
+    expect(findingsIn(html.replaceAll('&nbsp;', ' '))).toEqual(findings);
     for (const text of [...findings, score, ...rows.devices, ...rows.zones.slice(1)])
       expect(bare(pages[0])).toContain(bare(text));
     for (const row of [...rows.marks, ...rows.placements])
