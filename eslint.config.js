@@ -10,7 +10,7 @@ const LAYERS = [
   'lib/storage',
   'lib/report',
   'lib/drawing',
-  'lib/format',
+  'lib/wording',
   'lib/rules',
 ];
 const PURE_LAYERS = LAYERS.slice(LAYERS.indexOf('lib/storage'));

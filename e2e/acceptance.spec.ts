@@ -1,4 +1,4 @@
-import { ZONES } from '@/lib/rules/log/zones';
+import { ZONES } from '@/lib/rules/logbook/zones';
 import { LIGHT } from '@/lib/theme';
 import { caseLog, logOf, pump, sensor } from '@/test/support/logs';
 

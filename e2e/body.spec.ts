@@ -1,6 +1,6 @@
+import { ZONES } from '@/lib/rules/logbook/zones';
+import { isLeftOut } from '@/lib/rules/logbook/zoneSettings';
 import { HOUR, toIso } from '@/lib/rules/time/instants';
-import { isLeftOut } from '@/lib/rules/log/zoneSettings';
-import { ZONES } from '@/lib/rules/log/zones';
 import { caseLog, daysAgo, logOf, pump, sensor } from '@/test/support/logs';
 
 import { expect, test } from './app';

@@ -1,5 +1,5 @@
+import { ZONES } from '@/lib/rules/logbook/zones';
 import { DAY, HOUR } from '@/lib/rules/time/instants';
-import { ZONES } from '@/lib/rules/log/zones';
 import { isoAgo, logOf, NOW, pump, sensor } from '@/test/support/logs';
 
 import { expect, test } from './app';

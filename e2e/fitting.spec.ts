@@ -1,4 +1,4 @@
-import { ZONE_BY_ID, ZONES } from '@/lib/rules/log/zones';
+import { ZONE_BY_ID, ZONES } from '@/lib/rules/logbook/zones';
 import { DARK, LIGHT } from '@/lib/theme';
 import { ABDOMEN, logOf, pump, sensor } from '@/test/support/logs';
 

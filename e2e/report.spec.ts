@@ -1,5 +1,5 @@
 import { simulateLog } from '@/bench/simulate';
-import { ZONE_BY_ID, ZONES } from '@/lib/rules/log/zones';
+import { ZONE_BY_ID, ZONES } from '@/lib/rules/logbook/zones';
 import { LIGHT } from '@/lib/theme';
 import { caseJson, caseLog, logOf, NOW, pump, sensor } from '@/test/support/logs';
 import { findingsIn, TABLES, timelineOf } from '@/test/support/reports';

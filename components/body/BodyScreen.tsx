@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { QuickLogSheet } from '@/components/entry/QuickLogSheet';
+import { RemovalSheet } from '@/components/entry/RemovalSheet';
 import { Stage } from '@/components/figure/Stage';
-import { QuickLogSheet } from '@/components/log/QuickLogSheet';
-import { RemovalSheet } from '@/components/log/RemovalSheet';
 import { ZoneSheet } from '@/components/skin/ZoneSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,15 +10,15 @@ import { goTo } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { useSheets } from '@/components/ui/SheetHost';
 import { figureFor } from '@/lib/drawing/figure';
-import { devicesInUse } from '@/lib/rules/log/devices';
-import type { DeviceType, Placement } from '@/lib/rules/log/records';
-import { allows, isLeftOut } from '@/lib/rules/log/zoneSettings';
-import { type BodyView, ZONE_BY_ID } from '@/lib/rules/log/zones';
+import { devicesInUse } from '@/lib/rules/logbook/devices';
+import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
+import { type BodyView, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
+import { allows, isLeftOut } from '@/lib/rules/logbook/zoneSettings';
 import { placeOf, recommend } from '@/lib/rules/sites/recommendation';
 import { type ZoneState, zoneStates } from '@/lib/rules/sites/status';
 import { clockLooksWrong } from '@/lib/rules/time/instants';
 import { useApp } from '@/lib/state/store';
-import { useViewing } from '@/lib/state/useViewing';
+import { useWordingContext } from '@/lib/state/useWordingContext';
 
 import { ClockQuestion, FutureNotice } from './ClockNotice';
 import { DeviceChips } from './DeviceChips';
@@ -44,20 +44,20 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
   const asksAboutClock = useApp(
     ({ now, latestSeen, clockIsWrong }) => !clockIsWrong && clockLooksWrong(now, latestSeen),
   );
-  const viewing = useViewing();
+  const context = useWordingContext();
   const sheets = useSheets();
   const [chosen, setChosen] = useState<{ view: BodyView; forDevice?: string }>({
     view: logbook.prefs.defaultView,
   });
 
-  const states = zoneStates(logbook, device, viewing.at);
+  const states = zoneStates(logbook, device, context.at);
   const view = (chosen.forDevice !== device.id && onlyViewFor(device, states)) || chosen.view;
   const figure = figureFor(view, logbook.prefs.orientation);
   const shown = states.filter(
     ({ zone, occupants, marks }) =>
       !isLeftOut(zone, logbook.zoneSettings) || occupants.length + marks.length > 0,
   );
-  const recommendation = recommend(states, logbook, device, viewing.at);
+  const recommendation = recommend(states, logbook, device, context.at);
   const starred = asksAboutClock || recommendation.kind === 'waiting' ? undefined : placeOf(recommendation);
 
   function selectDevice(id: string): void {
@@ -91,7 +91,7 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
             scale={scale}
             kind={device.kind}
             states={shown}
-            viewing={viewing}
+            context={context}
             starred={starred}
             actions={{
               log: (zoneId) => log(zoneId, zoneId === starred?.zoneId ? starred.spot : null),

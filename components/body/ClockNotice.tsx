@@ -5,11 +5,11 @@ import { goTo } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { shielded } from '@/components/ui/TapShield';
 import { useSave } from '@/components/ui/useSave';
-import { momentText } from '@/lib/format/dates';
-import { counted } from '@/lib/format/words';
-import { datedInFuture } from '@/lib/rules/log/placements';
+import { datedInFuture } from '@/lib/rules/logbook/placements';
 import { clockLooksWrong } from '@/lib/rules/time/instants';
 import { actions, session, useApp } from '@/lib/state/store';
+import { momentText } from '@/lib/wording/dates';
+import { counted } from '@/lib/wording/words';
 
 const reviewFutureEntries = (): void => goTo({ pathname: '/history', params: { only: 'future' } });
 

@@ -3,12 +3,12 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Chip } from '@/components/ui/Chip';
 import { KIND_ICONS } from '@/components/ui/Icon';
-import { wearProgress } from '@/lib/format/statusText';
-import type { DeviceType } from '@/lib/rules/log/records';
-import { openOfType } from '@/lib/rules/log/placements';
+import { openOfType } from '@/lib/rules/logbook/placements';
+import type { DeviceType } from '@/lib/rules/logbook/records';
 import { useApp } from '@/lib/state/store';
-import { useViewing } from '@/lib/state/useViewing';
+import { useWordingContext } from '@/lib/state/useWordingContext';
 import { space } from '@/lib/theme';
+import { wearProgress } from '@/lib/wording/statusText';
 
 interface DeviceChipsProps {
   devices: DeviceType[];
@@ -22,7 +22,7 @@ const PEEK = 40;
 /** One line however many devices there are, so that the figure keeps its room. */
 export function DeviceChips({ devices, selectedId, onSelect }: DeviceChipsProps): ReactElement {
   const placements = useApp((state) => state.logbook.placements);
-  const viewing = useViewing();
+  const context = useWordingContext();
   const maxWidth = useWindowDimensions().width - 2 * (devices.length > 1 ? PEEK : space.lg);
   const scroller = useRef<ScrollView>(null);
   const [lefts, setLefts] = useState<Record<string, number>>({});
@@ -50,7 +50,7 @@ export function DeviceChips({ devices, selectedId, onSelect }: DeviceChipsProps)
           >
             <Chip
               label={device.name}
-              detail={wearProgress(openOfType(placements, device.id), viewing)}
+              detail={wearProgress(openOfType(placements, device.id), context)}
               icon={KIND_ICONS[device.kind]}
               chosen={device.id === selectedId}
               onPress={() => onSelect(device.id)}

@@ -6,15 +6,15 @@ import { Card } from '@/components/ui/Card';
 import { themedStyles } from '@/components/ui/palette';
 import { Hint, Overline, Text, useStackedLayout } from '@/components/ui/Text';
 import { openZonePicker } from '@/components/zones/ZonesLink';
-import { explainRecommendation } from '@/lib/format/statusText';
-import { placeText } from '@/lib/format/words';
-import { latestOfType } from '@/lib/rules/log/placements';
-import type { DeviceType, Placement } from '@/lib/rules/log/records';
-import { type BodyView, ZONE_BY_ID } from '@/lib/rules/log/zones';
+import { latestOfType } from '@/lib/rules/logbook/placements';
+import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
+import { type BodyView, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { placeOf, type Recommendation } from '@/lib/rules/sites/recommendation';
 import { useApp } from '@/lib/state/store';
-import { useViewing } from '@/lib/state/useViewing';
+import { useWordingContext } from '@/lib/state/useWordingContext';
 import { size, space } from '@/lib/theme';
+import { explainRecommendation } from '@/lib/wording/statusText';
+import { placeText } from '@/lib/wording/words';
 
 import { ShortageNotice } from './ShortageNotice';
 
@@ -62,7 +62,7 @@ export function RecommendationCard({
   const styles = useStyles();
   const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
   const stacked = useStackedLayout();
-  const { title, detail } = explainRecommendation(recommendation, useViewing());
+  const { title, detail } = explainRecommendation(recommendation, useWordingContext());
   const place = placeOf(recommendation);
   const placeView = place ? ZONE_BY_ID[place.zoneId].view : view;
   const otherView = placeView === view ? '' : ` · On the ${placeView}`;

@@ -9,13 +9,13 @@ import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { useSave } from '@/components/ui/useSave';
 import { openZonePicker } from '@/components/zones/ZonesLink';
-import { explainShortage } from '@/lib/format/statusText';
-import { devicesInUse } from '@/lib/rules/log/devices';
-import { marksInForce } from '@/lib/rules/log/marks';
-import type { DeviceKind } from '@/lib/rules/log/records';
+import { devicesInUse } from '@/lib/rules/logbook/devices';
+import type { DeviceKind } from '@/lib/rules/logbook/records';
 import { capacityFor, fallsShort } from '@/lib/rules/sites/capacity';
+import { marksInForce } from '@/lib/rules/skin/marks';
 import { actions, useApp } from '@/lib/state/store';
 import { corner, size, space } from '@/lib/theme';
+import { explainShortage } from '@/lib/wording/statusText';
 
 const TRACKING = { message: 'Tracking spots. The card now names one.', undoable: true };
 

@@ -5,10 +5,10 @@ import { usePalette } from '@/components/ui/palette';
 import { SheetWarmUp } from '@/components/ui/SheetWarmUp';
 import { type Figure, zonePath } from '@/lib/drawing/figure';
 import { layOutMarks } from '@/lib/drawing/skinMarks';
-import { statusPhrase, type Viewing } from '@/lib/format/statusText';
-import type { DeviceKind } from '@/lib/rules/log/records';
-import type { Place } from '@/lib/rules/log/zones';
+import type { DeviceKind } from '@/lib/rules/logbook/records';
+import type { Place } from '@/lib/rules/logbook/zones';
 import type { ZoneState } from '@/lib/rules/sites/status';
+import { statusPhrase, type WordingContext } from '@/lib/wording/statusText';
 
 import { ZoneCue } from './ZoneCue';
 import { type ZoneAction, ZoneTarget } from './ZoneTarget';
@@ -19,7 +19,7 @@ interface StatusFigureProps {
   kind: DeviceKind;
   /** The zones to draw. */
   states: ZoneState[];
-  viewing: Viewing;
+  context: WordingContext;
   /** The star stands on the spot, if one is named. */
   starred?: Place;
   actions: Record<ZoneAction, (zoneId: string) => void>;
@@ -30,7 +30,7 @@ export function StatusFigure({
   scale,
   kind,
   states,
-  viewing,
+  context,
   starred,
   actions,
 }: StatusFigureProps): ReactElement {
@@ -65,14 +65,14 @@ export function StatusFigure({
                 cramped={shape.narrow || state.marks.length > 0 || starredSpot !== undefined}
                 scale={scale}
                 ink={paint.ink}
-                viewing={viewing}
+                context={context}
               />
             </CueAt>
           )}
           <ZoneTarget
             shape={shape}
             scale={scale}
-            name={`${shape.zone.label}, ${statusPhrase(state, kind, viewing)}${isStarred ? ', recommended' : ''}`}
+            name={`${shape.zone.label}, ${statusPhrase(state, kind, context)}${isStarred ? ', recommended' : ''}`}
             onAction={act}
           />
         </Fragment>

@@ -5,8 +5,8 @@ import { MarkGlyph } from '@/components/figure/MarkGlyph';
 import { Icon } from '@/components/ui/Icon';
 import { usePalette } from '@/components/ui/palette';
 import { Hint } from '@/components/ui/Text';
-import { STATUS_NAMES } from '@/lib/format/statusText';
 import { space, type ZoneLook } from '@/lib/theme';
+import { STATUS_NAMES } from '@/lib/wording/statusText';
 
 const ENTRIES = Object.entries({ recommended: 'Next', ...STATUS_NAMES }) as [ZoneLook, string][];
 

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Icon, KIND_ICONS } from '@/components/ui/Icon';
 import { usePalette } from '@/components/ui/palette';
 import { Text } from '@/components/ui/Text';
-import { restLeft, type Viewing } from '@/lib/format/statusText';
-import { deviceById } from '@/lib/rules/log/devices';
-import { isOverdue } from '@/lib/rules/log/placements';
+import { deviceById } from '@/lib/rules/logbook/devices';
+import { isOverdue } from '@/lib/rules/logbook/placements';
 import type { ZoneState } from '@/lib/rules/sites/status';
+import { restLeft, type WordingContext } from '@/lib/wording/statusText';
 
 interface ZoneCueProps {
   state: ZoneState;
@@ -16,11 +16,11 @@ interface ZoneCueProps {
   cramped: boolean;
   scale: number;
   ink: string;
-  viewing: Viewing;
+  context: WordingContext;
 }
 
 /** What tells, without its colour, that a zone is recommended or not ready. It grows with the figure. */
-export function ZoneCue({ state, starred, cramped, scale, ink, viewing }: ZoneCueProps): ReactElement {
+export function ZoneCue({ state, starred, cramped, scale, ink, context }: ZoneCueProps): ReactElement {
   const { alert } = usePalette();
   const { status, occupants, closedByMarks } = state;
   const points = scale * (cramped || occupants.length > 1 ? 7 : 9);
@@ -34,12 +34,12 @@ export function ZoneCue({ state, starred, cramped, scale, ink, viewing }: ZoneCu
   if (starred) return <Icon name="star" ink={ink} points={points} />;
 
   if (status === 'resting') {
-    const [left, unit] = restLeft(state.readyAt, viewing);
+    const [left, unit] = restLeft(state.readyAt, context);
     return words(cramped ? `${left}${unit === 'h' ? '\nh' : ''}` : `${left} ${unit}`);
   }
 
   const icons = new Set(
-    occupants.map(({ deviceTypeId }) => KIND_ICONS[deviceById(viewing.deviceTypes, deviceTypeId).kind]),
+    occupants.map(({ deviceTypeId }) => KIND_ICONS[deviceById(context.deviceTypes, deviceTypeId).kind]),
   );
   return (
     <>
@@ -47,7 +47,7 @@ export function ZoneCue({ state, starred, cramped, scale, ink, viewing }: ZoneCu
         {[...icons].map((name) => (
           <Icon key={name} name={name} ink={ink} points={points} />
         ))}
-        {occupants.some((placement) => isOverdue(placement, viewing.at)) && words('!', alert)}
+        {occupants.some((placement) => isOverdue(placement, context.at)) && words('!', alert)}
       </View>
       {status === 'disabled' && !closedByMarks && words('off')}
     </>

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { devicesInUse } from '@/lib/rules/log/devices';
-import type { DeviceType } from '@/lib/rules/log/records';
+import { devicesInUse } from '@/lib/rules/logbook/devices';
+import type { DeviceType } from '@/lib/rules/logbook/records';
 import { likelyDevice } from '@/lib/rules/sites/likelyDevice';
 import { HOUR } from '@/lib/rules/time/instants';
 import { session, useApp } from '@/lib/state/store';

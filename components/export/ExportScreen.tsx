@@ -10,7 +10,7 @@ import { useSheetIsOpen, useSheets } from '@/components/ui/SheetHost';
 import { Hint } from '@/components/ui/Text';
 import { describeOptions, optionErrors } from '@/lib/report/options';
 import { countNotes } from '@/lib/report/report';
-import { firstError } from '@/lib/rules/log/fields';
+import { firstError } from '@/lib/rules/logbook/fields';
 import { prepareImage, preparePdf, prepareSpreadsheet } from '@/lib/state/reportFiles';
 import { useReport, useReportOptions } from '@/lib/state/useReport';
 import { useRangeChoice } from '@/lib/state/useSummary';

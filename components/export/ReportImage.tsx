@@ -7,11 +7,11 @@ import { DrawingView } from '@/components/ui/DrawingView';
 import { LightPalette } from '@/components/ui/palette';
 import { FixedTextSize, Hint, Overline, Text } from '@/components/ui/Text';
 import { letterBadge } from '@/lib/drawing/letters';
-import { rangeText } from '@/lib/format/dates';
-import type { FindingText } from '@/lib/format/findingsText';
-import { counted } from '@/lib/format/words';
 import { type Report, REPORT_TITLE } from '@/lib/report/report';
 import { LIGHT, space } from '@/lib/theme';
+import { rangeText } from '@/lib/wording/dates';
+import type { FindingText } from '@/lib/wording/findingsText';
+import { counted } from '@/lib/wording/words';
 
 interface ReportImageProps {
   ref: Ref<View>;

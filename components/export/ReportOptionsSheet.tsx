@@ -9,7 +9,7 @@ import { Toggle } from '@/components/ui/Toggle';
 import { useSave } from '@/components/ui/useSave';
 import { optionErrors } from '@/lib/report/options';
 import { PAPER_SIZES } from '@/lib/report/paper';
-import { PAPERS, type Prefs } from '@/lib/rules/log/records';
+import { PAPERS, type Prefs } from '@/lib/rules/logbook/records';
 import { toIso } from '@/lib/rules/time/instants';
 import { actions, session } from '@/lib/state/store';
 import { useReportOptions } from '@/lib/state/useReport';

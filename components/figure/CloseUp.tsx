@@ -5,16 +5,16 @@ import { DrawingView } from '@/components/ui/DrawingView';
 import { themedStyles, usePalette } from '@/components/ui/palette';
 import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { CLOSE_UP_SIZE, closeUpOf } from '@/lib/drawing/closeUp';
-import type { Viewing } from '@/lib/format/statusText';
 import type { ZoneState } from '@/lib/rules/sites/status';
 import { useApp } from '@/lib/state/store';
 import { corner, space } from '@/lib/theme';
+import type { WordingContext } from '@/lib/wording/statusText';
 
 import { SpotTarget } from './SpotTarget';
 
 interface CloseUpProps {
   state: ZoneState;
-  viewing: Viewing;
+  context: WordingContext;
   chosen: string | null;
   suggests?: boolean;
   /** A second tap on the chosen spot gives null. */
@@ -26,7 +26,7 @@ interface CloseUpProps {
 /** One zone and its spots, as the user's figure has them. */
 export function CloseUp({
   state,
-  viewing,
+  context,
   chosen,
   suggests,
   onChoose,
@@ -48,7 +48,7 @@ export function CloseUp({
             key={id}
             spot={state.spots.find((spot) => spot.id === id)!}
             at={at}
-            viewing={viewing}
+            context={context}
             chosen={id === chosen}
             suggested={Boolean(suggests) && id === state.suggestedSpot?.id}
             onPress={() => onChoose(id === chosen ? null : id)}

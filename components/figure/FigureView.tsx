@@ -5,7 +5,7 @@ import { DrawingView } from '@/components/ui/DrawingView';
 import { usePalette } from '@/components/ui/palette';
 import type { DrawnPath } from '@/lib/drawing/drawing';
 import { type Figure, FIGURE_HEIGHT, FIGURE_WIDTH, outlinePaths } from '@/lib/drawing/figure';
-import type { Box, Point } from '@/lib/rules/log/zones';
+import type { Box, Point } from '@/lib/rules/logbook/zones';
 
 interface FigureViewProps {
   figure: Figure;

@@ -5,18 +5,18 @@ import { Icon, KIND_ICONS } from '@/components/ui/Icon';
 import { usePalette } from '@/components/ui/palette';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { restLeft, spotPhrase, type Viewing } from '@/lib/format/statusText';
-import { deviceById } from '@/lib/rules/log/devices';
-import type { Point } from '@/lib/rules/log/zones';
+import { deviceById } from '@/lib/rules/logbook/devices';
+import type { Point } from '@/lib/rules/logbook/zones';
 import type { SpotState } from '@/lib/rules/sites/status';
 import { size } from '@/lib/theme';
+import { restLeft, spotPhrase, type WordingContext } from '@/lib/wording/statusText';
 
 import { MarkGlyph } from './MarkGlyph';
 
 interface SpotTargetProps {
   spot: SpotState;
   at: Point;
-  viewing: Viewing;
+  context: WordingContext;
   chosen: boolean;
   suggested: boolean;
   onPress(): void;
@@ -24,7 +24,7 @@ interface SpotTargetProps {
 
 const SIDE = size.compactControl;
 
-export function SpotTarget({ spot, at, viewing, chosen, suggested, onPress }: SpotTargetProps): ReactElement {
+export function SpotTarget({ spot, at, context, chosen, suggested, onPress }: SpotTargetProps): ReactElement {
   const palette = usePalette();
   const { status } = spot;
   const paint = {
@@ -40,7 +40,7 @@ export function SpotTarget({ spot, at, viewing, chosen, suggested, onPress }: Sp
     if (status === 'active') {
       return (
         <Icon
-          name={KIND_ICONS[deviceById(viewing.deviceTypes, spot.occupants[0].deviceTypeId).kind]}
+          name={KIND_ICONS[deviceById(context.deviceTypes, spot.occupants[0].deviceTypeId).kind]}
           ink={paint.ink}
         />
       );
@@ -50,7 +50,7 @@ export function SpotTarget({ spot, at, viewing, chosen, suggested, onPress }: Sp
         {suggested && <Icon name="star" ink={paint.ink} points={status === 'ready' ? 20 : 10} />}
         {status === 'resting' && (
           <Text fixed bold kind="small" style={{ color: paint.ink, lineHeight: 16 }}>
-            {restLeft(spot.readyAt, viewing).join(' ')}
+            {restLeft(spot.readyAt, context).join(' ')}
           </Text>
         )}
       </>
@@ -61,7 +61,7 @@ export function SpotTarget({ spot, at, viewing, chosen, suggested, onPress }: Sp
     <Touch
       role="checkbox"
       aria-checked={chosen}
-      aria-label={`${spotPhrase(spot, viewing)}${suggested ? ', suggested' : ''}`}
+      aria-label={`${spotPhrase(spot, context)}${suggested ? ', suggested' : ''}`}
       onPress={onPress}
       onAccessibilityTap={onPress}
       accessibilityActions={ACTIONS}

@@ -6,9 +6,9 @@ import { Segments } from '@/components/ui/Segments';
 import { Text, useStackedLayout } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { type Figure, FIGURE_HEIGHT, FIGURE_WIDTH } from '@/lib/drawing/figure';
-import { VIEW_NAMES } from '@/lib/format/words';
-import { BODY_VIEWS, type BodyView } from '@/lib/rules/log/zones';
+import { BODY_VIEWS, type BodyView } from '@/lib/rules/logbook/zones';
 import { size, space } from '@/lib/theme';
+import { VIEW_NAMES } from '@/lib/wording/words';
 
 interface StageProps {
   figure: Figure;

@@ -4,14 +4,14 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSaveOnce } from '@/components/ui/useSave';
-import { momentText } from '@/lib/format/dates';
-import { explainRunOn, marksInSentence } from '@/lib/format/entryText';
-import { placeText } from '@/lib/format/words';
-import { deviceById } from '@/lib/rules/log/devices';
-import { marksOfPlacement } from '@/lib/rules/log/marks';
-import type { Placement } from '@/lib/rules/log/records';
-import { runOnOffer } from '@/lib/rules/log/runOn';
+import { runOnOffer } from '@/lib/rules/entry/runOn';
+import { deviceById } from '@/lib/rules/logbook/devices';
+import type { Placement } from '@/lib/rules/logbook/records';
+import { marksOfPlacement } from '@/lib/rules/skin/marks';
 import { actions, session } from '@/lib/state/store';
+import { momentText } from '@/lib/wording/dates';
+import { explainRunOn, marksInSentence } from '@/lib/wording/entryText';
+import { placeText } from '@/lib/wording/words';
 
 interface DeleteSheetProps {
   placement: Placement;

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { ZoneChooser } from '@/components/log/ZoneChooser';
+import { ZoneChooser } from '@/components/entry/ZoneChooser';
 import { DayRangeFields } from '@/components/ui/DayRangeFields';
 import { Labelled } from '@/components/ui/Labelled';
 import { Options } from '@/components/ui/Options';
@@ -9,14 +9,14 @@ import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
 import { fieldsToast, useShowToast } from '@/components/ui/Toast';
 import { Toggle } from '@/components/ui/Toggle';
-import type { Filters } from '@/lib/format/search';
-import { firstError } from '@/lib/rules/log/fields';
-import { isLeftOut } from '@/lib/rules/log/zoneSettings';
-import { ZONES } from '@/lib/rules/log/zones';
+import { firstError } from '@/lib/rules/logbook/fields';
+import { ZONES } from '@/lib/rules/logbook/zones';
+import { isLeftOut } from '@/lib/rules/logbook/zoneSettings';
 import { daysEndingOn } from '@/lib/rules/time/calendar';
 import { rangeErrors, upToToday } from '@/lib/rules/time/ranges';
 import { todayOf } from '@/lib/state/snapshot';
 import { useApp } from '@/lib/state/store';
+import type { Filters } from '@/lib/wording/search';
 
 interface FilterSheetProps {
   initial: Filters;

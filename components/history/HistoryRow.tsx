@@ -5,13 +5,13 @@ import { KIND_ICONS } from '@/components/ui/Icon';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { goTo } from '@/components/ui/navigation';
 import { Hint, Text, useStackedLayout } from '@/components/ui/Text';
-import { momentText } from '@/lib/format/dates';
-import { wornText } from '@/lib/format/entryText';
-import { problemsText, SIDE_NAMES, spotName } from '@/lib/format/words';
-import type { Placement } from '@/lib/rules/log/records';
-import { ZONE_BY_ID } from '@/lib/rules/log/zones';
+import type { Placement } from '@/lib/rules/logbook/records';
+import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
+import { momentText } from '@/lib/wording/dates';
+import { wornText } from '@/lib/wording/entryText';
+import { problemsText, SIDE_NAMES, spotName } from '@/lib/wording/words';
 
 interface HistoryRowProps {
   placement: Placement;

@@ -10,13 +10,13 @@ import { column, Screen } from '@/components/ui/Screen';
 import { useSheets } from '@/components/ui/SheetHost';
 import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { rangeText } from '@/lib/format/dates';
-import { counted } from '@/lib/format/words';
-import { datedInFuture } from '@/lib/rules/log/placements';
-import { type Filters, findPlacements, matchingLine } from '@/lib/format/search';
-import { ZONE_BY_ID } from '@/lib/rules/log/zones';
+import { datedInFuture } from '@/lib/rules/logbook/placements';
+import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { useApp } from '@/lib/state/store';
 import { size, space } from '@/lib/theme';
+import { rangeText } from '@/lib/wording/dates';
+import { type Filters, findPlacements, matchingLine } from '@/lib/wording/search';
+import { counted } from '@/lib/wording/words';
 
 import { FilterSheet } from './FilterSheet';
 import { HistoryRow } from './HistoryRow';

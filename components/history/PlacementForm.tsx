@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
-import { DeviceOptions } from '@/components/log/DeviceOptions';
-import type { EntryDraft } from '@/components/log/entryDraft';
-import { EntryWarning } from '@/components/log/EntryWarning';
-import { NoteField } from '@/components/log/NoteField';
-import { ProblemChips } from '@/components/log/SiteQuestions';
-import { SpotField } from '@/components/log/SpotField';
-import { ExactTimeField } from '@/components/log/TimeField';
-import { trimStep } from '@/components/log/trimStep';
-import { type EntryForm, useEntryForm } from '@/components/log/useEntryForm';
-import { zoneStep } from '@/components/log/zoneStep';
+import { DeviceOptions } from '@/components/entry/DeviceOptions';
+import type { EntryDraft } from '@/components/entry/entryDraft';
+import { EntryWarning } from '@/components/entry/EntryWarning';
+import { NoteField } from '@/components/entry/NoteField';
+import { ProblemChips } from '@/components/entry/SiteQuestions';
+import { SpotField } from '@/components/entry/SpotField';
+import { ExactTimeField } from '@/components/entry/TimeField';
+import { trimStep } from '@/components/entry/trimStep';
+import { type EntryForm, useEntryForm } from '@/components/entry/useEntryForm';
+import { zoneStep } from '@/components/entry/zoneStep';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { inputBox, Labelled } from '@/components/ui/Labelled';
@@ -20,9 +20,9 @@ import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSheets } from '@/components/ui/SheetHost';
 import { Toggle } from '@/components/ui/Toggle';
-import { explainRunOn, marksInSentence } from '@/lib/format/entryText';
-import { entryOf, likelyEnd } from '@/lib/rules/log/entry';
-import type { Placement } from '@/lib/rules/log/records';
+import { entryOf, likelyEnd } from '@/lib/rules/entry/entry';
+import type { Placement } from '@/lib/rules/logbook/records';
+import { explainRunOn, marksInSentence } from '@/lib/wording/entryText';
 
 import { DeleteSheet } from './DeleteSheet';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -45,7 +45,7 @@ function MoveMarksOffer({ form }: { form: EntryForm }): ReactElement | null {
 function RunOnOffer({ form }: { form: EntryForm }): ReactElement | null {
   const { runOn } = form.outcome;
   if (!runOn) return null;
-  const { title, detail } = explainRunOn(runOn.placement, form.viewing);
+  const { title, detail } = explainRunOn(runOn.placement, form.context);
   return (
     <Toggle
       label={title}
@@ -61,7 +61,7 @@ export function PlacementForm({ draft, original }: { draft: EntryDraft; original
   const palette = usePalette();
   const form = useEntryForm(draft, { confirmation: () => 'Placement saved', onSaved: finish });
   const leave = useLeaveGuard(draft, () => router.dismissTo('/history'));
-  const { entry, device, site, outcome, errors, viewing, trim } = form;
+  const { entry, device, site, outcome, errors, context, trim } = form;
   const stored = entryOf(original);
   const isOnAnotherZone = entry.zoneId !== stored.zoneId;
   const wasMoved = SITE_FIELDS.some((key) => entry[key] !== stored[key]);
@@ -82,7 +82,7 @@ export function PlacementForm({ draft, original }: { draft: EntryDraft; original
 
   const likelyRemoval = (): Pick<typeof stored, 'removedAt' | 'endEstimated'> =>
     stored.removedAt === null
-      ? likelyEnd(outcome.saved, viewing.at)
+      ? likelyEnd(outcome.saved, context.at)
       : { removedAt: stored.removedAt, endEstimated: stored.endEstimated };
 
   return (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { editDraft } from '@/components/log/entryDraft';
+import { editDraft } from '@/components/entry/entryDraft';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';

@@ -2,13 +2,13 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { type EntryDraft, holdsInput, useHoldsInput } from '@/components/log/entryDraft';
+import { type EntryDraft, holdsInput, useHoldsInput } from '@/components/entry/entryDraft';
 import { goTo } from '@/components/ui/navigation';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
 import { askBeforeUnload } from '@/lib/platform/unload';
-import type { Placement } from '@/lib/rules/log/records';
+import type { Placement } from '@/lib/rules/logbook/records';
 
 /** A browser's Back cannot be stopped, so the form that it leaves is kept until the user has been asked. */
 const leftBehind = new WeakMap<Placement, EntryDraft>();

@@ -6,9 +6,9 @@ import { DrawingView } from '@/components/ui/DrawingView';
 import { themedStyles, usePalette } from '@/components/ui/palette';
 import { Hint, Text } from '@/components/ui/Text';
 import { describeHeatmap, heatLegend, type Heatmap, heatmapDrawing } from '@/lib/drawing/heatmap';
-import { VIEW_NAMES } from '@/lib/format/words';
-import { BODY_VIEWS } from '@/lib/rules/log/zones';
+import { BODY_VIEWS } from '@/lib/rules/logbook/zones';
 import { space } from '@/lib/theme';
+import { VIEW_NAMES } from '@/lib/wording/words';
 
 export function Heatmaps({ heatmap }: { heatmap: Heatmap }): ReactElement {
   const palette = usePalette();

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { goTo } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
-import { marksInForce } from '@/lib/rules/log/marks';
+import { marksInForce } from '@/lib/rules/skin/marks';
 import type { Summary } from '@/lib/rules/stats/summary';
 import { useApp } from '@/lib/state/store';
 import { useSummary } from '@/lib/state/useSummary';
-import { useShallow } from 'zustand/react/shallow';
 
 import { Heatmaps } from './Heatmaps';
 import { RangePicker } from './RangePicker';

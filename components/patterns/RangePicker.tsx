@@ -5,13 +5,13 @@ import { DayRangeFields } from '@/components/ui/DayRangeFields';
 import { type Option, Options } from '@/components/ui/Options';
 import { Hint } from '@/components/ui/Text';
 import { useSave } from '@/components/ui/useSave';
-import { dayText, rangeText } from '@/lib/format/dates';
-import { counted } from '@/lib/format/words';
-import type { Prefs } from '@/lib/rules/log/records';
+import type { Prefs } from '@/lib/rules/logbook/records';
 import { type RangePreset, upToToday } from '@/lib/rules/time/ranges';
 import { prefOf, todayOf } from '@/lib/state/snapshot';
 import { actions, useApp } from '@/lib/state/store';
 import { useRangeChoice } from '@/lib/state/useSummary';
+import { dayText, rangeText } from '@/lib/wording/dates';
+import { counted } from '@/lib/wording/words';
 
 const ENDED_A_WHILE_AGO = 2;
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Hint, Overline, Text } from '@/components/ui/Text';
-import { rangeDayWriter } from '@/lib/format/dates';
-import { describeScore, SCORE_TITLE } from '@/lib/format/scoreText';
 import type { Summary } from '@/lib/rules/stats/summary';
 import { useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
+import { rangeDayWriter } from '@/lib/wording/dates';
+import { describeScore, SCORE_TITLE } from '@/lib/wording/scoreText';
 
 interface ScoreBlockProps {
   summary: Summary;

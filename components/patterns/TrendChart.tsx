@@ -5,10 +5,10 @@ import { DrawingView } from '@/components/ui/DrawingView';
 import { usePalette } from '@/components/ui/palette';
 import { Hint } from '@/components/ui/Text';
 import { describeTrend, trendDrawing } from '@/lib/drawing/trendLine';
-import { trendCaption } from '@/lib/format/scoreText';
 import type { Summary } from '@/lib/rules/stats/summary';
 import { scoredPoints, weeklyTrend } from '@/lib/rules/stats/trend';
 import { size, space, textStyle } from '@/lib/theme';
+import { trendCaption } from '@/lib/wording/scoreText';
 
 const HEIGHT = 150;
 

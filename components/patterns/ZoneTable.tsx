@@ -3,12 +3,12 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { themedStyles } from '@/components/ui/palette';
 import { Hint, Text, useStackedLayout, useTextScale } from '@/components/ui/Text';
-import { shortDayWriter } from '@/lib/format/dates';
-import { averageRestText, zoneRowName } from '@/lib/format/scoreText';
-import { NO_VALUE, percent } from '@/lib/format/words';
 import { type Summary, zonesByUse, type ZoneSummary } from '@/lib/rules/stats/summary';
 import { useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
+import { shortDayWriter } from '@/lib/wording/dates';
+import { averageRestText, zoneRowName } from '@/lib/wording/scoreText';
+import { NO_VALUE, percent } from '@/lib/wording/words';
 
 const COLUMNS = [
   { name: 'Count', width: 44 },

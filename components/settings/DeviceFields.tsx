@@ -5,10 +5,10 @@ import { KIND_ICONS } from '@/components/ui/Icon';
 import { Options } from '@/components/ui/Options';
 import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { KIND_NAMES } from '@/lib/format/words';
-import { type DeviceDetails, deviceErrors } from '@/lib/rules/log/devices';
-import { DEVICE_KINDS, type DeviceKind } from '@/lib/rules/log/records';
+import { type DeviceDetails, deviceErrors } from '@/lib/rules/logbook/devices';
+import { DEVICE_KINDS, type DeviceKind } from '@/lib/rules/logbook/records';
 import { space } from '@/lib/theme';
+import { KIND_NAMES } from '@/lib/wording/words';
 
 import { detailsOf, type DeviceDraft, startingDraft } from './deviceDraft';
 

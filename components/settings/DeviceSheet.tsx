@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { RemovalSheet } from '@/components/log/RemovalSheet';
+import { RemovalSheet } from '@/components/entry/RemovalSheet';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
@@ -8,14 +8,14 @@ import { useSheets } from '@/components/ui/SheetHost';
 import { fieldsToast, useShowToast } from '@/components/ui/Toast';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSaveOnce } from '@/components/ui/useSave';
-import { type DeviceEdit, deviceErrors, devicesInUse } from '@/lib/rules/log/devices';
-import { firstError } from '@/lib/rules/log/fields';
-import { latestOfType } from '@/lib/rules/log/placements';
-import type { DeviceType } from '@/lib/rules/log/records';
+import { type DeviceEdit, deviceErrors, devicesInUse } from '@/lib/rules/logbook/devices';
+import { firstError } from '@/lib/rules/logbook/fields';
+import { latestOfType } from '@/lib/rules/logbook/placements';
+import type { DeviceType } from '@/lib/rules/logbook/records';
 import type { Undo } from '@/lib/state/session';
 import { actions, session } from '@/lib/state/store';
 
-import { detailsOf, draftOf, nextDraft } from './deviceDraft';
+import { detailsOf, deviceDraftOf, nextDraft } from './deviceDraft';
 import { DeviceFields } from './DeviceFields';
 
 /** Edits `device`, or adds one. */
@@ -25,7 +25,7 @@ export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
   const sheets = useSheets();
   const showToast = useShowToast();
   const saveOnce = useSaveOnce();
-  const [initial] = useState(() => (device ? draftOf(device) : nextDraft(deviceTypes)));
+  const [initial] = useState(() => (device ? deviceDraftOf(device) : nextDraft(deviceTypes)));
   const [draft, setDraft] = useState(initial);
   const [correctEarlier, setCorrectEarlier] = useState(false);
   const [tried, setTried] = useState(false);

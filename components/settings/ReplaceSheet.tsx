@@ -5,12 +5,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { Text } from '@/components/ui/Text';
-import { describeLogbook } from '@/lib/format/logbookText';
-import { counted } from '@/lib/format/words';
-import type { Logbook } from '@/lib/rules/log/logbook';
+import type { Logbook } from '@/lib/rules/logbook/collections';
 import { prepareBackupFile } from '@/lib/state/dataFiles';
 import type { Snapshot } from '@/lib/state/snapshot';
 import { missingFrom } from '@/lib/storage/backup';
+import { describeLogbook } from '@/lib/wording/logbookText';
+import { counted } from '@/lib/wording/words';
 
 interface ReplaceSheetProps {
   backup: Logbook;

@@ -4,11 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useSheets } from '@/components/ui/SheetHost';
 import { useShowToast } from '@/components/ui/Toast';
-import { counted } from '@/lib/format/words';
-import type { Logbook } from '@/lib/rules/log/logbook';
+import type { Logbook } from '@/lib/rules/logbook/collections';
 import { reasonFor } from '@/lib/rules/refusal';
 import { pickBackup } from '@/lib/state/dataFiles';
 import { actions, session } from '@/lib/state/store';
+import { counted } from '@/lib/wording/words';
 
 import { ReplaceSheet } from './ReplaceSheet';
 

@@ -13,12 +13,12 @@ import { Hint, Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSave } from '@/components/ui/useSave';
 import { openZonePicker, ZonesLink } from '@/components/zones/ZonesLink';
-import { dateText } from '@/lib/format/dates';
-import { VIEW_NAMES } from '@/lib/format/words';
-import { DEVICE_KINDS, type Orientation } from '@/lib/rules/log/records';
-import { BODY_VIEWS } from '@/lib/rules/log/zones';
+import { DEVICE_KINDS, type Orientation } from '@/lib/rules/logbook/records';
+import { BODY_VIEWS } from '@/lib/rules/logbook/zones';
 import { prepareBackupFile } from '@/lib/state/dataFiles';
 import { actions, useApp } from '@/lib/state/store';
+import { dateText } from '@/lib/wording/dates';
+import { VIEW_NAMES } from '@/lib/wording/words';
 
 import { DeviceSheet } from './DeviceSheet';
 import { EraseButton } from './EraseButton';

@@ -5,12 +5,12 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { useSheets } from '@/components/ui/SheetHost';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSave } from '@/components/ui/useSave';
-import { KIND_NAMES } from '@/lib/format/words';
-import type { ZoneSetting } from '@/lib/rules/log/records';
-import { isLeftOut } from '@/lib/rules/log/zoneSettings';
-import { ZONE_BY_ID } from '@/lib/rules/log/zones';
+import type { ZoneSetting } from '@/lib/rules/logbook/records';
+import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
+import { isLeftOut } from '@/lib/rules/logbook/zoneSettings';
 import { actions, useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
+import { KIND_NAMES } from '@/lib/wording/words';
 
 import { ZoneSettingSheet } from './ZoneSettingSheet';
 

@@ -8,12 +8,12 @@ import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
 import { TextField } from '@/components/ui/TextField';
 import { useSaveOnce } from '@/components/ui/useSave';
-import { wholeNumberFrom } from '@/lib/format/digits';
-import { KIND_NAMES } from '@/lib/format/words';
-import { fieldError, restDays } from '@/lib/rules/log/fields';
-import { DEVICE_KINDS, type DeviceKind, type ZoneSetting } from '@/lib/rules/log/records';
-import { ZONE_BY_ID } from '@/lib/rules/log/zones';
+import { fieldError, restDays } from '@/lib/rules/logbook/fields';
+import { DEVICE_KINDS, type DeviceKind, type ZoneSetting } from '@/lib/rules/logbook/records';
+import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { actions } from '@/lib/state/store';
+import { wholeNumberFrom } from '@/lib/wording/digits';
+import { KIND_NAMES } from '@/lib/wording/words';
 
 export function ZoneSettingSheet({ setting }: { setting: ZoneSetting }): ReactElement {
   const { close } = useSheets();

@@ -1,11 +1,17 @@
-import { wholeNumberFrom } from '@/lib/format/digits';
-import { type DeviceDetails, freeName, STARTING_DETAILS } from '@/lib/rules/log/devices';
-import type { DeviceKind, Plan } from '@/lib/rules/log/records';
+import { type DeviceDetails, freeName, STARTING_DETAILS } from '@/lib/rules/logbook/devices';
+import type { DeviceKind, Plan } from '@/lib/rules/logbook/records';
+import { wholeNumberFrom } from '@/lib/wording/digits';
 
 /** A device type as its form holds it, with the numbers as typed. */
 export type DeviceDraft = Omit<DeviceDetails, keyof Plan> & Record<keyof Plan, string>;
 
-export function draftOf({ name, kind, sameSideAsSensor, wearDays, restDays }: DeviceDetails): DeviceDraft {
+export function deviceDraftOf({
+  name,
+  kind,
+  sameSideAsSensor,
+  wearDays,
+  restDays,
+}: DeviceDetails): DeviceDraft {
   return { name, kind, sameSideAsSensor, wearDays: String(wearDays), restDays: String(restDays) };
 }
 
@@ -21,7 +27,7 @@ export function detailsOf(draft: DeviceDraft): DeviceDetails {
 type Others = Pick<DeviceDetails, 'name' | 'kind'>[];
 
 export function startingDraft(kind: DeviceKind, others: Others): DeviceDraft {
-  return draftOf({ ...STARTING_DETAILS[kind], name: freeName(STARTING_DETAILS[kind].name, others) });
+  return deviceDraftOf({ ...STARTING_DETAILS[kind], name: freeName(STARTING_DETAILS[kind].name, others) });
 }
 
 /** For a further device: the kind that is not there yet. */

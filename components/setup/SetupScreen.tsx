@@ -17,11 +17,11 @@ import { useSaveOnce } from '@/components/ui/useSave';
 import { ZonePicker } from '@/components/zones/ZonePicker';
 import { ZonesLink } from '@/components/zones/ZonesLink';
 import { claimInput } from '@/lib/platform/modalInput';
-import { type DeviceDetails, deviceErrors } from '@/lib/rules/log/devices';
-import { firstError } from '@/lib/rules/log/fields';
-import { EMPTY_LOGBOOK } from '@/lib/rules/log/logbook';
-import type { DeviceKind, Orientation } from '@/lib/rules/log/records';
-import { withZonesChosen } from '@/lib/rules/log/zoneSettings';
+import { EMPTY_LOGBOOK } from '@/lib/rules/logbook/collections';
+import { type DeviceDetails, deviceErrors } from '@/lib/rules/logbook/devices';
+import { firstError } from '@/lib/rules/logbook/fields';
+import type { DeviceKind, Orientation } from '@/lib/rules/logbook/records';
+import { withZonesChosen } from '@/lib/rules/logbook/zoneSettings';
 import { actions } from '@/lib/state/store';
 import { space } from '@/lib/theme';
 

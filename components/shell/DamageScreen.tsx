@@ -10,10 +10,10 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useShowToast } from '@/components/ui/Toast';
 import { useSaveOnce } from '@/components/ui/useSave';
-import { describeLogbook } from '@/lib/format/logbookText';
 import { readSalvage } from '@/lib/state/dataFiles';
 import { actions, session, useApp } from '@/lib/state/store';
 import type { Salvage } from '@/lib/storage/salvage';
+import { describeLogbook } from '@/lib/wording/logbookText';
 
 function KeepOffer({ salvage: { logbook, losses } }: { salvage: Salvage }): ReactElement {
   const calendar = useApp((state) => state.locale.calendar);

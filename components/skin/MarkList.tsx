@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { FoldedLine } from '@/components/ui/FoldedLine';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Hint } from '@/components/ui/Text';
-import { shortDayWriter } from '@/lib/format/dates';
-import { avoidedUntil, markPhrase } from '@/lib/format/markText';
-import { capitalized, counted, linesOf } from '@/lib/format/words';
-import { hasEnded } from '@/lib/rules/log/marks';
-import type { SkinMark } from '@/lib/rules/log/records';
+import type { SkinMark } from '@/lib/rules/logbook/records';
+import { hasEnded } from '@/lib/rules/skin/marks';
 import { useApp } from '@/lib/state/store';
-import { useViewing } from '@/lib/state/useViewing';
+import { useWordingContext } from '@/lib/state/useWordingContext';
+import { shortDayWriter } from '@/lib/wording/dates';
+import { avoidedUntil, markPhrase } from '@/lib/wording/markText';
+import { capitalized, counted, linesOf } from '@/lib/wording/words';
 
 /** A zone's marks in force, with its past ones folded below. */
 export function MarkList({
@@ -21,7 +21,7 @@ export function MarkList({
   onEdit(mark: SkinMark): void;
 }): ReactElement | null {
   const skinMarks = useApp(({ logbook }) => logbook.skinMarks);
-  const { at, locale } = useViewing();
+  const { at, locale } = useWordingContext();
   const [showsPast, setShowsPast] = useState(false);
   const marks = skinMarks.filter((mark) => mark.zoneId === zoneId).reverse();
   if (marks.length === 0) return null;

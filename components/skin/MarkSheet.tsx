@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { createStore } from 'zustand';
 
+import { NoteField } from '@/components/entry/NoteField';
 import { CloseUp } from '@/components/figure/CloseUp';
-import { NoteField } from '@/components/log/NoteField';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { Options } from '@/components/ui/Options';
 import { Sheet } from '@/components/ui/Sheet';
@@ -10,16 +10,16 @@ import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
 import { Hint, Text } from '@/components/ui/Text';
 import { useSaveOnce } from '@/components/ui/useSave';
-import { shortDayWriter } from '@/lib/format/dates';
-import { avoidedUntil, markNoun } from '@/lib/format/markText';
-import { capitalized, MARK_NAMES, placeText, spotName } from '@/lib/format/words';
-import { avoidEnd, hasEnded, type MarkDetails, STARTING_AVOID_DAYS } from '@/lib/rules/log/marks';
-import { MARK_KINDS, type MarkKind, type SkinMark } from '@/lib/rules/log/records';
+import { MARK_KINDS, type MarkKind, type SkinMark } from '@/lib/rules/logbook/records';
 import type { ZoneState } from '@/lib/rules/sites/status';
+import { avoidEnd, hasEnded, type MarkDetails, STARTING_AVOID_DAYS } from '@/lib/rules/skin/marks';
 import { toIso } from '@/lib/rules/time/instants';
 import type { Undo } from '@/lib/state/session';
 import { actions, newId, session } from '@/lib/state/store';
-import { useViewing } from '@/lib/state/useViewing';
+import { useWordingContext } from '@/lib/state/useWordingContext';
+import { shortDayWriter } from '@/lib/wording/dates';
+import { avoidedUntil, markNoun } from '@/lib/wording/markText';
+import { capitalized, MARK_NAMES, placeText, spotName } from '@/lib/wording/words';
 
 interface MarkSheetProps {
   state: ZoneState;
@@ -50,7 +50,7 @@ export function MarkSheet({
   onDone,
 }: MarkSheetProps): ReactElement {
   const { close } = useSheets();
-  const viewing = useViewing();
+  const context = useWordingContext();
   const saveOnce = useSaveOnce();
   const [id] = useState(() => original?.id ?? newId());
   const [spot, setSpot] = useState(original ? original.spot : firstSpot);
@@ -64,7 +64,7 @@ export function MarkSheet({
 
   function detailsAt(now: number): MarkDetails {
     const notedAt = original?.notedAt ?? toIso(now);
-    const from = Math.max(now, viewing.at, Date.parse(notedAt));
+    const from = Math.max(now, context.at, Date.parse(notedAt));
     const avoidUntil = days === undefined ? original!.avoidUntil : avoidEnd(from, days);
     return {
       ...original,
@@ -105,7 +105,7 @@ export function MarkSheet({
     >
       {original && (
         <ButtonRow>
-          {!hasEnded(original, viewing.at) && (
+          {!hasEnded(original, context.at) && (
             <Button
               compact
               look="outlined"
@@ -126,7 +126,7 @@ export function MarkSheet({
           />
         </ButtonRow>
       )}
-      <CloseUp state={state} viewing={viewing} chosen={spot} onChoose={setSpot}>
+      <CloseUp state={state} context={context} chosen={spot} onChoose={setSpot}>
         <Text bold>{spot ? capitalized(spotName(spot)) : 'Whole zone'}</Text>
         <Hint>{spot ? 'The other spots stay in use.' : 'Tap a spot to mark only that one.'}</Hint>
         {spot !== null && <Button compact look="outlined" label="Whole zone" onPress={() => setSpot(null)} />}
@@ -140,7 +140,7 @@ export function MarkSheet({
         onChange={setChosenDays}
       />
       {days !== null && (
-        <Hint>{`Avoided ${avoidedUntil(detailsAt(viewing.at), shortDayWriter(viewing.locale, viewing.at))}.`}</Hint>
+        <Hint>{`Avoided ${avoidedUntil(detailsAt(context.at), shortDayWriter(context.locale, context.at))}.`}</Hint>
       )}
       <NoteField values={values} testID="mark-note" />
     </Sheet>

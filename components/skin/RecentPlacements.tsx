@@ -3,18 +3,18 @@ import { View } from 'react-native';
 
 import { Panel } from '@/components/ui/Card';
 import { Hint, Overline, Text } from '@/components/ui/Text';
-import { shortDayWriter } from '@/lib/format/dates';
-import { wornText } from '@/lib/format/entryText';
-import { linesOf, problemsText, spotName } from '@/lib/format/words';
-import { deviceById } from '@/lib/rules/log/devices';
+import { deviceById } from '@/lib/rules/logbook/devices';
 import { useApp } from '@/lib/state/store';
-import { useViewing } from '@/lib/state/useViewing';
+import { useWordingContext } from '@/lib/state/useWordingContext';
+import { shortDayWriter } from '@/lib/wording/dates';
+import { wornText } from '@/lib/wording/entryText';
+import { linesOf, problemsText, spotName } from '@/lib/wording/words';
 
 const MOST_SHOWN = 4;
 
 export function RecentPlacements({ zoneId }: { zoneId: string }): ReactElement | null {
   const placements = useApp(({ logbook }) => logbook.placements);
-  const { at, locale, deviceTypes } = useViewing();
+  const { at, locale, deviceTypes } = useWordingContext();
   const recent = placements
     .filter((placement) => placement.zoneId === zoneId)
     .slice(-MOST_SHOWN)

@@ -8,15 +8,15 @@ import { SheetButtons } from '@/components/ui/SheetButtons';
 import { Hint, Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSave } from '@/components/ui/useSave';
-import { dateText } from '@/lib/format/dates';
-import { explainSpot, statusPhrase } from '@/lib/format/statusText';
-import { capitalized, counted, deviceInSentence } from '@/lib/format/words';
-import { deviceById } from '@/lib/rules/log/devices';
-import type { DeviceType, Placement, SkinMark } from '@/lib/rules/log/records';
+import { deviceById } from '@/lib/rules/logbook/devices';
+import type { DeviceType, Placement, SkinMark } from '@/lib/rules/logbook/records';
 import { stateOfZone, zoneStates } from '@/lib/rules/sites/status';
 import { actions, useApp } from '@/lib/state/store';
-import { useViewing } from '@/lib/state/useViewing';
+import { useWordingContext } from '@/lib/state/useWordingContext';
 import { space } from '@/lib/theme';
+import { dateText } from '@/lib/wording/dates';
+import { explainSpot, statusPhrase } from '@/lib/wording/statusText';
+import { capitalized, counted, deviceInSentence } from '@/lib/wording/words';
 
 import { MarkList } from './MarkList';
 import { MarkSheet } from './MarkSheet';
@@ -42,14 +42,14 @@ function Fact({ name, value }: { name: string; value: string }): ReactElement {
 
 export function ZoneSheet({ zoneId, device, onLog, onRemove, onBack }: ZoneSheetProps): ReactElement {
   const logbook = useApp((state) => state.logbook);
-  const viewing = useViewing();
+  const context = useWordingContext();
   const save = useSave();
   const [spot, setSpot] = useState<string | null>(null);
   const [marking, setMarking] = useState<{ original?: SkinMark }>();
-  const state = stateOfZone(zoneStates(logbook, device, viewing.at), zoneId);
+  const state = stateOfZone(zoneStates(logbook, device, context.at), zoneId);
   const { zone, latest } = state;
   const deviceOf = ({ deviceTypeId }: Placement): DeviceType => deviceById(logbook.deviceTypes, deviceTypeId);
-  const about = explainSpot(state, spot, viewing);
+  const about = explainSpot(state, spot, context);
 
   if (marking)
     return (
@@ -74,7 +74,7 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove, onBack }: ZoneSheet
         )
       }
     >
-      <CloseUp state={state} viewing={viewing} chosen={spot} onChoose={setSpot}>
+      <CloseUp state={state} context={context} chosen={spot} onChoose={setSpot}>
         <Text bold>{spot ? about.title : 'Whole zone'}</Text>
         <Hint>{spot ? about.detail : 'Or tap a spot.'}</Hint>
         <Button
@@ -91,14 +91,14 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove, onBack }: ZoneSheet
         <Fact
           name="Status"
           value={capitalized(
-            statusPhrase({ ...state, marks: state.closedByMarks ? state.marks : [] }, device.kind, viewing),
+            statusPhrase({ ...state, marks: state.closedByMarks ? state.marks : [] }, device.kind, context),
           )}
         />
         <Fact
           name="Last used"
           value={
             latest
-              ? `${dateText(Date.parse(latest.placedAt), viewing.locale, viewing.at)}, ${deviceOf(latest).name}`
+              ? `${dateText(Date.parse(latest.placedAt), context.locale, context.at)}, ${deviceOf(latest).name}`
               : 'Never'
           }
         />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type ColorValue, StyleSheet, Text } from 'react-native';
 
 import glyphs from '@/assets/icons.json';
-import type { DeviceKind } from '@/lib/rules/log/records';
+import type { DeviceKind } from '@/lib/rules/logbook/records';
 import { type ColorName, size, typeface } from '@/lib/theme';
 
 import { usePalette } from './palette';

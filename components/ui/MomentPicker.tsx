@@ -2,9 +2,9 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { dateText, timeText } from '@/lib/format/dates';
 import { useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
+import { dateText, timeText } from '@/lib/wording/dates';
 
 import { Icon } from './Icon';
 import { inputBox } from './Labelled';

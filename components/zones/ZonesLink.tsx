@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { LinkRow } from '@/components/ui/LinkRow';
 import { goTo } from '@/components/ui/navigation';
-import { counted, KIND_NOUNS } from '@/lib/format/words';
-import type { DeviceKind, ZoneSetting } from '@/lib/rules/log/records';
-import { allows } from '@/lib/rules/log/zoneSettings';
+import type { DeviceKind, ZoneSetting } from '@/lib/rules/logbook/records';
+import { allows } from '@/lib/rules/logbook/zoneSettings';
+import { counted, KIND_NOUNS } from '@/lib/wording/words';
 
 export function openZonePicker(kind: DeviceKind): void {
   goTo({ pathname: '/zones/[kind]', params: { kind } });

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { goBack } from '@/components/ui/navigation';
 import { useSave } from '@/components/ui/useSave';
-import { devicesInUse } from '@/lib/rules/log/devices';
-import { marksInForce } from '@/lib/rules/log/marks';
-import type { DeviceKind } from '@/lib/rules/log/records';
+import { devicesInUse } from '@/lib/rules/logbook/devices';
+import type { DeviceKind } from '@/lib/rules/logbook/records';
+import { marksInForce } from '@/lib/rules/skin/marks';
 import { actions, useApp } from '@/lib/state/store';
 
 import { ZonePicker } from './ZonePicker';

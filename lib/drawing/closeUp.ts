@@ -1,5 +1,5 @@
-import type { Orientation } from '@/lib/rules/log/records';
-import type { Spot, Zone } from '@/lib/rules/log/zones';
+import type { Orientation } from '@/lib/rules/logbook/records';
+import type { Spot, Zone } from '@/lib/rules/logbook/zones';
 import { type Paint, type Palette, size } from '@/lib/theme';
 
 import type { Drawing } from './drawing';

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { reportOptionsFrom } from '@/lib/report/options';
 import { buildReport } from '@/lib/report/report';
-import { BODY_VIEWS, ZONES } from '@/lib/rules/log/zones';
+import { BODY_VIEWS, ZONES } from '@/lib/rules/logbook/zones';
 import { heatStep, summarize } from '@/lib/rules/stats/summary';
 import { daysEndingOn } from '@/lib/rules/time/calendar';
 import { LIGHT } from '@/lib/theme';

@@ -1,4 +1,4 @@
-import type { Point } from '@/lib/rules/log/zones';
+import type { Point } from '@/lib/rules/logbook/zones';
 
 /** A drawing as plain data, which the screen turns into components and the PDF into markup. */
 export interface Drawing {

@@ -1,5 +1,4 @@
-import { SIDE_NAMES } from '@/lib/format/words';
-import type { Orientation } from '@/lib/rules/log/records';
+import type { Orientation } from '@/lib/rules/logbook/records';
 import {
   type BodyView,
   type Box,
@@ -8,8 +7,9 @@ import {
   type Spot,
   type Zone,
   ZONES,
-} from '@/lib/rules/log/zones';
+} from '@/lib/rules/logbook/zones';
 import type { Palette } from '@/lib/theme';
+import { SIDE_NAMES } from '@/lib/wording/words';
 
 import { type DrawnPath, round } from './drawing';
 

@@ -1,10 +1,10 @@
-import { markPhrase } from '@/lib/format/markText';
-import { VIEW_NAMES } from '@/lib/format/words';
-import type { Orientation, SkinMark } from '@/lib/rules/log/records';
-import type { BodyView, Point } from '@/lib/rules/log/zones';
+import type { Orientation, SkinMark } from '@/lib/rules/logbook/records';
+import type { BodyView, Point } from '@/lib/rules/logbook/zones';
 import type { ZoneFinding } from '@/lib/rules/stats/findings';
 import { HEAT_STEPS, type Summary, wasWorn, type ZoneSummary } from '@/lib/rules/stats/summary';
 import type { Palette } from '@/lib/theme';
+import { markPhrase } from '@/lib/wording/markText';
+import { VIEW_NAMES } from '@/lib/wording/words';
 
 import { centeredLabel, DASHES, type Drawing, type DrawnLabel } from './drawing';
 import { FIGURE_HEIGHT, FIGURE_WIDTH, figureFor, outlinePaths, zonePath, type ZoneShape } from './figure';

@@ -1,4 +1,4 @@
-import type { Point } from '@/lib/rules/log/zones';
+import type { Point } from '@/lib/rules/logbook/zones';
 import type { ZoneFinding } from '@/lib/rules/stats/findings';
 import type { Palette } from '@/lib/theme';
 

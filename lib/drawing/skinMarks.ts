@@ -1,6 +1,6 @@
-import { closesZone } from '@/lib/rules/log/marks';
-import type { SkinMark } from '@/lib/rules/log/records';
-import type { Point } from '@/lib/rules/log/zones';
+import type { SkinMark } from '@/lib/rules/logbook/records';
+import type { Point } from '@/lib/rules/logbook/zones';
+import { closesZone } from '@/lib/rules/skin/marks';
 import type { Palette } from '@/lib/theme';
 
 import { type DrawnPath, round } from './drawing';

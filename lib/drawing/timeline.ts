@@ -1,8 +1,8 @@
-import { dayText, monthText, yearOf } from '@/lib/format/dates';
+import type { Wear } from '@/lib/rules/stats/wears';
 import { boundsOf, type Calendar, type Day, type DayRange, daysIn } from '@/lib/rules/time/calendar';
 import { DAY } from '@/lib/rules/time/instants';
-import type { Wear } from '@/lib/rules/stats/wears';
 import { LIGHT } from '@/lib/theme';
+import { dayText, monthText, yearOf } from '@/lib/wording/dates';
 
 import { type Drawing, type DrawnPath, round } from './drawing';
 

@@ -1,6 +1,6 @@
-import { dayText, yearOf } from '@/lib/format/dates';
 import type { Trend } from '@/lib/rules/stats/trend';
 import type { Palette } from '@/lib/theme';
+import { dayText, yearOf } from '@/lib/wording/dates';
 
 import { type Drawing, type DrawnLabel, round } from './drawing';
 

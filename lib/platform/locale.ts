@@ -1,8 +1,8 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { clockText, type Locale } from '@/lib/format/dates';
 import { type Calendar, calendarWith, createCalendar } from '@/lib/rules/time/calendar';
 import { MINUTE } from '@/lib/rules/time/instants';
+import { clockText, type Locale } from '@/lib/wording/dates';
 
 /** The device's present offset, for a time zone that Intl refuses, such as "GMT+05:30" or "Etc/Unknown". */
 function fixedCalendar(): Calendar {

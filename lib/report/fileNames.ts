@@ -1,5 +1,5 @@
-import { sortableDay } from '@/lib/format/dates';
 import type { Day, DayRange } from '@/lib/rules/time/calendar';
+import { sortableDay } from '@/lib/wording/dates';
 
 // Nothing that the user typed goes into a file name.
 

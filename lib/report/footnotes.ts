@@ -1,5 +1,5 @@
-import { zoneList } from '@/lib/format/words';
 import type { ZoneSummary } from '@/lib/rules/stats/summary';
+import { zoneList } from '@/lib/wording/words';
 
 import type { Report } from './report';
 

@@ -1,7 +1,7 @@
-import { dayText } from '@/lib/format/dates';
-import { MARK_NAMES, spotWords } from '@/lib/format/words';
-import { compareText } from '@/lib/rules/log/placements';
-import { ZONE_BY_ID } from '@/lib/rules/log/zones';
+import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
+import { compareText } from '@/lib/rules/order';
+import { dayText } from '@/lib/wording/dates';
+import { MARK_NAMES, spotWords } from '@/lib/wording/words';
 
 import { html, type Html } from './html';
 import type { Report } from './report';

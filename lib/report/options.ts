@@ -1,7 +1,7 @@
-import { counted } from '@/lib/format/words';
-import { fieldError, reportLine, reportQuestion } from '@/lib/rules/log/fields';
-import type { Paper, Prefs } from '@/lib/rules/log/records';
+import { fieldError, reportLine, reportQuestion } from '@/lib/rules/logbook/fields';
+import type { Paper, Prefs } from '@/lib/rules/logbook/records';
 import { DAY } from '@/lib/rules/time/instants';
+import { counted } from '@/lib/wording/words';
 
 import { paperFor } from './paper';
 

@@ -1,4 +1,4 @@
-import type { Paper } from '@/lib/rules/log/records';
+import type { Paper } from '@/lib/rules/logbook/records';
 
 /** In points, and whole numbers because Android takes no fractions. */
 export const PAPER_SIZES: Record<Paper, { name: string; width: number; height: number }> = {

@@ -1,8 +1,8 @@
-import { clockText, dayText, rangeText } from '@/lib/format/dates';
-import { problemsText, restText, spotWords, wearText } from '@/lib/format/words';
-import { ZONE_BY_ID } from '@/lib/rules/log/zones';
+import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import type { Wear } from '@/lib/rules/stats/wears';
 import { DAY } from '@/lib/rules/time/instants';
+import { clockText, dayText, rangeText } from '@/lib/wording/dates';
+import { problemsText, restText, spotWords, wearText } from '@/lib/wording/words';
 
 import { html, type Html, userText } from './html';
 import { wearerLine } from './overview';

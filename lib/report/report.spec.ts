@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { simulateLog } from '@/bench/simulate';
-import { ZONES } from '@/lib/rules/log/zones';
+import { ZONES } from '@/lib/rules/logbook/zones';
 import { reportTrend } from '@/lib/rules/stats/trend';
 import { daysEndingOn } from '@/lib/rules/time/calendar';
 import { ABDOMEN, caseLog, isoAgo, logOf, NOW, pump, sensor, TODAY } from '@/test/support/logs';

@@ -1,13 +1,13 @@
 import { CLINICAL } from '@/lib/drawing/figure';
 import type { Heatmap } from '@/lib/drawing/heatmap';
-import { type Locale, rangeDayWriter } from '@/lib/format/dates';
-import { describeFindings, type FindingText } from '@/lib/format/findingsText';
-import type { DayWriter } from '@/lib/format/markText';
-import { linesOf } from '@/lib/format/words';
-import type { Records } from '@/lib/rules/log/logbook';
+import type { Records } from '@/lib/rules/logbook/collections';
 import { type DeviceUse, deviceUses } from '@/lib/rules/stats/deviceUse';
 import { type Findings, findingsOf } from '@/lib/rules/stats/findings';
 import type { Summary } from '@/lib/rules/stats/summary';
+import { type Locale, rangeDayWriter } from '@/lib/wording/dates';
+import { describeFindings, type FindingText } from '@/lib/wording/findingsText';
+import type { DayWriter } from '@/lib/wording/markText';
+import { linesOf } from '@/lib/wording/words';
 
 import type { ReportOptions } from './options';
 

@@ -1,4 +1,4 @@
-import { linesOf } from '@/lib/format/words';
+import { linesOf } from '@/lib/wording/words';
 
 import { html, type Html } from './html';
 

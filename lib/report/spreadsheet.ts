@@ -1,12 +1,12 @@
 import Papa from 'papaparse';
 
-import { clockText, sortableDay } from '@/lib/format/dates';
-import { markPhrase } from '@/lib/format/markText';
-import { daysRoundedDown, KIND_NAMES, PROBLEM_NAMES, SIDE_NAMES, spotWords } from '@/lib/format/words';
-import type { SkinMark } from '@/lib/rules/log/records';
-import { ZONE_BY_ID } from '@/lib/rules/log/zones';
+import type { SkinMark } from '@/lib/rules/logbook/records';
+import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import type { Wear } from '@/lib/rules/stats/wears';
 import { DAY, HOUR } from '@/lib/rules/time/instants';
+import { clockText, sortableDay } from '@/lib/wording/dates';
+import { markPhrase } from '@/lib/wording/markText';
+import { daysRoundedDown, KIND_NAMES, PROBLEM_NAMES, SIDE_NAMES, spotWords } from '@/lib/wording/words';
 
 import { NEVER_CLOSED } from './placementList';
 import type { Report } from './report';

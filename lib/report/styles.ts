@@ -1,4 +1,4 @@
-import type { Paper } from '@/lib/rules/log/records';
+import type { Paper } from '@/lib/rules/logbook/records';
 import { LIGHT } from '@/lib/theme';
 
 import { html, type Html } from './html';

@@ -1,11 +1,11 @@
 import { letterBadge } from '@/lib/drawing/letters';
 import { createTimeline } from '@/lib/drawing/timeline';
-import { averageRestText, spotsMadeADifference, zoneRowName } from '@/lib/format/scoreText';
-import { NO_VALUE, percent, spreadText, wearText } from '@/lib/format/words';
-import { ZONE_BY_ID } from '@/lib/rules/log/zones';
+import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import type { DeviceUse } from '@/lib/rules/stats/deviceUse';
 import { wasWorn, zonesByUse, type ZoneSummary } from '@/lib/rules/stats/summary';
 import { LIGHT } from '@/lib/theme';
+import { averageRestText, spotsMadeADifference, zoneRowName } from '@/lib/wording/scoreText';
+import { NO_VALUE, percent, spreadText, wearText } from '@/lib/wording/words';
 
 import { html, type Html, userText } from './html';
 import type { Report } from './report';

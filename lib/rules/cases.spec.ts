@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { isLeftOut } from '@/lib/rules/log/zoneSettings';
+import { isLeftOut } from '@/lib/rules/logbook/zoneSettings';
 import { recommend } from '@/lib/rules/sites/recommendation';
 import { zoneStates } from '@/lib/rules/sites/status';
 import { summarize } from '@/lib/rules/stats/summary';

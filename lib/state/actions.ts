@@ -1,25 +1,25 @@
 import * as v from 'valibot';
 
-import { deletePlacement, type DeleteRequest } from '@/lib/rules/log/deleting';
+import { deletePlacement, type DeleteRequest } from '@/lib/rules/entry/deleting';
+import { type EntryRequest, refuseStale, saveEntry } from '@/lib/rules/entry/saving';
+import type { Logbook } from '@/lib/rules/logbook/collections';
 import {
   deleteOrArchiveDevice,
   type DeviceDetails,
   type DeviceEdit,
   editDevice,
   withDevice,
-} from '@/lib/rules/log/devices';
-import type { Logbook } from '@/lib/rules/log/logbook';
-import { type EntryRequest, refuseStale, saveEntry } from '@/lib/rules/log/logging';
-import { cleared, type MarkDetails, withMark } from '@/lib/rules/log/marks';
+} from '@/lib/rules/logbook/devices';
 import {
   type DeviceKind,
   type Prefs,
   prefsSchema,
   type SkinMark,
   type ZoneSetting,
-} from '@/lib/rules/log/records';
-import { withZonesChosen } from '@/lib/rules/log/zoneSettings';
+} from '@/lib/rules/logbook/records';
+import { withZonesChosen } from '@/lib/rules/logbook/zoneSettings';
 import { Refusal } from '@/lib/rules/refusal';
+import { cleared, type MarkDetails, withMark } from '@/lib/rules/skin/marks';
 import { toIso } from '@/lib/rules/time/instants';
 
 import type { Edit, Session, Undo } from './session';

@@ -2,7 +2,7 @@ import type { Delivery } from '@/lib/platform/delivery';
 import { clearExports, prepareFile } from '@/lib/platform/exportFiles';
 import { withPickedFile } from '@/lib/platform/pickFile';
 import { dataFileName } from '@/lib/report/fileNames';
-import type { Logbook } from '@/lib/rules/log/logbook';
+import type { Logbook } from '@/lib/rules/logbook/collections';
 import { toIso } from '@/lib/rules/time/instants';
 import { readBackup, writeBackup } from '@/lib/storage/backup';
 import { salvage, type Salvage } from '@/lib/storage/salvage';

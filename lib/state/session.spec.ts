@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { simulateLog } from '@/bench/simulate';
-import { STARTING_DETAILS } from '@/lib/rules/log/devices';
-import { entryOf } from '@/lib/rules/log/entry';
-import { comparePlacements, datedInFuture, openOfType } from '@/lib/rules/log/placements';
+import { entryOf } from '@/lib/rules/entry/entry';
+import { STARTING_DETAILS } from '@/lib/rules/logbook/devices';
+import { comparePlacements, datedInFuture, openOfType } from '@/lib/rules/logbook/placements';
 import { Refusal } from '@/lib/rules/refusal';
 import { stateOfZone, zoneStates } from '@/lib/rules/sites/status';
 import { clockLooksWrong, DAY, HOUR } from '@/lib/rules/time/instants';

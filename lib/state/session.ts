@@ -1,10 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Locale } from '@/lib/format/dates';
-import { EMPTY_LOGBOOK, LIST_NAMES, type Logbook, refuseGrowthPastLimits } from '@/lib/rules/log/logbook';
+import {
+  EMPTY_LOGBOOK,
+  LIST_NAMES,
+  type Logbook,
+  refuseGrowthPastLimits,
+} from '@/lib/rules/logbook/collections';
 import { reasonFor, Refusal } from '@/lib/rules/refusal';
 import { NewerFormat } from '@/lib/storage/format';
 import type { Repository } from '@/lib/storage/repository';
+import type { Locale } from '@/lib/wording/dates';
 
 import type { Snapshot } from './snapshot';
 

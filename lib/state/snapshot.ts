@@ -1,7 +1,7 @@
-import type { Locale } from '@/lib/format/dates';
-import type { Logbook } from '@/lib/rules/log/logbook';
-import type { Prefs } from '@/lib/rules/log/records';
+import type { Logbook } from '@/lib/rules/logbook/collections';
+import type { Prefs } from '@/lib/rules/logbook/records';
 import type { Day } from '@/lib/rules/time/calendar';
+import type { Locale } from '@/lib/wording/dates';
 
 /** All that the screens draw from. */
 export interface Snapshot {

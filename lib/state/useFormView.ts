@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
-import type { Logbook } from '@/lib/rules/log/logbook';
+import type { Logbook } from '@/lib/rules/logbook/collections';
 
 import type { Snapshot } from './snapshot';
 import { session, useApp } from './store';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { forEachList, type Records } from '@/lib/rules/log/logbook';
+import { forEachList, type Records } from '@/lib/rules/logbook/collections';
+import { firstError } from '@/lib/rules/logbook/fields';
 import { summarize, type Summary } from '@/lib/rules/stats/summary';
-import { firstError } from '@/lib/rules/log/fields';
 import {
   DEFAULT_PRESET,
   lastVisitDay,

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
 import { simulateLog } from '@/bench/simulate';
-import { ZONE_BY_ID, ZONES } from '@/lib/rules/log/zones';
+import { ZONE_BY_ID, ZONES } from '@/lib/rules/logbook/zones';
 import { Refusal } from '@/lib/rules/refusal';
 import { zoneStates } from '@/lib/rules/sites/status';
 import { summarize } from '@/lib/rules/stats/summary';

@@ -1,7 +1,7 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-import { COLLECTIONS, limitText, LIST_NAMES, type Logbook } from '@/lib/rules/log/logbook';
-import { ZONES } from '@/lib/rules/log/zones';
+import { COLLECTIONS, limitText, LIST_NAMES, type Logbook } from '@/lib/rules/logbook/collections';
+import { ZONES } from '@/lib/rules/logbook/zones';
 import { Refusal } from '@/lib/rules/refusal';
 import { toIso } from '@/lib/rules/time/instants';
 

@@ -1,6 +1,6 @@
-import { LIST_NAMES, type ListName, type ParsedLogbook } from '@/lib/rules/log/logbook';
-import { endOf } from '@/lib/rules/log/placements';
-import { type Place, spotFitsZone } from '@/lib/rules/log/zones';
+import { LIST_NAMES, type ListName, type ParsedLogbook } from '@/lib/rules/logbook/collections';
+import { endOf } from '@/lib/rules/logbook/placements';
+import { type Place, spotFitsZone } from '@/lib/rules/logbook/zones';
 
 import { keyOf, nameRecord, quoted } from './recordNames';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { LIST_NAMES } from '@/lib/rules/log/logbook';
+import { LIST_NAMES } from '@/lib/rules/logbook/collections';
 import { Refusal } from '@/lib/rules/refusal';
 
 import type { Values } from './journal';

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 
-import { list, record } from '@/lib/rules/log/fields';
 import {
   type Collection,
   COLLECTIONS,
@@ -8,8 +7,9 @@ import {
   type ListName,
   type Logbook,
   type ParsedLogbook,
-} from '@/lib/rules/log/logbook';
-import { prefsSchema } from '@/lib/rules/log/records';
+} from '@/lib/rules/logbook/collections';
+import { list, record } from '@/lib/rules/logbook/fields';
+import { prefsSchema } from '@/lib/rules/logbook/records';
 import { Refusal } from '@/lib/rules/refusal';
 
 import { findContradictions } from './contradictions';

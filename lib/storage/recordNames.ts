@@ -1,4 +1,4 @@
-import { COLLECTIONS, type ListName } from '@/lib/rules/log/logbook';
+import { COLLECTIONS, type ListName } from '@/lib/rules/logbook/collections';
 
 export function quoted(value: unknown): string {
   if (typeof value === 'object' && value !== null) return Array.isArray(value) ? 'a list' : 'a record';

@@ -3,8 +3,8 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { DATABASE_SIZE_MB } from '@/app.config';
 import { simulateLog } from '@/bench/simulate';
-import { EMPTY_LOGBOOK } from '@/lib/rules/log/logbook';
-import { ZONES } from '@/lib/rules/log/zones';
+import { EMPTY_LOGBOOK } from '@/lib/rules/logbook/collections';
+import { ZONES } from '@/lib/rules/logbook/zones';
 import { launch, launchWith, relaunch } from '@/test/support/launch';
 import { caseLog, entryAt, logOf, NOW, pump } from '@/test/support/logs';
 

@@ -1,5 +1,5 @@
-import { LIST_NAMES, type Logbook, type ParsedLogbook } from '@/lib/rules/log/logbook';
-import { ZONES } from '@/lib/rules/log/zones';
+import { LIST_NAMES, type Logbook, type ParsedLogbook } from '@/lib/rules/logbook/collections';
+import { ZONES } from '@/lib/rules/logbook/zones';
 import { Refusal } from '@/lib/rules/refusal';
 
 import { CURRENT_FORMAT, type Format, FORMAT_KEY, formatOf, refuseNewerFormat } from './format';

@@ -1,7 +1,5 @@
 import * as v from 'valibot';
 
-import { counted } from '@/lib/format/words';
-import { freeName, STARTING_DETAILS } from '@/lib/rules/log/devices';
 import {
   COLLECTIONS,
   EMPTY_LOGBOOK,
@@ -10,8 +8,10 @@ import {
   type ListName,
   type Logbook,
   type ParsedLogbook,
-} from '@/lib/rules/log/logbook';
-import { type DeviceType, type Prefs, prefsSchema } from '@/lib/rules/log/records';
+} from '@/lib/rules/logbook/collections';
+import { freeName, STARTING_DETAILS } from '@/lib/rules/logbook/devices';
+import { type DeviceType, type Prefs, prefsSchema } from '@/lib/rules/logbook/records';
+import { counted } from '@/lib/wording/words';
 
 import { findContradictions } from './contradictions';
 import { CURRENT_FORMAT, formatOf } from './format';

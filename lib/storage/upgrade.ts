@@ -1,8 +1,8 @@
-import { deviceById, withDistinctNames } from '@/lib/rules/log/devices';
-import type { Logbook, ParsedLogbook } from '@/lib/rules/log/logbook';
-import { markLeftBy, withMark } from '@/lib/rules/log/marks';
-import type { Placement, Problem } from '@/lib/rules/log/records';
-import { completeSettings, todaysPlan } from '@/lib/rules/log/zoneSettings';
+import type { Logbook, ParsedLogbook } from '@/lib/rules/logbook/collections';
+import { deviceById, withDistinctNames } from '@/lib/rules/logbook/devices';
+import type { Placement, Problem } from '@/lib/rules/logbook/records';
+import { completeSettings, todaysPlan } from '@/lib/rules/logbook/zoneSettings';
+import { markLeftBy, withMark } from '@/lib/rules/skin/marks';
 
 /** Format 1 held these as whole lines of the note. */
 const PROBLEM_LINES: [line: string, Problem][] = [

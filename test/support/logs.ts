@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-import { newEntry } from '@/lib/rules/log/entry';
-import { EMPTY_LOGBOOK } from '@/lib/rules/log/logbook';
-import { saveEntry } from '@/lib/rules/log/logging';
-import { withMark } from '@/lib/rules/log/marks';
+import { newEntry } from '@/lib/rules/entry/entry';
+import { saveEntry } from '@/lib/rules/entry/saving';
+import { EMPTY_LOGBOOK } from '@/lib/rules/logbook/collections';
+import { withMark } from '@/lib/rules/skin/marks';
 import { createCalendar } from '@/lib/rules/time/calendar';
 import { DAY, toIso } from '@/lib/rules/time/instants';
 import { assembleLogbook, parseRecords } from '@/lib/storage/parseLogbook';
@@ -33,7 +33,7 @@ const device = (id, name, kind, wearDays, year) => ({
 export const pump = device('pump', 'Pump set', 'infusion', 3, 2020);
 export const sensor = device('sensor', 'Sensor', 'sensor', 10, 2021);
 
-export const viewing = { at: NOW, locale, deviceTypes: [pump, sensor] };
+export const context = { at: NOW, locale, deviceTypes: [pump, sensor] };
 
 export const ABDOMEN = ['upper-left', 'upper-right', 'lower-left', 'lower-right'].map(
   (part) => `abdomen-${part}`,

@@ -1,7 +1,7 @@
-import type { DeviceDetails } from '@/lib/rules/log/devices';
-import type { DeviceKind, SkinMark, ZoneSetting } from '@/lib/rules/log/records';
-import { allows, restDaysFor } from '@/lib/rules/log/zoneSettings';
-import { touchesSpot, ZONE_BY_ID } from '@/lib/rules/log/zones';
+import type { DeviceDetails } from '@/lib/rules/logbook/devices';
+import type { DeviceKind, SkinMark, ZoneSetting } from '@/lib/rules/logbook/records';
+import { touchesSpot, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
+import { allows, restDaysFor } from '@/lib/rules/logbook/zoneSettings';
 
 export interface Capacity {
   /** About how many of the zones that allow the kind it takes to give every device its rest. */

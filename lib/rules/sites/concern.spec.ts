@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { explainConcern } from '@/lib/format/concernText';
-import { entryOf } from '@/lib/rules/log/entry';
-import { outcomeOf } from '@/lib/rules/log/logging';
-import { daysAgo, entryAt, logOf, NOW, pump, sensor, viewing } from '@/test/support/logs';
+import { entryOf } from '@/lib/rules/entry/entry';
+import { outcomeOf } from '@/lib/rules/entry/saving';
+import { explainConcern } from '@/lib/wording/concernText';
+import { daysAgo, entryAt, logOf, NOW, pump, sensor, context } from '@/test/support/logs';
 
 import { concernWith, siteBefore } from './concern';
 
@@ -13,7 +13,7 @@ function warning(log, request) {
   const concern = concernWith(outcome, site);
   return (
     concern &&
-    Object.values(explainConcern(concern, outcome.saved, site, viewing))
+    Object.values(explainConcern(concern, outcome.saved, site, context))
       .join('. ')
       .trim()
   );

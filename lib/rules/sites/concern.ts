@@ -1,9 +1,9 @@
-import { deviceById } from '@/lib/rules/log/devices';
-import type { Outcome } from '@/lib/rules/log/logging';
-import { endOf } from '@/lib/rules/log/placements';
-import type { Placement, SkinMark } from '@/lib/rules/log/records';
-import { allows, settingOf } from '@/lib/rules/log/zoneSettings';
-import { touchesSpot } from '@/lib/rules/log/zones';
+import type { Outcome } from '@/lib/rules/entry/saving';
+import { deviceById } from '@/lib/rules/logbook/devices';
+import { endOf } from '@/lib/rules/logbook/placements';
+import type { Placement, SkinMark } from '@/lib/rules/logbook/records';
+import { touchesSpot } from '@/lib/rules/logbook/zones';
+import { allows, settingOf } from '@/lib/rules/logbook/zoneSettings';
 
 import { stateOfZone, type ZoneState, zoneStates } from './status';
 

@@ -1,7 +1,7 @@
-import { deviceById, devicesInUse } from '@/lib/rules/log/devices';
-import type { Records } from '@/lib/rules/log/logbook';
-import { dueAt, endOf, latestOfType } from '@/lib/rules/log/placements';
-import type { DeviceType, Placement } from '@/lib/rules/log/records';
+import type { Records } from '@/lib/rules/logbook/collections';
+import { deviceById, devicesInUse } from '@/lib/rules/logbook/devices';
+import { dueAt, endOf, latestOfType } from '@/lib/rules/logbook/placements';
+import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { DAY, HOUR } from '@/lib/rules/time/instants';
 
 const DUE_SOON = 12 * HOUR;

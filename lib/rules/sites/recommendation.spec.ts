@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { ZONE_BY_ID } from '@/lib/rules/log/zones';
+import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { ABDOMEN, logOf, NOW, pump, sensor } from '@/test/support/logs';
 
 import { placeOf, recommend } from './recommendation';

@@ -1,9 +1,10 @@
-import { deviceById } from '@/lib/rules/log/devices';
-import type { Logbook } from '@/lib/rules/log/logbook';
-import { compareText, latestOfType } from '@/lib/rules/log/placements';
-import type { DeviceType, Placement } from '@/lib/rules/log/records';
-import { allows } from '@/lib/rules/log/zoneSettings';
-import { type Place, type Zone, ZONE_BY_ID } from '@/lib/rules/log/zones';
+import type { Logbook } from '@/lib/rules/logbook/collections';
+import { deviceById } from '@/lib/rules/logbook/devices';
+import { latestOfType } from '@/lib/rules/logbook/placements';
+import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
+import { type Place, type Zone, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
+import { allows } from '@/lib/rules/logbook/zoneSettings';
+import { compareText } from '@/lib/rules/order';
 import { DAY } from '@/lib/rules/time/instants';
 
 import type { SpotState, ZoneState } from './status';

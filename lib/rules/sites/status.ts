@@ -1,8 +1,8 @@
-import type { Records } from '@/lib/rules/log/logbook';
-import { closesZone, marksInForce } from '@/lib/rules/log/marks';
-import type { DeviceType, Placement, SkinMark, ZoneSetting } from '@/lib/rules/log/records';
-import { allows, restDaysFor, settingOf } from '@/lib/rules/log/zoneSettings';
-import { touchesSpot, type Zone, ZONES } from '@/lib/rules/log/zones';
+import type { Records } from '@/lib/rules/logbook/collections';
+import type { DeviceType, Placement, SkinMark, ZoneSetting } from '@/lib/rules/logbook/records';
+import { touchesSpot, type Zone, ZONES } from '@/lib/rules/logbook/zones';
+import { allows, restDaysFor, settingOf } from '@/lib/rules/logbook/zoneSettings';
+import { closesZone, marksInForce } from '@/lib/rules/skin/marks';
 import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
 
 export type ZoneStatus = 'active' | 'resting' | 'ready' | 'disabled';

@@ -1,6 +1,6 @@
-import type { Records } from '@/lib/rules/log/logbook';
-import { openOfType } from '@/lib/rules/log/placements';
-import type { DeviceType, Placement, Plan } from '@/lib/rules/log/records';
+import type { Records } from '@/lib/rules/logbook/collections';
+import { openOfType } from '@/lib/rules/logbook/placements';
+import type { DeviceType, Placement, Plan } from '@/lib/rules/logbook/records';
 
 import { tally, type Tally, type Wear } from './wears';
 

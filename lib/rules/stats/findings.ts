@@ -1,7 +1,8 @@
-import type { Records } from '@/lib/rules/log/logbook';
-import { compareText, outlastsTwoWears } from '@/lib/rules/log/placements';
-import { DEVICE_KINDS, type DeviceKind, type Problem, PROBLEMS } from '@/lib/rules/log/records';
-import type { Zone } from '@/lib/rules/log/zones';
+import type { Records } from '@/lib/rules/logbook/collections';
+import { outlastsTwoWears } from '@/lib/rules/logbook/placements';
+import { DEVICE_KINDS, type DeviceKind, type Problem, PROBLEMS } from '@/lib/rules/logbook/records';
+import type { Zone } from '@/lib/rules/logbook/zones';
+import { compareText } from '@/lib/rules/order';
 
 import { type Gap, gapsBetween } from './gaps';
 import { type Summary, wasWorn, type ZoneSummary } from './summary';

@@ -1,7 +1,7 @@
-import { devicesInUse } from '@/lib/rules/log/devices';
-import type { Records } from '@/lib/rules/log/logbook';
-import { endOf } from '@/lib/rules/log/placements';
-import { DEVICE_KINDS, type DeviceKind, type Placement } from '@/lib/rules/log/records';
+import type { Records } from '@/lib/rules/logbook/collections';
+import { devicesInUse } from '@/lib/rules/logbook/devices';
+import { endOf } from '@/lib/rules/logbook/placements';
+import { DEVICE_KINDS, type DeviceKind, type Placement } from '@/lib/rules/logbook/records';
 import type { Bounds } from '@/lib/rules/time/calendar';
 import { DAY, toIso } from '@/lib/rules/time/instants';
 

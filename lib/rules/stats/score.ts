@@ -1,7 +1,7 @@
-import { devicesInUse } from '@/lib/rules/log/devices';
-import type { Records } from '@/lib/rules/log/logbook';
-import type { DeviceKind, SkinMark } from '@/lib/rules/log/records';
-import { allows } from '@/lib/rules/log/zoneSettings';
+import type { Records } from '@/lib/rules/logbook/collections';
+import { devicesInUse } from '@/lib/rules/logbook/devices';
+import type { DeviceKind, SkinMark } from '@/lib/rules/logbook/records';
+import { allows } from '@/lib/rules/logbook/zoneSettings';
 import type { Bounds } from '@/lib/rules/time/calendar';
 
 import type { Wear } from './wears';

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { editDevice } from '@/lib/rules/log/devices';
-import { ZONES } from '@/lib/rules/log/zones';
+import { editDevice } from '@/lib/rules/logbook/devices';
+import { ZONES } from '@/lib/rules/logbook/zones';
 import { createCalendar, daysEndingOn } from '@/lib/rules/time/calendar';
 import { DAY } from '@/lib/rules/time/instants';
 import { caseLog, daysAgo, logOf, newYork, NOW, pump, sensor, TODAY } from '@/test/support/logs';

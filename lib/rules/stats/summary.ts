@@ -1,8 +1,8 @@
-import type { Records } from '@/lib/rules/log/logbook';
-import { marksBetween } from '@/lib/rules/log/marks';
-import type { SkinMark } from '@/lib/rules/log/records';
-import { isLeftOut, settingOf } from '@/lib/rules/log/zoneSettings';
-import { type Zone, ZONES } from '@/lib/rules/log/zones';
+import type { Records } from '@/lib/rules/logbook/collections';
+import type { SkinMark } from '@/lib/rules/logbook/records';
+import { type Zone, ZONES } from '@/lib/rules/logbook/zones';
+import { isLeftOut, settingOf } from '@/lib/rules/logbook/zoneSettings';
+import { marksBetween } from '@/lib/rules/skin/marks';
 import {
   type Bounds,
   boundsOf,

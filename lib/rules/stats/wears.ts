@@ -1,7 +1,7 @@
-import type { Records } from '@/lib/rules/log/logbook';
-import { dueAt, isEarly } from '@/lib/rules/log/placements';
-import type { DeviceType, Placement } from '@/lib/rules/log/records';
-import { ZONES } from '@/lib/rules/log/zones';
+import type { Records } from '@/lib/rules/logbook/collections';
+import { dueAt, isEarly } from '@/lib/rules/logbook/placements';
+import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
+import { ZONES } from '@/lib/rules/logbook/zones';
 import type { Bounds } from '@/lib/rules/time/calendar';
 import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
 

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { Button, grow } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { deviceById } from '@/lib/rules/logbook/devices';
+import type { Placement } from '@/lib/rules/logbook/records';
+import { explainConcern } from '@/lib/wording/concernText';
+import { deviceInSentence } from '@/lib/wording/words';
+
+import { useHoldsInput } from './entryDraft';
+import type { EntryForm } from './useEntryForm';
+
+interface EntryWarningProps {
+  form: EntryForm;
+  /** A sentence that follows the warning. */
+  alternative?: string;
+  /** Offered when a device is on the zone now, unless it would lose what has been entered. */
+  onRemove?(occupant: Placement): void;
+}
+
+export function EntryWarning({ form, alternative = '', onRemove }: EntryWarningProps): ReactElement | null {
+  const { concern, outcome, site, context, logbook } = form;
+  const holdsInput = useHoldsInput(form.draft);
+  if (!concern) return null;
+  const { title, detail } = explainConcern(concern, outcome.saved, site, context);
+  const occupantId = concern.kind === 'occupied' && concern.occupant.id;
+  const occupant = logbook.placements.findLast(
+    ({ id, removedAt }) => id === occupantId && removedAt === null,
+  );
+  return (
+    <Notice
+      icon={concern.kind === 'resting' ? 'hourglass-outline' : undefined}
+      title={title}
+      detail={`${detail} ${alternative}`.trim()}
+      testID="log-warning"
+    >
+      {occupant && onRemove && !holdsInput && (
+        <Button
+          compact
+          look="outlined"
+          label={`Mark the ${deviceInSentence(deviceById(logbook.deviceTypes, occupant.deviceTypeId))} removed instead`}
+          style={grow.minor}
+          onPress={() => onRemove(occupant)}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,160 @@
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { fieldsToast, useShowToast } from '@/components/ui/Toast';
+import { useSaveOnce } from '@/components/ui/useSave';
+import { lightTap } from '@/lib/platform/haptics';
+import { type Entry, type EntryErrors, entryErrors, entryOf } from '@/lib/rules/entry/entry';
+import { archivedError, type EntryRequest, type Outcome, outcomeOf } from '@/lib/rules/entry/saving';
+import type { Logbook } from '@/lib/rules/logbook/collections';
+import { deviceById } from '@/lib/rules/logbook/devices';
+import { firstError } from '@/lib/rules/logbook/fields';
+import type { DeviceType } from '@/lib/rules/logbook/records';
+import { type Concern, concernWith, siteBefore } from '@/lib/rules/sites/concern';
+import type { ZoneState } from '@/lib/rules/sites/status';
+import type { Undo } from '@/lib/state/session';
+import { actions, session, useApp } from '@/lib/state/store';
+import { useFormView } from '@/lib/state/useFormView';
+import { momentText } from '@/lib/wording/dates';
+import { explainTrim } from '@/lib/wording/entryText';
+import type { WordingContext } from '@/lib/wording/statusText';
+
+import { type EntryChoices, type EntryDraft, type EntryFields, holdsInput, requestAt } from './entryDraft';
+
+interface Judgement {
+  entry: Entry;
+  device: DeviceType;
+  errors: EntryErrors;
+  /** While a time is wrong, it is for the stored times, or for now. */
+  outcome: Outcome;
+  timesAreWhole: boolean;
+  site: ZoneState;
+  concern?: Concern;
+}
+
+/** The one form behind Quick Log, Mark removed and Placement Detail. */
+export interface EntryForm extends Judgement {
+  draft: EntryDraft;
+  fields: EntryFields;
+  choices: EntryChoices;
+  logbook: Logbook;
+  /** At the clock. */
+  context: WordingContext;
+  holdsInput(): boolean;
+  update(patch: Partial<EntryFields>): void;
+  choose(patch: EntryChoices): void;
+  /** Set while the user is being asked whether to trim. */
+  trim?: { question: string; accept(): void; decline(): void };
+  save(): void;
+  /** Writes another request in place of the form's own. */
+  saveInstead(request: EntryRequest, message: string): void;
+}
+
+interface Ending {
+  /** For the toast. */
+  confirmation(entry: Entry, device: DeviceType): string;
+  write?(request: EntryRequest): Promise<Undo>;
+  onSaved(entry: Entry): void;
+}
+
+function judge(logbook: Logbook, request: EntryRequest, context: WordingContext): Judgement {
+  const { entry, original } = request;
+  const { at: now, locale } = context;
+  const errors = entryErrors(entry, now);
+  const timesAreWhole = !errors.placedAt && !errors.removedAt;
+  const { placedAt, removedAt } = original
+    ? entryOf(original)
+    : { placedAt: errors.placedAt ? now : entry.placedAt, removedAt: null };
+  const outcome = outcomeOf(
+    logbook,
+    timesAreWhole ? request : { ...request, entry: { ...entry, placedAt, removedAt } },
+    now,
+  );
+
+  errors.removedAt ??= archivedError(logbook, outcome, original);
+  if (!original && entry.removedAt !== null && outcome.stopsForNext) {
+    errors.removedAt ??= `It must end by ${momentText(Date.parse(outcome.next!.placedAt), locale, now)}, when the next was placed`;
+  }
+  const site = siteBefore(outcome);
+  const concern = errors.placedAt ? undefined : concernWith(outcome, site);
+  return {
+    entry,
+    device: deviceById(logbook.deviceTypes, entry.deviceTypeId),
+    errors,
+    outcome,
+    timesAreWhole,
+    site,
+    concern,
+  };
+}
+
+/** Choices that were made about other times, another device or another zone do not carry over. */
+function dependents(fields: EntryFields, patch: Partial<EntryFields>, isNew: boolean): Partial<EntryFields> {
+  const changes = (key: keyof EntryFields): boolean => key in patch && patch[key] !== fields[key];
+  return {
+    ...(changes('zoneId') && { spot: null }),
+    ...('removedAt' in patch && { endEstimated: false }),
+    ...(isNew && (changes('placedAt') || changes('deviceTypeId')) && { removedAt: null }),
+  };
+}
+
+export function useEntryForm(
+  draft: EntryDraft,
+  { confirmation, write = actions.saveEntry, onSaved }: Ending,
+): EntryForm {
+  const { original, values } = draft;
+  const saveOnce = useSaveOnce();
+  const showToast = useShowToast();
+  const { logbook, now, holdFor } = useFormView();
+  const locale = useApp((state) => state.locale);
+  const fields = useStore(values, (state) => state.fields);
+  const choices = useStore(values, (state) => state.choices);
+  const [trim, setTrim] = useState<{ question: string; request: EntryRequest }>();
+
+  const context = useMemo(
+    () => ({ at: now, locale, deviceTypes: logbook.deviceTypes }),
+    [now, locale, logbook],
+  );
+  const judgement = useMemo(
+    () => judge(logbook, requestAt(original, { fields, choices, note: '' }, now, locale.calendar), context),
+    [logbook, original, fields, choices, now, locale, context],
+  );
+
+  async function commit(request: EntryRequest, message: string): Promise<void> {
+    if (!(await saveOnce(() => holdFor(() => write(request)), { message, undoable: true }))) return;
+    lightTap();
+    onSaved(request.entry);
+  }
+
+  function save(): void {
+    const atSave = { ...context, at: session.clock() };
+    const request = requestAt(original, values.getState(), atSave.at, locale.calendar);
+    const { errors, outcome, device } = judge(logbook, request, atSave);
+    if (firstError(errors)) return showToast(fieldsToast());
+    if (outcome.needsConsent) return setTrim({ request, question: explainTrim(outcome, !original, atSave) });
+    commit(request, confirmation(request.entry, device));
+  }
+
+  return {
+    ...judgement,
+    draft,
+    fields,
+    choices,
+    logbook,
+    context,
+    holdsInput: () => holdsInput(draft),
+    update: (patch) =>
+      values.setState((state) => ({
+        fields: { ...state.fields, ...dependents(state.fields, patch, !original), ...patch },
+      })),
+    choose: (patch) => values.setState((state) => ({ choices: { ...state.choices, ...patch } })),
+    trim: trim && {
+      question: trim.question,
+      accept: () =>
+        commit({ ...trim.request, mayTrim: true }, confirmation(trim.request.entry, judgement.device)),
+      decline: () => setTrim(undefined),
+    },
+    save,
+    saveInstead: commit,
+  };
+}

@@ -1,0 +1,65 @@
+import * as fields from '@/lib/rules/logbook/fields';
+import { dueAt } from '@/lib/rules/logbook/placements';
+import type { Placement, Plan } from '@/lib/rules/logbook/records';
+import type { Place } from '@/lib/rules/logbook/zones';
+import { EARLIEST_INSTANT, latestAllowed } from '@/lib/rules/time/instants';
+
+/**
+ * A placement while a form holds it: its times are numbers, NaN when half typed, and it has no plan or
+ * stamps, which saving gives it.
+ */
+export type Entry = Omit<Placement, 'placedAt' | 'removedAt' | 'createdAt' | 'updatedAt' | keyof Plan> & {
+  placedAt: number;
+  removedAt: number | null;
+};
+
+export type EntryErrors = Partial<Record<'placedAt' | 'removedAt' | 'note', string>>;
+
+export function newEntry(id: string, deviceTypeId: string, { zoneId, spot }: Place, placedAt: number): Entry {
+  return {
+    id,
+    deviceTypeId,
+    zoneId,
+    spot,
+    placedAt,
+    removedAt: null,
+    endEstimated: false,
+    problems: [],
+    note: '',
+  };
+}
+
+export function entryOf(placement: Placement): Entry {
+  const { placedAt, removedAt, createdAt, updatedAt, wearDays, restDays, ...rest } = placement;
+  return {
+    ...rest,
+    placedAt: Date.parse(placedAt),
+    removedAt: removedAt === null ? null : Date.parse(removedAt),
+  };
+}
+
+function timeError(instant: number, now: number): string | undefined {
+  if (!(instant >= EARLIEST_INSTANT)) return 'Enter a full date and time';
+  return instant > latestAllowed(now) ? 'This time is more than 5 minutes in the future' : undefined;
+}
+
+export function entryErrors({ placedAt, removedAt, endEstimated, note }: Entry, now: number): EntryErrors {
+  const removalError = (end: number): string | undefined =>
+    timeError(end, now) ?? (end < placedAt ? "Removal can't be earlier than placement" : undefined);
+  return {
+    placedAt: timeError(placedAt, now),
+    removedAt: removedAt === null || endEstimated ? undefined : removalError(removedAt),
+    note: fields.fieldError('Note', fields.note, note),
+  };
+}
+
+/** When a device that was never marked removed most likely came off: when it was due, or else now. */
+export function likelyEnd(
+  placement: Pick<Placement, 'placedAt' | 'wearDays'>,
+  now: number,
+): { removedAt: number; endEstimated: boolean } {
+  const due = dueAt(placement);
+  return due < now
+    ? { removedAt: due, endEstimated: true }
+    : { removedAt: Math.max(now, Date.parse(placement.placedAt)), endEstimated: false };
+}

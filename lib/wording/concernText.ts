@@ -1,0 +1,50 @@
+import { deviceById } from '@/lib/rules/logbook/devices';
+import type { Placement } from '@/lib/rules/logbook/records';
+import type { Concern } from '@/lib/rules/sites/concern';
+import type { ZoneState } from '@/lib/rules/sites/status';
+
+import { dateText, momentText, shortDayWriter } from './dates';
+import { marksSentence } from './markText';
+import { type Explanation, offReason, readyWhen, restLeft, type WordingContext } from './statusText';
+import { capitalized, counted, deviceInSentence } from './words';
+
+/** The warning for an entry. `context.at` is the clock. */
+export function explainConcern(
+  concern: Concern,
+  saved: Placement,
+  site: ZoneState,
+  context: WordingContext,
+): Explanation {
+  const { at: now, locale, deviceTypes } = context;
+  const isPast = Date.parse(saved.placedAt) < now;
+  switch (concern.kind) {
+    case 'off': {
+      const { kind } = deviceById(deviceTypes, saved.deviceTypeId);
+      return { title: `This zone is ${offReason(site.setting, kind)}`, detail: '' };
+    }
+    case 'marked':
+      return {
+        title: `This ${site.closedByMarks ? 'zone' : 'spot'} ${isPast ? 'was' : 'is'} marked`,
+        detail: marksSentence(concern.marks, shortDayWriter(locale, now)),
+      };
+    case 'occupied': {
+      const { deviceTypeId, placedAt } = concern.occupant;
+      const when =
+        placedAt > saved.placedAt ? 'went here meanwhile' : isPast ? 'was here then' : 'is here now';
+      return {
+        title: `The ${deviceInSentence(deviceById(deviceTypes, deviceTypeId))} ${when}`,
+        detail: `Placed ${momentText(Date.parse(placedAt), locale, now)}.`,
+      };
+    }
+    case 'resting': {
+      const { readyAt, bySpot } = concern;
+      const [left, unit] = restLeft(readyAt, context);
+      const present = unit === 'd' ? `resting for ${counted(left, 'more day')}` : 'still resting';
+      const state = isPast ? 'was still resting then' : present;
+      return {
+        title: bySpot ? `This spot ${isPast ? '' : 'is '}${state}` : capitalized(state),
+        detail: `Ready ${readyAt > now ? readyWhen(readyAt, context) : `since ${dateText(readyAt, locale, now)}`}.`,
+      };
+    }
+  }
+}

@@ -1,0 +1,108 @@
+import type { Handover } from '@/lib/rules/entry/ends';
+import type { Outcome } from '@/lib/rules/entry/saving';
+import { deviceById } from '@/lib/rules/logbook/devices';
+import type { Placement } from '@/lib/rules/logbook/records';
+import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
+import type { MarkDetails } from '@/lib/rules/skin/marks';
+
+import { momentText, shortDayWriter } from './dates';
+import { avoidedUntil, markNoun, markPhrase } from './markText';
+import type { Explanation, WordingContext } from './statusText';
+import { capitalized, deviceInSentence, wearText } from './words';
+
+const zoneOf = (placement: Placement): string => ZONE_BY_ID[placement.zoneId].label;
+
+const moment = (iso: string, { locale, at }: WordingContext): string =>
+  momentText(Date.parse(iso), locale, at);
+
+function placementText(placement: Placement, { deviceTypes }: WordingContext): string {
+  return `the ${deviceInSentence(deviceById(deviceTypes, placement.deviceTypeId))} on ${zoneOf(placement)}`;
+}
+
+/** "about Wed 6 Jan, 7:42 am", for a closed placement. */
+function endText({ removedAt, endEstimated }: Placement, context: WordingContext): string {
+  return `${endEstimated ? 'about ' : ''}${moment(removedAt!, context)}`;
+}
+
+/** "2.9 d", "about 3.0 d" or "still on" */
+export function wornText({ placedAt, removedAt, endEstimated }: Placement): string {
+  if (removedAt === null) return 'still on';
+  return `${endEstimated ? 'about ' : ''}${wearText(Date.parse(removedAt) - Date.parse(placedAt))}`;
+}
+
+/** What saving a new entry does to the placement before it. */
+export function explainHandover({ effect, after }: Handover): string {
+  return {
+    closes: `Ends ${zoneOf(after)}`,
+    movesEstimate: `Moves the estimated end of ${zoneOf(after)} to this start`,
+    trims: `Overlaps ${zoneOf(after)}`,
+  }[effect];
+}
+
+export function explainOldSite(old: Placement): string {
+  return `${zoneOf(old)} comes off after ${wornText(old)}.`;
+}
+
+/** How a new entry that is dated before another ends. */
+export function explainEnd({ saved, next }: Outcome, context: WordingContext): string {
+  const reason = saved.removedAt === next?.placedAt ? ', when the next was placed' : '';
+  return `This one ends ${endText(saved, context)}${saved.endEstimated ? ', when it was due' : reason}`;
+}
+
+/** The question asked before a placement is cut short. */
+export function explainTrim(
+  { saved, handover, next, stopsForNext }: Outcome,
+  isNew: boolean,
+  context: WordingContext,
+): string {
+  const earlier = handover?.effect === 'trims' ? handover.before : undefined;
+  const until = (placement: Placement): string =>
+    placement.removedAt === null ? 'is still on' : `was on until ${endText(placement, context)}`;
+  return [
+    earlier &&
+      `In the log, ${placementText(earlier, context)} ${until(earlier)}. Trim it to end ${moment(saved.placedAt, context)}?`,
+    stopsForNext &&
+      !isNew &&
+      `This one runs into ${placementText(next!, context)}. Trim this one to end ${endText(saved, context)}?`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function explainCorrection(
+  original: Placement,
+  corrected: Outcome,
+  context: WordingContext,
+): Explanation {
+  const trimmed = corrected.handover
+    ? ` ${zoneOf(corrected.handover.after)} then ends at that time too.`
+    : '';
+  return {
+    title: `Already logged here: ${moment(original.placedAt, context)}`,
+    detail: `If that is this one, correct its time to ${moment(corrected.saved.placedAt, context)}.${trimmed}`,
+  };
+}
+
+/** `placement` has the end that it would run on to. */
+export function explainRunOn(placement: Placement, context: WordingContext): Explanation {
+  const name = placementText(placement, context);
+  return placement.removedAt === null
+    ? { title: `Reopen ${name}`, detail: 'This placement ended it. Reopen it if it is still on.' }
+    : {
+        title: `Let ${name} run on`,
+        detail: `This placement ended it. It then ends ${endText(placement, context)}.`,
+      };
+}
+
+/** "Bruise at the lower outer spot, avoided until 20 Jan." */
+export function explainMarksLeft(marks: MarkDetails[], { locale, at }: WordingContext): string {
+  const dayOf = shortDayWriter(locale, at);
+  return marks
+    .map((mark) => `${capitalized(markPhrase(mark))}, avoided ${avoidedUntil(mark, dayOf)}.`)
+    .join(' ');
+}
+
+/** "the lump and the rash" */
+export function marksInSentence(marks: MarkDetails[]): string {
+  return marks.map(({ kind }) => `the ${markNoun(kind)}`).join(' and ');
+}

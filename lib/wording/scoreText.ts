@@ -1,0 +1,95 @@
+import { DEVICE_KINDS } from '@/lib/rules/logbook/records';
+import { type Summary, WEEK_WINDOW, type ZoneSummary } from '@/lib/rules/stats/summary';
+import type { Trend } from '@/lib/rules/stats/trend';
+import type { Wear } from '@/lib/rules/stats/wears';
+import { daysIn } from '@/lib/rules/time/calendar';
+import { DAY } from '@/lib/rules/time/instants';
+
+import type { DayWriter } from './markText';
+import { counted, daysRoundedDown, KIND_NOUNS, NO_VALUE, percent, spreadText } from './words';
+
+/** The score in words, the same on Patterns, the image and the PDF. */
+export interface ScoreText {
+  value: string;
+  previous?: string;
+  breakdown: string[];
+}
+
+export const SCORE_TITLE = 'Rotation compliance score';
+
+const CAP_WORTH_SAYING = 95;
+
+/** "14 d", or "10 d, then 14 d from 8 Nov" where it changed once. */
+function restsOf(wears: Wear[], dayOf: DayWriter): string {
+  const rests = wears.map(({ placement }) => placement.restDays);
+  const change = rests.findIndex((rest) => rest !== rests[0]);
+  const changedOnce = change > 0 && rests.slice(change).every((rest) => rest === rests[change]);
+  return changedOnce
+    ? `${rests[0]} d, then ${rests[change]} d from ${dayOf(wears[change].start)}`
+    : `${spreadText(rests)} d`;
+}
+
+/** The rest lengths by which the range's placements were judged. */
+function restLengths(wears: Wear[], dayOf: DayWriter): string {
+  const kinds = DEVICE_KINDS.map((kind) => ({
+    kind,
+    own: wears.filter(({ device }) => device.kind === kind),
+  }))
+    .filter(({ own }) => own.length > 0)
+    .map(({ kind, own }) => ({ kind, rests: restsOf(own, dayOf) }));
+  return kinds.every(({ rests }) => rests === kinds[0].rests)
+    ? kinds[0].rests
+    : kinds.map(({ kind, rests }) => `${KIND_NOUNS[kind]}s ${rests}`).join('; ');
+}
+
+export function spotsMadeADifference({ score, restedByZone }: Summary): boolean {
+  return restedByZone !== score.rested;
+}
+
+export function describeScore(summary: Summary, dayOf: DayWriter): ScoreText {
+  const { score, bestPossible, previousScore, range, wears, restedByZone } = summary;
+  const { placements, rested, enabledZones, evenness, value } = score;
+  const previous =
+    previousScore === null ? undefined : `The ${counted(daysIn(range), 'day')} before: ${previousScore}`;
+  if (value === null) {
+    return { value: NO_VALUE, previous, breakdown: ['A score needs at least 2 placements in the range.'] };
+  }
+  const limit =
+    enabledZones.size < 2 ? counted(enabledZones.size, 'enabled zone') : counted(placements, 'placement');
+  const bySpot = wears.some(({ placement }) => placement.spot !== null);
+  return {
+    value: String(value),
+    previous,
+    breakdown: [
+      spotsMadeADifference(summary)
+        ? `${rested} of ${placements} rested by spot, ${restedByZone} by zone.`
+        : `${rested} of ${counted(placements, 'placement')} went into ${bySpot ? 'rested skin, by spot and by zone' : 'a rested zone'}.`,
+      `Planned rest: ${restLengths(wears, dayOf)}.`,
+      `Evenness over ${counted(enabledZones.size, 'enabled zone')}: ${percent(evenness)}.`,
+      ...(bestPossible < CAP_WORTH_SAYING
+        ? [`With ${limit}, the best possible score is ${bestPossible}.`]
+        : []),
+    ],
+  };
+}
+
+export function trendCaption({ windowDays }: Trend): string {
+  const covers =
+    windowDays === WEEK_WINDOW ? '' : ` Each point covers the ${windowDays} days up to that week's end.`;
+  return `The dashed line is the best score possible with that many placements.${covers}`;
+}
+
+/** To the nearest day, unless that would read as a planned rest that it falls short of. "≈" rests on an estimate. */
+export function averageRestText({ averageRest, wears }: ZoneSummary): string {
+  if (averageRest === null) return NO_VALUE;
+  const days = Math.round(averageRest / DAY);
+  const flatters = days * DAY > averageRest && wears.some(({ placement }) => placement.restDays === days);
+  const isEstimate = wears.some(({ restFrom }) => restFrom !== 'removal');
+  return `${isEstimate ? '≈' : ''}${flatters ? daysRoundedDown(averageRest) : days} d`;
+}
+
+const STANDING_SUFFIXES = { on: '', off: ' (off)', otherKind: '', marked: ' (avoided)' };
+
+export function zoneRowName({ zone, standing }: ZoneSummary): string {
+  return zone.label + STANDING_SUFFIXES[standing];
+}

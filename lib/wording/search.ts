@@ -1,0 +1,70 @@
+import type { Records } from '@/lib/rules/logbook/collections';
+import type { Placement } from '@/lib/rules/logbook/records';
+import { ZONES } from '@/lib/rules/logbook/zones';
+import { boundsOf, type Calendar, type DayRange } from '@/lib/rules/time/calendar';
+import { toIso } from '@/lib/rules/time/instants';
+
+import { linesOf, problemsText, spotName } from './words';
+
+export interface Filters {
+  deviceTypeId?: string;
+  zoneId?: string;
+  range?: DayRange;
+  hasNote?: boolean;
+}
+
+// Phone keyboards type curly apostrophes, and pasted text brings straight ones.
+function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .toLowerCase();
+}
+
+const wordsOf = (query: string): string[] => fold(query).split(/\s+/).filter(Boolean);
+
+const LABELS = Object.fromEntries(ZONES.map(({ id, label }) => [id, label.toLowerCase()]));
+
+// `normalize` calls into Java on Android, so each note is folded once and not on every keystroke.
+const searchable = new WeakMap<Placement, string>();
+
+function searchableText(placement: Placement): string {
+  const { zoneId, spot, problems, note } = placement;
+  const text =
+    searchable.get(placement) ??
+    `${LABELS[zoneId]}\n${spot ? spotName(spot) : ''}\n${problems.length > 0 ? problemsText(problems).toLowerCase() : ''}\n${note && fold(note)}`;
+  searchable.set(placement, text);
+  return text;
+}
+
+/** Newest first. Each word of the query must stand in the note, or name the zone, spot, device or a problem. */
+export function findPlacements(
+  { placements, deviceTypes }: Pick<Records, 'placements' | 'deviceTypes'>,
+  query: string,
+  { deviceTypeId, zoneId, range, hasNote }: Filters,
+  calendar: Calendar,
+): Placement[] {
+  const words = wordsOf(query);
+  const names = new Map(deviceTypes.map(({ id, name }) => [id, fold(name)]));
+  const [from, to] = range ? boundsOf(range, calendar).map(toIso) : [];
+  return placements
+    .filter(
+      (placement) =>
+        (!deviceTypeId || placement.deviceTypeId === deviceTypeId) &&
+        (!zoneId || placement.zoneId === zoneId) &&
+        (!range || (placement.placedAt >= from && placement.placedAt < to)) &&
+        (!hasNote || placement.note.trim() !== '') &&
+        words.every(
+          (word) =>
+            searchableText(placement).includes(word) || names.get(placement.deviceTypeId)!.includes(word),
+        ),
+    )
+    .reverse();
+}
+
+/** The first line of a note that holds a word of the query, or else its first line. */
+export function matchingLine(note: string, query: string): string | undefined {
+  const [lines, words] = [linesOf(note), wordsOf(query)];
+  return lines.find((line) => words.some((word) => fold(line).includes(word))) ?? lines[0];
+}

@@ -1,0 +1,153 @@
+import { deviceById } from '@/lib/rules/logbook/devices';
+import { dueAt, isOverdue } from '@/lib/rules/logbook/placements';
+import type { DeviceKind, DeviceType, Placement, ZoneSetting } from '@/lib/rules/logbook/records';
+import { allows } from '@/lib/rules/logbook/zoneSettings';
+import type { Capacity } from '@/lib/rules/sites/capacity';
+import type { Recommendation } from '@/lib/rules/sites/recommendation';
+import type { SkinState, SpotState, ZoneState, ZoneStatus } from '@/lib/rules/sites/status';
+import { DAY, HOUR } from '@/lib/rules/time/instants';
+
+import { calendarDaysTo, dateText, type Locale, nearTimeText } from './dates';
+import { markNoun, markPhrase } from './markText';
+import { capitalized, counted, deviceInSentence, KIND_NOUNS, restText, spotName } from './words';
+
+export const STATUS_NAMES: Record<ZoneStatus, string> = {
+  ready: 'Ready',
+  resting: 'Resting',
+  active: 'Active',
+  disabled: 'Off',
+};
+
+/** What statuses are worded against. */
+export interface WordingContext {
+  /** The instant for which the statuses hold. */
+  at: number;
+  locale: Locale;
+  deviceTypes: DeviceType[];
+}
+
+export interface Explanation {
+  title: string;
+  detail: string;
+}
+
+/** What is on now: "Day 2 of 3", "Due 9:40 pm", "1 d overdue" or "Not on". */
+export function wearProgress(open: Placement | undefined, { at, locale }: WordingContext): string {
+  if (!open) return 'Not on';
+  const due = dueAt(open);
+  if (at - due >= DAY) return `${restText(at - due)} overdue`;
+  if (due - at < DAY) return `${due < at ? 'Was due' : 'Due'} ${nearTimeText(due, locale, at)}`;
+  const day = Math.floor((at - Date.parse(open.placedAt)) / DAY) + 1;
+  return `Day ${Math.max(day, 1)} of ${open.wearDays}`;
+}
+
+/** "at 3:10 pm" within a day, and otherwise "on Fri 15 Jan". */
+export function readyWhen(readyAt: number, { at, locale }: WordingContext): string {
+  return readyAt - at < DAY
+    ? nearTimeText(readyAt, locale, at, 'at ')
+    : `on ${dateText(readyAt, locale, at)}`;
+}
+
+/** For the figure: `[9, 'd']`, or hours on the last day. */
+export function restLeft(readyAt: number, { at, locale }: WordingContext): [count: number, unit: 'd' | 'h'] {
+  return readyAt - at < DAY
+    ? [Math.ceil((readyAt - at) / HOUR), 'h']
+    : [Math.max(calendarDaysTo(readyAt, locale, at), 1), 'd'];
+}
+
+export function offReason({ enabled }: ZoneSetting, kind: DeviceKind): string {
+  return enabled ? `not used for ${kind === 'sensor' ? 'sensors' : 'infusion sets'}` : 'turned off';
+}
+
+function skinDetails({ status, readyAt, occupants }: SkinState, context: WordingContext): string[] {
+  if (status === 'resting') {
+    const [left, unit] = restLeft(readyAt, context);
+    return [`ready ${unit === 'd' ? `in ${counted(left, 'day')}` : readyWhen(readyAt, context)}`];
+  }
+  const describe = (placement: Placement): string =>
+    `${deviceInSentence(deviceById(context.deviceTypes, placement.deviceTypeId))} on${isOverdue(placement, context.at) ? ', overdue' : ''}`;
+  return occupants.map(describe);
+}
+
+/** "resting, ready in 9 days, lump at the upper outer spot" */
+export function statusPhrase(state: ZoneState, kind: DeviceKind, context: WordingContext): string {
+  const off = allows(state.setting, kind) ? [] : [offReason(state.setting, kind)];
+  return [state.status, ...off, ...skinDetails(state, context), ...state.marks.map(markPhrase)].join(', ');
+}
+
+/** "Upper outer spot, resting, ready in 6 days" */
+export function spotPhrase(spot: SpotState, context: WordingContext): string {
+  const status = spot.status === 'disabled' ? 'marked' : spot.status;
+  const marks = spot.marks.map(({ kind }) => markNoun(kind));
+  return [capitalized(spotName(spot.id)), status, ...marks, ...skinDetails(spot, context)].join(', ');
+}
+
+/** "rested 21 d" */
+function restSoFar({ lastEnd }: SkinState, at: number): string {
+  return lastEnd === -Infinity ? 'never used' : `rested ${restText(at - lastEnd)}`;
+}
+
+/** What stands beside a close-up. */
+export function explainSpot(state: ZoneState, spotId: string | null, context: WordingContext): Explanation {
+  const spot = state.spots.find(({ id }) => id === spotId);
+  if (!spot) return { title: 'No spot chosen', detail: 'Tap the one that you used, or leave it.' };
+  const own = spot.status === 'ready' ? [restSoFar(spot, context.at)] : skinDetails(spot, context);
+  const zoneRest = context.at - state.lastEnd;
+  const zone =
+    state.lastEnd > spot.lastEnd
+      ? ` The zone was last used ${zoneRest < DAY ? 'within a day' : `${restText(zoneRest)} ago`}.`
+      : '';
+  return {
+    title: capitalized(spotName(spot.id)),
+    detail: `${capitalized(own.join(', ') || 'marked')}.${zone}`,
+  };
+}
+
+const NO_ZONE_CAUSES = {
+  allOff: 'Every zone is off for this device.',
+  allMarked: 'Every zone that is on has a skin mark or a device.',
+  allOccupied: 'Every zone that is on has a device on it.',
+};
+
+export function explainRecommendation(recommendation: Recommendation, context: WordingContext): Explanation {
+  if (recommendation.kind === 'none') {
+    return { title: 'No zone is available', detail: NO_ZONE_CAUSES[recommendation.cause] };
+  }
+  const { state, spot } = recommendation;
+  const rest = restSoFar(spot ?? state, context.at);
+  const reasons =
+    recommendation.kind === 'ready'
+      ? [
+          rest,
+          recommendation.leastUsed && !spot && state.lastEnd > -Infinity && 'least used',
+          recommendation.bySensorSide && "sensor's side",
+        ]
+      : recommendation.kind === 'restedSpot'
+        ? [`${rest}. Zone ready ${readyWhen(state.readyAt, context)}`]
+        : [`${spot ? 'zone ' : ''}frees up first, ${readyWhen(state.readyAt, context)}`];
+  return {
+    title: state.zone.label,
+    detail: capitalized([spot && spotName(spot.id), ...reasons].filter(Boolean).join(', ')),
+  };
+}
+
+export function explainShortage({ needed, available }: Capacity, kind: DeviceKind): string {
+  return `The chosen rest needs about ${needed} zones, and ${available} ${available === 1 ? 'allows' : 'allow'} ${KIND_NOUNS[kind]}s.`;
+}
+
+/** The picker's line. There are no `restDays` without a device of the kind. */
+export function explainCapacity(
+  capacity: Capacity,
+  restDays: string | undefined,
+  trackSpots: boolean,
+): string {
+  const { needed, available, spotsSuffice } = capacity;
+  const zones = counted(available, 'zone');
+  if (available === 0) return 'No zone is chosen.';
+  if (restDays === undefined) return `${zones}.`;
+  const rest = `${restDays} ${restDays === '1' ? 'day' : 'days'}`;
+  if (needed <= available) return `${zones}: each can rest ${rest}.`;
+  return trackSpots && spotsSuffice
+    ? `${zones}: each spot can rest ${rest}.`
+    : `${zones}: resting ${rest} needs about ${needed}.`;
+}
