@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './scripts/browser';
 
-const PORT = 4817;
+const PORT = Number(process.env.TEST_PORT ?? 4817);
 
 export default defineConfig({
   testDir: 'e2e',

@@ -1,7 +1,7 @@
 import { ZONES } from '@/lib/rules/logbook/zones';
-import { isLeftOut } from '@/lib/rules/logbook/zoneSettings';
+import { availabilityAt } from '@/lib/rules/skin/availability';
 import { HOUR, toIso } from '@/lib/rules/time/instants';
-import { caseLog, daysAgo, logOf, pump, sensor } from '@/test/support/logs';
+import { caseLog, daysAgo, logOf, NOW, pump, sensor } from '@/test/support/logs';
 
 import { expect, test } from './app';
 
@@ -23,7 +23,9 @@ for (const [name, log] of [
     // Less a phone's status bar and home bar, which a browser does not have.
     await page.setViewportSize({ width: 390, height: 844 - 47 - 34 });
     const tabBarTop = (await page.getByRole('tablist').boundingBox()).y;
-    for (const { id, view } of ZONES.filter((zone) => !isLeftOut(zone, log.zoneSettings))) {
+    for (const { id, view } of availabilityAt(log, NOW).flatMap(({ zone, leftOut }) =>
+      leftOut ? [] : zone,
+    )) {
       await app.id(`view-${view}`).click();
       const { y, width, height } = await app.zone(id).boundingBox();
       expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);

@@ -13,7 +13,6 @@ import { figureFor } from '@/lib/drawing/figure';
 import { devicesInUse } from '@/lib/rules/logbook/devices';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { type BodyView, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import { allows, isLeftOut } from '@/lib/rules/logbook/zoneSettings';
 import { placeOf, recommend } from '@/lib/rules/sites/recommendation';
 import { type ZoneState, zoneStates } from '@/lib/rules/sites/status';
 import { clockLooksWrong } from '@/lib/rules/time/instants';
@@ -34,7 +33,7 @@ interface DeviceBodyProps {
 
 function onlyViewFor(device: DeviceType, states: ZoneState[]): BodyView | undefined {
   const [view, other] = new Set(
-    states.filter(({ setting }) => allows(setting, device.kind)).map(({ zone }) => zone.view),
+    states.filter(({ kinds }) => kinds.includes(device.kind)).map(({ zone }) => zone.view),
   );
   return other ? undefined : view;
 }
@@ -54,8 +53,7 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
   const view = (chosen.forDevice !== device.id && onlyViewFor(device, states)) || chosen.view;
   const figure = figureFor(view, logbook.prefs.orientation);
   const shown = states.filter(
-    ({ zone, occupants, marks }) =>
-      !isLeftOut(zone, logbook.zoneSettings) || occupants.length + marks.length > 0,
+    ({ leftOut, occupants, marks }) => !leftOut || occupants.length + marks.length > 0,
   );
   const recommendation = recommend(states, logbook, device, context.at);
   const starred = asksAboutClock || recommendation.kind === 'waiting' ? undefined : placeOf(recommendation);

@@ -12,8 +12,8 @@ import { openZonePicker } from '@/components/zones/ZonesLink';
 import { devicesInUse } from '@/lib/rules/logbook/devices';
 import type { DeviceKind } from '@/lib/rules/logbook/records';
 import { capacityFor, fallsShort } from '@/lib/rules/sites/capacity';
-import { marksInForce } from '@/lib/rules/skin/marks';
 import { actions, useApp } from '@/lib/state/store';
+import { useAvailability } from '@/lib/state/useAvailability';
 import { corner, size, space } from '@/lib/theme';
 import { explainShortage } from '@/lib/wording/statusText';
 
@@ -21,17 +21,12 @@ const TRACKING = { message: 'Tracking spots. The card now names one.', undoable:
 
 /** Says when the zones cannot give the rest, and leads to the two ways out: more zones, or spots. */
 export function ShortageNotice({ kind }: { kind: DeviceKind }): ReactElement | null {
-  const { deviceTypes, zoneSettings, skinMarks, prefs } = useApp((state) => state.logbook);
-  const latestSeen = useApp((state) => state.latestSeen);
+  const { deviceTypes, prefs } = useApp((state) => state.logbook);
+
   const styles = useStyles();
   const stacked = useStackedLayout();
   const save = useSave();
-  const capacity = capacityFor(
-    kind,
-    devicesInUse(deviceTypes),
-    zoneSettings,
-    marksInForce(skinMarks, latestSeen),
-  );
+  const capacity = capacityFor(kind, devicesInUse(deviceTypes), useAvailability());
   if (!fallsShort(capacity, prefs.trackSpots)) return null;
 
   const text = explainShortage(capacity, kind);

@@ -2,7 +2,7 @@ import { type ReactElement, useContext } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 
-import { InSheet } from '@/components/ui/Sheet';
+import { InSheet } from '@/components/ui/SheetFrame';
 import { TextField } from '@/components/ui/TextField';
 import { fieldError, note as noteSchema, NOTE_LENGTH } from '@/lib/rules/logbook/fields';
 

@@ -10,7 +10,8 @@ import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { type Entry, newEntry } from '@/lib/rules/entry/entry';
 import { firstError } from '@/lib/rules/logbook/fields';
 import type { Place } from '@/lib/rules/logbook/zones';
-import { stateOfZone, zoneStates } from '@/lib/rules/sites/status';
+import { zoneStates } from '@/lib/rules/sites/status';
+import { ofZone } from '@/lib/rules/skin/availability';
 import { newId } from '@/lib/state/store';
 import { space } from '@/lib/theme';
 import { STATUS_NAMES } from '@/lib/wording/statusText';
@@ -21,9 +22,8 @@ import { NoteField } from './NoteField';
 import { QuickLogLines, type QuickLogPart } from './QuickLogLines';
 import { isWarned, QuickLogNotices } from './QuickLogNotices';
 import { SpotField } from './SpotField';
-import { trimStep } from './trimStep';
 import { useEntryForm } from './useEntryForm';
-import { zoneStep } from './zoneStep';
+import { ZoneChoiceSheet } from './ZoneChoiceSheet';
 
 interface QuickLogSheetProps {
   place: Place;
@@ -32,12 +32,12 @@ interface QuickLogSheetProps {
 }
 
 export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetProps): ReactElement {
-  const { close } = useSheets();
+  const { close, push } = useSheets();
   const stacked = useStackedLayout();
   const [draft] = useState(() =>
     entryDraftOf({ ...newEntry(newId(), deviceTypeId, place, NaN), placedAt: 'Now' }),
   );
-  const [step, setStep] = useState<'zone' | 'skin'>();
+
   const [unfolded, setUnfolded] = useState<QuickLogPart[]>([]);
   const form = useEntryForm(draft, {
     confirmation: (entry, { name }) => `${name} logged: ${placeText(entry)}`,
@@ -48,14 +48,16 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
   });
   const { site, device, logbook, entry, context } = form;
   const { zone } = site;
-  const back = (): void => setStep(undefined);
 
-  if (form.trim) return <Sheet {...trimStep(form.trim)} />;
-  if (step === 'skin') return <ZoneSheet zoneId={zone.id} device={device} onBack={back} />;
-  if (step === 'zone') {
+  function changeZone(): void {
     const states = zoneStates(logbook, device, context.at);
-    const describe = (zoneId: string): string => STATUS_NAMES[stateOfZone(states, zoneId).status];
-    return <Sheet {...zoneStep(form, back, describe)} />;
+    push(
+      <ZoneChoiceSheet
+        zoneId={zone.id}
+        describe={(zoneId) => STATUS_NAMES[ofZone(states, zoneId).status]}
+        onChoose={(zoneId) => form.update({ zoneId })}
+      />,
+    );
   }
 
   const showsSpots =
@@ -63,7 +65,7 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
   return (
     <Sheet
       title={zone.label}
-      aside={<TextButton label="Change" spoken="Change zone" onPress={() => setStep('zone')} />}
+      aside={<TextButton label="Change" spoken="Change zone" onPress={changeZone} />}
       holdsInput={form.holdsInput}
       footer={
         <SheetButtons
@@ -76,7 +78,11 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
     >
       <View style={[styles.where, !stacked && styles.underTitle]}>
         <Hint>{`${SIDE_NAMES[zone.side]} side, ${zone.view}${stacked ? '' : ' ·'}`}</Hint>
-        <TextButton label="Skin and history" onPress={() => setStep('skin')} testID="log-skin" />
+        <TextButton
+          label="Skin and history"
+          onPress={() => push(<ZoneSheet zoneId={zone.id} device={device} />)}
+          testID="log-skin"
+        />
       </View>
       <QuickLogNotices form={form} />
       {showsSpots && <SpotField form={form} />}

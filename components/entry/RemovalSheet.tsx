@@ -23,11 +23,9 @@ interface RemovalSheetProps {
   placement: Placement;
   /** Archives the placement's device type by this edit, in the same write. */
   archiving?: DeviceEdit;
-  /** For when it is a step of another sheet. */
-  onBack?(): void;
 }
 
-export function RemovalSheet({ placement, archiving, onBack }: RemovalSheetProps): ReactElement {
+export function RemovalSheet({ placement, archiving }: RemovalSheetProps): ReactElement {
   const { close } = useSheets();
   const [draft] = useState(() => {
     const now = session.clock();
@@ -48,12 +46,12 @@ export function RemovalSheet({ placement, archiving, onBack }: RemovalSheetProps
       title={`When did the ${deviceInSentence(device)} come off?`}
       subtitle={`${placeText(placement)}, placed ${momentText(entry.placedAt, context.locale, context.at)}`}
       holdsInput={form.holdsInput}
-      onBack={onBack}
+
       footer={
         <SheetButtons
           label={archiving ? 'Archive' : 'Mark removed'}
           disabled={firstError(errors) !== undefined}
-          onCancel={onBack}
+
           onPress={form.save}
           testID="removal-save"
         />

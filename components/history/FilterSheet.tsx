@@ -10,12 +10,11 @@ import { useSheets } from '@/components/ui/SheetHost';
 import { fieldsToast, useShowToast } from '@/components/ui/Toast';
 import { Toggle } from '@/components/ui/Toggle';
 import { firstError } from '@/lib/rules/logbook/fields';
-import { ZONES } from '@/lib/rules/logbook/zones';
-import { isLeftOut } from '@/lib/rules/logbook/zoneSettings';
 import { daysEndingOn } from '@/lib/rules/time/calendar';
 import { rangeErrors, upToToday } from '@/lib/rules/time/ranges';
 import { todayOf } from '@/lib/state/snapshot';
 import { useApp } from '@/lib/state/store';
+import { useAvailability } from '@/lib/state/useAvailability';
 import type { Filters } from '@/lib/wording/search';
 
 interface FilterSheetProps {
@@ -24,16 +23,16 @@ interface FilterSheetProps {
 }
 
 export function FilterSheet({ initial, onApply }: FilterSheetProps): ReactElement {
-  const { deviceTypes, zoneSettings, placements } = useApp((state) => state.logbook);
+  const { deviceTypes, placements } = useApp((state) => state.logbook);
   const showToast = useShowToast();
   const today = useApp(todayOf);
   const { close } = useSheets();
   const [filters, setFilters] = useState(initial);
   const update = (patch: Filters): void => setFilters({ ...filters, ...patch });
 
-  const zones = ZONES.filter(
-    (zone) => !isLeftOut(zone, zoneSettings) || placements.some(({ zoneId }) => zoneId === zone.id),
-  );
+  const zones = useAvailability()
+    .filter(({ zone, leftOut }) => !leftOut || placements.some(({ zoneId }) => zoneId === zone.id))
+    .map(({ zone }) => zone);
 
   function apply(): void {
     const { range } = filters;

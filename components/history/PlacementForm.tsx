@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import type { ReactElement } from 'react';
 
 import { DeviceOptions } from '@/components/entry/DeviceOptions';
 import type { EntryDraft } from '@/components/entry/entryDraft';
@@ -8,16 +8,14 @@ import { NoteField } from '@/components/entry/NoteField';
 import { ProblemChips } from '@/components/entry/SiteQuestions';
 import { SpotField } from '@/components/entry/SpotField';
 import { ExactTimeField } from '@/components/entry/TimeField';
-import { trimStep } from '@/components/entry/trimStep';
 import { type EntryForm, useEntryForm } from '@/components/entry/useEntryForm';
-import { zoneStep } from '@/components/entry/zoneStep';
+import { ZoneChoiceSheet } from '@/components/entry/ZoneChoiceSheet';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { inputBox, Labelled } from '@/components/ui/Labelled';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { usePalette } from '@/components/ui/palette';
 import { Screen } from '@/components/ui/Screen';
-import { Sheet } from '@/components/ui/Sheet';
 import { useSheets } from '@/components/ui/SheetHost';
 import { Toggle } from '@/components/ui/Toggle';
 import { entryOf, likelyEnd } from '@/lib/rules/entry/entry';
@@ -61,7 +59,7 @@ export function PlacementForm({ draft, original }: { draft: EntryDraft; original
   const palette = usePalette();
   const form = useEntryForm(draft, { confirmation: () => 'Placement saved', onSaved: finish });
   const leave = useLeaveGuard(draft, () => router.dismissTo('/history'));
-  const { entry, device, site, outcome, errors, context, trim } = form;
+  const { entry, device, site, outcome, errors, context } = form;
   const stored = entryOf(original);
   const isOnAnotherZone = entry.zoneId !== stored.zoneId;
   const wasMoved = SITE_FIELDS.some((key) => entry[key] !== stored[key]);
@@ -70,15 +68,6 @@ export function PlacementForm({ draft, original }: { draft: EntryDraft; original
     sheets.close();
     leave();
   }
-
-  const askAboutTrim = useEffectEvent(() => {
-    sheets.open(<Sheet {...trimStep({ ...trim!, decline: sheets.close })} />);
-    trim!.decline();
-  });
-  const hasQuestion = trim !== undefined;
-  useEffect(() => {
-    if (hasQuestion) askAboutTrim();
-  }, [hasQuestion]);
 
   const likelyRemoval = (): Pick<typeof stored, 'removedAt' | 'endEstimated'> =>
     stored.removedAt === null
@@ -111,7 +100,11 @@ export function PlacementForm({ draft, original }: { draft: EntryDraft; original
         <Labelled label="Zone" hint={outcome.addsZone ? 'Saving adds this zone to yours.' : undefined}>
           <LinkRow
             title={site.zone.label}
-            onPress={() => sheets.open(<Sheet {...zoneStep(form, sheets.close)} />)}
+            onPress={() =>
+              sheets.open(
+                <ZoneChoiceSheet zoneId={entry.zoneId} onChoose={(zoneId) => form.update({ zoneId })} />,
+              )
+            }
             style={inputBox(palette)}
             testID="detail-zone"
           />

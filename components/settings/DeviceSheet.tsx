@@ -8,7 +8,7 @@ import { useSheets } from '@/components/ui/SheetHost';
 import { fieldsToast, useShowToast } from '@/components/ui/Toast';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSaveOnce } from '@/components/ui/useSave';
-import { type DeviceEdit, deviceErrors, devicesInUse } from '@/lib/rules/logbook/devices';
+import { deviceErrors, devicesInUse } from '@/lib/rules/logbook/devices';
 import { firstError } from '@/lib/rules/logbook/fields';
 import { latestOfType } from '@/lib/rules/logbook/placements';
 import type { DeviceType } from '@/lib/rules/logbook/records';
@@ -29,7 +29,7 @@ export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
   const [draft, setDraft] = useState(initial);
   const [correctEarlier, setCorrectEarlier] = useState(false);
   const [tried, setTried] = useState(false);
-  const [archiving, setArchiving] = useState<DeviceEdit>();
+
   const others = deviceTypes.filter(({ id }) => id !== device?.id);
   const latest = device && latestOfType(placements, device.id);
   const details = detailsOf(draft);
@@ -48,7 +48,8 @@ export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
       ([key, value]) => value !== device[key as keyof DeviceType],
     );
     const edit = { id: device.id, patch: Object.fromEntries(changed), correctEarlier };
-    if (archived && latest?.removedAt === null) return setArchiving(edit);
+    if (archived && latest?.removedAt === null)
+      return sheets.push(<RemovalSheet archiving={edit} placement={latest} />);
     finish(
       () => actions.editDevice(edit),
       `${details.name} ${archived === undefined ? 'saved' : archived ? 'archived' : 'is back'}`,
@@ -57,9 +58,6 @@ export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
 
   const remove = ({ id, name }: DeviceType): void =>
     latest ? save(true) : void finish(() => actions.deleteOrArchiveDevice(id), `${name} deleted`);
-
-  if (archiving)
-    return <RemovalSheet archiving={archiving} placement={latest!} onBack={() => setArchiving(undefined)} />;
 
   return (
     <Sheet

@@ -17,6 +17,7 @@ import { DEVICE_KINDS, type Orientation } from '@/lib/rules/logbook/records';
 import { BODY_VIEWS } from '@/lib/rules/logbook/zones';
 import { prepareBackupFile } from '@/lib/state/dataFiles';
 import { actions, useApp } from '@/lib/state/store';
+import { useAvailability } from '@/lib/state/useAvailability';
 import { dateText } from '@/lib/wording/dates';
 import { VIEW_NAMES } from '@/lib/wording/words';
 
@@ -47,7 +48,7 @@ const VIEWS = BODY_VIEWS.map((value) => ({ value, label: VIEW_NAMES[value] }));
 
 export function SettingsScreen(): ReactElement {
   const deviceTypes = useApp((state) => state.logbook.deviceTypes);
-  const zoneSettings = useApp((state) => state.logbook.zoneSettings);
+  const zones = useAvailability();
   const prefs = useApp((state) => state.logbook.prefs);
   const lastExport = useApp(
     ({ locale, now }) => prefs.lastExportAt && dateText(Date.parse(prefs.lastExportAt), locale, now),
@@ -90,7 +91,7 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <Section title="Zones">
         {DEVICE_KINDS.map((kind) => (
-          <ZonesLink key={kind} kind={kind} settings={zoneSettings} onOpen={openZonePicker} />
+          <ZonesLink key={kind} kind={kind} zones={zones} onOpen={openZonePicker} />
         ))}
         <Toggle
           label="Track spots"

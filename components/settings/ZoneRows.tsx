@@ -7,8 +7,9 @@ import { Toggle } from '@/components/ui/Toggle';
 import { useSave } from '@/components/ui/useSave';
 import type { ZoneSetting } from '@/lib/rules/logbook/records';
 import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import { isLeftOut } from '@/lib/rules/logbook/zoneSettings';
+import { ofZone } from '@/lib/rules/skin/availability';
 import { actions, useApp } from '@/lib/state/store';
+import { useAvailability } from '@/lib/state/useAvailability';
 import { space } from '@/lib/theme';
 import { KIND_NAMES } from '@/lib/wording/words';
 
@@ -22,12 +23,13 @@ function describe({ enabled, allowedKinds, restDaysOverride }: ZoneSetting): str
 
 export function ZoneRows(): ReactElement {
   const settings = useApp((state) => state.logbook.zoneSettings);
+  const zones = useAvailability();
   const sheets = useSheets();
   const save = useSave();
   return (
     <View>
       {settings
-        .filter(({ zoneId }) => !isLeftOut(ZONE_BY_ID[zoneId], settings))
+        .filter(({ zoneId }) => !ofZone(zones, zoneId).leftOut)
         .map((setting) => {
           const { id, label } = ZONE_BY_ID[setting.zoneId];
           return (

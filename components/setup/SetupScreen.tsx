@@ -22,7 +22,8 @@ import { type DeviceDetails, deviceErrors } from '@/lib/rules/logbook/devices';
 import { firstError } from '@/lib/rules/logbook/fields';
 import type { DeviceKind, Orientation } from '@/lib/rules/logbook/records';
 import { withZonesChosen } from '@/lib/rules/logbook/zoneSettings';
-import { actions } from '@/lib/state/store';
+import { availabilityAt } from '@/lib/rules/skin/availability';
+import { actions, useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
 
 interface Form {
@@ -48,6 +49,10 @@ export function SetupScreen(): ReactElement {
   const [picking, setPicking] = useState<DeviceKind>();
   const [tried, setTried] = useState(false);
   const devices = forms.map(({ draft }) => detailsOf(draft));
+  const zones = availabilityAt(
+    { ...EMPTY_LOGBOOK, zoneSettings },
+    useApp((state) => state.now),
+  );
   const lastKey = useRef(0);
   const keyToReveal = useRef<number>(undefined);
 
@@ -118,7 +123,7 @@ export function SetupScreen(): ReactElement {
           />
           <ZonesLink
             kind={draft.kind}
-            settings={zoneSettings}
+            zones={zones}
             onOpen={shielded(setPicking)}
             hasHandle={devices.findIndex(({ kind }) => kind === draft.kind) === index}
           />
@@ -148,8 +153,7 @@ export function SetupScreen(): ReactElement {
           <ZonePicker
             kind={picking}
             devices={devices.filter(hasPlan)}
-            settings={zoneSettings}
-            marksInForce={[]}
+            zones={zones}
             prefs={prefs}
             onChoose={(choices) => setZoneSettings((before) => withZonesChosen(before, picking, choices))}
             onTrackSpots={() => setPrefs({ ...prefs, trackSpots: true })}

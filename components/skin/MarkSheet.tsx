@@ -7,12 +7,12 @@ import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { Options } from '@/components/ui/Options';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
-import { useSheets } from '@/components/ui/SheetHost';
 import { Hint, Text } from '@/components/ui/Text';
 import { useSaveOnce } from '@/components/ui/useSave';
 import { MARK_KINDS, type MarkKind, type SkinMark } from '@/lib/rules/logbook/records';
 import type { ZoneState } from '@/lib/rules/sites/status';
-import { avoidEnd, hasEnded, type MarkDetails, STARTING_AVOID_DAYS } from '@/lib/rules/skin/marks';
+import { deleteMark, saveMark } from '@/lib/rules/skin/markEdits';
+import { avoidEnd, cleared, hasEnded, type MarkDetails, STARTING_AVOID_DAYS } from '@/lib/rules/skin/marks';
 import { toIso } from '@/lib/rules/time/instants';
 import type { Undo } from '@/lib/state/session';
 import { actions, newId, session } from '@/lib/state/store';
@@ -26,9 +26,7 @@ interface MarkSheetProps {
   /** Where a new mark starts. */
   spot: string | null;
   original?: SkinMark;
-  onBack(): void;
-  /** Without it, the whole sheet closes. */
-  onDone?(): void;
+  onDone(): void;
 }
 
 const KINDS = MARK_KINDS.map((value) => ({ value, label: MARK_NAMES[value], testID: `mark-kind-${value}` }));
@@ -42,14 +40,7 @@ const LENGTHS = [
 ];
 
 /** Adds a mark, or changes, clears or deletes `original`. */
-export function MarkSheet({
-  state,
-  spot: firstSpot,
-  original,
-  onBack,
-  onDone,
-}: MarkSheetProps): ReactElement {
-  const { close } = useSheets();
+export function MarkSheet({ state, spot: firstSpot, original, onDone }: MarkSheetProps): ReactElement {
   const context = useWordingContext();
   const saveOnce = useSaveOnce();
   const [id] = useState(() => original?.id ?? newId());
@@ -67,6 +58,8 @@ export function MarkSheet({
     const from = Math.max(now, context.at, Date.parse(notedAt));
     const avoidUntil = days === undefined ? original!.avoidUntil : avoidEnd(from, days);
     return {
+      sizeMm: null,
+      checks: [],
       ...original,
       id,
       zoneId: state.zone.id,
@@ -80,7 +73,7 @@ export function MarkSheet({
 
   async function finish(write: () => Promise<Undo>, done: string): Promise<void> {
     const message = `${capitalized(markNoun(kind))} ${done}: ${placeText({ zoneId: state.zone.id, spot })}`;
-    if (await saveOnce(write, { message, undoable: true })) (onDone ?? close)();
+    if (await saveOnce(write, { message, undoable: true })) onDone();
   }
 
   return (
@@ -93,12 +86,14 @@ export function MarkSheet({
         kind !== (original?.kind ?? 'lump') ||
         spot !== (original ? original.spot : firstSpot)
       }
-      onBack={onBack}
+
       footer={
         <SheetButtons
           label="Save"
-          onCancel={onBack}
-          onPress={() => finish(() => actions.saveMark(detailsAt(session.clock()), original), 'saved')}
+
+          onPress={() =>
+            finish(() => actions.apply(saveMark, { details: detailsAt(session.clock()), original }), 'saved')
+          }
           testID="mark-save"
         />
       }
@@ -111,7 +106,16 @@ export function MarkSheet({
               look="outlined"
               label="It has gone: clear it"
               style={grow.major}
-              onPress={() => finish(() => actions.clearMark(detailsAt(session.clock()), original), 'cleared')}
+              onPress={() =>
+                finish(
+                  () =>
+                    actions.apply(saveMark, {
+                      details: cleared(detailsAt(session.clock()), session.clock()),
+                      original,
+                    }),
+                  'cleared',
+                )
+              }
               testID="mark-clear"
             />
           )}
@@ -121,7 +125,7 @@ export function MarkSheet({
             label="Delete"
             spoken="Delete this mark"
             style={grow.minor}
-            onPress={() => finish(() => actions.deleteMark(id), 'deleted')}
+            onPress={() => finish(() => actions.apply(deleteMark, id), 'deleted')}
             testID="mark-delete"
           />
         </ButtonRow>

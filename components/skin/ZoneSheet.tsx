@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { CloseUp } from '@/components/figure/CloseUp';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { SheetButtons } from '@/components/ui/SheetButtons';
+import { BackButton, SheetButtons } from '@/components/ui/SheetButtons';
+import { useSheets } from '@/components/ui/SheetHost';
 import { Hint, Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSave } from '@/components/ui/useSave';
 import { deviceById } from '@/lib/rules/logbook/devices';
 import type { DeviceType, Placement, SkinMark } from '@/lib/rules/logbook/records';
-import { stateOfZone, zoneStates } from '@/lib/rules/sites/status';
+import { zoneStates } from '@/lib/rules/sites/status';
+import { ofZone } from '@/lib/rules/skin/availability';
 import { actions, useApp } from '@/lib/state/store';
 import { useWordingContext } from '@/lib/state/useWordingContext';
 import { space } from '@/lib/theme';
@@ -25,10 +27,9 @@ import { RecentPlacements } from './RecentPlacements';
 interface ZoneSheetProps {
   zoneId: string;
   device: DeviceType;
+  /** Without these two it is a step of Quick Log. */
   onLog?(zoneId: string, spot: string | null): void;
   onRemove?(placement: Placement): void;
-  /** In place of those two, for when it is a step of Quick Log. */
-  onBack?(): void;
 }
 
 function Fact({ name, value }: { name: string; value: string }): ReactElement {
@@ -40,37 +41,28 @@ function Fact({ name, value }: { name: string; value: string }): ReactElement {
   );
 }
 
-export function ZoneSheet({ zoneId, device, onLog, onRemove, onBack }: ZoneSheetProps): ReactElement {
+export function ZoneSheet({ zoneId, device, onLog, onRemove }: ZoneSheetProps): ReactElement {
   const logbook = useApp((state) => state.logbook);
   const context = useWordingContext();
   const save = useSave();
   const [spot, setSpot] = useState<string | null>(null);
-  const [marking, setMarking] = useState<{ original?: SkinMark }>();
-  const state = stateOfZone(zoneStates(logbook, device, context.at), zoneId);
+  const { push, back, close } = useSheets();
+  const state = ofZone(zoneStates(logbook, device, context.at), zoneId);
   const { zone, latest } = state;
   const deviceOf = ({ deviceTypeId }: Placement): DeviceType => deviceById(logbook.deviceTypes, deviceTypeId);
   const about = explainSpot(state, spot, context);
 
-  if (marking)
-    return (
-      <MarkSheet
-        state={state}
-        spot={spot}
-        {...marking}
-        onBack={() => setMarking(undefined)}
-        onDone={onBack}
-      />
-    );
+  const mark = (original?: SkinMark): void =>
+    push(<MarkSheet state={state} spot={spot} original={original} onDone={onLog ? close : back} />);
 
   return (
     <Sheet
       title={zone.label}
-      onBack={onBack}
       footer={
-        onBack ? (
-          <Button label="Go back" look="outlined" onPress={onBack} />
+        onLog ? (
+          <SheetButtons cancelLabel="Close" label="Log here" onPress={() => onLog(zoneId, spot)} />
         ) : (
-          <SheetButtons cancelLabel="Close" label="Log here" onPress={() => onLog?.(zoneId, spot)} />
+          <BackButton />
         )
       }
     >
@@ -82,16 +74,20 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove, onBack }: ZoneSheet
           look="outlined"
           icon="add"
           label="Mark the skin"
-          onPress={() => setMarking({})}
+          onPress={() => mark()}
           testID="mark-add"
         />
       </CloseUp>
-      <MarkList zoneId={zoneId} onEdit={(original) => setMarking({ original })} />
+      <MarkList zoneId={zoneId} onEdit={mark} />
       <View style={styles.facts}>
         <Fact
           name="Status"
           value={capitalized(
-            statusPhrase({ ...state, marks: state.closedByMarks ? state.marks : [] }, device.kind, context),
+            statusPhrase(
+              { ...state, marks: state.bar === 'marked' ? state.marks : [] },
+              device.kind,
+              context,
+            ),
           )}
         />
         <Fact
@@ -108,7 +104,7 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove, onBack }: ZoneSheet
       <Toggle
         label="Use this zone"
         hint="Turn it off if you never use it."
-        on={state.setting.enabled}
+        on={state.kinds.length > 0}
         onChange={(enabled) => save(() => actions.updateZone(zoneId, { enabled }))}
       />
       {onRemove &&

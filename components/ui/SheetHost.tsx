@@ -1,6 +1,5 @@
 import {
   createContext,
-  Fragment,
   type ReactElement,
   type ReactNode,
   useContext,
@@ -10,22 +9,28 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { SheetFrame } from './SheetFrame';
 import { DOUBLE_TAP_TIME, shielded } from './TapShield';
 import { useShowToast } from './Toast';
 
+/** A sheet's element holds its own form state, and is mounted afresh for each opening. */
 export interface Sheets {
-  /** The element holds its own form state, and is mounted afresh for each opening. */
+  /** In place of any that is showing. */
   open(sheet: ReactElement): void;
+  /** As a further step of the one that is showing, which keeps its state. With none showing, it opens. */
+  push(step: ReactElement): void;
+  /** Leaves the present step, and closes the sheet if that was its first. */
+  back(): void;
   close(): void;
 }
 
 interface Shown {
-  sheet: ReactElement;
+  steps: ReactElement[];
   opening: number;
   closing: boolean;
 }
 
-const SheetsContext = createContext<Sheets>({ open() {}, close() {} });
+const SheetsContext = createContext<Sheets>({ open() {}, push() {}, back() {}, close() {} });
 const SheetIsOpen = createContext(false);
 
 export function useSheets(): Sheets {
@@ -49,22 +54,39 @@ export function Coverable({ covered, children }: { covered: boolean; children: R
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [shown, setShown] = useState<Shown | null>(null);
   const showToast = useShowToast();
-  const sheets = useMemo<Sheets>(
-    () => ({
+  const sheets = useMemo<Sheets>(() => {
+    /** `stepsFrom` is given the steps that are showing. With none left, the last slides away. */
+    const show = shielded((stepsFrom: (steps: ReactElement[]) => ReactElement[]) => {
+      Keyboard.dismiss();
+      setShown((before) => {
+        const showing = before && !before.closing ? before.steps : [];
+        const steps = stepsFrom(showing);
+        if (steps.length === 0) return before && { ...before, closing: true };
+        return { steps, closing: false, opening: (before?.opening ?? 0) + Number(steps[0] !== showing[0]) };
+      });
+    });
+    // An old failure would pass for the new sheet's. An Undo keeps its time.
+    const dropToast = (which: 'failed' | 'aboutFields'): void =>
+      showToast((toast) => (toast?.[which] ? null : toast));
+    return {
       open(sheet) {
-        // An old failure would pass for this sheet's. An Undo keeps its time.
-        showToast((toast) => (toast?.failed ? null : toast));
-        Keyboard.dismiss();
-        setShown((before) => ({ sheet, opening: (before?.opening ?? 0) + 1, closing: false }));
+        dropToast('failed');
+        show(() => [sheet]);
       },
-      close: shielded(() => {
-        showToast((toast) => (toast?.aboutFields ? null : toast));
-        Keyboard.dismiss();
-        setShown((before) => before && { ...before, closing: true });
-      }),
-    }),
-    [showToast],
-  );
+      push(step) {
+        dropToast('failed');
+        show((steps) => [...steps, step]);
+      },
+      back() {
+        dropToast('aboutFields');
+        show((steps) => steps.slice(0, -1));
+      },
+      close() {
+        dropToast('aboutFields');
+        show(() => []);
+      },
+    };
+  }, [showToast]);
 
   const closing = shown?.closing;
   useEffect(() => {
@@ -78,7 +100,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
     <SheetsContext value={sheets}>
       <SheetIsOpen value={isOpen}>
         <Coverable covered={isOpen}>{children}</Coverable>
-        {shown && <Fragment key={shown.opening}>{shown.sheet}</Fragment>}
+        {shown && <SheetFrame key={shown.opening} steps={shown.steps} isOpen={isOpen} sheets={sheets} />}
       </SheetIsOpen>
     </SheetsContext>
   );

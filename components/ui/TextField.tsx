@@ -7,7 +7,7 @@ import { textStyle } from '@/lib/theme';
 import { inputBox, Labelled } from './Labelled';
 import { themedStyles, usePalette } from './palette';
 import { useRevealWhile } from './RevealArea';
-import { InSheet } from './Sheet';
+import { InSheet } from './SheetFrame';
 import { fontFor } from './Text';
 
 interface TextFieldProps extends TextInputProps {

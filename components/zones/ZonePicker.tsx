@@ -9,10 +9,11 @@ import { shielded } from '@/components/ui/TapShield';
 import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { FIGURE_HEIGHT, figureFor } from '@/lib/drawing/figure';
 import type { DeviceDetails } from '@/lib/rules/logbook/devices';
-import type { DeviceKind, Prefs, SkinMark, ZoneSetting } from '@/lib/rules/logbook/records';
+import type { DeviceKind, Prefs } from '@/lib/rules/logbook/records';
 import { type BodyView, type Zone, ZONES } from '@/lib/rules/logbook/zones';
-import { allows, restDaysFor, settingOf } from '@/lib/rules/logbook/zoneSettings';
+import { restDaysFor } from '@/lib/rules/logbook/zoneSettings';
 import { capacityFor, fallsShort } from '@/lib/rules/sites/capacity';
+import { ofZone, type ZoneAvailability } from '@/lib/rules/skin/availability';
 import { explainCapacity } from '@/lib/wording/statusText';
 import { spreadText } from '@/lib/wording/words';
 
@@ -22,8 +23,7 @@ import { pickerTitle } from './ZonesLink';
 interface ZonePickerProps {
   kind: DeviceKind;
   devices: DeviceDetails[];
-  settings: ZoneSetting[];
-  marksInForce: SkinMark[];
+  zones: ZoneAvailability[];
   prefs: Pick<Prefs, 'orientation' | 'trackSpots'>;
   /** By zone id, whether the kind goes there. */
   onChoose(choices: Record<string, boolean>): void;
@@ -40,17 +40,17 @@ const STARTING_SETS: { label: string; has(zone: Zone): boolean; view?: BodyView 
 
 /** Turns zones on and off for one kind of device. */
 export function ZonePicker(props: ZonePickerProps): ReactElement {
-  const { kind, devices, settings, marksInForce, prefs, onChoose, onTrackSpots, onDone } = props;
+  const { kind, devices, zones, prefs, onChoose, onTrackSpots, onDone } = props;
   const stacked = useStackedLayout();
   const [view, setView] = useState<BodyView>('front');
   const figure = figureFor(view, prefs.orientation);
-  const isOn = (zoneId: string): boolean => allows(settingOf(settings, zoneId), kind);
+  const isOn = (zoneId: string): boolean => ofZone(zones, zoneId).kinds.includes(kind);
 
-  const capacity = capacityFor(kind, devices, settings, marksInForce);
+  const capacity = capacityFor(kind, devices, zones);
   const rests = devices
     .filter((device) => device.kind === kind)
     .flatMap((device) =>
-      settings.filter((setting) => allows(setting, kind)).map((setting) => restDaysFor(setting, device)),
+      zones.filter(({ kinds }) => kinds.includes(kind)).map((zone) => restDaysFor(zone, device)),
     );
   const isShort = fallsShort(capacity, prefs.trackSpots);
   const verdict = (

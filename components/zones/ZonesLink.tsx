@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { LinkRow } from '@/components/ui/LinkRow';
 import { goTo } from '@/components/ui/navigation';
-import type { DeviceKind, ZoneSetting } from '@/lib/rules/logbook/records';
-import { allows } from '@/lib/rules/logbook/zoneSettings';
+import type { DeviceKind } from '@/lib/rules/logbook/records';
+import type { ZoneAvailability } from '@/lib/rules/skin/availability';
 import { counted, KIND_NOUNS } from '@/lib/wording/words';
 
 export function openZonePicker(kind: DeviceKind): void {
@@ -14,18 +14,18 @@ export const pickerTitle = (kind: DeviceKind): string => `Where do ${KIND_NOUNS[
 
 interface ZonesLinkProps {
   kind: DeviceKind;
-  settings: ZoneSetting[];
+  zones: ZoneAvailability[];
   onOpen(kind: DeviceKind): void;
   /** False for a second link to the same picker, since a handle must name one element. */
   hasHandle?: boolean;
 }
 
-export function ZonesLink({ kind, settings, onOpen, hasHandle = true }: ZonesLinkProps): ReactElement {
+export function ZonesLink({ kind, zones, onOpen, hasHandle = true }: ZonesLinkProps): ReactElement {
   return (
     <LinkRow
       icon="body-outline"
       title={pickerTitle(kind)}
-      detail={counted(settings.filter((setting) => allows(setting, kind)).length, 'zone')}
+      detail={counted(zones.filter(({ kinds }) => kinds.includes(kind)).length, 'zone')}
       onPress={() => onOpen(kind)}
       testID={hasHandle ? `zones-${kind}` : undefined}
     />

@@ -4,22 +4,21 @@ import { goBack } from '@/components/ui/navigation';
 import { useSave } from '@/components/ui/useSave';
 import { devicesInUse } from '@/lib/rules/logbook/devices';
 import type { DeviceKind } from '@/lib/rules/logbook/records';
-import { marksInForce } from '@/lib/rules/skin/marks';
 import { actions, useApp } from '@/lib/state/store';
+import { useAvailability } from '@/lib/state/useAvailability';
 
 import { ZonePicker } from './ZonePicker';
 
 /** The picker on the stored settings. Each tap is saved, as in the list in Settings. */
 export function ZonesScreen({ kind }: { kind: DeviceKind }): ReactElement {
-  const { deviceTypes, zoneSettings, skinMarks, prefs } = useApp((state) => state.logbook);
-  const latestSeen = useApp((state) => state.latestSeen);
+  const { deviceTypes, prefs } = useApp((state) => state.logbook);
+  const zones = useAvailability();
   const save = useSave();
   return (
     <ZonePicker
       kind={kind}
       devices={devicesInUse(deviceTypes)}
-      settings={zoneSettings}
-      marksInForce={marksInForce(skinMarks, latestSeen)}
+      zones={zones}
       prefs={prefs}
       onChoose={(choices) => save(() => actions.chooseZones(kind, choices))}
       onTrackSpots={() => save(() => actions.updatePrefs({ trackSpots: true }))}

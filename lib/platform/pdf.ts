@@ -2,10 +2,8 @@ import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
-import { reportFileName } from '@/lib/report/fileNames';
 import { PAGE_MARGIN, PAPER_SIZES } from '@/lib/report/paper';
-import { reportHtml } from '@/lib/report/document';
-import type { Report } from '@/lib/report/report';
+import type { Printable } from '@/lib/report/printable';
 import type { MarginSource } from '@/lib/report/styles';
 
 import type { Delivery } from './delivery';
@@ -14,26 +12,26 @@ import { withTimeLimit } from './timeLimit';
 
 export const MARGIN_SOURCE: MarginSource = Platform.OS === 'ios' ? 'printer' : 'stylesheet';
 
-async function makePdf(report: Report): Promise<string> {
-  const { width, height } = PAPER_SIZES[report.options.paper];
+async function makePdf({ paper, html }: Printable): Promise<string> {
+  const { width, height } = PAPER_SIZES[paper];
   const margins = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
-  const page = { html: reportHtml(report, MARGIN_SOURCE), width, height };
+  const page = { html: html(MARGIN_SOURCE), width, height };
   const made = printToFileAsync(
     MARGIN_SOURCE === 'printer' ? { ...page, margins } : { ...page, textZoom: 100 },
   );
   return (await withTimeLimit(made)).uri;
 }
 
-export async function prepareSharedPdf(report: Report): Promise<Delivery> {
-  const made = new File(await makePdf(report));
-  const file = exportFile(reportFileName(report.summary.range, 'pdf'));
+export async function prepareSharedPdf(printable: Printable): Promise<Delivery> {
+  const made = new File(await makePdf(printable));
+  const file = exportFile(printable.fileName);
   await made.move(file, { overwrite: true });
   return shareFile(file, 'application/pdf');
 }
 
 /** Android's dialog reads the file after the call has returned, so it stays where it was made until the next launch. */
-export async function preparePrintedPdf(report: Report): Promise<Delivery> {
-  const uri = await makePdf(report);
+export async function preparePrintedPdf(printable: Printable): Promise<Delivery> {
+  const uri = await makePdf(printable);
   return () =>
     printAsync({ uri }).catch((error: { code?: string }) => {
       // iOS reports a cancelled print dialog as a failure.

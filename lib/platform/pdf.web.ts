@@ -1,5 +1,4 @@
-import { reportHtml } from '@/lib/report/document';
-import type { Report } from '@/lib/report/report';
+import type { Printable } from '@/lib/report/printable';
 import type { MarginSource } from '@/lib/report/styles';
 
 import type { Delivery } from './delivery';
@@ -9,12 +8,12 @@ import { withTimeLimit } from './timeLimit';
 export const MARGIN_SOURCE: MarginSource = 'stylesheet';
 
 /** A browser makes a PDF only through its print dialog, which prints a frame that holds the report. */
-export async function preparePrintedPdf(report: Report): Promise<Delivery> {
+export async function preparePrintedPdf(printable: Printable): Promise<Delivery> {
   const frame = document.createElement('iframe');
   frame.title = 'Report';
   // Not laid out until it is printed.
   frame.hidden = true;
-  frame.srcdoc = reportHtml(report, MARGIN_SOURCE);
+  frame.srcdoc = printable.html(MARGIN_SOURCE);
   holdExport(() => frame.remove());
   const loaded = new Promise((resolve) => frame.addEventListener('load', resolve));
   document.body.append(frame);

@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest';
 
-import { isLeftOut } from '@/lib/rules/logbook/zoneSettings';
 import { recommend } from '@/lib/rules/sites/recommendation';
 import { zoneStates } from '@/lib/rules/sites/status';
 import { summarize } from '@/lib/rules/stats/summary';
@@ -23,7 +22,7 @@ describe.each(Object.entries(cases))('%s', (name, expected) => {
       const states = zoneStates(log, device, now);
       const { kind, state, spot } = recommend(states, log, device, now);
       const notReady = states
-        .filter(({ status, zone }) => status !== 'ready' && !isLeftOut(zone, log.zoneSettings))
+        .filter(({ status, leftOut }) => status !== 'ready' && !leftOut)
         .map(({ zone, status }) => [zone.id, status]);
       const recommendation = {
         zoneId: state.zone.id,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { deletePlacement, type DeleteRequest } from '@/lib/rules/entry/deleting';
-import { type EntryRequest, refuseStale, saveEntry } from '@/lib/rules/entry/saving';
+import { type EntryRequest, saveEntry } from '@/lib/rules/entry/saving';
 import type { Logbook } from '@/lib/rules/logbook/collections';
 import {
   deleteOrArchiveDevice,
@@ -10,16 +10,9 @@ import {
   editDevice,
   withDevice,
 } from '@/lib/rules/logbook/devices';
-import {
-  type DeviceKind,
-  type Prefs,
-  prefsSchema,
-  type SkinMark,
-  type ZoneSetting,
-} from '@/lib/rules/logbook/records';
+import { type DeviceKind, type Prefs, prefsSchema, type ZoneSetting } from '@/lib/rules/logbook/records';
 import { withZonesChosen } from '@/lib/rules/logbook/zoneSettings';
 import { Refusal } from '@/lib/rules/refusal';
-import { cleared, type MarkDetails, withMark } from '@/lib/rules/skin/marks';
 import { toIso } from '@/lib/rules/time/instants';
 
 import type { Edit, Session, Undo } from './session';
@@ -31,8 +24,12 @@ export interface FirstChoices {
   prefs: Partial<Prefs>;
 }
 
+type Rule<Request> = (logbook: Logbook, request: Request, now: number) => Partial<Logbook>;
+
 /** All that the user can do to the log. Each rejects if it stored nothing. */
 export interface Actions {
+  /** Applies a rule to the latest log. */
+  apply<Request>(rule: Rule<Request>, request: Request): Promise<Undo>;
   setUp(choices: FirstChoices): Promise<Undo>;
   addDevice(details: DeviceDetails): Promise<Undo>;
   /** `removal` ends the device's open placement in the same write. */
@@ -40,10 +37,6 @@ export interface Actions {
   deleteOrArchiveDevice(id: string): Promise<Undo>;
   saveEntry(request: EntryRequest): Promise<Undo>;
   deletePlacement(request: DeleteRequest): Promise<Undo>;
-  /** `original` is the mark as the form found it. */
-  saveMark(details: MarkDetails, original?: SkinMark): Promise<Undo>;
-  clearMark(details: MarkDetails, original: SkinMark): Promise<Undo>;
-  deleteMark(id: string): Promise<Undo>;
   updateZone(zoneId: string, patch: Partial<Omit<ZoneSetting, 'zoneId'>>): Promise<Undo>;
   chooseZones(kind: DeviceKind, choices: Record<string, boolean>): Promise<Undo>;
   updatePrefs(patch: Partial<Prefs>): Promise<Undo>;
@@ -63,16 +56,12 @@ export function createActions({ change, replace, store }: Session, newId: () => 
         .reduce(withDevice, deviceTypes),
     });
 
-  const changeMark = (details: (now: number) => MarkDetails, original?: SkinMark): Promise<Undo> =>
-    change(({ skinMarks }, now) => {
-      if (original) refuseStale(skinMarks, original);
-      return { skinMarks: withMark(skinMarks, details(now), now) };
-    });
-
   const updatePrefs: Actions['updatePrefs'] = (patch) =>
     change(({ prefs }) => ({ prefs: { ...prefs, ...patch } }));
 
   return {
+    apply: (rule, request) => change((logbook, now) => rule(logbook, request, now)),
+
     setUp: ({ devices, zoneSettings, prefs }) =>
       change((logbook, now) => ({
         ...adding(devices)(logbook, now),
@@ -90,13 +79,6 @@ export function createActions({ change, replace, store }: Session, newId: () => 
     saveEntry: (request) => change((logbook, now) => saveEntry(logbook, request, now)),
 
     deletePlacement: (request) => change((logbook, now) => deletePlacement(logbook, request, now)),
-
-    saveMark: (details, original) => changeMark(() => details, original),
-
-    clearMark: (details, original) => changeMark((now) => cleared(details, now), original),
-
-    deleteMark: (id) =>
-      change(({ skinMarks }) => ({ skinMarks: skinMarks.filter((mark) => mark.id !== id) })),
 
     updateZone: (zoneId, patch) =>
       change(({ zoneSettings }) => ({

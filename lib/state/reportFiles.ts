@@ -1,6 +1,7 @@
 import type { Delivery } from '@/lib/platform/delivery';
 import { prepareFile } from '@/lib/platform/exportFiles';
 import { preparePrintedPdf, prepareSharedPdf } from '@/lib/platform/pdf';
+import { reportHtml } from '@/lib/report/document';
 import { reportFileName } from '@/lib/report/fileNames';
 import type { Report } from '@/lib/report/report';
 import { spreadsheetCsv } from '@/lib/report/spreadsheet';
@@ -9,7 +10,11 @@ import { withPdfMade } from '@/lib/rules/time/ranges';
 import { session } from './store';
 
 export async function preparePdf(report: Report, to: 'share' | 'print'): Promise<Delivery> {
-  const deliver = await (to === 'share' ? prepareSharedPdf(report) : preparePrintedPdf(report));
+  const deliver = await (to === 'share' ? prepareSharedPdf : preparePrintedPdf)({
+    fileName: reportFileName(report.summary.range, 'pdf'),
+    paper: report.options.paper,
+    html: (margins) => reportHtml(report, margins),
+  });
   // The PDF is made even if storage is too full to remember the day.
   session
     .change(({ prefs }, now) => ({

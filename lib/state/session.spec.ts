@@ -6,7 +6,8 @@ import { entryOf } from '@/lib/rules/entry/entry';
 import { STARTING_DETAILS } from '@/lib/rules/logbook/devices';
 import { comparePlacements, datedInFuture, openOfType } from '@/lib/rules/logbook/placements';
 import { Refusal } from '@/lib/rules/refusal';
-import { stateOfZone, zoneStates } from '@/lib/rules/sites/status';
+import { zoneStates } from '@/lib/rules/sites/status';
+import { ofZone } from '@/lib/rules/skin/availability';
 import { clockLooksWrong, DAY, HOUR } from '@/lib/rules/time/instants';
 import { createMemoryStore } from '@/lib/storage/memoryStore';
 import { launch, launchWith, relaunch } from '@/test/support/launch';
@@ -299,7 +300,7 @@ test('no sequence of logs, removals, edits, changes of device, deletions and und
 
 describe('the clock', () => {
   const status = ({ logbook, latestSeen }) =>
-    stateOfZone(zoneStates(logbook, pump, latestSeen), 'arm-left').status;
+    ofZone(zoneStates(logbook, pump, latestSeen), 'arm-left').status;
 
   test('set back, undoes no rest, even after a restart', async () => {
     const app = await launchWith(logOf([[pump, 'arm-left', 17, 14]]));

@@ -6,6 +6,7 @@ import {
   type Logbook,
   refuseGrowthPastLimits,
 } from '@/lib/rules/logbook/collections';
+import { noLaterThan, withEarlierZonesKept } from '@/lib/rules/logbook/earlierZones';
 import { reasonFor, Refusal } from '@/lib/rules/refusal';
 import { NewerFormat } from '@/lib/storage/format';
 import type { Repository } from '@/lib/storage/repository';
@@ -41,7 +42,7 @@ export interface Session {
 }
 
 /** The lists refer to each other, so none may have changed since. Preferences may, unless they are to be put back. */
-function undoing(before: Logbook, after: Logbook): Edit {
+function undoing(before: Logbook, after: Logbook): (current: Logbook) => Logbook {
   return (current) => {
     const setsPrefs = before.prefs !== after.prefs;
     if (
@@ -106,15 +107,21 @@ export function createSession({ repository, clock, readLocale }: Surroundings): 
       }
     });
 
+  async function write(edit: (before: Logbook, now: number) => Logbook): Promise<Undo> {
+    const before = getState().logbook;
+    const after = edit(before, clock());
+    refuseGrowthPastLimits(before, after);
+    await repository.save(after);
+    setWithClock({ logbook: after });
+    return async () => void (await enqueue(() => write(undoing(before, after))));
+  }
+
   const change = (edit: Edit): Promise<Undo> =>
-    enqueue(async () => {
-      const before = getState().logbook;
-      const after = { ...before, ...edit(before, clock()) };
-      refuseGrowthPastLimits(before, after);
-      await repository.save(after);
-      setWithClock({ logbook: after });
-      return async () => void (await change(undoing(before, after)));
-    });
+    enqueue(() =>
+      write((before, now) =>
+        withEarlierZonesKept(before, { ...before, ...edit(before, now) }, now, getState().locale.calendar),
+      ),
+    );
 
   const replace = (logbook: Logbook | null): Promise<void> =>
     enqueue(async () => {
@@ -124,6 +131,7 @@ export function createSession({ repository, clock, readLocale }: Surroundings): 
 
   const trustClock = (): Promise<void> =>
     enqueue(async () => {
+      await write((logbook, now) => ({ ...logbook, earlierZones: noLaterThan(logbook.earlierZones, now) }));
       await repository.saveLatestSeen(clock());
       setWithClock({}, 0);
     });

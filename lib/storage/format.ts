@@ -7,7 +7,7 @@ import type { Values } from './journal';
 import { pageKey } from './pages';
 
 /** Of stored data and backups alike. */
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 export const FORMAT_KEY = pageKey('format');
 

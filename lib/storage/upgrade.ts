@@ -1,8 +1,9 @@
+import { markLeftBy } from '@/lib/rules/entry/tiedMarks';
 import type { Logbook, ParsedLogbook } from '@/lib/rules/logbook/collections';
 import { deviceById, withDistinctNames } from '@/lib/rules/logbook/devices';
 import type { Placement, Problem } from '@/lib/rules/logbook/records';
 import { completeSettings, todaysPlan } from '@/lib/rules/logbook/zoneSettings';
-import { markLeftBy, withMark } from '@/lib/rules/skin/marks';
+import { withMark } from '@/lib/rules/skin/marks';
 
 /** Format 1 held these as whole lines of the note. */
 const PROBLEM_LINES: [line: string, Problem][] = [

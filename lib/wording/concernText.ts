@@ -5,7 +5,7 @@ import type { ZoneState } from '@/lib/rules/sites/status';
 
 import { dateText, momentText, shortDayWriter } from './dates';
 import { marksSentence } from './markText';
-import { type Explanation, offReason, readyWhen, restLeft, type WordingContext } from './statusText';
+import { barText, type Explanation, readyWhen, restLeft, type WordingContext } from './statusText';
 import { capitalized, counted, deviceInSentence } from './words';
 
 /** The warning for an entry. `context.at` is the clock. */
@@ -18,13 +18,13 @@ export function explainConcern(
   const { at: now, locale, deviceTypes } = context;
   const isPast = Date.parse(saved.placedAt) < now;
   switch (concern.kind) {
-    case 'off': {
+    case 'barred': {
       const { kind } = deviceById(deviceTypes, saved.deviceTypeId);
-      return { title: `This zone is ${offReason(site.setting, kind)}`, detail: '' };
+      return { title: `This zone ${isPast ? 'was' : 'is'} ${barText(site, kind, context)}`, detail: '' };
     }
     case 'marked':
       return {
-        title: `This ${site.closedByMarks ? 'zone' : 'spot'} ${isPast ? 'was' : 'is'} marked`,
+        title: `This ${site.bar === 'marked' ? 'zone' : 'spot'} ${isPast ? 'was' : 'is'} marked`,
         detail: marksSentence(concern.marks, shortDayWriter(locale, now)),
       };
     case 'occupied': {

@@ -1,13 +1,12 @@
 import { deviceById } from '@/lib/rules/logbook/devices';
 import { dueAt, isOverdue } from '@/lib/rules/logbook/placements';
-import type { DeviceKind, DeviceType, Placement, ZoneSetting } from '@/lib/rules/logbook/records';
-import { allows } from '@/lib/rules/logbook/zoneSettings';
+import type { DeviceKind, DeviceType, Placement } from '@/lib/rules/logbook/records';
 import type { Capacity } from '@/lib/rules/sites/capacity';
 import type { Recommendation } from '@/lib/rules/sites/recommendation';
 import type { SkinState, SpotState, ZoneState, ZoneStatus } from '@/lib/rules/sites/status';
 import { DAY, HOUR } from '@/lib/rules/time/instants';
 
-import { calendarDaysTo, dateText, type Locale, nearTimeText } from './dates';
+import { calendarDaysTo, dateText, type Locale, nearTimeText, shortDayWriter } from './dates';
 import { markNoun, markPhrase } from './markText';
 import { capitalized, counted, deviceInSentence, KIND_NOUNS, restText, spotName } from './words';
 
@@ -55,8 +54,16 @@ export function restLeft(readyAt: number, { at, locale }: WordingContext): [coun
     : [Math.max(calendarDaysTo(readyAt, locale, at), 1), 'd'];
 }
 
-export function offReason({ enabled }: ZoneSetting, kind: DeviceKind): string {
-  return enabled ? `not used for ${kind === 'sensor' ? 'sensors' : 'infusion sets'}` : 'turned off';
+/** "turned off" or "paused until 3 Mar". Nothing for marks, which have words of their own. */
+export function barText(
+  { bar, pause }: ZoneState,
+  kind: DeviceKind,
+  { at, locale }: WordingContext,
+): string | undefined {
+  if (pause)
+    return pause.until ? `paused until ${shortDayWriter(locale, at)(Date.parse(pause.until))}` : 'paused';
+  if (bar === 'otherKind') return `not used for ${kind === 'sensor' ? 'sensors' : 'infusion sets'}`;
+  return bar === 'off' ? 'turned off' : undefined;
 }
 
 function skinDetails({ status, readyAt, occupants }: SkinState, context: WordingContext): string[] {
@@ -71,14 +78,16 @@ function skinDetails({ status, readyAt, occupants }: SkinState, context: Wording
 
 /** "resting, ready in 9 days, lump at the upper outer spot" */
 export function statusPhrase(state: ZoneState, kind: DeviceKind, context: WordingContext): string {
-  const off = allows(state.setting, kind) ? [] : [offReason(state.setting, kind)];
-  return [state.status, ...off, ...skinDetails(state, context), ...state.marks.map(markPhrase)].join(', ');
+  const marks = new Set(state.marks.map(markPhrase));
+  return [state.status, barText(state, kind, context), ...skinDetails(state, context), ...marks]
+    .filter(Boolean)
+    .join(', ');
 }
 
 /** "Upper outer spot, resting, ready in 6 days" */
 export function spotPhrase(spot: SpotState, context: WordingContext): string {
   const status = spot.status === 'disabled' ? 'marked' : spot.status;
-  const marks = spot.marks.map(({ kind }) => markNoun(kind));
+  const marks = new Set(spot.marks.map(({ kind }) => markNoun(kind)));
   return [capitalized(spotName(spot.id)), status, ...marks, ...skinDetails(spot, context)].join(', ');
 }
 

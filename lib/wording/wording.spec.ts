@@ -3,9 +3,11 @@ import { expect, test } from 'vitest';
 import { outcomeOf } from '@/lib/rules/entry/saving';
 import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { recommend } from '@/lib/rules/sites/recommendation';
-import { stateOfZone, zoneStates } from '@/lib/rules/sites/status';
+import { zoneStates } from '@/lib/rules/sites/status';
+import { ofZone } from '@/lib/rules/skin/availability';
 import { daysEndingOn } from '@/lib/rules/time/calendar';
 import {
+  context,
   daysAgo,
   entryAt,
   locale,
@@ -15,7 +17,6 @@ import {
   pump,
   sensor,
   TODAY,
-  context,
 } from '@/test/support/logs';
 
 import { momentText, rangeDayWriter } from './dates';
@@ -38,7 +39,7 @@ test.each([
   expect(wearProgress(logOf([[pump, 'arm-left', days]]).placements[0], context)).toBe(text);
 });
 
-const armOf = (log) => stateOfZone(zoneStates(log, pump, NOW), 'arm-left');
+const armOf = (log) => ofZone(zoneStates(log, pump, NOW), 'arm-left');
 
 test.each([
   [[], [], 'ready'],

@@ -48,10 +48,11 @@ function placeOf(text) {
 /**
  * Each placement is `[device, place, days ago placed, days ago removed, note or other fields]`, with ids p0, p1 and
  * so on. Each mark is `[kind, place, days ago noted, days ago ended, other fields]`, with ids m0, m1 and so on.
+ * Each pause is `[zone ids, days ago from, days ago until, other fields]`, with ids z0, z1 and so on.
  */
 export function logOf(
   placements = [],
-  { devices = [pump, sensor], zones = {}, only, marks = [], prefs } = {},
+  { devices = [pump, sensor], zones = {}, only, marks = [], pauses = [], prefs } = {},
 ) {
   const zoneSettings = EMPTY_LOGBOOK.zoneSettings.map((setting) => ({
     ...setting,
@@ -81,6 +82,8 @@ export function logOf(
           kind,
           notedAt: isoAgo(noted),
           avoidUntil: isoAgo(ended),
+          sizeMm: null,
+          checks: [],
           note: '',
           ...fields,
         },
@@ -93,6 +96,16 @@ export function logOf(
     zoneSettings,
     deviceTypes: devices,
     skinMarks,
+    pauses: pauses.map(([zoneIds, from, until = null, fields], index) => ({
+      id: `z${index}`,
+      zoneIds,
+      from: isoAgo(from),
+      until: isoAgo(until),
+      note: '',
+      createdAt: toIso(NOW),
+      updatedAt: toIso(NOW),
+      ...fields,
+    })),
     prefs: { ...log.prefs, onboarded: true, ...prefs },
   };
 }

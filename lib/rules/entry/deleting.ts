@@ -1,10 +1,11 @@
 import type { Logbook } from '@/lib/rules/logbook/collections';
 import { withPlacements } from '@/lib/rules/logbook/placements';
 import type { Placement } from '@/lib/rules/logbook/records';
-import { detached, marksOfPlacement, withMark } from '@/lib/rules/skin/marks';
+import { refuseStale } from '@/lib/rules/refusal';
+import { withMark } from '@/lib/rules/skin/marks';
 
 import { runOnOffer } from './runOn';
-import { refuseStale } from './saving';
+import { detached, marksOfPlacement } from './tiedMarks';
 
 export interface DeleteRequest {
   original: Placement;

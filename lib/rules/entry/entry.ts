@@ -23,7 +23,9 @@ export function newEntry(id: string, deviceTypeId: string, { zoneId, spot }: Pla
     spot,
     placedAt,
     removedAt: null,
+    startEstimated: false,
     endEstimated: false,
+    stillOnAt: null,
     problems: [],
     note: '',
   };

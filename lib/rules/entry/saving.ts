@@ -3,15 +3,17 @@ import { deviceById } from '@/lib/rules/logbook/devices';
 import { firstError } from '@/lib/rules/logbook/fields';
 import { endOf, neighboursOf, withPlacements } from '@/lib/rules/logbook/placements';
 import type { MarkKind, Placement, Problem, SkinMark } from '@/lib/rules/logbook/records';
-import { samePlace, spotFitsZone, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import { isLeftOut, todaysPlan, withZonesChosen } from '@/lib/rules/logbook/zoneSettings';
-import { Refusal } from '@/lib/rules/refusal';
-import { detached, type MarkDetails, markLeftBy, marksOfPlacement, withMark } from '@/lib/rules/skin/marks';
+import { samePlace, spotFitsZone } from '@/lib/rules/logbook/zones';
+import { todaysPlan, withZonesChosen } from '@/lib/rules/logbook/zoneSettings';
+import { Refusal, refuseStale } from '@/lib/rules/refusal';
+import { availabilityAt, ofZone } from '@/lib/rules/skin/availability';
+import { type MarkDetails, withMark } from '@/lib/rules/skin/marks';
 import { HOUR, toIso } from '@/lib/rules/time/instants';
 
 import { endBefore, type Handover, handoverTo } from './ends';
 import { type Entry, entryErrors, entryOf, likelyEnd } from './entry';
 import { type RunOn, runOnOffer } from './runOn';
+import { detached, markLeftBy, marksOfPlacement } from './tiedMarks';
 
 /** What was wrong with a site that came off. */
 export interface SiteAnswers {
@@ -119,7 +121,8 @@ export function outcomeOf(logbook: Logbook, request: EntryRequest, now: number):
 
   const { zoneSettings } = logbook;
   const { kind } = deviceById(logbook.deviceTypes, entry.deviceTypeId);
-  const addsZone = entry.zoneId !== original?.zoneId && isLeftOut(ZONE_BY_ID[entry.zoneId], zoneSettings);
+  const addsZone =
+    entry.zoneId !== original?.zoneId && ofZone(availabilityAt(logbook, now), entry.zoneId).leftOut;
 
   return {
     logbook: {
@@ -155,17 +158,6 @@ export function archivedError(
   return device.archived && saved.removedAt === null && !wasOn
     ? `${device.name} is archived. Bring it back in Settings to put it on again.`
     : undefined;
-}
-
-/** A form must not write over what has changed since it was opened, nor bring back what has been deleted. */
-export function refuseStale<T extends { id: string; updatedAt: string }>(records: T[], original: T): void {
-  const current = records.findLast(({ id }) => id === original.id);
-  if (current?.updatedAt === original.updatedAt) return;
-  throw new Refusal(
-    current
-      ? 'Not saved: this was changed elsewhere. Go back and open it again.'
-      : 'Not saved: this was deleted elsewhere.',
-  );
 }
 
 export function saveEntry(logbook: Logbook, request: EntryRequest, now: number): Logbook {

@@ -1,11 +1,14 @@
 import type * as v from 'valibot';
 
-import { compareCreation } from '@/lib/rules/order';
+import { compareCreation, compareText } from '@/lib/rules/order';
 import { Refusal } from '@/lib/rules/refusal';
 
 import { comparePlacements } from './placements';
 import {
   deviceTypeSchema,
+  type EarlierZones,
+  earlierZonesSchema,
+  pauseSchema,
   type Placement,
   placementSchema,
   type Prefs,
@@ -45,6 +48,15 @@ export const COLLECTIONS = {
     compare: comparePlacements,
   },
   skinMarks: { schema: skinMarkSchema, noun: 'Skin mark', key: 'id', limit: 2000, compare: compareCreation },
+  pauses: { schema: pauseSchema, noun: 'Pause', key: 'id', limit: 500, compare: compareCreation },
+  earlierZones: {
+    schema: earlierZonesSchema,
+    noun: 'Earlier zone list',
+    key: 'until',
+    // No limit may stop someone from changing zones.
+    limit: Infinity,
+    compare: (a: EarlierZones, b: EarlierZones): number => compareText(a.until, b.until),
+  },
 } satisfies Record<string, Collection>;
 
 export type ListName = keyof typeof COLLECTIONS;

@@ -31,6 +31,7 @@ export const deviceName = v.pipe(
 );
 export const wearDays = wholeNumber(1, 30);
 export const restDays = wholeNumber(1, 90);
+export const sizeMm = wholeNumber(1, 200);
 export const note = textUpTo(NOTE_LENGTH);
 export const reportLine = textUpTo(60);
 export const reportQuestion = textUpTo(200);

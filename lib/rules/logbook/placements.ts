@@ -1,4 +1,4 @@
-import { compareCreation, compareText } from '@/lib/rules/order';
+import { compareCreation, compareText, firstIndexWhere } from '@/lib/rules/order';
 import { DAY, type Iso, latestAllowed, NO_END, toIso } from '@/lib/rules/time/instants';
 
 import { type DeviceKind, type Placement, type Problem, PROBLEMS } from './records';
@@ -25,6 +25,11 @@ export function withPlacements(placements: Placement[], changed: Placement[]): P
     next.splice(next.findLastIndex((other) => comparePlacements(other, placement) < 0) + 1, 0, placement);
   }
   return next;
+}
+
+/** The index of the first placement that starts at or after the instant. */
+export function firstStartingFrom(placements: Placement[], at: Iso): number {
+  return firstIndexWhere(placements, ({ placedAt }) => placedAt >= at);
 }
 
 export function latestOfType(placements: Placement[], deviceTypeId: string): Placement | undefined {

@@ -16,6 +16,9 @@ export type Problem = (typeof PROBLEMS)[number];
 export const MARK_KINDS = ['lump', 'bruise', 'rash', 'scar', 'other'] as const;
 export type MarkKind = (typeof MARK_KINDS)[number];
 
+export const CHANGES = ['better', 'same', 'worse', 'gone'] as const;
+export type Change = (typeof CHANGES)[number];
+
 export const ORIENTATIONS = ['self', 'mirror', 'caregiver'] as const;
 export type Orientation = (typeof ORIENTATIONS)[number];
 
@@ -27,6 +30,8 @@ const zoneId = v.picklist(
   `must be one of the ${ZONES.length} zones`,
 );
 const spot = v.optional(v.nullable(v.string("must be one of its zone's spots, or null")), null);
+
+const sizeMm = v.optional(v.nullable(field.sizeMm), null);
 
 export const deviceTypeSchema = field.record({
   id: field.id,
@@ -55,8 +60,11 @@ export const placementSchema = field.record({
   spot,
   placedAt: field.instant,
   removedAt: v.nullable(field.instant),
-  /** The end is the due time, which the app filled in. */
+  /** The app filled the time in, or the user gave only its day. */
+  startEstimated: v.optional(field.flag, false),
   endEstimated: v.optional(field.flag, false),
+  /** The latest time at which the user said that it was on. */
+  stillOnAt: v.optional(v.nullable(field.instant), null),
   // Data without a plan gets today's as it is read.
   wearDays: v.optional(field.wearDays),
   restDays: v.optional(field.restDays),
@@ -75,21 +83,53 @@ export type Plan = Pick<DeviceType, 'wearDays' | 'restDays'>;
  */
 export type Placement = v.InferOutput<typeof placementSchema> & Plan;
 
+const checkSchema = field.record({ at: field.instant, change: field.oneOf(CHANGES), sizeMm });
+export type Check = v.InferOutput<typeof checkSchema>;
+
 export const skinMarkSchema = field.record({
   id: field.id,
   zoneId,
   spot,
   kind: field.oneOf(MARK_KINDS),
   notedAt: field.instant,
-  /** Null is until it is cleared. */
+  /** Its width when it was noted. */
+  sizeMm,
+  /** Null is until it has gone. */
   avoidUntil: v.optional(v.nullable(field.instant), null),
   note: v.optional(field.note, ''),
-  /** The placement that left it. */
+  checks: v.optional(field.list(checkSchema), []),
+  /** The placement that left it, and to which it is tied. */
   placementId: v.nullish(field.id),
   createdAt: field.instant,
   updatedAt: field.instant,
 });
 export type SkinMark = v.InferOutput<typeof skinMarkSchema>;
+
+export const pauseSchema = field.record({
+  id: field.id,
+  zoneIds: v.pipe(field.list(zoneId), v.nonEmpty('must name at least one zone')),
+  from: field.instant,
+  /** Null is until it is ended. */
+  until: v.optional(v.nullable(field.instant), null),
+  note: v.optional(field.note, ''),
+  createdAt: field.instant,
+  updatedAt: field.instant,
+});
+export type Pause = v.InferOutput<typeof pauseSchema>;
+
+/** The zones that were on for each kind until an instant. */
+export const earlierZonesSchema = field.record({
+  until: field.instant,
+  infusion: field.list(zoneId),
+  sensor: field.list(zoneId),
+});
+export type EarlierZones = v.InferOutput<typeof earlierZonesSchema>;
+
+const sharedPlanSchema = field.record({
+  sharedAt: field.instant,
+  steps: field.list(field.record({ deviceTypeId: field.id, at: field.instant, zoneId, spot })),
+});
+export type SharedPlan = v.InferOutput<typeof sharedPlanSchema>;
 
 export const prefsSchema = field.record({
   orientation: field.oneOf(ORIENTATIONS),
@@ -106,5 +146,6 @@ export const prefsSchema = field.record({
   reportPaper: v.optional(field.oneOf(PAPERS)),
   pdfTimes: v.optional(field.list(field.instant)),
   lastExportAt: v.optional(field.instant),
+  sharedPlan: v.optional(sharedPlanSchema),
 });
 export type Prefs = v.InferOutput<typeof prefsSchema>;

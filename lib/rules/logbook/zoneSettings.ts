@@ -1,5 +1,5 @@
 import { DEVICE_KINDS, type DeviceKind, type DeviceType, type Plan, type ZoneSetting } from './records';
-import { type Zone, ZONES } from './zones';
+import { ZONES } from './zones';
 
 export function settingOf(settings: ZoneSetting[], zoneId: string): ZoneSetting {
   return settings.find((setting) => setting.zoneId === zoneId)!;
@@ -18,17 +18,13 @@ export function completeSettings(settings: ZoneSetting[]): ZoneSetting[] {
   );
 }
 
-export function allows(setting: ZoneSetting, kind: DeviceKind): boolean {
-  return setting.enabled && setting.allowedKinds.includes(kind);
+export function kindsOn({ enabled, allowedKinds }: ZoneSetting): DeviceKind[] {
+  return enabled ? allowedKinds : [];
 }
 
-/** An extra zone that has not been added. */
-export function isLeftOut(zone: Zone, settings: ZoneSetting[]): boolean {
-  return zone.extra && !settingOf(settings, zone.id).enabled;
-}
-
-export function restDaysFor(setting: ZoneSetting, device: Plan): number {
-  return setting.restDaysOverride ?? device.restDays;
+/** `zone` is its setting, or what is known of it at some time. */
+export function restDaysFor(zone: Pick<ZoneSetting, 'restDaysOverride'>, device: Plan): number {
+  return zone.restDaysOverride ?? device.restDays;
 }
 
 export function todaysPlan(settings: ZoneSetting[], device: DeviceType, zoneId: string): Plan {
@@ -37,8 +33,8 @@ export function todaysPlan(settings: ZoneSetting[], device: DeviceType, zoneId: 
 
 /** Turns a zone on or off for one kind, and leaves it as it was for the other. */
 function withKind(setting: ZoneSetting, kind: DeviceKind, on: boolean): ZoneSetting {
-  if (allows(setting, kind) === on) return setting;
-  const kinds = DEVICE_KINDS.filter((other) => (other === kind ? on : allows(setting, other)));
+  if (kindsOn(setting).includes(kind) === on) return setting;
+  const kinds = DEVICE_KINDS.filter((other) => (other === kind ? on : kindsOn(setting).includes(other)));
   // One that is left with no kind goes off, with kinds for its switch in Settings to bring back.
   return kinds.length > 0
     ? { ...setting, enabled: true, allowedKinds: kinds }
@@ -51,5 +47,7 @@ export function withZonesChosen(
   kind: DeviceKind,
   choices: Record<string, boolean>,
 ): ZoneSetting[] {
-  return settings.map((setting) => withKind(setting, kind, choices[setting.zoneId] ?? allows(setting, kind)));
+  return settings.map((setting) =>
+    setting.zoneId in choices ? withKind(setting, kind, choices[setting.zoneId]) : setting,
+  );
 }

@@ -58,7 +58,7 @@ export function samePlace(a: Place, b: Place): boolean {
 }
 
 /** What has no spot is somewhere in the zone, so it counts against every spot there. */
-export function touchesSpot(place: Place, spot: string): boolean {
+export function touchesSpot(place: Pick<Place, 'spot'>, spot: string | null): boolean {
   return place.spot === null || place.spot === spot;
 }
 

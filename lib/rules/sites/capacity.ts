@@ -1,39 +1,32 @@
 import type { DeviceDetails } from '@/lib/rules/logbook/devices';
-import type { DeviceKind, SkinMark, ZoneSetting } from '@/lib/rules/logbook/records';
-import { touchesSpot, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import { allows, restDaysFor } from '@/lib/rules/logbook/zoneSettings';
+import type { DeviceKind } from '@/lib/rules/logbook/records';
+import { touchesSpot } from '@/lib/rules/logbook/zones';
+import { restDaysFor } from '@/lib/rules/logbook/zoneSettings';
+import { barTo, type ZoneAvailability } from '@/lib/rules/skin/availability';
 
 export interface Capacity {
   /** About how many of the zones that allow the kind it takes to give every device its rest. */
   needed: number;
-  /** The zones that allow the kind and that marks have not closed. */
+  /** The zones that allow the kind and are neither paused nor closed by marks. */
   available: number;
   /** Counting unmarked spots in place of zones. */
   spotsSuffice: boolean;
 }
 
 /** Whether the zones that are on can give one kind its rest, alone and beside the other kind. */
-export function capacityFor(
-  kind: DeviceKind,
-  devices: DeviceDetails[],
-  settings: ZoneSetting[],
-  marksInForce: SkinMark[],
-): Capacity {
-  const freeSpots = ({ zoneId }: ZoneSetting): number =>
-    ZONE_BY_ID[zoneId].spots.filter(
-      ({ id }) => !marksInForce.some((mark) => mark.zoneId === zoneId && touchesSpot(mark, id)),
-    ).length;
+export function capacityFor(kind: DeviceKind, devices: DeviceDetails[], zones: ZoneAvailability[]): Capacity {
+  const freeSpots = ({ zone, marks }: ZoneAvailability): number =>
+    zone.spots.filter(({ id }) => !marks.some((mark) => touchesSpot(mark, id))).length;
   const otherKind = kind === 'sensor' ? 'infusion' : 'sensor';
-  const open = settings.filter((setting) => freeSpots(setting) > 0);
   const [own, others] = ([kind, otherKind] as const).map((each) =>
-    open.filter((setting) => allows(setting, each)),
+    zones.filter((zone) => !barTo(zone, each)),
   );
 
-  function count(placesIn: (zone: ZoneSetting) => number): Pick<Capacity, 'needed' | 'available'> {
-    const total = (zones: ZoneSetting[], share: (zone: ZoneSetting) => number = () => 1): number =>
+  function count(placesIn: (zone: ZoneAvailability) => number): Pick<Capacity, 'needed' | 'available'> {
+    const total = (zones: ZoneAvailability[], share: (zone: ZoneAvailability) => number = () => 1): number =>
       zones.reduce((sum, zone) => sum + placesIn(zone) * share(zone), 0);
     // Each device needs 1 + rest/wear places, averaged over zones whose rests differ by how often each can be used.
-    const demand = (of: DeviceKind, zones: ZoneSetting[]): number =>
+    const demand = (of: DeviceKind, zones: ZoneAvailability[]): number =>
       devices
         .filter((device) => device.kind === of && zones.length > 0)
         .map((device) =>

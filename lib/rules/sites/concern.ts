@@ -3,42 +3,43 @@ import { deviceById } from '@/lib/rules/logbook/devices';
 import { endOf } from '@/lib/rules/logbook/placements';
 import type { Placement, SkinMark } from '@/lib/rules/logbook/records';
 import { touchesSpot } from '@/lib/rules/logbook/zones';
-import { allows, settingOf } from '@/lib/rules/logbook/zoneSettings';
+import { availabilityAt, ofZone } from '@/lib/rules/skin/availability';
 
-import { stateOfZone, type ZoneState, zoneStates } from './status';
+import { noteEnd } from './rest';
+import { unusedZone, type ZoneState, zoneState } from './status';
 
 /** Why a site was not free for an entry. */
 export type Concern =
-  | { kind: 'off' }
+  | { kind: 'barred' }
   | { kind: 'marked'; marks: SkinMark[] }
   | { kind: 'occupied'; occupant: Placement }
   | { kind: 'resting'; readyAt: number; bySpot: boolean };
 
 /** The entry's zone as it stood at the entry's start, without the entry, and by the entry's own rest length. */
-export function siteBefore({ logbook, saved, handover }: Outcome): ZoneState {
+export function siteBefore({ logbook, saved, handover }: Outcome, now: number): ZoneState {
   const { id, zoneId, placedAt, restDays } = saved;
-  // The device that the entry replaces is still on at that instant.
-  const wasOn = (other: Placement): boolean =>
-    endOf(other) > placedAt || (other.id === handover?.after.id && other.removedAt === placedAt);
-  const then = {
-    deviceTypes: logbook.deviceTypes,
-    zoneSettings: logbook.zoneSettings.map((setting) => ({ ...setting, restDaysOverride: restDays })),
-    placements: logbook.placements
-      .filter((other) => other.zoneId === zoneId && other.id !== id && other.placedAt <= placedAt)
-      .map((other) => (wasOn(other) ? { ...other, removedAt: null } : other)),
-    skinMarks: logbook.skinMarks.filter(({ placementId }) => placementId !== id),
-  };
-  const device = deviceById(logbook.deviceTypes, saved.deviceTypeId);
-  return stateOfZone(zoneStates(then, device, Date.parse(placedAt)), zoneId);
+  const use = unusedZone();
+  for (const other of logbook.placements) {
+    if (other.placedAt > placedAt) break;
+    if (other.zoneId !== zoneId || other.id === id) continue;
+    // The device that the entry replaces is still on at that instant.
+    const isReplaced = other.id === handover?.after.id && other.removedAt === placedAt;
+    if (endOf(other) > placedAt || isReplaced) use.occupants.push(other);
+    else noteEnd(use.ends, other, other.removedAt!);
+  }
+  const start = Date.parse(placedAt);
+  const skinMarks = logbook.skinMarks.filter(({ placementId }) => placementId !== id);
+  const availability = ofZone(availabilityAt({ ...logbook, skinMarks }, start, now), zoneId);
+  const { kind } = deviceById(logbook.deviceTypes, saved.deviceTypeId);
+  return zoneState(availability, use, { kind, restDays }, start);
 }
 
-export function concernWith({ logbook, saved }: Outcome, site: ZoneState): Concern | undefined {
-  const { kind } = deviceById(logbook.deviceTypes, saved.deviceTypeId);
-  if (!allows(settingOf(logbook.zoneSettings, saved.zoneId), kind)) return { kind: 'off' };
+export function concernWith({ logbook, saved, addsZone }: Outcome, site: ZoneState): Concern | undefined {
+  if (site.bar === 'marked') return { kind: 'marked', marks: site.marks };
+  if (site.pause || (site.bar && !addsZone)) return { kind: 'barred' };
 
   const spot = site.spots.find(({ id }) => id === saved.spot);
-  const marks = site.closedByMarks ? site.marks : (spot?.marks ?? []);
-  if (marks.length > 0) return { kind: 'marked', marks };
+  if (spot && spot.marks.length > 0) return { kind: 'marked', marks: spot.marks };
 
   const isInTheWay = (other: Placement): boolean =>
     other.deviceTypeId !== saved.deviceTypeId || !spot || touchesSpot(other, spot.id);

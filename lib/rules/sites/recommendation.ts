@@ -3,7 +3,6 @@ import { deviceById } from '@/lib/rules/logbook/devices';
 import { latestOfType } from '@/lib/rules/logbook/placements';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { type Place, type Zone, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import { allows } from '@/lib/rules/logbook/zoneSettings';
 import { compareText } from '@/lib/rules/order';
 import { DAY } from '@/lib/rules/time/instants';
 
@@ -87,10 +86,10 @@ export function recommend(
     return { kind: hasRestedSpot(state) ? 'restedSpot' : 'waiting', state, spot: namedSpot(state) };
   }
 
-  const allowed = states.filter(({ setting }) => allows(setting, device.kind));
+  const allowed = states.filter(({ kinds }) => kinds.includes(device.kind));
   if (allowed.length === 0) return { kind: 'none', cause: 'allOff' };
   return {
     kind: 'none',
-    cause: allowed.some(({ closedByMarks }) => closedByMarks) ? 'allMarked' : 'allOccupied',
+    cause: allowed.some(({ bar }) => bar === 'marked') ? 'allMarked' : 'allOccupied',
   };
 }

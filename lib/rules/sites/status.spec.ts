@@ -1,13 +1,14 @@
 import { describe, expect, test } from 'vitest';
 
+import { ofZone } from '@/lib/rules/skin/availability';
 import { DAY, HOUR } from '@/lib/rules/time/instants';
 import { daysAgo, logOf, newYork, NOW, pump, sensor } from '@/test/support/logs';
 
 import { capacityFor, fallsShort } from './capacity';
 import { likelyDevice } from './likelyDevice';
-import { stateOfZone, zoneStates } from './status';
+import { zoneStates } from './status';
 
-const armOf = (log, device = pump, at = NOW) => stateOfZone(zoneStates(log, device, at), 'arm-left');
+const armOf = (log, device = pump, at = NOW) => ofZone(zoneStates(log, device, at), 'arm-left');
 const statusOf = (...args) => armOf(...args).status;
 const spotsOf = (log) => Object.fromEntries(armOf(log).spots.map(({ id, status }) => [id, status]));
 

@@ -1,9 +1,12 @@
 import type { Records } from '@/lib/rules/logbook/collections';
-import type { DeviceType, Placement, SkinMark, ZoneSetting } from '@/lib/rules/logbook/records';
-import { touchesSpot, type Zone, ZONES } from '@/lib/rules/logbook/zones';
-import { allows, restDaysFor, settingOf } from '@/lib/rules/logbook/zoneSettings';
-import { closesZone, marksInForce } from '@/lib/rules/skin/marks';
+import type { DeviceType, Placement, SkinMark } from '@/lib/rules/logbook/records';
+import { type Place, touchesSpot, ZONES } from '@/lib/rules/logbook/zones';
+import { restDaysFor } from '@/lib/rules/logbook/zoneSettings';
+import { compareText } from '@/lib/rules/order';
+import { availabilityAt, type Bar, barTo, type ZoneAvailability } from '@/lib/rules/skin/availability';
 import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
+
+import { lastEndOn, noteEnd, restedAt, restsFrom, type ZoneEnds } from './rest';
 
 export type ZoneStatus = 'active' | 'resting' | 'ready' | 'disabled';
 
@@ -23,40 +26,73 @@ export interface SpotState extends SkinState {
   id: string;
 }
 
-export interface ZoneState extends SkinState {
-  zone: Zone;
-  setting: ZoneSetting;
-  restDays: number;
-  closedByMarks: boolean;
+/** What has been on a zone. */
+export interface ZoneUse {
+  ends: ZoneEnds;
+  occupants: Placement[];
   latest?: Placement;
   /** Placements made here in the last 90 × 24 hours. */
   recentCount: number;
+}
+
+export interface ZoneState extends SkinState, ZoneAvailability, Omit<ZoneUse, 'ends'> {
+  /** Why it is disabled. */
+  bar?: Bar;
+  restDays: number;
   spots: SpotState[];
   suggestedSpot?: SpotState;
 }
 
-interface ZoneUse extends Pick<ZoneState, 'occupants' | 'latest' | 'recentCount'> {
-  /** By spot, and under `NO_SPOT` for placements that have none. */
-  lastRemovals: Record<string, Iso | undefined>;
-}
+export const RECENT_SPAN = 90 * DAY;
 
-const RECENT_SPAN = 90 * DAY;
-const NO_SPOT = '';
+export const unusedZone = (): ZoneUse => ({ ends: { bySpot: {} }, occupants: [], recentCount: 0 });
 
-function usageByZone(placements: Placement[], at: number): Record<string, ZoneUse> {
+function usesByZone(placements: Placement[], at: number): Record<string, ZoneUse> {
   const uses: Record<string, ZoneUse> = {};
-  for (const { id } of ZONES) uses[id] = { occupants: [], recentCount: 0, lastRemovals: {} };
+  for (const { id } of ZONES) uses[id] = unusedZone();
   const recentFrom = toIso(at - RECENT_SPAN);
-  for (const placement of placements) {
+  // Newest first, so that few ends are the latest so far.
+  for (let index = placements.length - 1; index >= 0; index -= 1) {
+    const placement = placements[index];
     const use = uses[placement.zoneId];
-    const spot = placement.spot ?? NO_SPOT;
-    use.latest = placement;
+    use.latest ??= placement;
     if (placement.placedAt >= recentFrom) use.recentCount += 1;
-    if (placement.removedAt === null) use.occupants.push(placement);
-    else if (placement.removedAt > (use.lastRemovals[spot] ?? ''))
-      use.lastRemovals[spot] = placement.removedAt;
+    if (placement.removedAt === null) use.occupants.unshift(placement);
+    else noteEnd(use.ends, placement, placement.removedAt);
   }
   return uses;
+}
+
+export function zoneState(
+  availability: ZoneAvailability,
+  { ends, occupants, latest, recentCount }: ZoneUse,
+  { kind, restDays }: Pick<DeviceType, 'kind' | 'restDays'>,
+  at: number,
+): ZoneState {
+  const { zone, marks } = availability;
+  const bar = barTo(availability, kind);
+
+  function skinState(spot: string | null): SkinState {
+    const on = <T extends Place>(things: T[]): T[] =>
+      spot === null || things.length === 0 ? things : things.filter((thing) => touchesSpot(thing, spot));
+    const end = lastEndOn(ends, spot);
+    const skin = {
+      occupants: on(occupants),
+      marks: on(marks),
+      lastEnd: restsFrom(end),
+      readyAt: restedAt(end, restDays),
+    };
+    const isBarred = spot === null ? bar !== undefined : skin.marks.length > 0;
+    const freeStatus = at < skin.readyAt ? 'resting' : 'ready';
+    return { status: isBarred ? 'disabled' : skin.occupants.length > 0 ? 'active' : freeStatus, ...skin };
+  }
+
+  const spots = zone.spots.map(({ id }) => ({ id, ...skinState(id) }));
+  const ownEnd = ({ id }: SpotState): Iso => ends.bySpot[id]?.at ?? '';
+  const [suggestedSpot] = spots
+    .filter((spot) => spot.marks.length + spot.occupants.length === 0)
+    .sort((a, b) => compareText(ownEnd(a), ownEnd(b)));
+  return { ...availability, ...skinState(null), bar, restDays, latest, recentCount, spots, suggestedSpot };
 }
 
 /**
@@ -64,54 +100,8 @@ function usageByZone(placements: Placement[], at: number): Record<string, ZoneUs
  * placements count.
  */
 export function zoneStates(logbook: Records, device: DeviceType, at: number): ZoneState[] {
-  const uses = usageByZone(logbook.placements, at);
-  const inForce = marksInForce(logbook.skinMarks, at);
-
-  return ZONES.map((zone) => {
-    const { lastRemovals, latest, recentCount, occupants } = uses[zone.id];
-    const setting = settingOf(logbook.zoneSettings, zone.id);
-    const restDays = restDaysFor(setting, device);
-    const marks = inForce.filter(({ zoneId }) => zoneId === zone.id);
-    const lastEndOn = (spot: string): number => Date.parse(lastRemovals[spot] ?? '') || -Infinity;
-
-    function skinState(
-      disabled: boolean,
-      skin: Pick<SkinState, 'occupants' | 'marks' | 'lastEnd'>,
-    ): SkinState {
-      const readyAt = skin.lastEnd + restDays * DAY;
-      const freeStatus = at < readyAt ? 'resting' : 'ready';
-      const enabledStatus = skin.occupants.length > 0 ? 'active' : freeStatus;
-      return { ...skin, readyAt, status: disabled ? 'disabled' : enabledStatus };
-    }
-
-    const spots = zone.spots.map(({ id }) => {
-      const own = marks.filter((mark) => touchesSpot(mark, id));
-      const skin = {
-        marks: own,
-        occupants: occupants.filter((placement) => touchesSpot(placement, id)),
-        lastEnd: Math.max(lastEndOn(id), lastEndOn(NO_SPOT)),
-      };
-      return { id, ...skinState(own.length > 0, skin) };
-    });
-    const free = spots.filter((spot) => spot.marks.length + spot.occupants.length === 0);
-    const earliestEnd = Math.min(...free.map(({ id }) => lastEndOn(id)));
-    const closedByMarks = closesZone(marks, zone);
-    const lastEnd = Math.max(...spots.map((spot) => spot.lastEnd));
-
-    return {
-      ...skinState(closedByMarks || !allows(setting, device.kind), { occupants, marks, lastEnd }),
-      zone,
-      setting,
-      restDays,
-      closedByMarks,
-      latest,
-      recentCount,
-      spots,
-      suggestedSpot: free.find(({ id }) => lastEndOn(id) === earliestEnd),
-    };
-  });
-}
-
-export function stateOfZone(states: ZoneState[], zoneId: string): ZoneState {
-  return states.find(({ zone }) => zone.id === zoneId)!;
+  const uses = usesByZone(logbook.placements, at);
+  return availabilityAt(logbook, at).map((each) =>
+    zoneState(each, uses[each.zone.id], { kind: device.kind, restDays: restDaysFor(each, device) }, at),
+  );
 }

@@ -1,12 +1,9 @@
 import * as fields from '@/lib/rules/logbook/fields';
-import type { MarkKind, Placement, SkinMark } from '@/lib/rules/logbook/records';
-import { samePlace, spotFitsZone, touchesSpot, type Zone } from '@/lib/rules/logbook/zones';
+import type { MarkKind, SkinMark } from '@/lib/rules/logbook/records';
+import { spotFitsZone, touchesSpot, type Zone } from '@/lib/rules/logbook/zones';
 import { compareCreation } from '@/lib/rules/order';
 import { Refusal } from '@/lib/rules/refusal';
 import { DAY, type Iso, NO_END, toIso } from '@/lib/rules/time/instants';
-
-/** The marks that can be given when a device comes off. */
-export const REMOVAL_MARKS = ['lump', 'bruise', 'rash'] as const satisfies MarkKind[];
 
 /** How many days a new mark is avoided unless the user chooses; null is until it is cleared. */
 export const STARTING_AVOID_DAYS: Record<MarkKind, number | null> = {
@@ -19,18 +16,26 @@ export const STARTING_AVOID_DAYS: Record<MarkKind, number | null> = {
 
 export type MarkDetails = Omit<SkinMark, 'createdAt' | 'updatedAt'>;
 
-const lastsUntil = (mark: MarkDetails): Iso => mark.avoidUntil ?? NO_END;
+export function goneAt({ checks }: MarkDetails): Iso | undefined {
+  return checks.find(({ change }) => change === 'gone')?.at;
+}
+
+/** The earlier of the end of its length and the first check that found it gone. */
+export function markEnd(mark: MarkDetails): Iso {
+  const [planned, gone = NO_END] = [mark.avoidUntil ?? NO_END, goneAt(mark)];
+  return gone < planned ? gone : planned;
+}
 
 export function avoidEnd(start: number, days: number | null): Iso | null {
   return days === null ? null : toIso(start + days * DAY);
 }
 
 function isInForce(mark: MarkDetails, at: Iso): boolean {
-  return mark.notedAt <= at && at < lastsUntil(mark);
+  return mark.notedAt <= at && at < markEnd(mark);
 }
 
 export function hasEnded(mark: MarkDetails, instant: number): boolean {
-  return lastsUntil(mark) <= toIso(instant);
+  return markEnd(mark) <= toIso(instant);
 }
 
 export function marksInForce(marks: SkinMark[], instant: number): SkinMark[] {
@@ -55,7 +60,7 @@ export function withMark(marks: SkinMark[], details: MarkDetails, now: number): 
   const problem = fields.fieldError('Note', fields.note, details.note);
   if (problem) throw new Refusal(problem);
   if (!spotFitsZone(details)) throw new Refusal('That spot is not in this zone');
-  if (lastsUntil(details) < details.notedAt) throw new Refusal("A mark can't end before it was noted");
+  if (markEnd(details) < details.notedAt) throw new Refusal("A mark can't end before it was noted");
   const updatedAt = toIso(now);
   const createdAt = marks.find(({ id }) => id === details.id)?.createdAt ?? updatedAt;
   const mark = { ...details, note: details.note.trim(), createdAt, updatedAt };
@@ -65,38 +70,4 @@ export function withMark(marks: SkinMark[], details: MarkDetails, now: number): 
 /** The mark ends, and stays in the history. */
 export function cleared(mark: MarkDetails, now: number): MarkDetails {
   return { ...mark, avoidUntil: toIso(Math.max(now, Date.parse(mark.notedAt))) };
-}
-
-/**
- * The mark that a closed placement leaves. If one of that kind is in force on the same place, it is that one,
- * extended.
- */
-export function markLeftBy(
-  marks: SkinMark[],
-  placement: Placement,
-  { id, kind, wholeZone }: { id: string; kind: MarkKind; wholeZone: boolean },
-): MarkDetails {
-  const notedAt = placement.removedAt!;
-  const left: MarkDetails = {
-    id,
-    zoneId: placement.zoneId,
-    spot: wholeZone ? null : placement.spot,
-    kind,
-    notedAt,
-    avoidUntil: avoidEnd(Date.parse(notedAt), STARTING_AVOID_DAYS[kind]),
-    note: '',
-    placementId: placement.id,
-  };
-  const same = marks.find((mark) => mark.kind === kind && samePlace(mark, left) && isInForce(mark, notedAt));
-  if (!same) return left;
-  return lastsUntil(same) < lastsUntil(left) ? { ...same, avoidUntil: left.avoidUntil } : same;
-}
-
-export function marksOfPlacement(marks: SkinMark[], placementId: string): SkinMark[] {
-  return marks.filter((mark) => mark.placementId === placementId);
-}
-
-/** A mark that stays behind when its placement is moved or deleted. */
-export function detached({ placementId: _, ...mark }: SkinMark): MarkDetails {
-  return mark;
 }

@@ -1,7 +1,7 @@
 import type { Records } from '@/lib/rules/logbook/collections';
 import { devicesInUse } from '@/lib/rules/logbook/devices';
 import type { DeviceKind, SkinMark } from '@/lib/rules/logbook/records';
-import { allows } from '@/lib/rules/logbook/zoneSettings';
+import { kindsOn } from '@/lib/rules/logbook/zoneSettings';
 import type { Bounds } from '@/lib/rules/time/calendar';
 
 import type { Wear } from './wears';
@@ -62,7 +62,7 @@ function combine(restedShare: number, evenness: number): number {
 /** Gives a function that scores any stretch of this logbook's placements. */
 export function createScorer({ deviceTypes, zoneSettings }: Records): Scorer {
   const zonesFor = (kind: DeviceKind): string[] =>
-    zoneSettings.filter((setting) => allows(setting, kind)).map(({ zoneId }) => zoneId);
+    zoneSettings.filter((setting) => kindsOn(setting).includes(kind)).map(({ zoneId }) => zoneId);
   const zonesInUse = new Set(devicesInUse(deviceTypes).flatMap(({ kind }) => zonesFor(kind)));
 
   return (wears, bounds, closures) => {

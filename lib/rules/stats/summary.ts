@@ -1,7 +1,7 @@
 import type { Records } from '@/lib/rules/logbook/collections';
 import type { SkinMark } from '@/lib/rules/logbook/records';
 import { type Zone, ZONES } from '@/lib/rules/logbook/zones';
-import { isLeftOut, settingOf } from '@/lib/rules/logbook/zoneSettings';
+import { settingOf } from '@/lib/rules/logbook/zoneSettings';
 import { marksBetween } from '@/lib/rules/skin/marks';
 import {
   type Bounds,
@@ -111,7 +111,13 @@ function summarizeZones(
       averageRest: averageRestOf(own),
       lastUsed: lastUse ? Date.parse(lastUse) : null,
     };
-  }).filter((usage) => !isLeftOut(usage.zone, zoneSettings) || wasWorn(usage) || usage.marks.length > 0);
+  }).filter(
+    (usage) =>
+      !usage.zone.extra ||
+      settingOf(zoneSettings, usage.zone.id).enabled ||
+      wasWorn(usage) ||
+      usage.marks.length > 0,
+  );
   return { zones, highestCount };
 }
 

@@ -2,6 +2,8 @@ import type { Records } from '@/lib/rules/logbook/collections';
 import { dueAt, isEarly } from '@/lib/rules/logbook/placements';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { ZONES } from '@/lib/rules/logbook/zones';
+import { firstIndexWhere } from '@/lib/rules/order';
+import { type LastEnd, lastEndOn, noteEnd, restedAt, restsFrom, type ZoneEnds } from '@/lib/rules/sites/rest';
 import type { Bounds } from '@/lib/rules/time/calendar';
 import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
 
@@ -23,26 +25,13 @@ export interface Wear {
   length?: 'early' | 'long' | 'overlong';
 }
 
-interface LastEnd {
-  at: Iso;
-  /** The same, parsed when it is first needed. */
-  instant?: number | null;
-  estimated: boolean;
-}
-
-interface ZoneHistory {
-  any?: LastEnd;
-  /** Of placements that have no spot. */
-  unspotted?: LastEnd;
-  bySpot: Record<string, LastEnd | undefined>;
+interface ZoneHistory extends ZoneEnds {
   /** When the first of its open placements was due. */
   openDue?: Iso;
 }
 
-const later = (a?: LastEnd, b?: LastEnd): LastEnd | undefined => (!a || (b && b.at > a.at) ? b : a);
-
 function restSince(last: LastEnd | undefined, start: number): number | null {
-  return last ? Math.max(0, start - (last.instant ??= Date.parse(last.at))) : null;
+  return last ? Math.max(0, start - restsFrom(last)) : null;
 }
 
 function lengthOf({ wearDays, endEstimated }: Placement, worn: number): Wear['length'] {
@@ -56,7 +45,7 @@ function judge(placement: Placement, device: DeviceType, zone: ZoneHistory): Wea
   const { placedAt, removedAt, spot, restDays } = placement;
   const start = Date.parse(placedAt);
   const end = removedAt === null ? null : Date.parse(removedAt);
-  const own = spot === null ? zone.any : later(zone.bySpot[spot], zone.unspotted);
+  const own = lastEndOn(zone, spot);
   const zoneRest = restSince(zone.any, start);
   const restBefore = restSince(own, start);
   return {
@@ -68,8 +57,8 @@ function judge(placement: Placement, device: DeviceType, zone: ZoneHistory): Wea
     restBefore,
     restFrom:
       zone.openDue && zone.openDue < placedAt ? 'neverClosed' : own?.estimated ? 'estimate' : 'removal',
-    rested: restBefore === null || restBefore >= restDays * DAY,
-    restedByZone: zoneRest === null || zoneRest >= restDays * DAY,
+    rested: start >= restedAt(own, restDays),
+    restedByZone: start >= restedAt(zone.any, restDays),
     length: end === null ? undefined : lengthOf(placement, end - start),
   };
 }
@@ -82,7 +71,7 @@ export function wearsBetween({ deviceTypes, placements }: Records, bounds: Bound
   const wears: Wear[] = [];
 
   for (const placement of placements) {
-    const { placedAt, removedAt, spot } = placement;
+    const { placedAt, removedAt } = placement;
     if (placedAt >= to) break;
     const zone = zones[placement.zoneId];
     const isInBounds = removedAt === null || removedAt >= from;
@@ -90,33 +79,17 @@ export function wearsBetween({ deviceTypes, placements }: Records, bounds: Bound
     if (wear) wears.push(wear);
 
     // One never closed ends when due, so a forgotten sensor does not count against its zone for ever.
-    const end = {
-      at: removedAt ?? toIso(dueAt(placement)),
-      instant: wear?.end,
-      estimated: placement.endEstimated,
-    };
-    if (removedAt === null && !(zone.openDue && zone.openDue < end.at)) zone.openDue = end.at;
-    zone.any = later(zone.any, end);
-    if (spot === null) zone.unspotted = later(zone.unspotted, end);
-    else zone.bySpot[spot] = later(zone.bySpot[spot], end);
+    const end = removedAt ?? toIso(dueAt(placement));
+    if (removedAt === null && !(zone.openDue && zone.openDue < end)) zone.openDue = end;
+    noteEnd(zone, placement, end, wear?.end);
   }
   return wears;
 }
 
-function firstStartingFrom(wears: Wear[], instant: number): number {
-  let low = 0;
-  let high = wears.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (wears[middle].start < instant) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /** Those that start in the bounds. */
 export function sliceWears(wears: Wear[], [start, end]: Bounds): Wear[] {
-  return wears.slice(firstStartingFrom(wears, start), firstStartingFrom(wears, end));
+  const firstFrom = (instant: number): number => firstIndexWhere(wears, (wear) => wear.start >= instant);
+  return wears.slice(firstFrom(start), firstFrom(end));
 }
 
 export interface Tally {

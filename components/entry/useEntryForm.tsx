@@ -1,6 +1,7 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useSheets } from '@/components/ui/SheetHost';
 import { fieldsToast, useShowToast } from '@/components/ui/Toast';
 import { useSaveOnce } from '@/components/ui/useSave';
 import { lightTap } from '@/lib/platform/haptics';
@@ -20,6 +21,7 @@ import { explainTrim } from '@/lib/wording/entryText';
 import type { WordingContext } from '@/lib/wording/statusText';
 
 import { type EntryChoices, type EntryDraft, type EntryFields, holdsInput, requestAt } from './entryDraft';
+import { TrimSheet } from './TrimSheet';
 
 interface Judgement {
   entry: Entry;
@@ -43,8 +45,6 @@ export interface EntryForm extends Judgement {
   holdsInput(): boolean;
   update(patch: Partial<EntryFields>): void;
   choose(patch: EntryChoices): void;
-  /** Set while the user is being asked whether to trim. */
-  trim?: { question: string; accept(): void; decline(): void };
   save(): void;
   /** Writes another request in place of the form's own. */
   saveInstead(request: EntryRequest, message: string): void;
@@ -75,7 +75,7 @@ function judge(logbook: Logbook, request: EntryRequest, context: WordingContext)
   if (!original && entry.removedAt !== null && outcome.stopsForNext) {
     errors.removedAt ??= `It must end by ${momentText(Date.parse(outcome.next!.placedAt), locale, now)}, when the next was placed`;
   }
-  const site = siteBefore(outcome);
+  const site = siteBefore(outcome, now);
   const concern = errors.placedAt ? undefined : concernWith(outcome, site);
   return {
     entry,
@@ -109,7 +109,7 @@ export function useEntryForm(
   const locale = useApp((state) => state.locale);
   const fields = useStore(values, (state) => state.fields);
   const choices = useStore(values, (state) => state.choices);
-  const [trim, setTrim] = useState<{ question: string; request: EntryRequest }>();
+  const sheets = useSheets();
 
   const context = useMemo(
     () => ({ at: now, locale, deviceTypes: logbook.deviceTypes }),
@@ -131,8 +131,14 @@ export function useEntryForm(
     const request = requestAt(original, values.getState(), atSave.at, locale.calendar);
     const { errors, outcome, device } = judge(logbook, request, atSave);
     if (firstError(errors)) return showToast(fieldsToast());
-    if (outcome.needsConsent) return setTrim({ request, question: explainTrim(outcome, !original, atSave) });
-    commit(request, confirmation(request.entry, device));
+    const message = confirmation(request.entry, device);
+    if (!outcome.needsConsent) return void commit(request, message);
+    sheets.push(
+      <TrimSheet
+        question={explainTrim(outcome, !original, atSave)}
+        onTrim={() => commit({ ...request, mayTrim: true }, message)}
+      />,
+    );
   }
 
   return {
@@ -148,12 +154,6 @@ export function useEntryForm(
         fields: { ...state.fields, ...dependents(state.fields, patch, !original), ...patch },
       })),
     choose: (patch) => values.setState((state) => ({ choices: { ...state.choices, ...patch } })),
-    trim: trim && {
-      question: trim.question,
-      accept: () =>
-        commit({ ...trim.request, mayTrim: true }, confirmation(trim.request.entry, judgement.device)),
-      decline: () => setTrim(undefined),
-    },
     save,
     saveInstead: commit,
   };

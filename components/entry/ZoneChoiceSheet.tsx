@@ -1,0 +1,33 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Labelled } from '@/components/ui/Labelled';
+import { Sheet } from '@/components/ui/Sheet';
+import { BackButton } from '@/components/ui/SheetButtons';
+import { useSheets } from '@/components/ui/SheetHost';
+import { useAvailability } from '@/lib/state/useAvailability';
+
+import { ZoneChooser } from './ZoneChooser';
+
+type ZoneChoiceSheetProps = Omit<ComponentProps<typeof ZoneChooser>, 'label' | 'zones'>;
+
+export function ZoneChoiceSheet({ zoneId, describe, onChoose }: ZoneChoiceSheetProps): ReactElement {
+  const { back } = useSheets();
+  const availability = useAvailability();
+  const [added, notAdded] = [false, true].map((isLeftOut) =>
+    availability.filter(({ leftOut }) => leftOut === isLeftOut).map(({ zone }) => zone),
+  );
+  function choose(chosen: string): void {
+    onChoose(chosen);
+    back();
+  }
+  return (
+    <Sheet title="Choose a zone" footer={<BackButton />}>
+      <ZoneChooser label="Zone" zones={added} zoneId={zoneId} describe={describe} onChoose={choose} />
+      {notAdded.length > 0 && (
+        <Labelled label="Add a zone">
+          <ZoneChooser label="Add a zone" zones={notAdded} zoneId={zoneId} onChoose={choose} />
+        </Labelled>
+      )}
+    </Sheet>
+  );
+}

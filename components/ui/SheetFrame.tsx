@@ -1,0 +1,137 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, type StoreApi, useStore } from 'zustand';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { claimInput } from '@/lib/platform/modalInput';
+import { size, space } from '@/lib/theme';
+
+import { themedStyles } from './palette';
+import { RevealArea } from './RevealArea';
+import { Backdrop, Background, Footer, Handle, SheetParts } from './SheetChrome';
+import { ToastDock } from './Toast';
+
+/** What the step that is on show lends to the frame around it. */
+export interface StepParts {
+  title: string;
+  /** Stays in sight above the keyboard. */
+  footer: ReactNode;
+  /** A stray tap outside then leaves the sheet open. */
+  holdsInput?(): boolean;
+  /** Where the back button and Escape lead, in place of the step before. */
+  onBack?(): void;
+}
+
+interface SheetFrameProps {
+  steps: ReactElement[];
+  isOpen: boolean;
+  sheets: { back(): void; close(): void };
+}
+
+export const InSheet = createContext(false);
+
+/** Only the last step has it. */
+export const StepOnShow = createContext<StoreApi<StepParts> | null>(null);
+
+const SLIDE = { duration: 220 };
+
+function StepFooter({ step }: { step: StoreApi<StepParts> }): ReactNode {
+  return useStore(step, ({ footer }) => footer);
+}
+
+/** One bottom sheet for all of a form's steps, so that it does not slide in again for each. */
+export function SheetFrame({ steps, isOpen, sheets }: SheetFrameProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sideMargin = Math.max(0, (useWindowDimensions().width - size.contentWidth) / 2);
+  const sheet = useRef<BottomSheet>(null);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const [footerHeight, setFooterHeight] = useState(size.control + space.sm + space.md + insets.bottom);
+  const [step] = useState(() => createStore<StepParts>(() => ({ title: '', footer: null })));
+  const title = useStore(step, (parts) => parts.title);
+  const back = (): void => (step.getState().onBack ?? sheets.back)();
+
+  const onBackKey = useEffectEvent(back);
+  useEffect(() => {
+    if (isOpen) return claimInput(() => onBackKey());
+    sheet.current?.close();
+  }, [isOpen]);
+
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => scroller.current?.scrollTo({ y: 0, animated: false }));
+    return () => cancelAnimationFrame(frame);
+  }, [steps.length]);
+
+  const parts = {
+    onTapOutside: (): void => (step.getState().holdsInput?.() ? undefined : back()),
+    footer: (
+      <View
+        style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        <ToastDock shows={({ failed }) => isOpen && Boolean(failed)} />
+        <StepFooter step={step} />
+      </View>
+    ),
+  };
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={isOpen}
+      accessibilityViewIsModal={isOpen}
+      onAccessibilityEscape={back}
+      style={styles.layer}
+    >
+      <SheetParts value={parts}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + space.md}
+          animationConfigs={SLIDE}
+          style={{ marginHorizontal: sideMargin }}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          footerComponent={Footer}
+          onClose={isOpen ? sheets.close : undefined}
+        >
+          <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+            <RevealArea
+              scroller={scroller}
+              style={[styles.content, { paddingBottom: footerHeight + space.xs }]}
+            >
+              <InSheet value>
+                {steps.map((element, index) => (
+                  <StepOnShow key={index} value={index === steps.length - 1 ? step : null}>
+                    {element}
+                  </StepOnShow>
+                ))}
+              </InSheet>
+            </RevealArea>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetParts>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ card }) => ({
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  content: { gap: space.md, paddingHorizontal: space.lg },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, backgroundColor: card },
+}));

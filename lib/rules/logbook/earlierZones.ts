@@ -1,0 +1,42 @@
+import type { Calendar } from '@/lib/rules/time/calendar';
+import { type Iso, toIso } from '@/lib/rules/time/instants';
+
+import { COLLECTIONS, type Logbook, type Records } from './collections';
+import type { DeviceKind, EarlierZones } from './records';
+import { kindsOn } from './zoneSettings';
+
+function zonesOn({ zoneSettings }: Records): Omit<EarlierZones, 'until'> {
+  const on = (kind: DeviceKind): string[] =>
+    zoneSettings.filter((setting) => kindsOn(setting).includes(kind)).map(({ zoneId }) => zoneId);
+  return { infusion: on('infusion'), sensor: on('sensor') };
+}
+
+/**
+ * The day's first change to which zones are on stores what held until then, so that it rewrites no past range.
+ * The day of set-up stores nothing, so that set-up applies to back-dated entries.
+ */
+export function withEarlierZonesKept(
+  before: Logbook,
+  after: Logbook,
+  now: number,
+  calendar: Calendar,
+): Logbook {
+  if (before.zoneSettings === after.zoneSettings || before.deviceTypes.length === 0) return after;
+  const held = zonesOn(before);
+  const isToday = (at: Iso): boolean => calendar.dayOf(Date.parse(at)) === calendar.dayOf(now);
+  if (
+    JSON.stringify(held) === JSON.stringify(zonesOn(after)) ||
+    isToday(before.deviceTypes[0].createdAt) ||
+    before.earlierZones.some(({ until }) => isToday(until))
+  )
+    return after;
+  const earlierZones = [...before.earlierZones, { until: toIso(now), ...held }];
+  return { ...after, earlierZones: earlierZones.sort(COLLECTIONS.earlierZones.compare) };
+}
+
+/** Changes that were made while the clock was ahead have been made by now. */
+export function noLaterThan(earlierZones: EarlierZones[], now: number): EarlierZones[] {
+  const at = toIso(now);
+  const first = earlierZones.findIndex(({ until }) => until >= at);
+  return first < 0 ? earlierZones : [...earlierZones.slice(0, first), { ...earlierZones[first], until: at }];
+}

@@ -1,0 +1,65 @@
+import type { Change, MarkKind, SkinMark } from '@/lib/rules/logbook/records';
+import type { Place } from '@/lib/rules/logbook/zones';
+import { compareText } from '@/lib/rules/order';
+import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
+
+import { type Hold, holdOfMark, holdsAt } from './holds';
+import { markEnd } from './marks';
+
+/** Marks of one kind on one place whose times overlap. They are stored apart, and shown and reported as one. */
+export interface MarkGroup extends Hold, Place {
+  kind: MarkKind;
+  /** In the order in which they were noted. */
+  marks: SkinMark[];
+}
+
+/** One thing that was recorded about a mark. `again` is a later mark of its group. */
+export interface Sighting {
+  at: Iso;
+  what: 'noted' | 'again' | Change;
+  sizeMm: number | null;
+}
+
+const CHECK_INTERVAL = 30 * DAY;
+
+/** In the order in which they began. */
+export function groupMarks(marks: SkinMark[]): MarkGroup[] {
+  const groups: MarkGroup[] = [];
+  const latest = new Map<string, MarkGroup>();
+  for (const mark of [...marks].sort((a, b) => compareText(a.notedAt, b.notedAt))) {
+    const { kind, zoneId, spot, notedAt } = mark;
+    const key = `${kind} ${zoneId} ${spot}`;
+    const open = latest.get(key);
+    if (open && notedAt < open.until) {
+      open.marks.push(mark);
+      if (markEnd(mark) > open.until) open.until = markEnd(mark);
+    } else {
+      const group = { ...holdOfMark(mark), kind, zoneId, marks: [mark] };
+      groups.push(group);
+      latest.set(key, group);
+    }
+  }
+  return groups;
+}
+
+/** Oldest first. "Gone" is stored on each of the group's marks, and given once. */
+export function courseOf({ marks }: MarkGroup): Sighting[] {
+  return marks
+    .flatMap(({ notedAt, sizeMm, checks }, index): Sighting[] => [
+      { at: notedAt, what: index === 0 ? 'noted' : 'again', sizeMm },
+      ...checks.map(({ change, ...check }) => ({ ...check, what: change })),
+    ])
+    .sort((a, b) => compareText(a.at, b.at))
+    .filter(
+      ({ at, what }, index, all) =>
+        what !== 'gone' || all[index + 1]?.what !== 'gone' || all[index + 1].at !== at,
+    );
+}
+
+/** The lumps in force that have been neither noted nor checked for 30 days. */
+export function lumpsDueACheck(marks: SkinMark[], now: number): MarkGroup[] {
+  const [at, since] = [toIso(now), toIso(now - CHECK_INTERVAL)];
+  return groupMarks(marks.filter(({ kind }) => kind === 'lump')).filter(
+    (group) => holdsAt(group, at) && courseOf(group).at(-1)!.at <= since,
+  );
+}
