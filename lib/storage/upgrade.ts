@@ -1,9 +1,8 @@
-import { markLeftBy } from '@/lib/rules/entry/tiedMarks';
-import type { Logbook, ParsedLogbook } from '@/lib/rules/logbook/collections';
+import { COLLECTIONS, type Logbook, type ParsedLogbook } from '@/lib/rules/logbook/collections';
 import { deviceById, withDistinctNames } from '@/lib/rules/logbook/devices';
-import type { Placement, Problem } from '@/lib/rules/logbook/records';
+import type { Placement, Problem, SkinMark } from '@/lib/rules/logbook/records';
 import { completeSettings, todaysPlan } from '@/lib/rules/logbook/zoneSettings';
-import { withMark } from '@/lib/rules/skin/marks';
+import { compareCreation } from '@/lib/rules/order';
 
 /** Format 1 held these as whole lines of the note. */
 const PROBLEM_LINES: [line: string, Problem][] = [
@@ -13,20 +12,63 @@ const PROBLEM_LINES: [line: string, Problem][] = [
 ];
 const LUMP_LINE = 'Lump';
 
+const linesOf = ({ note }: Placement): string[] => note.split(/\r?\n/);
+
+/** A line says that the skin was lumpy when the device came off, and the zone's next use that it no longer was. */
+function lumpsInNotes(placements: Placement[]): SkinMark[] {
+  const lumps: SkinMark[] = [];
+  const inForceByZone = new Map<string, SkinMark[]>();
+  for (const placement of placements) {
+    const { id, zoneId, spot, placedAt, removedAt, updatedAt } = placement;
+    const earlier = inForceByZone.get(zoneId) ?? [];
+    for (const lump of earlier) if (lump.notedAt < placedAt) lump.avoidUntil = placedAt;
+    const inForce = earlier.filter(({ avoidUntil }) => avoidUntil === null);
+    inForceByZone.set(zoneId, inForce);
+    if (removedAt === null || !linesOf(placement).includes(LUMP_LINE)) continue;
+    const lump: SkinMark = {
+      // Its placement's, so that reading the same data twice gives the same log.
+      id,
+      zoneId,
+      spot,
+      kind: 'lump',
+      notedAt: removedAt,
+      sizeMm: null,
+      avoidUntil: null,
+      note: '',
+      checks: [],
+      placementId: id,
+      createdAt: updatedAt,
+      updatedAt,
+    };
+    lumps.push(lump);
+    inForce.push(lump);
+  }
+  return lumps;
+}
+
+function withProblemLines(placement: Placement): Placement {
+  const lines = linesOf(placement);
+  const found = PROBLEM_LINES.filter(([line]) => lines.includes(line)).map(([, problem]) => problem);
+  if (placement.removedAt === null || found.length === 0) return placement;
+  return { ...placement, problems: [...new Set([...placement.problems, ...found])] };
+}
+
 function withNoteLinesAsData(logbook: Logbook): Logbook {
-  let { skinMarks } = logbook;
-  const placements = logbook.placements.map((placement) => {
-    if (placement.removedAt === null || placement.note === '') return placement;
-    const lines = placement.note.split(/\r?\n/);
-    if (lines.includes(LUMP_LINE)) {
-      // It takes its placement's id, so that reading the same data twice gives the same log.
-      const mark = markLeftBy(skinMarks, placement, { id: placement.id, kind: 'lump', wholeZone: false });
-      if (mark.id === placement.id) skinMarks = withMark(skinMarks, mark, Date.parse(placement.updatedAt));
-    }
-    const found = PROBLEM_LINES.filter(([line]) => lines.includes(line)).map(([, problem]) => problem);
-    return { ...placement, problems: [...placement.problems, ...found] };
-  });
-  return { ...logbook, placements, skinMarks };
+  const { placements, skinMarks } = logbook;
+  const taken = new Set(skinMarks.map(({ id }) => id));
+  const lumps = lumpsInNotes(placements).filter(({ id }) => !taken.has(id));
+  return {
+    ...logbook,
+    placements: placements.map(withProblemLines),
+    // Past the limit no backup would restore, so the oldest stay as lines of their notes.
+    skinMarks: [...lumps, ...skinMarks].slice(-COLLECTIONS.skinMarks.limit).sort(compareCreation),
+  };
+}
+
+/** Format 2 cleared a mark by ending it at the time of that change. */
+function withClearingAsCheck(mark: SkinMark): SkinMark {
+  if (mark.avoidUntil !== mark.updatedAt || mark.checks.length > 0) return mark;
+  return { ...mark, checks: [{ at: mark.updatedAt, change: 'gone', sizeMm: null }] };
 }
 
 /**
@@ -47,5 +89,6 @@ export function upgrade(records: ParsedLogbook, version: number): Logbook {
     deviceTypes: withDistinctNames(records.deviceTypes),
     placements: records.placements.map(withPlan),
   };
-  return version === 1 ? withNoteLinesAsData(logbook) : logbook;
+  if (version === 1) return withNoteLinesAsData(logbook);
+  return version === 2 ? { ...logbook, skinMarks: logbook.skinMarks.map(withClearingAsCheck) } : logbook;
 }
