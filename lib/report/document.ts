@@ -1,18 +1,14 @@
-import { reportFileName } from './fileNames';
 import { html, type Html } from './html';
 import { markTable } from './markTable';
-import { overview } from './overview';
-import { SCREEN_PAGE } from './paper';
+import { overview, setupOf } from './overview';
+import { pageHtml } from './page';
 import { placementList } from './placementList';
 import type { Report } from './report';
-import { type MarginSource, styles } from './styles';
+import { REPORT_STYLES } from './reportStyles';
+import type { MarginSource } from './styles';
 
 function page(report: Report, margins: MarginSource, body: Html): string {
-  const title = reportFileName(report.summary.range, 'pdf').replace('.pdf', '');
-  return html`<!DOCTYPE html>
-<html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=${SCREEN_PAGE.width}"><meta name="color-scheme" content="only light">
-<title>${title}</title>${styles(report.options.paper, margins)}</head>
-<body>${body}</body></html>`.markup;
+  return pageHtml(setupOf(report), margins, REPORT_STYLES, body);
 }
 
 /** The whole report as one page of HTML that needs no script, font or other file. */

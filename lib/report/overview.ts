@@ -11,24 +11,23 @@ import type { FindingText } from '@/lib/wording/findingsText';
 import { describeScore, SCORE_TITLE, type ScoreText } from '@/lib/wording/scoreText';
 import { counted, VIEW_NAMES } from '@/lib/wording/words';
 
+import { reportFileName } from './fileNames';
 import { footerText, zoneFootnotes } from './footnotes';
 import { html, type Html, userText } from './html';
+import { pageHeader, type PageSetup } from './page';
 import { fitPageOne } from './pageFit';
 import { type Report, REPORT_TITLE } from './report';
 import { svg } from './svg';
 import { deviceTable, letterTag, zoneRows, zoneTable } from './tables';
 
-export function wearerLine({ options: { name, reference } }: Report): Html {
-  return html`${name && userText(name)}${name && reference && ' · '}${reference && userText(reference)}`;
+export function setupOf({ summary: { range }, options }: Report): PageSetup {
+  return { title: REPORT_TITLE, fileName: reportFileName(range, 'pdf'), options, dates: rangeText(range) };
 }
 
 function heading(report: Report): Html {
   const { summary, options, locale, now, beginning } = report;
-  return html`<header>
-<div><h1>${REPORT_TITLE}</h1><p class="name">${wearerLine(report)}</p></div>
-<div class="when"><p><b>${rangeText(summary.range)}</b> (${counted(daysIn(summary.range), 'day')})</p>
-<p>${counted(summary.wears.length, 'placement')} · made ${dayText(locale.calendar.dayOf(now))}</p></div>
-</header>
+  const made = `${counted(summary.wears.length, 'placement')} · made ${dayText(locale.calendar.dayOf(now))}`;
+  return html`${pageHeader(setupOf(report), made, `(${counted(daysIn(summary.range), 'day')})`)}
 ${(options.question || beginning) && html`<p class="question">${beginning && html`The ${beginning}. `}${options.question && html`<b>For this visit:</b> ${userText(options.question)}`}</p>`}`;
 }
 

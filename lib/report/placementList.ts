@@ -5,7 +5,7 @@ import { clockText, dayText, rangeText } from '@/lib/wording/dates';
 import { problemsText, restText, spotWords, wearText } from '@/lib/wording/words';
 
 import { html, type Html, userText } from './html';
-import { wearerLine } from './overview';
+import { wearerLine } from './page';
 import type { Report } from './report';
 import { type Row, shortTables } from './shortTables';
 
@@ -62,6 +62,6 @@ export function placementList(report: Report): Html {
 
   const headings = html`<th class="time">Placed</th><th class="time">Removed</th><th class="worn">Worn</th><th class="kind">Device</th><th class="zone">Zone</th><th class="spot">Spot</th><th class="rest">Rest before</th><th>Problem</th>`;
   return html`<div class="placements"><h2>Every placement, ${rangeText(summary.range)}</h2>
-<p>${(options.name || options.reference) && html`${wearerLine(report)} · `}Times are in ${calendar.timeZone.replaceAll('_', ' ')}. Rest is the spot's, where there is one. ▼ It had not finished its rest.</p>
+<p>${(options.name || options.reference) && html`${wearerLine(options)} · `}Times are in ${calendar.timeZone.replaceAll('_', ' ')}. Rest is the spot's, where there is one. ▼ It had not finished its rest.</p>
 ${shortTables(headings, 8, summary.wears.map(row))}</div>`;
 }

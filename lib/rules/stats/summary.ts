@@ -1,5 +1,5 @@
 import type { Records } from '@/lib/rules/logbook/collections';
-import type { SkinMark } from '@/lib/rules/logbook/records';
+import type { Pause, SkinMark } from '@/lib/rules/logbook/records';
 import { type Zone, ZONES } from '@/lib/rules/logbook/zones';
 import { settingOf } from '@/lib/rules/logbook/zoneSettings';
 import { marksBetween } from '@/lib/rules/skin/marks';
@@ -12,7 +12,7 @@ import {
   daysEndingOn,
   daysIn,
 } from '@/lib/rules/time/calendar';
-import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
+import { DAY, type Iso, NO_END, toIso } from '@/lib/rules/time/instants';
 
 import { bestPossible, type Closure, closuresOf, coversMostOf, createScorer, type Score } from './score';
 import { sliceWears, tally, type Tally, type Wear, wearsBetween } from './wears';
@@ -48,6 +48,7 @@ export interface Summary {
   logStart: number | null;
   wears: Wear[];
   marks: SkinMark[];
+  pauses: Pause[];
   score: Score;
   /** How many would be rested if spots were ignored. */
   restedByZone: number;
@@ -163,6 +164,7 @@ export function summarize(logbook: Records, range: DayRange, calendar: Calendar)
     logStart,
     wears,
     marks,
+    pauses: logbook.pauses.filter(({ from, until }) => from < toIso(end) && (until ?? NO_END) > toIso(start)),
     score,
     restedByZone: wears.filter(({ restedByZone }) => restedByZone).length,
     bestPossible: bestPossible(score),

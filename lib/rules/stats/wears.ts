@@ -2,8 +2,9 @@ import type { Records } from '@/lib/rules/logbook/collections';
 import { dueAt, isEarly } from '@/lib/rules/logbook/placements';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { ZONES } from '@/lib/rules/logbook/zones';
-import { firstIndexWhere } from '@/lib/rules/order';
+import { compareText, firstIndexWhere } from '@/lib/rules/order';
 import { type LastEnd, lastEndOn, noteEnd, restedAt, restsFrom, type ZoneEnds } from '@/lib/rules/sites/rest';
+import { type Hold, holdOfMark, holdOfPause, type OnHeldSkin, onSkinHeldBy } from '@/lib/rules/skin/holds';
 import type { Bounds } from '@/lib/rules/time/calendar';
 import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
 
@@ -21,6 +22,7 @@ export interface Wear {
   restFrom: 'removal' | 'estimate' | 'neverClosed';
   rested: boolean;
   restedByZone: boolean;
+  onHeldSkin: OnHeldSkin;
   /** Past twice its plan it is `overlong`, and may be a change that was not logged. */
   length?: 'early' | 'long' | 'overlong';
 }
@@ -28,6 +30,8 @@ export interface Wear {
 interface ZoneHistory extends ZoneEnds {
   /** When the first of its open placements was due. */
   openDue?: Iso;
+  /** Its marks and pauses that had begun, and not ended, when it was last used. */
+  holds: Hold[];
 }
 
 function restSince(last: LastEnd | undefined, start: number): number | null {
@@ -39,6 +43,13 @@ function lengthOf({ wearDays, endEstimated }: Placement, worn: number): Wear['le
   if (worn > 2 * wearDays * DAY) return 'overlong';
   if (worn > (wearDays + 1) * DAY) return 'long';
   return isEarly(worn, wearDays) ? 'early' : undefined;
+}
+
+function heldSkinUnder(placement: Placement, zone: ZoneHistory): OnHeldSkin {
+  if (zone.holds.length === 0) return 'no';
+  zone.holds = zone.holds.filter(({ until }) => until > placement.placedAt);
+  const answers = zone.holds.map((hold) => onSkinHeldBy(hold, placement));
+  return answers.includes('yes') ? 'yes' : answers.includes('maybe') ? 'maybe' : 'no';
 }
 
 function judge(placement: Placement, device: DeviceType, zone: ZoneHistory): Wear {
@@ -59,20 +70,33 @@ function judge(placement: Placement, device: DeviceType, zone: ZoneHistory): Wea
       zone.openDue && zone.openDue < placedAt ? 'neverClosed' : own?.estimated ? 'estimate' : 'removal',
     rested: start >= restedAt(own, restDays),
     restedByZone: start >= restedAt(zone.any, restDays),
+    onHeldSkin: heldSkinUnder(placement, zone),
     length: end === null ? undefined : lengthOf(placement, end - start),
   };
 }
 
 /** The placements that were made or still on in the bounds. */
-export function wearsBetween({ deviceTypes, placements }: Records, bounds: Bounds): Wear[] {
+export function wearsBetween(
+  { deviceTypes, placements, skinMarks, pauses }: Records,
+  bounds: Bounds,
+): Wear[] {
   const devices = new Map(deviceTypes.map((device) => [device.id, device]));
-  const zones = Object.fromEntries(ZONES.map(({ id }): [string, ZoneHistory] => [id, { bySpot: {} }]));
+  const zones = Object.fromEntries(
+    ZONES.map(({ id }): [string, ZoneHistory] => [id, { bySpot: {}, holds: [] }]),
+  );
   const [from, to] = bounds.map(toIso);
+  const holds = [...skinMarks.map(holdOfMark), ...pauses.map(holdOfPause)].sort((a, b) =>
+    compareText(b.from, a.from),
+  );
   const wears: Wear[] = [];
 
   for (const placement of placements) {
     const { placedAt, removedAt } = placement;
     if (placedAt >= to) break;
+    while (holds.length > 0 && holds[holds.length - 1].from <= placedAt) {
+      const hold = holds.pop()!;
+      for (const zoneId of hold.zoneIds) zones[zoneId].holds.push(hold);
+    }
     const zone = zones[placement.zoneId];
     const isInBounds = removedAt === null || removedAt >= from;
     const wear = isInBounds ? judge(placement, devices.get(placement.deviceTypeId)!, zone) : undefined;
