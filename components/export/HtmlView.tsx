@@ -44,6 +44,8 @@ export function HtmlView({ html, width, interactive = false }: HtmlViewProps): R
         domStorageEnabled={false}
         cacheEnabled={false}
         dataDetectorTypes={['none']}
+        // On iOS it would keep putting back the status bar's style from when it was made.
+        autoManageStatusBarEnabled={false}
         textZoom={100}
         scrollEnabled={interactive}
         onError={fail}

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { DOUBLE_TAP_TIME } from '@/components/ui/TapShield';
 import type { Delivery } from '@/lib/platform/delivery';
 import { reasonFor } from '@/lib/rules/refusal';
 
@@ -38,7 +39,9 @@ export function useExportJob<Name extends string>(
     // Waiting first lets the busy state be drawn before the work holds up the thread.
     const deliver = await pause(0).then(jobs[name]).catch(fail("The file couldn't be made"));
     if (deliver && mounted.current) {
-      await Promise.race([deliver().catch(fail("The system couldn't take the file")), pause(HANDOVER_TIME)]);
+      const delivered = deliver().catch(fail("The system couldn't take the file"));
+      // A browser's download is over before the second half of a double tap.
+      await Promise.all([Promise.race([delivered, pause(HANDOVER_TIME)]), pause(DOUBLE_TAP_TIME)]);
     }
     taken.current = false;
     setRunning(undefined);

@@ -58,7 +58,8 @@ export function Screen(props: ScreenProps): ReactElement {
         {scrollsItself ? (
           children
         ) : (
-          <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+          // Android 12 can crash as it stretches a scroll view that holds a web view, such as a preview.
+          <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" overScrollMode="never">
             <RevealArea scroller={scroller} style={[column.width, column.content]}>
               {children}
             </RevealArea>

@@ -24,7 +24,8 @@ function attempt<T>(read: () => T): T | undefined {
  */
 export function readLocale(current?: Locale): Locale {
   const { timeZone, uses24hourClock } = attempt(() => getCalendars()[0]) ?? {};
-  const region = attempt(() => getLocales()[0].regionCode) ?? null;
+  const { regionCode: region = null, decimalSeparator } = attempt(() => getLocales()[0]) ?? {};
+  const decimalComma = decimalSeparator === ',';
   // Browsers leave `uses24hourClock` null.
   const hour12 =
     typeof uses24hourClock === 'boolean'
@@ -40,6 +41,7 @@ export function readLocale(current?: Locale): Locale {
   const unchanged =
     current?.calendar.timeZone === calendar.timeZone &&
     current.hour12 === hour12 &&
-    current.region === region;
-  return unchanged ? current : { calendar, hour12, region };
+    current.region === region &&
+    current.decimalComma === decimalComma;
+  return unchanged ? current : { calendar, hour12, region, decimalComma };
 }

@@ -1,4 +1,4 @@
-import type { Delivery } from '@/lib/platform/delivery';
+import { type Delivery, onHandover } from '@/lib/platform/delivery';
 import { prepareFile } from '@/lib/platform/exportFiles';
 import { preparePrintedPdf, prepareSharedPdf } from '@/lib/platform/pdf';
 import { reportHtml } from '@/lib/report/document';
@@ -10,18 +10,19 @@ import { withPdfMade } from '@/lib/rules/time/ranges';
 import { session } from './store';
 
 export async function preparePdf(report: Report, to: 'share' | 'print'): Promise<Delivery> {
+  const { summary, options, locale, now } = report;
   const deliver = await (to === 'share' ? prepareSharedPdf : preparePrintedPdf)({
-    fileName: reportFileName(report.summary.range, 'pdf'),
-    paper: report.options.paper,
+    fileName: reportFileName(summary.range, 'pdf'),
+    paper: options.paper,
     html: (margins) => reportHtml(report, margins),
   });
-  // The PDF is made even if storage is too full to remember the day.
-  session
-    .change(({ prefs }, now) => ({
-      prefs: { ...prefs, pdfTimes: withPdfMade(prefs.pdfTimes ?? [], now, report.locale.calendar) },
-    }))
-    .catch(() => {});
-  return deliver;
+  // A reprint of old dates does not mark a visit.
+  if (summary.range.to < locale.calendar.dayOf(now)) return deliver;
+  return onHandover(deliver, () =>
+    session.change(({ prefs }) => ({
+      prefs: { ...prefs, pdfTimes: withPdfMade(prefs.pdfTimes ?? [], now, locale.calendar) },
+    })),
+  );
 }
 
 export function prepareImage({ summary }: Report, base64: string): Promise<Delivery> {

@@ -4,11 +4,13 @@ import { enUS } from 'date-fns/locale/en-US';
 import { type Calendar, type Day, type DayRange, daysIn } from '@/lib/rules/time/calendar';
 import { DAY, MINUTE, toIso } from '@/lib/rules/time/instants';
 
-/** The phone's settings that decide how times read. */
+/** The phone's settings that decide how times and numbers read. */
 export interface Locale {
   calendar: Calendar;
   hour12: boolean;
   region: string | null;
+  /** Whether one and a half is written 1,5. */
+  decimalComma?: boolean;
 }
 
 const SHORT = { width: 'abbreviated' } as const;

@@ -12,6 +12,7 @@ export const phone = {
   timeZone: 'America/New_York',
   uses24hourClock: false,
   regionCode: 'US',
+  decimalSeparator: null,
   picked: null,
   /** While true, the system's share sheet or print dialog has not been closed. */
   keepsOpen: false,
@@ -133,7 +134,7 @@ export const documentPicker = {
 
 export const localization = {
   getCalendars: () => [{ timeZone: phone.timeZone, uses24hourClock: phone.uses24hourClock }],
-  getLocales: () => [{ regionCode: phone.regionCode }],
+  getLocales: () => [{ regionCode: phone.regionCode, decimalSeparator: phone.decimalSeparator }],
 };
 
 export const haptics = {
