@@ -8,7 +8,7 @@ import type { DeviceType } from '@/lib/rules/logbook/records';
 import { useApp } from '@/lib/state/store';
 import { useWordingContext } from '@/lib/state/useWordingContext';
 import { space } from '@/lib/theme';
-import { wearProgress } from '@/lib/wording/statusText';
+import { dueText } from '@/lib/wording/statusText';
 
 interface DeviceChipsProps {
   devices: DeviceType[];
@@ -50,7 +50,7 @@ export function DeviceChips({ devices, selectedId, onSelect }: DeviceChipsProps)
           >
             <Chip
               label={device.name}
-              detail={wearProgress(openOfType(placements, device.id), context)}
+              detail={dueText(openOfType(placements, device.id), context)}
               icon={KIND_ICONS[device.kind]}
               chosen={device.id === selectedId}
               onPress={() => onSelect(device.id)}

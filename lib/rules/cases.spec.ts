@@ -1,6 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import { recommend } from '@/lib/rules/sites/recommendation';
+import { placementInDoubt } from '@/lib/rules/logbook/doubt';
+import { presumedChanges } from '@/lib/rules/sites/presumedChanges';
+import { offerAfter, recommend } from '@/lib/rules/sites/recommendation';
 import { zoneStates } from '@/lib/rules/sites/status';
 import { summarize } from '@/lib/rules/stats/summary';
 import { tally } from '@/lib/rules/stats/wears';
@@ -13,25 +15,61 @@ const now = Date.parse(nowText);
 const calendar = createCalendar(timeZone);
 const rounded = (value, digits) => Number(value.toFixed(digits));
 
+function placeIn({ state, spot }) {
+  return {
+    zoneId: state.zone.id,
+    readyAt: state.status === 'resting' ? toIso(state.readyAt) : null,
+    spot: spot?.id ?? null,
+  };
+}
+
+function cardFor(log, device) {
+  const states = zoneStates(log, device, now);
+  const notReady = states
+    .filter(({ status, leftOut }) => status !== 'ready' && !leftOut)
+    .map(({ zone, status }) => [zone.id, status]);
+  return {
+    recommendation: placeIn(recommend(states, log, device, now)),
+    notReady: Object.fromEntries(notReady),
+  };
+}
+
+const forEachDevice = (log, read) =>
+  Object.fromEntries(log.deviceTypes.map((device) => [device.name, read(device)]));
+
+test.each(Object.entries(caseJson('expected-plans').cases))(
+  '%s: the card, its next two places and the question',
+  (name, { devices }) => {
+    const log = caseLog(name);
+    const found = forEachDevice(log, (device) => {
+      const offer = (passedOver) => offerAfter(passedOver, zoneStates(log, device, now), log, device, now);
+      const second = offer(offer([]).another);
+      const others = second.another.length > 0 ? [second, offer(second.another)] : [second];
+      const doubtful = placementInDoubt(log.placements, device.id, now);
+      return {
+        ...cardFor(log, device),
+        another: others.map(({ recommendation }) => placeIn(recommendation)),
+        asksIfStillOn: doubtful !== undefined,
+        presumedChanges:
+          doubtful &&
+          presumedChanges(log.prefs, doubtful, now).map(({ at, planned }) => ({
+            at: toIso(at),
+            zoneId: null,
+            spot: null,
+            ...planned,
+          })),
+      };
+    });
+    expect(found).toEqual(devices);
+  },
+);
+
 describe.each(Object.entries(cases))('%s', (name, expected) => {
   const log = caseLog(name);
   const summaryOf = (days) => summarize(log, daysEndingOn(calendar.dayOf(now), days), calendar);
 
   test('statuses and recommendations', () => {
-    const found = log.deviceTypes.map((device) => {
-      const states = zoneStates(log, device, now);
-      const { kind, state, spot } = recommend(states, log, device, now);
-      const notReady = states
-        .filter(({ status, leftOut }) => status !== 'ready' && !leftOut)
-        .map(({ zone, status }) => [zone.id, status]);
-      const recommendation = {
-        zoneId: state.zone.id,
-        readyAt: kind === 'ready' ? null : toIso(state.readyAt),
-        spot: spot?.id ?? null,
-      };
-      return [device.name, { recommendation, notReady: Object.fromEntries(notReady) }];
-    });
-    expect(Object.fromEntries(found)).toEqual(expected.devices);
+    expect(forEachDevice(log, (device) => cardFor(log, device))).toEqual(expected.devices);
   });
 
   test.each([30, 90])('the last %i days', (days) => {

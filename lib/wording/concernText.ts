@@ -1,12 +1,13 @@
 import { deviceById } from '@/lib/rules/logbook/devices';
-import type { Placement } from '@/lib/rules/logbook/records';
+import type { DeviceKind, Placement } from '@/lib/rules/logbook/records';
+import type { Caution } from '@/lib/rules/sites/caution';
 import type { Concern } from '@/lib/rules/sites/concern';
 import type { ZoneState } from '@/lib/rules/sites/status';
 
 import { dateText, momentText, shortDayWriter } from './dates';
 import { marksSentence } from './markText';
 import { barText, type Explanation, readyWhen, restLeft, type WordingContext } from './statusText';
-import { capitalized, counted, deviceInSentence } from './words';
+import { capitalized, counted, deviceInSentence, KIND_NOUNS } from './words';
 
 /** The warning for an entry. `context.at` is the clock. */
 export function explainConcern(
@@ -46,5 +47,17 @@ export function explainConcern(
         detail: `Ready ${readyAt > now ? readyWhen(readyAt, context) : `since ${dateText(readyAt, locale, now)}`}.`,
       };
     }
+  }
+}
+
+export function cautionText(caution: Caution, kind: DeviceKind, { at, locale }: WordingContext): string {
+  const dayOf = shortDayWriter(locale, at);
+  switch (caution.kind) {
+    case 'planned':
+      return `The shared plan had a ${KIND_NOUNS[kind]} here about ${dayOf(caution.at)}`;
+    case 'lump':
+      return `A lump here, avoided until ${dayOf(Date.parse(caution.group.until))}, was never found gone`;
+    case 'problems':
+      return `${caution.withProblem} of the last ${counted(caution.placements, KIND_NOUNS[kind])} here had a problem`;
   }
 }

@@ -30,14 +30,15 @@ export interface Explanation {
   detail: string;
 }
 
-/** What is on now: "Day 2 of 3", "Due 9:40 pm", "1 d overdue" or "Not on". */
-export function wearProgress(open: Placement | undefined, { at, locale }: WordingContext): string {
+/** What is on now: "Due Fri", "Due 9:40 pm", "1 d overdue" or "Not on". */
+export function dueText(open: Placement | undefined, { at, locale }: WordingContext): string {
   if (!open) return 'Not on';
   const due = dueAt(open);
-  if (at - due >= DAY) return `${restText(at - due)} overdue`;
-  if (due - at < DAY) return `${due < at ? 'Was due' : 'Due'} ${nearTimeText(due, locale, at)}`;
-  const day = Math.floor((at - Date.parse(open.placedAt)) / DAY) + 1;
-  return `Day ${Math.max(day, 1)} of ${open.wearDays}`;
+  const about = open.startEstimated ? 'about ' : '';
+  if (at - due >= DAY) return capitalized(`${about}${restText(at - due)} overdue`);
+  if (due - at < DAY) return `${due < at ? 'Was due' : 'Due'} ${about}${nearTimeText(due, locale, at)}`;
+  const [weekday, ...date] = dateText(due, locale, due).split(' ');
+  return `Due ${about}${calendarDaysTo(due, locale, at) < 7 ? weekday : date.join(' ')}`;
 }
 
 /** "at 3:10 pm" within a day, and otherwise "on Fri 15 Jan". */
@@ -113,9 +114,11 @@ export function explainSpot(state: ZoneState, spotId: string | null, context: Wo
 }
 
 const NO_ZONE_CAUSES = {
-  allOff: 'Every zone is off for this device.',
-  allMarked: 'Every zone that is on has a skin mark or a device.',
-  allOccupied: 'Every zone that is on has a device on it.',
+  off: 'Every zone is off for this device.',
+  paused: 'Every zone that is free is paused.',
+  marked: 'Every zone that is free has a skin mark.',
+  pausedOrMarked: 'Every zone that is free is paused or has a skin mark.',
+  occupied: 'Every zone that is on has a device on it.',
 };
 
 export function explainRecommendation(recommendation: Recommendation, context: WordingContext): Explanation {
@@ -132,7 +135,7 @@ export function explainRecommendation(recommendation: Recommendation, context: W
           recommendation.bySensorSide && "sensor's side",
         ]
       : recommendation.kind === 'restedSpot'
-        ? [`${rest}. Zone ready ${readyWhen(state.readyAt, context)}`]
+        ? [rest]
         : [`${spot ? 'zone ' : ''}frees up first, ${readyWhen(state.readyAt, context)}`];
   return {
     title: state.zone.label,

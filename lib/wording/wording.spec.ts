@@ -23,20 +23,20 @@ import { momentText, rangeDayWriter } from './dates';
 import { wholeNumberFrom } from './digits';
 import { explainEnd, explainHandover } from './entryText';
 import { findPlacements, matchingLine } from './search';
-import { explainRecommendation, spotPhrase, statusPhrase, wearProgress } from './statusText';
+import { dueText, explainRecommendation, spotPhrase, statusPhrase } from './statusText';
 import { zoneList } from './words';
 
 test.each([
-  [0, 'Day 1 of 3'],
-  [1.5, 'Day 2 of 3'],
-  [2, 'Day 3 of 3'],
+  [0, 'Due Sat'],
+  [1.5, 'Due Fri'],
+  [2, 'Due Thu'],
   [3 - 12.5 / 24, 'Due tomorrow 12:30 am'],
   [3 - 10 / 24, 'Due 10:00 pm'],
   [3.25, 'Was due 6:00 am'],
   [3.75, 'Was due yesterday 6:00 pm'],
   [4, '1 d overdue'],
 ])('at noon, a pump set placed %d days ago reads "%s"', (days, text) => {
-  expect(wearProgress(logOf([[pump, 'arm-left', days]]).placements[0], context)).toBe(text);
+  expect(dueText(logOf([[pump, 'arm-left', days]]).placements[0], context)).toBe(text);
 });
 
 const armOf = (log) => ofZone(zoneStates(log, pump, NOW), 'arm-left');
@@ -83,7 +83,7 @@ test.each([
       [pump, 'arm-left/upper', 9, 5],
     ],
     true,
-    'Lower spot, rested 31 d. Zone ready on Fri 15 Jan',
+    'Lower spot, rested 31 d',
   ],
   [[[pump, 'arm-left', 9, 5]], true, 'Upper spot, zone frees up first, on Fri 15 Jan'],
 ])('the reason %#', (placements, trackSpots, detail) => {

@@ -61,6 +61,11 @@ export function dueAt({ placedAt, wearDays }: Pick<Placement, 'placedAt' | 'wear
   return Date.parse(placedAt) + wearDays * DAY;
 }
 
+/** When it was due, or when it was last known to be on, if that is later. */
+export function expectedEnd(placement: Pick<Placement, 'placedAt' | 'wearDays' | 'stillOnAt'>): number {
+  return Math.max(dueAt(placement), Date.parse(placement.stillOnAt ?? placement.placedAt));
+}
+
 export function isOverdue(open: Placement, instant: number): boolean {
   return instant > dueAt(open);
 }
@@ -87,7 +92,9 @@ export function problemsOffered(kind: DeviceKind, recorded: Problem[]): Problem[
 /** Entries made while the clock was ahead. */
 export function datedInFuture(placements: Placement[], now: number): Placement[] {
   const limit = toIso(latestAllowed(now));
-  return placements.filter(({ placedAt, removedAt }) => (removedAt ?? placedAt) > limit);
+  return placements.filter(
+    ({ placedAt, stillOnAt, removedAt }) => (removedAt ?? stillOnAt ?? placedAt) > limit,
+  );
 }
 
 /** Every start and end of one device type's placements, newest first. */

@@ -3,13 +3,13 @@ import { expect, test } from 'vitest';
 import { entryOf } from '@/lib/rules/entry/entry';
 import { outcomeOf } from '@/lib/rules/entry/saving';
 import { explainConcern } from '@/lib/wording/concernText';
-import { daysAgo, entryAt, logOf, NOW, pump, sensor, context } from '@/test/support/logs';
+import { context, daysAgo, entryAt, logOf, NOW, pump, sensor } from '@/test/support/logs';
 
 import { concernWith, siteBefore } from './concern';
 
 function warning(log, request) {
   const outcome = outcomeOf(log, request, NOW);
-  const site = siteBefore(outcome);
+  const site = siteBefore(outcome, NOW);
   const concern = concernWith(outcome, site);
   return (
     concern &&

@@ -64,9 +64,9 @@ test('rest counts up to three times its length', () => {
 });
 
 test.each([
-  ['allOff', logOf([], { only: [], marks: [['lump', 'arm-left', 1]] })],
-  ['allOccupied', logOf([[sensor, 'arm-left', 1]], { only: ['arm-left'] })],
-  ['allMarked', logOf([[sensor, 'arm-left', 1]], { only: ARMS, marks: [['lump', 'arm-right', 1]] })],
+  ['off', logOf([], { only: [], marks: [['lump', 'arm-left', 1]] })],
+  ['occupied', logOf([[sensor, 'arm-left', 1]], { only: ['arm-left'] })],
+  ['marked', logOf([[sensor, 'arm-left', 1]], { only: ARMS, marks: [['lump', 'arm-right', 1]] })],
 ])('no zone is available: %s', (cause, log) => {
   expect(recommended(log)).toEqual({ kind: 'none', cause });
 });

@@ -6,7 +6,7 @@ import { type Place, type Zone, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { compareText } from '@/lib/rules/order';
 import { DAY } from '@/lib/rules/time/instants';
 
-import type { SpotState, ZoneState } from './status';
+import type { SpotState, ZoneState, ZoneStatus } from './status';
 
 interface Site {
   state: ZoneState;
@@ -16,9 +16,9 @@ interface Site {
 
 export type Recommendation =
   | (Site & { kind: 'ready'; leastUsed: boolean; bySensorSide: boolean })
-  /** The zone is resting. With `restedSpot`, its named spot is not. */
+  /** The zone is resting, or only this device is on it. With `restedSpot`, its named spot is rested. */
   | (Site & { kind: 'restedSpot' | 'waiting' })
-  | { kind: 'none'; cause: 'allOff' | 'allMarked' | 'allOccupied' };
+  | { kind: 'none'; cause: 'off' | 'paused' | 'marked' | 'pausedOrMarked' | 'occupied' };
 
 const MAX_REST_RATIO = 3;
 const SHARE_WEIGHT = 2;
@@ -27,6 +27,15 @@ const TIE = 1e-9;
 export function placeOf(recommendation: Recommendation): Place | undefined {
   if (recommendation.kind === 'none') return undefined;
   return { zoneId: recommendation.state.zone.id, spot: recommendation.spot?.id ?? null };
+}
+
+export function isRested({ kind }: Recommendation): boolean {
+  return kind === 'ready' || kind === 'restedSpot';
+}
+
+/** The spot that the card, and Quick Log, name in a zone. */
+export function namedSpot({ marks, suggestedSpot }: ZoneState, trackSpots: boolean): SpotState | undefined {
+  return trackSpots || marks.length > 0 ? suggestedSpot : undefined;
 }
 
 function pickBest(states: ZoneState[], merit: (state: ZoneState) => number, last?: Placement): ZoneState {
@@ -51,17 +60,27 @@ function sideToKeep({ placements, deviceTypes }: Logbook, device: DeviceType): Z
 const someOrAll = (states: ZoneState[], test: (state: ZoneState) => boolean): ZoneState[] =>
   states.some(test) ? states.filter(test) : states;
 
+function noZone(states: ZoneState[], device: DeviceType): Recommendation {
+  const on = states.filter(({ kinds }) => kinds.includes(device.kind));
+  const [paused, marked] = ['paused', 'marked'].map((held) => on.some(({ bar }) => bar === held));
+  if (paused) return { kind: 'none', cause: marked ? 'pausedOrMarked' : 'paused' };
+  return { kind: 'none', cause: marked ? 'marked' : on.length > 0 ? 'occupied' : 'off' };
+}
+
+/** `passedOver` are the ids of zones to leave out. */
 export function recommend(
   states: ZoneState[],
   logbook: Logbook,
   device: DeviceType,
   at: number,
+  passedOver: string[] = [],
 ): Recommendation {
   const last = latestOfType(logbook.placements, device.id) ?? logbook.placements.at(-1);
-  const namedSpot = ({ marks, suggestedSpot }: ZoneState): SpotState | undefined =>
-    logbook.prefs.trackSpots || marks.length > 0 ? suggestedSpot : undefined;
+  const siteAt = (state: ZoneState): Site => ({ state, spot: namedSpot(state, logbook.prefs.trackSpots) });
+  const having = (wanted: ZoneStatus): ZoneState[] =>
+    states.filter(({ status, zone }) => status === wanted && !passedOver.includes(zone.id));
 
-  const ready = states.filter(({ status }) => status === 'ready');
+  const ready = having('ready');
   if (ready.length > 0) {
     const recentTotal = states.reduce((total, { recentCount }) => total + recentCount, 0);
     const merit = ({ lastEnd, restDays, recentCount }: ZoneState): number =>
@@ -69,27 +88,42 @@ export function recommend(
       (SHARE_WEIGHT * recentCount) / Math.max(recentTotal, 1);
     const side = sideToKeep(logbook, device);
     const candidates = someOrAll(ready, ({ zone }) => zone.side === side);
-    const state = pickBest(candidates, merit, last);
+    const best = pickBest(candidates, merit, last);
     return {
       kind: 'ready',
-      state,
-      spot: namedSpot(state),
-      leastUsed: ready.every((other) => other.recentCount >= state.recentCount),
+      ...siteAt(best),
+      leastUsed: states.every(
+        ({ status, recentCount }) => status !== 'ready' || recentCount >= best.recentCount,
+      ),
       bySensorSide: candidates.length < ready.length,
     };
   }
 
-  const resting = states.filter(({ status }) => status === 'resting');
-  if (resting.length > 0) {
-    const hasRestedSpot = (state: ZoneState): boolean => namedSpot(state)?.status === 'ready';
-    const state = pickBest(someOrAll(resting, hasRestedSpot), ({ readyAt }) => -readyAt, last);
-    return { kind: hasRestedSpot(state) ? 'restedSpot' : 'waiting', state, spot: namedSpot(state) };
-  }
+  const resting = having('resting');
+  const own = having('active').filter(({ occupants }) =>
+    occupants.every(({ deviceTypeId }) => deviceTypeId === device.id),
+  );
+  const hasRestedSpot = (state: ZoneState): boolean => siteAt(state).spot?.status === 'ready';
+  const candidates = [resting.filter(hasRestedSpot), own.filter(hasRestedSpot), resting].find(
+    ({ length }) => length > 0,
+  );
+  if (!candidates) return noZone(states, device);
+  // A zone from which nothing has come off has no time of its own.
+  const best = pickBest(candidates, ({ readyAt }) => -Math.max(readyAt, at), last);
+  return { kind: hasRestedSpot(best) ? 'restedSpot' : 'waiting', ...siteAt(best) };
+}
 
-  const allowed = states.filter(({ kinds }) => kinds.includes(device.kind));
-  if (allowed.length === 0) return { kind: 'none', cause: 'allOff' };
-  return {
-    kind: 'none',
-    cause: allowed.some(({ bar }) => bar === 'marked') ? 'allMarked' : 'allOccupied',
-  };
+/** What the card shows once some zones have been passed over. */
+export interface Offer {
+  recommendation: Recommendation;
+  /** The zones to pass over for the next rested place, or none to start again. Absent if there is only this one. */
+  another?: string[];
+}
+
+export function offerAfter(passedOver: string[], ...args: [ZoneState[], Logbook, DeviceType, number]): Offer {
+  const recommendation = recommend(...args, passedOver);
+  if (!isRested(recommendation)) return passedOver.length > 0 ? offerAfter([], ...args) : { recommendation };
+  const further = [...passedOver, placeOf(recommendation)!.zoneId];
+  if (isRested(recommend(...args, further))) return { recommendation, another: further };
+  return { recommendation, another: passedOver.length > 0 ? [] : undefined };
 }

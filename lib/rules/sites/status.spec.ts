@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { ofZone } from '@/lib/rules/skin/availability';
+import { availabilityAt, ofZone } from '@/lib/rules/skin/availability';
 import { DAY, HOUR } from '@/lib/rules/time/instants';
 import { daysAgo, logOf, newYork, NOW, pump, sensor } from '@/test/support/logs';
 
@@ -123,8 +123,8 @@ describe('a spot', () => {
 describe('shortage of zones', () => {
   const six = ['arm', 'buttock', 'thigh-front'].flatMap((area) => [`${area}-left`, `${area}-right`]);
   const capacityOf = (options, kind = 'infusion') => {
-    const { deviceTypes, zoneSettings, skinMarks } = logOf([], { only: six, ...options });
-    return capacityFor(kind, deviceTypes, zoneSettings, skinMarks);
+    const log = logOf([], { only: six, ...options });
+    return capacityFor(kind, log.deviceTypes, availabilityAt(log, NOW));
   };
   const kinds = (kindsAt) =>
     Object.fromEntries(six.map((id, index) => [id, { allowedKinds: kindsAt(index) }]));
