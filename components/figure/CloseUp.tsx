@@ -5,12 +5,13 @@ import { DrawingView } from '@/components/ui/DrawingView';
 import { themedStyles, usePalette } from '@/components/ui/palette';
 import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { CLOSE_UP_SIZE, closeUpOf } from '@/lib/drawing/closeUp';
+import { type Place, type Spot, touchesSpot, type Zone, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import type { ZoneState } from '@/lib/rules/sites/status';
 import { useApp } from '@/lib/state/store';
-import { corner, space } from '@/lib/theme';
+import { corner, space, type ZoneLook } from '@/lib/theme';
 import type { WordingContext } from '@/lib/wording/statusText';
 
-import { SpotTarget } from './SpotTarget';
+import { SpotSign, SpotTarget } from './SpotTarget';
 
 interface CloseUpProps {
   state: ZoneState;
@@ -23,7 +24,38 @@ interface CloseUpProps {
   children: ReactNode;
 }
 
+interface FrameProps {
+  zone: Zone;
+  look: ZoneLook;
+  renderSpot(spot: Spot): ReactNode;
+  children: ReactNode;
+}
+
 /** One zone and its spots, as the user's figure has them. */
+function Frame({ zone, look, renderSpot, children }: FrameProps): ReactElement {
+  const palette = usePalette();
+  const styles = useStyles();
+  const stacked = useStackedLayout();
+  const orientation = useApp(({ logbook }) => logbook.prefs.orientation);
+  const { drawing, spots, sides } = closeUpOf(zone, orientation, palette.zone[look], palette);
+  return (
+    <View style={stacked ? styles.stack : styles.row} testID="close-up">
+      <View style={styles.picture}>
+        <View style={styles.frame}>
+          <DrawingView drawing={drawing} />
+        </View>
+        {spots.map(renderSpot)}
+        <View aria-hidden style={styles.sides}>
+          <Hint fixed>{`‹ ${sides[0]}`}</Hint>
+          <Hint fixed>{`${sides[1]} ›`}</Hint>
+        </View>
+      </View>
+      <View style={[styles.words, !stacked && styles.beside]}>{children}</View>
+    </View>
+  );
+}
+
+/** For choosing a spot. */
 export function CloseUp({
   state,
   context,
@@ -32,35 +64,34 @@ export function CloseUp({
   onChoose,
   children,
 }: CloseUpProps): ReactElement {
-  const palette = usePalette();
-  const styles = useStyles();
-  const stacked = useStackedLayout();
-  const orientation = useApp(({ logbook }) => logbook.prefs.orientation);
-  const { drawing, spots, sides } = closeUpOf(state.zone, orientation, palette.zone[state.status], palette);
+  const target = ({ id, ...at }: Spot): ReactElement => (
+    <SpotTarget
+      key={id}
+      spot={state.spots.find((spot) => spot.id === id)!}
+      at={at}
+      context={context}
+      chosen={id === chosen}
+      suggested={Boolean(suggests) && id === state.suggestedSpot?.id}
+      onPress={() => onChoose(id === chosen ? null : id)}
+    />
+  );
   return (
-    <View style={stacked ? styles.stack : styles.row} testID="close-up">
-      <View style={styles.picture}>
-        <View style={styles.frame}>
-          <DrawingView drawing={drawing} />
-        </View>
-        {spots.map(({ id, ...at }) => (
-          <SpotTarget
-            key={id}
-            spot={state.spots.find((spot) => spot.id === id)!}
-            at={at}
-            context={context}
-            chosen={id === chosen}
-            suggested={Boolean(suggests) && id === state.suggestedSpot?.id}
-            onPress={() => onChoose(id === chosen ? null : id)}
-          />
-        ))}
-        <View aria-hidden style={styles.sides}>
-          <Hint fixed>{`‹ ${sides[0]}`}</Hint>
-          <Hint fixed>{`${sides[1]} ›`}</Hint>
-        </View>
-      </View>
-      <View style={[styles.words, !stacked && styles.beside]}>{children}</View>
-    </View>
+    <Frame zone={state.zone} look={state.status} renderSpot={target}>
+      {children}
+    </Frame>
+  );
+}
+
+/** Only shows where one mark is. */
+export function MarkCloseUp({ place, children }: { place: Place; children: ReactNode }): ReactElement {
+  return (
+    <Frame
+      zone={ZONE_BY_ID[place.zoneId]}
+      look="disabled"
+      renderSpot={({ id, ...at }) => <SpotSign key={id} at={at} marked={touchesSpot(place, id)} />}
+    >
+      {children}
+    </Frame>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, KIND_ICONS } from '@/components/ui/Icon';
 import { usePalette } from '@/components/ui/palette';
@@ -67,7 +67,7 @@ export function SpotTarget({ spot, at, context, chosen, suggested, onPress }: Sp
       accessibilityActions={ACTIONS}
       onAccessibilityAction={onPress}
       pressedFill="ripple"
-      style={[styles.target, { left: at.x - SIDE / 2, top: at.y - SIDE / 2 }]}
+      style={centredOn(at)}
       testID={`spot-${spot.id}`}
     >
       <View style={[styles.disc, { backgroundColor: paint.fill, borderColor: paint.stroke }]}>{cue()}</View>
@@ -75,7 +75,24 @@ export function SpotTarget({ spot, at, context, chosen, suggested, onPress }: Sp
   );
 }
 
-const ACTIONS = [{ name: 'activate' }];
+/** A spot that takes no tap. */
+export function SpotSign({ at, marked }: { at: Point; marked: boolean }): ReactElement {
+  const { card, skin, outline } = usePalette();
+  return (
+    <View aria-hidden style={centredOn(at)}>
+      <View style={[styles.disc, { backgroundColor: card, borderColor: marked ? skin : outline }]}>
+        {marked && <MarkGlyph points={28} />}
+      </View>
+    </View>
+  );
+}
+
+const centredOn = ({ x, y }: Point): ViewStyle[] => [
+  styles.target,
+  { left: x - SIDE / 2, top: y - SIDE / 2 },
+];
+
+const ACTIONS = [{ name: 'activate', label: 'Choose this spot' }];
 
 const styles = StyleSheet.create({
   target: { position: 'absolute', width: SIDE, height: SIDE, padding: 2, borderRadius: 12 },

@@ -1,32 +1,60 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { createStore } from 'zustand';
 
 import { NoteField } from '@/components/entry/NoteField';
+import { ZoneChoiceSheet } from '@/components/entry/ZoneChoiceSheet';
 import { CloseUp } from '@/components/figure/CloseUp';
-import { Button, ButtonRow, grow } from '@/components/ui/Button';
+import { Button, TextButton } from '@/components/ui/Button';
+import { Labelled } from '@/components/ui/Labelled';
 import { Options } from '@/components/ui/Options';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
+import { useSheets } from '@/components/ui/SheetHost';
 import { Hint, Text } from '@/components/ui/Text';
+import { fieldsToast, useShowToast } from '@/components/ui/Toast';
 import { useSaveOnce } from '@/components/ui/useSave';
+import { devicesInUse } from '@/lib/rules/logbook/devices';
 import { MARK_KINDS, type MarkKind, type SkinMark } from '@/lib/rules/logbook/records';
-import type { ZoneState } from '@/lib/rules/sites/status';
-import { deleteMark, saveMark } from '@/lib/rules/skin/markEdits';
-import { avoidEnd, cleared, hasEnded, type MarkDetails, STARTING_AVOID_DAYS } from '@/lib/rules/skin/marks';
-import { toIso } from '@/lib/rules/time/instants';
+import { type Place, spotFitsZone } from '@/lib/rules/logbook/zones';
+import { zoneStates } from '@/lib/rules/sites/status';
+import { availabilityAt, ofZone } from '@/lib/rules/skin/availability';
+import {
+  dateError,
+  deleteMark,
+  type MarkRequest,
+  marksFrom,
+  saveMark,
+  startingLength,
+} from '@/lib/rules/skin/markEdits';
+import { markEnd, widthError } from '@/lib/rules/skin/marks';
+import { keepKnownInstant, NO_END, toIso } from '@/lib/rules/time/instants';
 import type { Undo } from '@/lib/state/session';
 import { actions, newId, session } from '@/lib/state/store';
+import { useFormView } from '@/lib/state/useFormView';
 import { useWordingContext } from '@/lib/state/useWordingContext';
-import { shortDayWriter } from '@/lib/wording/dates';
-import { avoidedUntil, markNoun } from '@/lib/wording/markText';
-import { capitalized, MARK_NAMES, placeText, spotName } from '@/lib/wording/words';
+import { markNoun } from '@/lib/wording/markText';
+import { avoidanceText, spotTitle } from '@/lib/wording/skinText';
+import { capitalized, MARK_NAMES, placeText } from '@/lib/wording/words';
+
+import { MarkDateField } from './MarkDateField';
+import { useDayWriter } from './useDayWriter';
+import { WidthField, widthFrom } from './WidthField';
 
 interface MarkSheetProps {
-  state: ZoneState;
-  /** Where a new mark starts. */
-  spot: string | null;
+  /** The mark to change or delete. */
   original?: SkinMark;
-  onDone(): void;
+  /** Where a new one starts. */
+  place?: Place;
+  /** After a save, in place of going back. */
+  onDone?(): void;
+}
+
+/** The date and the length are absent until the user chooses them. */
+interface Choices extends Place {
+  kind: MarkKind;
+  width: string;
+  notedAt?: number;
+  days?: number | null;
 }
 
 const KINDS = MARK_KINDS.map((value) => ({ value, label: MARK_NAMES[value], testID: `mark-kind-${value}` }));
@@ -36,116 +64,133 @@ const LENGTHS = [
   { value: 14, label: '2 weeks' },
   { value: 30, label: '1 month' },
   { value: 90, label: '3 months' },
-  { value: null, label: 'Until I clear it' },
+  { value: null, label: 'Until it has gone' },
 ];
 
-/** Adds a mark, or changes, clears or deletes `original`. */
-export function MarkSheet({ state, spot: firstSpot, original, onDone }: MarkSheetProps): ReactElement {
+export function MarkSheet({ original, place, onDone }: MarkSheetProps): ReactElement {
+  const { logbook, now, holdFor } = useFormView();
   const context = useWordingContext();
+  const dayOf = useDayWriter();
+  const { push, back } = useSheets();
   const saveOnce = useSaveOnce();
-  const [id] = useState(() => original?.id ?? newId());
-  const [spot, setSpot] = useState(original ? original.spot : firstSpot);
-  const [kind, setKind] = useState<MarkKind>(original?.kind ?? 'lump');
-  const [chosenDays, setChosenDays] = useState<number | null>();
+  const showToast = useShowToast();
+  const [id] = useState(newId);
+  const [first] = useState((): Choices => {
+    const { zoneId, spot } = original ?? place!;
+    return { zoneId, spot, kind: original?.kind ?? 'lump', width: String(original?.sizeMm ?? '') };
+  });
+  const [choices, setChoices] = useState(first);
   const [values] = useState(() => createStore(() => ({ note: original?.note ?? '' })));
+  const choose = (patch: Partial<Choices>): void => setChoices((before) => ({ ...before, ...patch }));
 
-  // A mark that is being changed keeps its end until a length is chosen. A new one follows its kind.
-  const startingDays = original ? (original.avoidUntil ? undefined : null) : STARTING_AVOID_DAYS[kind];
-  const days = chosenDays === undefined ? startingDays : chosenDays;
+  const { zoneId, spot, kind, width } = choices;
+  const days = choices.days === undefined ? startingLength(kind, original, now) : choices.days;
+  const sizeMm = kind === 'lump' ? widthFrom(width) : null;
+  const firstNoted = original && Date.parse(original.notedAt);
+  const notedAt = choices.notedAt ?? firstNoted;
+  const dateFault = dateError(notedAt ?? now, original, now);
 
-  function detailsAt(now: number): MarkDetails {
-    const notedAt = original?.notedAt ?? toIso(now);
-    const from = Math.max(now, context.at, Date.parse(notedAt));
-    const avoidUntil = days === undefined ? original!.avoidUntil : avoidEnd(from, days);
-    return {
-      sizeMm: null,
+  const requestAt = (at: number): MarkRequest => ({
+    details: {
+      id,
+      avoidUntil: null,
       checks: [],
       ...original,
-      id,
-      zoneId: state.zone.id,
+      zoneId,
       spot,
       kind,
-      notedAt,
-      avoidUntil,
+      sizeMm,
+      notedAt: toIso(notedAt ?? at),
       note: values.getState().note,
-    };
+    },
+    original,
+    length: days === undefined ? undefined : { days, renewalId: id },
+  });
+
+  async function finish(
+    write: () => Promise<Undo>,
+    mark: Place & { kind: MarkKind },
+    done: string,
+  ): Promise<void> {
+    const message = `${capitalized(markNoun(mark.kind))} ${done}: ${placeText(mark)}`;
+    if (await saveOnce(() => holdFor(write), { message, undoable: true })) (onDone ?? back)();
   }
 
-  async function finish(write: () => Promise<Undo>, done: string): Promise<void> {
-    const message = `${capitalized(markNoun(kind))} ${done}: ${placeText({ zoneId: state.zone.id, spot })}`;
-    if (await saveOnce(write, { message, undoable: true })) onDone();
+  function save(): void {
+    if (dateFault ?? widthError(sizeMm)) showToast(fieldsToast());
+    else void finish(() => actions.apply(saveMark, requestAt(session.clock())), choices, 'saved');
   }
+
+  const chooseZone = (chosen: string): void =>
+    choose({
+      zoneId: chosen,
+      spot: spotFitsZone({ zoneId: chosen, spot }) ? spot : chosen === first.zoneId ? first.spot : null,
+    });
+
+  // The spots show their rest for a device that goes there.
+  const state = useMemo(() => {
+    const { kinds } = ofZone(availabilityAt(logbook, context.at), zoneId);
+    const device =
+      devicesInUse(logbook.deviceTypes).find((each) => kinds.includes(each.kind)) ?? logbook.deviceTypes[0];
+    return ofZone(zoneStates(logbook, device, context.at), zoneId);
+  }, [logbook, context.at, zoneId]);
 
   return (
     <Sheet
-      title="Mark the skin"
+      title={original ? 'Edit the mark' : 'Mark the skin'}
       subtitle={state.zone.label}
-      holdsInput={() =>
-        values.getState() !== values.getInitialState() ||
-        chosenDays !== undefined ||
-        kind !== (original?.kind ?? 'lump') ||
-        spot !== (original ? original.spot : firstSpot)
+      aside={
+        original && (
+          <TextButton
+            label="Change zone"
+            onPress={() => push(<ZoneChoiceSheet zoneId={zoneId} onChoose={chooseZone} />)}
+          />
+        )
       }
-
-      footer={
-        <SheetButtons
-          label="Save"
-
-          onPress={() =>
-            finish(() => actions.apply(saveMark, { details: detailsAt(session.clock()), original }), 'saved')
-          }
-          testID="mark-save"
-        />
-      }
+      holdsInput={() => choices !== first || values.getState() !== values.getInitialState()}
+      footer={<SheetButtons label="Save" onPress={save} testID="mark-save" />}
     >
-      {original && (
-        <ButtonRow>
-          {!hasEnded(original, context.at) && (
-            <Button
-              compact
-              look="outlined"
-              label="It has gone: clear it"
-              style={grow.major}
-              onPress={() =>
-                finish(
-                  () =>
-                    actions.apply(saveMark, {
-                      details: cleared(detailsAt(session.clock()), session.clock()),
-                      original,
-                    }),
-                  'cleared',
-                )
-              }
-              testID="mark-clear"
-            />
-          )}
+      <CloseUp state={state} context={context} chosen={spot} onChoose={(chosen) => choose({ spot: chosen })}>
+        <Text bold>{spotTitle(spot)}</Text>
+        <Hint>{spot ? 'The other spots stay in use.' : 'Tap a spot to mark only that one.'}</Hint>
+        {spot !== null && (
+          <Button compact look="outlined" label="Whole zone" onPress={() => choose({ spot: null })} />
+        )}
+        {original && (
           <Button
             compact
             look="wary"
             label="Delete"
             spoken="Delete this mark"
-            style={grow.minor}
-            onPress={() => finish(() => actions.apply(deleteMark, id), 'deleted')}
+            onPress={() => finish(() => actions.apply(deleteMark, original.id), original, 'deleted')}
             testID="mark-delete"
           />
-        </ButtonRow>
-      )}
-      <CloseUp state={state} context={context} chosen={spot} onChoose={setSpot}>
-        <Text bold>{spot ? capitalized(spotName(spot)) : 'Whole zone'}</Text>
-        <Hint>{spot ? 'The other spots stay in use.' : 'Tap a spot to mark only that one.'}</Hint>
-        {spot !== null && <Button compact look="outlined" label="Whole zone" onPress={() => setSpot(null)} />}
+        )}
       </CloseUp>
-      <Options label="What is there" compact options={KINDS} value={kind} onChange={setKind} />
-      <Options<number | null | undefined>
-        label="Avoid it for"
-        compact
-        options={LENGTHS}
-        value={days}
-        onChange={setChosenDays}
+      <MarkDateField
+        value={notedAt ?? now}
+        now={now}
+        error={dateFault}
+        isTied={Boolean(original?.placementId)}
+        onChange={(picked) => choose({ notedAt: keepKnownInstant(picked, [firstNoted ?? now]) })}
       />
-      {days !== null && (
-        <Hint>{`Avoided ${avoidedUntil(detailsAt(context.at), shortDayWriter(context.locale, context.at))}.`}</Hint>
-      )}
+      <Options
+        label="What is there"
+        compact
+        options={KINDS}
+        value={kind}
+        onChange={(chosen) => choose({ kind: chosen })}
+      />
+      <Labelled hint={dateFault ? undefined : avoidanceText(marksFrom(requestAt(now), now), now, dayOf)}>
+        <Options<number | null | undefined>
+          label="Avoid it for"
+          compact
+          options={LENGTHS}
+          value={days === undefined && original && markEnd(original) === NO_END ? null : days}
+          onChange={(chosen) => choose({ days: chosen })}
+        />
+      </Labelled>
+      {kind === 'lump' && <WidthField text={width} onChange={(text) => choose({ width: text })} />}
       <NoteField values={values} testID="mark-note" />
     </Sheet>
   );

@@ -53,7 +53,7 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove }: ZoneSheetProps): 
   const about = explainSpot(state, spot, context);
 
   const mark = (original?: SkinMark): void =>
-    push(<MarkSheet state={state} spot={spot} original={original} onDone={onLog ? close : back} />);
+    push(<MarkSheet place={{ zoneId, spot }} original={original} onDone={onLog ? close : back} />);
 
   return (
     <Sheet

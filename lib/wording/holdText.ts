@@ -24,9 +24,14 @@ const SIGHTING_WORDS: Record<Sighting['what'], string> = {
   gone: 'gone on',
 };
 
+/** ", 20 mm", to follow other words. */
+export function widthText(sizeMm: number | null): string {
+  return sizeMm === null ? '' : `, ${sizeMm} mm`;
+}
+
 /** "noted 14 Oct, 20 mm" or "worse on 17 Dec" */
 export function sightingText({ at, what, sizeMm }: Sighting, dayOf: DayWriter): string {
-  return `${SIGHTING_WORDS[what]} ${dayOf(Date.parse(at))}${sizeMm === null ? '' : `, ${sizeMm} mm`}`;
+  return `${SIGHTING_WORDS[what]} ${dayOf(Date.parse(at))}${widthText(sizeMm)}`;
 }
 
 /** "once", "twice" or "3 times" */

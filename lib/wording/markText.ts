@@ -21,7 +21,7 @@ export function markPhrase(mark: MarkDetails): string {
 
 /** "until 20 Jan" */
 export function avoidedUntil({ avoidUntil }: MarkDetails, dayOf: DayWriter): string {
-  return avoidUntil === null ? 'until you clear it' : `until ${dayOf(Date.parse(avoidUntil))}`;
+  return avoidUntil === null ? 'until it has gone' : `until ${dayOf(Date.parse(avoidUntil))}`;
 }
 
 /** "Lump at the upper outer spot since 30 Dec." */

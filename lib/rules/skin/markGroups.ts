@@ -4,7 +4,7 @@ import { compareText } from '@/lib/rules/order';
 import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
 
 import { type Hold, holdOfMark, holdsAt } from './holds';
-import { markEnd } from './marks';
+import { goneAt, markEnd } from './marks';
 
 /** Marks of one kind on one place whose times overlap. They are stored apart, and shown and reported as one. */
 export interface MarkGroup extends Hold, Place {
@@ -42,6 +42,15 @@ export function groupMarks(marks: SkinMark[]): MarkGroup[] {
   return groups;
 }
 
+export function groupOf(marks: SkinMark[], markId: string): MarkGroup | undefined {
+  return groupMarks(marks).find((group) => group.marks.some(({ id }) => id === markId));
+}
+
+/** Whether a check has found it gone since it was last noted. */
+export function wasFoundGone({ marks }: MarkGroup): boolean {
+  return goneAt(marks.at(-1)!) !== undefined;
+}
+
 /** Oldest first. "Gone" is stored on each of the group's marks, and given once. */
 export function courseOf({ marks }: MarkGroup): Sighting[] {
   return marks
@@ -62,4 +71,8 @@ export function lumpsDueACheck(marks: SkinMark[], now: number): MarkGroup[] {
   return groupMarks(marks.filter(({ kind }) => kind === 'lump')).filter(
     (group) => holdsAt(group, at) && courseOf(group).at(-1)!.at <= since,
   );
+}
+
+export function isCheck({ what }: Sighting): boolean {
+  return what !== 'noted' && what !== 'again';
 }

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { daysAgo, isoAgo, logOf, NOW } from '@/test/support/logs';
 
-import { cleared, hasEnded, marksBetween, marksInForce, withMark } from './marks';
+import { hasEnded, marksBetween, marksInForce, notedAnew, withMark } from './marks';
 
 const markOf = (...mark) => logOf([], { marks: [['bruise', 'arm-left', ...mark]] }).skinMarks[0];
 
@@ -23,11 +23,14 @@ test.each([
   expect(marksBetween([markOf(noted, ended)], isoAgo(10), isoAgo(5))).toHaveLength(Number(expected));
 });
 
-test('clearing ends a mark now, and never before it was noted', () => {
-  expect([cleared(markOf(5), NOW).avoidUntil, cleared(markOf(-1), NOW).avoidUntil]).toEqual([
-    isoAgo(0),
-    isoAgo(-1),
-  ]);
+test('a new date takes the length with it, and stops at the first check', () => {
+  const checks = [1, 3].map((days) => ({ at: isoAgo(days), change: 'same', sizeMm: null }));
+  expect(notedAnew(markOf(5, -9), isoAgo(8))).toMatchObject({ notedAt: isoAgo(8), avoidUntil: isoAgo(-6) });
+  expect(notedAnew(markOf(5), isoAgo(2))).toMatchObject({ notedAt: isoAgo(2), avoidUntil: null });
+  expect(notedAnew({ ...markOf(5, -9), checks }, isoAgo(0))).toMatchObject({
+    notedAt: isoAgo(3),
+    avoidUntil: isoAgo(-11),
+  });
 });
 
 test('a change keeps when the mark was made', () => {

@@ -5,7 +5,7 @@ import { compareCreation } from '@/lib/rules/order';
 import { Refusal } from '@/lib/rules/refusal';
 import { DAY, type Iso, NO_END, toIso } from '@/lib/rules/time/instants';
 
-/** How many days a new mark is avoided unless the user chooses; null is until it is cleared. */
+/** How many days a new mark is avoided unless the user chooses; null is until it has gone. */
 export const STARTING_AVOID_DAYS: Record<MarkKind, number | null> = {
   lump: null,
   bruise: 14,
@@ -55,9 +55,13 @@ export function closesZone(marks: SkinMark[], zone: Zone): boolean {
   return zone.spots.every(({ id }) => marks.some((mark) => touchesSpot(mark, id)));
 }
 
+export function widthError(sizeMm: number | null): string | undefined {
+  return sizeMm === null ? undefined : fields.fieldError('Width', fields.sizeMm, sizeMm);
+}
+
 /** Adds a mark, or replaces the one with its id. */
 export function withMark(marks: SkinMark[], details: MarkDetails, now: number): SkinMark[] {
-  const problem = fields.fieldError('Note', fields.note, details.note);
+  const problem = fields.fieldError('Note', fields.note, details.note) ?? widthError(details.sizeMm);
   if (problem) throw new Refusal(problem);
   if (!spotFitsZone(details)) throw new Refusal('That spot is not in this zone');
   if (markEnd(details) < details.notedAt) throw new Refusal("A mark can't end before it was noted");
@@ -67,7 +71,33 @@ export function withMark(marks: SkinMark[], details: MarkDetails, now: number): 
   return [...marks.filter(({ id }) => id !== mark.id), mark].sort(compareCreation);
 }
 
-/** The mark ends, and stays in the history. */
-export function cleared(mark: MarkDetails, now: number): MarkDetails {
-  return { ...mark, avoidUntil: toIso(Math.max(now, Date.parse(mark.notedAt))) };
+export function firstCheckAt({ checks }: Pick<MarkDetails, 'checks'>): Iso {
+  return checks.reduce((first, { at }) => (at < first ? at : first), NO_END);
+}
+
+/** Moves a mark's date, never past its first check. Its length of avoidance moves with it. */
+export function notedAnew<Mark extends MarkDetails>(mark: Mark, wanted: Iso): Mark {
+  const notedAt = firstCheckAt(mark) < wanted ? firstCheckAt(mark) : wanted;
+  const shift = Date.parse(notedAt) - Date.parse(mark.notedAt);
+  return { ...mark, notedAt, avoidUntil: mark.avoidUntil && toIso(Date.parse(mark.avoidUntil) + shift) };
+}
+
+/** A new mark from now on the same skin, so that the time since the old one ended stays free. */
+export function renewed(
+  { zoneId, spot, kind, note }: MarkDetails,
+  id: string,
+  days: number | null,
+  now: number,
+): MarkDetails {
+  return {
+    id,
+    zoneId,
+    spot,
+    kind,
+    note,
+    notedAt: toIso(now),
+    avoidUntil: avoidEnd(now, days),
+    sizeMm: null,
+    checks: [],
+  };
 }

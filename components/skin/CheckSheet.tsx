@@ -1,0 +1,153 @@
+import { type ReactElement, useState } from 'react';
+
+import { MarkCloseUp } from '@/components/figure/CloseUp';
+import { Button, TextButton } from '@/components/ui/Button';
+import { Labelled } from '@/components/ui/Labelled';
+import { Options } from '@/components/ui/Options';
+import { Sheet } from '@/components/ui/Sheet';
+import { SheetButtons } from '@/components/ui/SheetButtons';
+import { useSheets } from '@/components/ui/SheetHost';
+import { shielded } from '@/components/ui/TapShield';
+import { Hint, Text } from '@/components/ui/Text';
+import { fieldsToast, useShowToast } from '@/components/ui/Toast';
+import { useSaveOnce } from '@/components/ui/useSave';
+import type { SkinMark } from '@/lib/rules/logbook/records';
+import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
+import { type Answer, answersFor, deleteCheck, saveCheck } from '@/lib/rules/skin/checks';
+import { groupOf } from '@/lib/rules/skin/markGroups';
+import { widthError } from '@/lib/rules/skin/marks';
+import { latestAllowed, NO_END, toIso } from '@/lib/rules/time/instants';
+import type { Undo } from '@/lib/state/session';
+import { actions, newId, session } from '@/lib/state/store';
+import { markNoun } from '@/lib/wording/markText';
+import { spotTitle } from '@/lib/wording/skinText';
+import { capitalized, placeText } from '@/lib/wording/words';
+
+import { CourseLines, CourseRows } from './Course';
+import { MarkSheet } from './MarkSheet';
+import { useDayWriter } from './useDayWriter';
+import { WidthField, widthFrom } from './WidthField';
+
+interface CheckSheetProps {
+  /** Any mark of its group. */
+  markId: string;
+  /** After a save, in place of going back. */
+  onDone?(): void;
+}
+
+const ANSWER_NAMES: Record<Answer, string> = {
+  better: 'Better',
+  same: 'Same',
+  worse: 'Worse',
+  gone: 'Gone',
+  stillThere: 'Still there: keep off it again',
+};
+
+/** Asks how a mark is, and leads to correcting it and its checks. */
+export function CheckSheet({ markId, onDone }: CheckSheetProps): ReactElement {
+  const { push, back } = useSheets();
+  const saveOnce = useSaveOnce();
+  const showToast = useShowToast();
+  const dayOf = useDayWriter();
+  // As it was found, since the sheet is still in sight for a moment after its mark has changed or gone.
+  const [group] = useState(() => groupOf(session.store.getState().logbook.skinMarks, markId)!);
+  const [now] = useState(session.clock);
+  const [answer, setAnswer] = useState<Answer>();
+  const [width, setWidth] = useState('');
+  const [isAsked, setIsAsked] = useState(false);
+  const [corrects, setCorrects] = useState(false);
+
+  const leave = onDone ?? back;
+  if (Date.parse(group.from) > latestAllowed(now))
+    return <MarkSheet original={group.marks[0]} onDone={leave} />;
+
+  const noun = group.kind === 'other' ? 'mark' : markNoun(group.kind);
+  const takesWidth = group.kind === 'lump' && answer !== 'gone';
+  const sizeMm = takesWidth ? widthFrom(width) : null;
+
+  async function finish(write: () => Promise<Undo>, done: string): Promise<void> {
+    if (await saveOnce(write, { message: `${done}: ${placeText(group)}`, undoable: true })) leave();
+  }
+
+  function save(): void {
+    setIsAsked(true);
+    if (!answer || widthError(sizeMm)) return showToast(fieldsToast());
+    void finish(
+      () => actions.apply(saveCheck, { markId, answer, sizeMm, renewalId: newId() }),
+      `${capitalized(noun)} ${answer === 'stillThere' ? 'marked again' : answer === 'gone' ? 'gone' : 'checked'}`,
+    );
+  }
+
+  function edit(mark: SkinMark): void {
+    const leaveBoth = (): void => {
+      leave();
+      back();
+    };
+    push(<MarkSheet original={mark} onDone={leaveBoth} />);
+  }
+
+  if (corrects) {
+    const goBack = shielded(() => setCorrects(false));
+    return (
+      <Sheet
+        title={`Correct the ${noun}`}
+        subtitle={placeText(group)}
+        onBack={goBack}
+        footer={<Button label="Go back" look="outlined" onPress={goBack} />}
+      >
+        <CourseRows
+          group={group}
+          onEdit={edit}
+          onDelete={(check) => finish(() => actions.apply(deleteCheck, { markId, check }), 'Check deleted')}
+        />
+      </Sheet>
+    );
+  }
+
+  const correct = shielded(() => setCorrects(true));
+  const question = `How is the ${noun}?`;
+  return (
+    <Sheet
+      title={question}
+      subtitle={ZONE_BY_ID[group.zoneId].label}
+      aside={
+        <TextButton
+          label="Edit"
+          spoken={`Edit or delete the ${noun}`}
+          onPress={() => (group.marks.length > 1 ? correct() : edit(group.marks[0]))}
+          testID="mark-edit"
+        />
+      }
+      holdsInput={() => answer !== undefined || width !== ''}
+      footer={<SheetButtons label="Save" onPress={save} testID="check-save" />}
+    >
+      <MarkCloseUp place={group}>
+        <Text bold>{spotTitle(group.spot)}</Text>
+        <CourseLines group={group} onShowAll={correct} />
+      </MarkCloseUp>
+      {group.marks.map(({ id, note }) => note !== '' && <Hint key={id}>{note}</Hint>)}
+      <Labelled
+        error={isAsked && !answer ? 'Choose how it is' : undefined}
+        hint={
+          group.until === NO_END
+            ? undefined
+            : `${group.until > toIso(now) ? 'Kept' : 'Was kept'} off until ${dayOf(Date.parse(group.until))}.`
+        }
+      >
+        <Options<Answer | undefined>
+          label={question}
+          hideLabel
+          compact
+          options={answersFor(group, now).map((value) => ({
+            value,
+            label: ANSWER_NAMES[value],
+            testID: `check-${value}`,
+          }))}
+          value={answer}
+          onChange={setAnswer}
+        />
+      </Labelled>
+      {takesWidth && <WidthField text={width} onChange={setWidth} />}
+    </Sheet>
+  );
+}
