@@ -33,7 +33,9 @@ function EraseSheet(): ReactElement {
         />
       }
     >
-      <Text>Every placement, skin mark, device and setting goes, and only a backup can bring them back.</Text>
+      <Text>
+        Every placement, skin mark, pause, device and setting goes, and only a backup can bring them back.
+      </Text>
       <TextField
         label={`Type ${CONFIRMATION} to confirm`}
         autoCapitalize="characters"

@@ -5,12 +5,13 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { Text } from '@/components/ui/Text';
-import type { Logbook } from '@/lib/rules/logbook/collections';
-import { prepareBackupFile } from '@/lib/state/dataFiles';
+import type { ListName, Logbook } from '@/lib/rules/logbook/collections';
 import type { Snapshot } from '@/lib/state/snapshot';
 import { missingFrom } from '@/lib/storage/backup';
-import { describeLogbook } from '@/lib/wording/logbookText';
-import { counted } from '@/lib/wording/words';
+import { countedRecords, describeLogbook } from '@/lib/wording/logbookText';
+import { listed } from '@/lib/wording/words';
+
+import { useBackup } from './useBackup';
 
 interface ReplaceSheetProps {
   backup: Logbook;
@@ -23,11 +24,10 @@ export function ReplaceSheet({
   current: { phase, logbook, locale },
   onReplace,
 }: ReplaceSheetProps): ReactElement {
-  const { placements, skinMarks } = missingFrom(backup, logbook);
-  const missing = [
-    placements > 0 && counted(placements, 'placement'),
-    skinMarks > 0 && counted(skinMarks, 'skin mark'),
-  ].filter(Boolean);
+  const prepareBackup = useBackup();
+  const lacking = Object.entries(missingFrom(backup, logbook)).filter(([, count]) => count > 0);
+  const missing = lacking.map(([name, count]) => countedRecords(name as ListName, count));
+  const isOne = lacking.length === 1 && lacking[0][1] === 1;
   const here = phase === 'ready' ? describeLogbook(logbook, locale.calendar) : "data that can't be read";
   return (
     <Sheet
@@ -36,7 +36,7 @@ export function ReplaceSheet({
     >
       {missing.length > 0 && (
         <Notice
-          title={`${missing.join(' and ')} here ${placements + skinMarks === 1 ? 'is' : 'are'} not in the file`}
+          title={`${listed(missing)} here ${isOne ? 'is' : 'are'} not in the file`}
           detail="Replacing the log drops what the file lacks."
           testID="backup-missing"
         />
@@ -46,7 +46,7 @@ export function ReplaceSheet({
       {phase === 'ready' && (
         <DataExportButton
           label="Export this log first"
-          prepare={prepareBackupFile}
+          prepare={prepareBackup}
           testID="backup-export-first"
         />
       )}

@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
-import { DataExportButton } from '@/components/export/DataExportButton';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { KIND_ICONS } from '@/components/ui/Icon';
@@ -9,18 +8,17 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { type Option, Options } from '@/components/ui/Options';
 import { Screen } from '@/components/ui/Screen';
 import { useSheets } from '@/components/ui/SheetHost';
-import { Hint, Text } from '@/components/ui/Text';
+import { Hint } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSave } from '@/components/ui/useSave';
 import { openZonePicker, ZonesLink } from '@/components/zones/ZonesLink';
 import { DEVICE_KINDS, type Orientation } from '@/lib/rules/logbook/records';
 import { BODY_VIEWS } from '@/lib/rules/logbook/zones';
-import { prepareBackupFile } from '@/lib/state/dataFiles';
 import { actions, useApp } from '@/lib/state/store';
 import { useAvailability } from '@/lib/state/useAvailability';
-import { dateText } from '@/lib/wording/dates';
 import { VIEW_NAMES } from '@/lib/wording/words';
 
+import { BackupRow } from './BackupRow';
 import { DeviceSheet } from './DeviceSheet';
 import { EraseButton } from './EraseButton';
 import { RestoreButton } from './RestoreButton';
@@ -50,9 +48,6 @@ export function SettingsScreen(): ReactElement {
   const deviceTypes = useApp((state) => state.logbook.deviceTypes);
   const zones = useAvailability();
   const prefs = useApp((state) => state.logbook.prefs);
-  const lastExport = useApp(
-    ({ locale, now }) => prefs.lastExportAt && dateText(Date.parse(prefs.lastExportAt), locale, now),
-  );
   const sheets = useSheets();
   const save = useSave();
   return (
@@ -102,15 +97,7 @@ export function SettingsScreen(): ReactElement {
         <ZoneRows />
       </Section>
       <Section title="Your data">
-        <Text>
-          The log lives only on this phone and is in no cloud backup. To keep it safe or move it, export it.
-        </Text>
-        <DataExportButton
-          label="Export all data as JSON"
-          prepare={prepareBackupFile}
-          testID="backup-export"
-        />
-        <Hint testID="last-export">{lastExport ? `Last exported ${lastExport}.` : 'Not exported yet.'}</Hint>
+        <BackupRow />
         <RestoreButton />
         <EraseButton />
       </Section>

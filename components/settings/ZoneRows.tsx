@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Focused } from '@/components/ui/Focused';
+import { FoldedLine } from '@/components/ui/FoldedLine';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { useSheets } from '@/components/ui/SheetHost';
 import { Toggle } from '@/components/ui/Toggle';
@@ -26,19 +28,32 @@ export function ZoneRows(): ReactElement {
   const zones = useAvailability();
   const sheets = useSheets();
   const save = useSave();
+  const [unfolded, setUnfolded] = useState(false);
+  if (!unfolded) {
+    return (
+      <FoldedLine
+        icon="list-outline"
+        text="Switch and rest for each zone"
+        onUnfold={() => setUnfolded(true)}
+        testID="zone-rows"
+      />
+    );
+  }
   return (
-    <View>
+    <Focused>
       {settings
         .filter(({ zoneId }) => !ofZone(zones, zoneId).leftOut)
         .map((setting) => {
-          const { id, label } = ZONE_BY_ID[setting.zoneId];
+          const { id, label, extra } = ZONE_BY_ID[setting.zoneId];
+          // An extra zone's row goes when it is turned off.
+          const confirmation = extra ? { message: `${label} turned off`, undoable: true } : undefined;
           return (
             <View key={id} style={styles.row}>
               <Toggle
                 hideLabel
                 label={label}
                 on={setting.enabled}
-                onChange={(enabled) => save(() => actions.updateZone(id, { enabled }))}
+                onChange={(enabled) => save(() => actions.updateZone(id, { enabled }), confirmation)}
               />
               <LinkRow
                 title={label}
@@ -49,7 +64,7 @@ export function ZoneRows(): ReactElement {
             </View>
           );
         })}
-    </View>
+    </Focused>
   );
 }
 

@@ -31,7 +31,7 @@ export function ZoneSettingSheet({ setting }: { setting: ZoneSetting }): ReactEl
 
   async function save(): Promise<void> {
     const write = () => actions.updateZone(setting.zoneId, { allowedKinds, restDaysOverride });
-    if (await saveOnce(write, { message: `${label} saved` })) close();
+    if (await saveOnce(write, { message: `${label} saved`, undoable: true })) close();
   }
 
   return (

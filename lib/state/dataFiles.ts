@@ -1,41 +1,39 @@
+import { Platform } from 'react-native';
+
 import type { Delivery } from '@/lib/platform/delivery';
 import { clearExports, prepareFile } from '@/lib/platform/exportFiles';
 import { withPickedFile } from '@/lib/platform/pickFile';
 import { dataFileName } from '@/lib/report/fileNames';
+import { backedUp } from '@/lib/rules/logbook/backups';
 import type { Logbook } from '@/lib/rules/logbook/collections';
 import { toIso } from '@/lib/rules/time/instants';
 import { readBackup, writeBackup } from '@/lib/storage/backup';
 import { salvage, type Salvage } from '@/lib/storage/salvage';
 
 import { todayOf } from './snapshot';
-import { actions, session } from './store';
+import { session } from './store';
 
 function prepareJson(kind: 'backup' | 'raw-data', content: string): Promise<Delivery> {
   const name = dataFileName(kind, todayOf(session.store.getState()));
   return prepareFile({ name, content, mimeType: 'application/json', encoding: 'utf8' });
 }
 
-export async function prepareBackupFile(): Promise<Delivery> {
-  const { logbook } = session.store.getState();
-  const now = session.clock();
-  const exported = { lastExportAt: toIso(now) };
-  const deliver = await prepareJson(
-    'backup',
-    writeBackup({ ...logbook, prefs: { ...logbook.prefs, ...exported } }, now),
-  );
-  return async () => {
-    await deliver();
-    // The export has worked even if storage is too full to remember it.
-    await actions.updatePrefs(exported).catch(() => {});
-  };
+/** A download is saved. A phone's share sheet closes alike whether or not its file was. */
+export const DELIVERY_SAVES = Platform.OS === 'web';
+
+/** The file counts itself as a backup, since it can only be restored if it was saved. */
+export function prepareBackupFile(now: number): Promise<Delivery> {
+  return prepareJson('backup', writeBackup(backedUp(session.store.getState().logbook, toIso(now)), now));
 }
 
 export async function prepareRawDataFile(): Promise<Delivery> {
   return prepareJson('raw-data', JSON.stringify(await session.readRaw(), null, 2));
 }
 
-export function pickBackup(): Promise<Logbook | null> {
-  return withPickedFile(readBackup);
+/** Whichever release wrote it, the file in hand is a backup of the log that it holds. */
+export async function pickBackup(): Promise<Logbook | null> {
+  const logbook = await withPickedFile(readBackup);
+  return logbook && backedUp(logbook, logbook.prefs.lastExportAt ?? toIso(session.clock()));
 }
 
 export async function readSalvage(): Promise<Salvage> {

@@ -1,6 +1,12 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-import { COLLECTIONS, limitText, LIST_NAMES, type Logbook } from '@/lib/rules/logbook/collections';
+import {
+  COLLECTIONS,
+  limitText,
+  LIST_NAMES,
+  type ListName,
+  type Logbook,
+} from '@/lib/rules/logbook/collections';
 import { ZONES } from '@/lib/rules/logbook/zones';
 import { Refusal } from '@/lib/rules/refusal';
 import { toIso } from '@/lib/rules/time/instants';
@@ -103,11 +109,11 @@ export async function readBackup(file: BackupFile): Promise<Logbook> {
   return logbook;
 }
 
-/** How many of the log's placements and skin marks the backup lacks. */
-export function missingFrom(backup: Logbook, logbook: Logbook): { placements: number; skinMarks: number } {
-  function missing(name: 'placements' | 'skinMarks'): number {
+/** How many of the log's placements, skin marks and pauses the backup lacks. */
+export function missingFrom(backup: Logbook, logbook: Logbook): Partial<Record<ListName, number>> {
+  function missing(name: 'placements' | 'skinMarks' | 'pauses'): number {
     const ids = new Set(backup[name].map(({ id }) => id));
     return logbook[name].filter(({ id }) => !ids.has(id)).length;
   }
-  return { placements: missing('placements'), skinMarks: missing('skinMarks') };
+  return { placements: missing('placements'), skinMarks: missing('skinMarks'), pauses: missing('pauses') };
 }

@@ -146,6 +146,9 @@ export const prefsSchema = field.record({
   reportPaper: v.optional(field.oneOf(PAPERS)),
   pdfTimes: v.optional(field.list(field.instant)),
   lastExportAt: v.optional(field.instant),
+  /** That file is known to have been saved. Format 2 also stamped a share that was cancelled. */
+  lastExportSaved: v.optional(field.flag),
+  backupPutOffAt: v.optional(field.instant),
   sharedPlan: v.optional(sharedPlanSchema),
 });
 export type Prefs = v.InferOutput<typeof prefsSchema>;
