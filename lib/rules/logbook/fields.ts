@@ -18,7 +18,7 @@ function textUpTo(limit: number): v.GenericSchema<string> {
 
 function wholeNumber(least: number, most: number): v.GenericSchema<number> {
   return v.custom<number>(
-    (value) => Number.isInteger(value) && Number(value) >= least && Number(value) <= most,
+    (value) => typeof value === 'number' && value >= least && value <= most && value % 1 === 0,
     `must be a whole number from ${least} to ${most}`,
   );
 }
@@ -43,10 +43,7 @@ const WITH_OFFSET =
   /^(\d{4}-(?:0[1-9]|1[0-2])-(\d\d))[T ]((?:[01]\d|2[0-3]):[0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)?(?:Z|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)$/;
 const LATEST_INSTANT = Date.UTC(9999, 0, 1);
 
-/**
- * The same instant in UTC, or '' for text that names none. Every stored time passes here at launch, where
- * date-fns's `parseISO` made the whole load four times slower.
- */
+/** The same instant in UTC, or '' for text that names none. */
 function inUtc(text: string): Iso {
   const parts = WITH_OFFSET.exec(text);
   if (!parts) return '';
@@ -71,10 +68,20 @@ function inUtc(text: string): Iso {
 }
 
 const INSTANT_RULE = 'must be a real date and time with its offset, such as 2027-01-06T17:00:00Z';
-export const instant = v.pipe(v.string(INSTANT_RULE), v.transform(inUtc), v.nonEmpty(INSTANT_RULE));
+const anyInstant = v.pipe(v.string(INSTANT_RULE), v.transform(inUtc), v.nonEmpty(INSTANT_RULE));
+const asItStands = v.string();
 
+/** As the app writes them, on a day that every year has. Parsing each of those took half of a launch's reading. */
+const NEEDS_NO_PARSING =
+  /^20\d\d-(?!02-29|02-30|0[2469]-31|11-31)(?:0[1-9]|1[0-2])-(?:[12]\d|0[1-9]|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ$/;
+
+export const instant = v.lazy((text) =>
+  typeof text === 'string' && NEEDS_NO_PARSING.test(text) ? asItStands : anyInstant,
+);
+
+const ID_CHARACTERS = /^[\w-]+$/;
 export const id = v.custom<string>(
-  (text) => typeof text === 'string' && /^[\w-]{1,64}$/.test(text),
+  (text) => typeof text === 'string' && text.length <= 64 && ID_CHARACTERS.test(text),
   'must be an id of up to 64 letters, digits and dashes',
 );
 export const flag = v.boolean('must be true or false');
