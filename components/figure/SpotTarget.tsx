@@ -11,6 +11,7 @@ import type { SpotState } from '@/lib/rules/sites/status';
 import { size } from '@/lib/theme';
 import { restLeft, spotPhrase, type WordingContext } from '@/lib/wording/statusText';
 
+import { activatedBy } from './activatedBy';
 import { MarkGlyph } from './MarkGlyph';
 
 interface SpotTargetProps {
@@ -62,10 +63,7 @@ export function SpotTarget({ spot, at, context, chosen, suggested, onPress }: Sp
       role="checkbox"
       aria-checked={chosen}
       aria-label={`${spotPhrase(spot, context)}${suggested ? ', suggested' : ''}`}
-      onPress={onPress}
-      onAccessibilityTap={onPress}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={onPress}
+      {...activatedBy(onPress, 'Choose this spot')}
       pressedFill="ripple"
       style={centredOn(at)}
       testID={`spot-${spot.id}`}
@@ -91,8 +89,6 @@ const centredOn = ({ x, y }: Point): ViewStyle[] => [
   styles.target,
   { left: x - SIDE / 2, top: y - SIDE / 2 },
 ];
-
-const ACTIONS = [{ name: 'activate', label: 'Choose this spot' }];
 
 const styles = StyleSheet.create({
   target: { position: 'absolute', width: SIDE, height: SIDE, padding: 2, borderRadius: 12 },

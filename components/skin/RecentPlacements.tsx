@@ -5,16 +5,17 @@ import { Panel } from '@/components/ui/Card';
 import { Hint, Overline, Text } from '@/components/ui/Text';
 import { deviceById } from '@/lib/rules/logbook/devices';
 import { useApp } from '@/lib/state/store';
-import { useWordingContext } from '@/lib/state/useWordingContext';
-import { shortDayWriter } from '@/lib/wording/dates';
 import { wornText } from '@/lib/wording/entryText';
 import { linesOf, problemsText, spotName } from '@/lib/wording/words';
+
+import { useDayWriter } from './useDayWriter';
 
 const MOST_SHOWN = 4;
 
 export function RecentPlacements({ zoneId }: { zoneId: string }): ReactElement | null {
   const placements = useApp(({ logbook }) => logbook.placements);
-  const { at, locale, deviceTypes } = useWordingContext();
+  const deviceTypes = useApp(({ logbook }) => logbook.deviceTypes);
+  const dayOf = useDayWriter();
   const recent = placements
     .filter((placement) => placement.zoneId === zoneId)
     .slice(-MOST_SHOWN)
@@ -26,7 +27,7 @@ export function RecentPlacements({ zoneId }: { zoneId: string }): ReactElement |
       {recent.map((placement) => {
         const { id, placedAt, deviceTypeId, spot, problems, note } = placement;
         const facts = [
-          shortDayWriter(locale, at)(Date.parse(placedAt)),
+          `${placement.startEstimated ? 'About ' : ''}${dayOf(Date.parse(placedAt))}`,
           deviceById(deviceTypes, deviceTypeId).name,
           spot && spotName(spot),
           wornText(placement),

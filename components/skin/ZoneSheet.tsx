@@ -10,17 +10,19 @@ import { Hint, Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSave } from '@/components/ui/useSave';
 import { deviceById } from '@/lib/rules/logbook/devices';
-import type { DeviceType, Placement, SkinMark } from '@/lib/rules/logbook/records';
+import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { zoneStates } from '@/lib/rules/sites/status';
 import { ofZone } from '@/lib/rules/skin/availability';
+import { listHolds } from '@/lib/rules/skin/holdList';
+import { pauseHasEnded } from '@/lib/rules/skin/pauses';
 import { actions, useApp } from '@/lib/state/store';
 import { useWordingContext } from '@/lib/state/useWordingContext';
 import { space } from '@/lib/theme';
 import { dateText } from '@/lib/wording/dates';
 import { explainSpot, statusPhrase } from '@/lib/wording/statusText';
-import { capitalized, counted, deviceInSentence } from '@/lib/wording/words';
+import { capitalized, counted, deviceInSentence, KIND_NOUNS } from '@/lib/wording/words';
 
-import { MarkList } from './MarkList';
+import { HoldRows } from './HoldRows';
 import { MarkSheet } from './MarkSheet';
 import { RecentPlacements } from './RecentPlacements';
 
@@ -52,8 +54,22 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove }: ZoneSheetProps): 
   const deviceOf = ({ deviceTypeId }: Placement): DeviceType => deviceById(logbook.deviceTypes, deviceTypeId);
   const about = explainSpot(state, spot, context);
 
-  const mark = (original?: SkinMark): void =>
-    push(<MarkSheet place={{ zoneId, spot }} original={original} onDone={onLog ? close : back} />);
+  // Undo is out of reach under a sheet, but Quick Log's entry must not be lost.
+  const onDone = onLog ? close : back;
+  const { current, earlier } = listHolds(
+    logbook.skinMarks.filter((mark) => mark.zoneId === zoneId),
+    logbook.pauses.filter((pause) => pause.zoneIds.includes(zoneId) && !pauseHasEnded(pause, context.at)),
+    context.at,
+  );
+
+  async function turn(on: boolean): Promise<void> {
+    const message = `${zone.label} is ${on ? 'on' : 'off'} for ${KIND_NOUNS[device.kind]}s`;
+    const isSaved = await save(() => actions.chooseZones(device.kind, { [zoneId]: on }), {
+      message,
+      undoable: true,
+    });
+    if (isSaved && onLog && !on) close();
+  }
 
   return (
     <Sheet
@@ -74,11 +90,19 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove }: ZoneSheetProps): 
           look="outlined"
           icon="add"
           label="Mark the skin"
-          onPress={() => mark()}
+          onPress={() => push(<MarkSheet place={{ zoneId, spot }} onDone={onDone} />)}
           testID="mark-add"
         />
       </CloseUp>
-      <MarkList zoneId={zoneId} onEdit={mark} />
+      {current.length + earlier.length > 0 && (
+        <HoldRows
+          inZone
+          items={[...current, ...earlier]}
+          firstShown={current.length}
+          more="earlier"
+          onDone={onDone}
+        />
+      )}
       <View style={styles.facts}>
         <Fact
           name="Status"
@@ -94,7 +118,7 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove }: ZoneSheetProps): 
           name="Last used"
           value={
             latest
-              ? `${dateText(Date.parse(latest.placedAt), context.locale, context.at)}, ${deviceOf(latest).name}`
+              ? `${latest.startEstimated ? 'About ' : ''}${dateText(Date.parse(latest.placedAt), context.locale, context.at)}, ${deviceOf(latest).name}`
               : 'Never'
           }
         />
@@ -103,9 +127,9 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove }: ZoneSheetProps): 
       <RecentPlacements zoneId={zoneId} />
       <Toggle
         label="Use this zone"
-        hint="Turn it off if you never use it."
-        on={state.kinds.length > 0}
-        onChange={(enabled) => save(() => actions.updateZone(zoneId, { enabled }))}
+        hint={`For ${KIND_NOUNS[device.kind]}s. Turn it off if they never go here.`}
+        on={state.kinds.includes(device.kind)}
+        onChange={turn}
       />
       {onRemove &&
         state.occupants.map((placement) => (

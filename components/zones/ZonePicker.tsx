@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Stage } from '@/components/figure/Stage';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
 import { shielded } from '@/components/ui/TapShield';
 import { Hint, useStackedLayout } from '@/components/ui/Text';
-import { FIGURE_HEIGHT, figureFor } from '@/lib/drawing/figure';
 import type { DeviceDetails } from '@/lib/rules/logbook/devices';
 import type { DeviceKind, Prefs } from '@/lib/rules/logbook/records';
 import { type BodyView, type Zone, ZONES } from '@/lib/rules/logbook/zones';
@@ -17,7 +15,7 @@ import { ofZone, type ZoneAvailability } from '@/lib/rules/skin/availability';
 import { explainCapacity } from '@/lib/wording/statusText';
 import { spreadText } from '@/lib/wording/words';
 
-import { PickerFigure } from './PickerFigure';
+import { PickerStage, type ZonePick } from './PickerStage';
 import { pickerTitle } from './ZonesLink';
 
 interface ZonePickerProps {
@@ -43,8 +41,11 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
   const { kind, devices, zones, prefs, onChoose, onTrackSpots, onDone } = props;
   const stacked = useStackedLayout();
   const [view, setView] = useState<BodyView>('front');
-  const figure = figureFor(view, prefs.orientation);
   const isOn = (zoneId: string): boolean => ofZone(zones, zoneId).kinds.includes(kind);
+  function pickOf({ id, extra }: Zone): ZonePick {
+    if (isOn(id)) return { checked: true, look: 'ready', icon: 'checkmark' };
+    return extra ? { checked: false, icon: 'add' } : { checked: false, look: 'disabled' };
+  }
 
   const capacity = capacityFor(kind, devices, zones);
   const rests = devices
@@ -89,19 +90,12 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
         </>
       }
     >
-      <Stage
-        figure={figure}
+      <PickerStage
         view={view}
-        targetsEnd={FIGURE_HEIGHT}
+        orientation={prefs.orientation}
+        pickOf={pickOf}
         onChangeView={setView}
-        renderFigure={(scale) => (
-          <PickerFigure
-            figure={figure}
-            scale={scale}
-            isOn={isOn}
-            onToggle={(zoneId) => onChoose({ [zoneId]: !isOn(zoneId) })}
-          />
-        )}
+        onPick={(zoneId) => onChoose({ [zoneId]: !isOn(zoneId) })}
       >
         <Hint>Tap the zones in use. Only those are suggested.</Hint>
         <ChipRow role="radiogroup" aria-label="Starting sets">
@@ -119,7 +113,7 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
           ))}
         </ChipRow>
         {stacked && verdict}
-      </Stage>
+      </PickerStage>
     </Screen>
   );
 }

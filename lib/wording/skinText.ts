@@ -1,9 +1,13 @@
-import type { Sighting } from '@/lib/rules/skin/markGroups';
+import type { DeviceKind } from '@/lib/rules/logbook/records';
+import type { Capacity } from '@/lib/rules/sites/capacity';
+import type { Hold, UseWhileHeld } from '@/lib/rules/skin/holds';
+import { courseOf, isCheck, type MarkGroup, type Sighting } from '@/lib/rules/skin/markGroups';
 import { hasEnded, type MarkDetails, markEnd } from '@/lib/rules/skin/marks';
+import { latestAllowed, NO_END, toIso } from '@/lib/rules/time/instants';
 
-import { widthText } from './holdText';
-import { avoidedUntil, type DayWriter } from './markText';
-import { capitalized, spotName } from './words';
+import { sightingText, timesText, widthText } from './holdText';
+import { avoidedUntil, type DayWriter, markNoun } from './markText';
+import { capitalized, KIND_NOUNS, spotName } from './words';
 
 /** "Upper outer spot" or "Whole zone" */
 export function spotTitle(spot: string | null): string {
@@ -25,4 +29,52 @@ export function avoidanceText(
   if (!hasEnded(mark, now)) return mark.avoidUntil ? `Avoided ${avoidedUntil(mark, dayOf)}.` : undefined;
   const ended = `It ended on ${dayOf(Date.parse(markEnd(mark)))}.`;
   return renewal ? `${ended} A new mark starts now, avoided ${avoidedUntil(renewal, dayOf)}.` : ended;
+}
+
+/** "Lump, 25 mm", with the latest width that was given. */
+export function markTitle(group: MarkGroup): string {
+  const widths = courseOf(group).filter(({ sizeMm }) => sizeMm !== null);
+  return `${capitalized(markNoun(group.kind))}${widthText(widths.at(-1)?.sizeMm ?? null)}`;
+}
+
+/** "Since 14 Oct", "Since 14 Oct, until 3 Mar" or "17 Nov to 1 Dec" */
+export function spanText({ from, until }: Hold, now: number, dayOf: DayWriter): string {
+  const start = dayOf(Date.parse(from));
+  if (Date.parse(from) > latestAllowed(now)) return `Dated ${start}, in the future`;
+  if (until === NO_END) return `Since ${start}`;
+  const end = dayOf(Date.parse(until));
+  if (until > toIso(now)) return `Since ${start}, until ${end}`;
+  return start === end ? `On ${start}` : `${start} to ${end}`;
+}
+
+/** "again 14 Dec · worse on 3 Jan". Only a lump is said to be "not checked". */
+export function latestText(group: MarkGroup, dayOf: DayWriter): string {
+  const course = courseOf(group);
+  const latest = [course.findLast(({ what }) => what === 'again'), course.findLast(isCheck)];
+  const facts = course
+    .filter((sighting) => latest.includes(sighting))
+    .map((sighting) => sightingText({ ...sighting, sizeMm: null }, dayOf));
+  return [...facts, ...(latest[1] || group.kind !== 'lump' ? [] : ['not checked'])].join(' · ');
+}
+
+/** "Used twice since, and perhaps once more" or "Not used in that time" */
+export function heldUseText({ used, maybe }: UseWhileHeld, hasEnded: boolean): string {
+  const when = hasEnded ? 'in that time' : 'since';
+  if (used.length > 0)
+    return `Used ${timesText(used.length)} ${when}${maybe.length > 0 ? `, and perhaps ${timesText(maybe.length)} more` : ''}`;
+  return maybe.length > 0
+    ? `Perhaps used ${timesText(maybe.length)} ${when}: no spot was logged`
+    : `Not used ${when}`;
+}
+
+/** "Enough zones are left: 12 for sets, 2 for sensors." With too few for a kind, it speaks of that one alone. */
+export function zonesLeftText(kinds: (Capacity & { kind: DeviceKind; isShort: boolean })[]): string {
+  const short = kinds.filter(({ isShort }) => isShort);
+  const counts = (short.length > 0 ? short : kinds).map(
+    ({ kind, available, needed, isShort }) =>
+      `${available || 'none'} for ${KIND_NOUNS[kind]}s${isShort && available > 0 ? ` (about ${needed} needed)` : ''}`,
+  );
+  return counts.length > 0
+    ? `${short.length > 0 ? 'Too few' : 'Enough'} zones are left: ${counts.join(', ')}.`
+    : '';
 }

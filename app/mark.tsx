@@ -1,0 +1,1 @@
+export { MarkZoneScreen as default } from '@/components/skin/MarkZoneScreen';

@@ -1,0 +1,1 @@
+export { SkinScreen as default } from '@/components/skin/SkinScreen';

@@ -1,0 +1,173 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { TextButton } from '@/components/ui/Button';
+import { toggled } from '@/components/ui/Chip';
+import { goBack } from '@/components/ui/navigation';
+import { Screen } from '@/components/ui/Screen';
+import { SheetButtons } from '@/components/ui/SheetButtons';
+import { shielded } from '@/components/ui/TapShield';
+import { Hint, useStackedLayout } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useSaveOnce } from '@/components/ui/useSave';
+import { PickerStage, type ZonePick } from '@/components/zones/PickerStage';
+import { devicesInUse } from '@/lib/rules/logbook/devices';
+import { fieldError, note as noteSchema } from '@/lib/rules/logbook/fields';
+import { DEVICE_KINDS } from '@/lib/rules/logbook/records';
+import { type Zone, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
+import { capacityFor, fallsShort } from '@/lib/rules/sites/capacity';
+import { ofZone } from '@/lib/rules/skin/availability';
+import { availabilityIfPaused, pauseHasEnded, savePause } from '@/lib/rules/skin/pauses';
+import { actions, newId, session, useApp } from '@/lib/state/store';
+import { useFormView } from '@/lib/state/useFormView';
+import { space } from '@/lib/theme';
+import { zonesLeftText } from '@/lib/wording/skinText';
+import { counted } from '@/lib/wording/words';
+
+import { endOfLength, type Length, PauseLength } from './PauseLength';
+import { RegionChips } from './RegionChips';
+import { useDayWriter } from './useDayWriter';
+
+/** Below this height the figure needs the room of the field for why, which folds away. */
+const ROOMY_HEIGHT = 740;
+
+/** Starts a pause, or changes the one with `pauseId`. One that has ended is only a pattern for a new one. */
+export function PauseScreen({ pauseId }: { pauseId?: string }): ReactElement {
+  const { logbook, now, holdFor } = useFormView();
+  const { calendar } = useApp((state) => state.locale);
+  const dayOf = useDayWriter();
+  const stacked = useStackedLayout();
+  const saveOnce = useSaveOnce();
+  const { height } = useWindowDimensions();
+  const [found] = useState(() => logbook.pauses.find(({ id }) => id === pauseId));
+  const [original] = useState(() => (found && !pauseHasEnded(found, now) ? found : undefined));
+  const [zoneIds, setZoneIds] = useState(found?.zoneIds ?? []);
+  const [length, setLength] = useState<Length>(original ? original.until : 30);
+  const [note, setNote] = useState(found?.note ?? '');
+  const [view, setView] = useState(found ? ZONE_BY_ID[found.zoneIds[0]].view : logbook.prefs.defaultView);
+  const [asksWhy, setAsksWhy] = useState(stacked || height >= ROOMY_HEIGHT);
+
+  const [without, paused] = [[], zoneIds].map((ids) => availabilityIfPaused(logbook, ids, original, now));
+  const offered = without
+    .filter(({ zone, leftOut }) => !leftOut || found?.zoneIds.includes(zone.id))
+    .map(({ zone }) => zone);
+
+  function pickOf(zone: Zone): ZonePick | undefined {
+    if (!offered.includes(zone)) return undefined;
+    if (zoneIds.includes(zone.id)) return { checked: true, look: 'disabled', icon: 'pause' };
+    const { pause, kinds, marks } = ofZone(without, zone.id);
+    if (pause) return { checked: false, icon: 'pause', detail: 'already paused' };
+    return kinds.length > 0
+      ? { checked: false, look: 'ready', marks }
+      : { checked: false, detail: 'turned off' };
+  }
+
+  const devices = devicesInUse(logbook.deviceTypes);
+  const left = DEVICE_KINDS.filter(
+    (kind) =>
+      devices.some((device) => device.kind === kind) &&
+      zoneIds.some((id) => ofZone(without, id).kinds.includes(kind)),
+  ).map((kind) => {
+    const capacity = capacityFor(kind, devices, paused);
+    return {
+      kind,
+      ...capacity,
+      isShort: capacity.available === 0 || fallsShort(capacity, logbook.prefs.trackSpots),
+    };
+  });
+  const until = endOfLength(length, now);
+  const back = until ? `Back on ${dayOf(Date.parse(until))}.` : 'Paused until you end it.';
+
+  async function save(): Promise<void> {
+    const request = {
+      id: newId(),
+      original,
+      calendar,
+      zoneIds,
+      until: endOfLength(length, session.clock()),
+      note,
+    };
+    const message = `${counted(zoneIds.length, 'zone')} paused${until ? ` until ${dayOf(Date.parse(until))}` : ''}`;
+    if (await saveOnce(() => holdFor(() => actions.apply(savePause, request)), { message, undoable: true }))
+      goBack();
+  }
+
+  const fields = (
+    <>
+      <PauseLength length={length} onChange={setLength} />
+      {asksWhy && (
+        <TextField
+          label="Why (optional)"
+          hideLabel
+          value={note}
+          error={fieldError('Note', noteSchema, note)}
+          onChangeText={setNote}
+          testID="pause-note"
+        />
+      )}
+      <View style={styles.verdict}>
+        <Hint
+          aria-live="polite"
+          tint={left.some(({ isShort }) => isShort) ? 'caution' : 'inkQuiet'}
+          testID="pause-verdict"
+        >
+          {zoneIds.length > 0 ? `${back} ${zonesLeftText(left)}` : 'Tap a region, or zones on the figure.'}
+        </Hint>
+        {!asksWhy && (
+          <TextButton label="Why?" spoken="Why? (optional)" onPress={shielded(() => setAsksWhy(true))} />
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      title={original ? 'Change the pause' : 'Pause zones'}
+      place="pushed"
+      scrollsItself
+      footer={
+        <>
+          {!stacked && fields}
+          <SheetButtons
+            onCancel={goBack}
+            label={
+              original ? 'Save' : zoneIds.length > 0 ? `Pause ${counted(zoneIds.length, 'zone')}` : 'Pause'
+            }
+            disabled={zoneIds.length === 0}
+            onPress={save}
+            testID="pause-save"
+          />
+        </>
+      }
+    >
+      <PickerStage
+        view={view}
+        orientation={logbook.prefs.orientation}
+        pickOf={pickOf}
+        onChangeView={setView}
+        onPick={(zoneId) => setZoneIds(toggled(zoneIds, zoneId))}
+      >
+        <RegionChips
+          offered={offered}
+          chosen={zoneIds}
+          onChange={(chosen, shownOn) => {
+            setZoneIds(chosen);
+            setView(shownOn);
+          }}
+        />
+        {stacked && fields}
+      </PickerStage>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Room for two lines, so that the figure does not move under the finger as the words change.
+  verdict: {
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.lg,
+  },
+});

@@ -1,0 +1,51 @@
+import type { Pause, SkinMark } from '@/lib/rules/logbook/records';
+import { compareText } from '@/lib/rules/order';
+import { toIso } from '@/lib/rules/time/instants';
+
+import { type Hold, holdOfPause } from './holds';
+import { groupMarks, lumpsDueACheck, type MarkGroup, wasFoundGone } from './markGroups';
+
+/** A group of marks, or a pause, as the user's lists show it. */
+export type Listed = { id: string; hold: Hold } & (
+  { group: MarkGroup; wantsCheck: boolean; pause?: undefined } | { pause: Pause; group?: undefined }
+);
+
+export interface HoldList {
+  /** In force or dated in the future: lumps, other marks, then pauses, each newest first. */
+  current: Listed[];
+  /** The last to end first. */
+  earlier: Listed[];
+}
+
+/** The lumps that ran out, and have been neither found gone nor marked again since. */
+export function lumpsLeftOpen(groups: MarkGroup[], now: number): MarkGroup[] {
+  const lumps = groups.filter(({ kind }) => kind === 'lump');
+  const latest = new Map(lumps.map((group) => [`${group.zoneId} ${group.spot}`, group]));
+  return [...latest.values()].filter((group) => group.until <= toIso(now) && !wasFoundGone(group));
+}
+
+export function listHolds(marks: SkinMark[], pauses: Pause[], now: number): HoldList {
+  const groups = groupMarks(marks);
+  const toCheck = new Set(
+    [...lumpsDueACheck(marks, now), ...lumpsLeftOpen(groups, now)].map((group) => group.marks[0]),
+  );
+  const all: Listed[] = [
+    ...groups.map((group) => ({
+      id: group.marks[0].id,
+      hold: group,
+      group,
+      wantsCheck: toCheck.has(group.marks[0]),
+    })),
+    ...pauses.map((pause) => ({ id: `pause ${pause.id}`, hold: holdOfPause(pause), pause })),
+  ];
+  const at = toIso(now);
+  const rank = ({ group }: Listed): number => (group ? Number(group.kind !== 'lump') : 2);
+  return {
+    current: all
+      .filter(({ hold }) => hold.until > at)
+      .sort((a, b) => rank(a) - rank(b) || compareText(b.hold.from, a.hold.from)),
+    earlier: all
+      .filter(({ hold }) => hold.until <= at)
+      .sort((a, b) => compareText(b.hold.until, a.hold.until)),
+  };
+}
