@@ -6,12 +6,12 @@ import { version } from './package.json';
 // As in lib/theme.ts, which the tool that reads this file cannot import.
 const PAGE_COLORS = { light: '#F2F8F6', dark: '#0E1513' };
 
-// The stores take only a build whose number is higher than the last: 1.1.0 is 10100.
+// The stores take only a build whose number is higher than the last: 1.2.0 is 10200.
 const buildNumber = version.split('.').reduce((number, part) => number * 100 + Number(part), 0);
 const APP_ID = 'app.siterotation.logbook';
 
-// Restoring the largest backup (50 MB) over a log of that size holds both at once, plus SQLite's overhead.
-export const DATABASE_SIZE_MB = 160;
+// Restoring the largest backup over a log of that size holds both at once, plus SQLite's overhead.
+export const DATABASE_SIZE_MB = 200;
 
 const withRoomyDatabase: ConfigPlugin = (config) =>
   withGradleProperties(config, (gradle) => {

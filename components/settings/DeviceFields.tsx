@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KIND_ICONS } from '@/components/ui/Icon';
@@ -20,6 +20,8 @@ interface DeviceFieldsProps {
   isNew: boolean;
   showErrors: boolean;
   onChange(draft: DeviceDraft): void;
+  /** Under the kind. */
+  children?: ReactNode;
 }
 
 const KINDS = DEVICE_KINDS.map((value) => ({ value, label: KIND_NAMES[value], icon: KIND_ICONS[value] }));
@@ -30,6 +32,7 @@ export function DeviceFields({
   isNew,
   showErrors,
   onChange,
+  children,
 }: DeviceFieldsProps): ReactElement {
   const [typed, setTyped] = useState<Partial<DeviceDraft>>({});
   const stacked = useStackedLayout();
@@ -57,6 +60,7 @@ export function DeviceFields({
   return (
     <>
       <Options label="Kind" options={KINDS} value={draft.kind} onChange={changeKind} />
+      {children}
       {field('name', 'Name')}
       <View style={[styles.pair, !stacked && styles.sideBySide]}>
         {field('wearDays', 'Wear (days)')}

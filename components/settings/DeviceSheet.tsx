@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { RemovalSheet } from '@/components/entry/RemovalSheet';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
@@ -14,6 +15,7 @@ import { latestOfType } from '@/lib/rules/logbook/placements';
 import type { DeviceType } from '@/lib/rules/logbook/records';
 import type { Undo } from '@/lib/state/session';
 import { actions, session } from '@/lib/state/store';
+import { counted, KIND_NOUNS } from '@/lib/wording/words';
 
 import { detailsOf, deviceDraftOf, nextDraft } from './deviceDraft';
 import { DeviceFields } from './DeviceFields';
@@ -32,6 +34,7 @@ export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
 
   const others = deviceTypes.filter(({ id }) => id !== device?.id);
   const latest = device && latestOfType(placements, device.id);
+  const timesUsed = placements.filter(({ deviceTypeId }) => deviceTypeId === device?.id).length;
   const details = detailsOf(draft);
 
   async function finish(write: () => Promise<Undo>, message: string): Promise<void> {
@@ -66,7 +69,15 @@ export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
       holdsInput={() => draft !== initial || correctEarlier}
       footer={<SheetButtons label="Save" onPress={save} testID="save-device" />}
     >
-      <DeviceFields draft={draft} others={others} isNew={!device} showErrors={tried} onChange={setDraft} />
+      <DeviceFields draft={draft} others={others} isNew={!device} showErrors={tried} onChange={setDraft}>
+        {latest && draft.kind !== device.kind && (
+          <Notice
+            title={`This also changes ${counted(timesUsed, 'past placement')}`}
+            detail={`Every report will count them as ${KIND_NOUNS[draft.kind]}s. For a different device, add one instead.`}
+            testID="kind-change"
+          />
+        )}
+      </DeviceFields>
       {latest && (
         <Toggle
           label="Also correct earlier placements"

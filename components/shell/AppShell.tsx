@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Coverable, SheetHost } from '@/components/ui/SheetHost';
 import { TapShield } from '@/components/ui/TapShield';
-import { ToastProvider } from '@/components/ui/Toast';
+import { ToastProvider, useShowToast } from '@/components/ui/Toast';
 import { useApp } from '@/lib/state/store';
 import { useLifecycle } from '@/lib/state/useLifecycle';
 import { typeface } from '@/lib/theme';
@@ -24,6 +24,15 @@ const fonts = loadFonts({
   [typeface.icons]: require('@/assets/fonts/icons.ttf'),
   // The system's font stands in for one that fails.
 }).catch(() => {});
+
+function LaunchWarning(): null {
+  const warning = useApp((state) => state.warning);
+  const showToast = useShowToast();
+  useEffect(() => {
+    if (warning) showToast({ message: warning, failed: true });
+  }, [warning, showToast]);
+  return null;
+}
 
 /** Shows `children` once the log has been read, and never if it could not be. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
@@ -47,6 +56,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
         <Coverable covered={openElsewhere}>
           <ToastProvider>
             <SheetHost>{started && screen}</SheetHost>
+            {started && <LaunchWarning />}
           </ToastProvider>
         </Coverable>
         {openElsewhere && <OtherTabCover />}

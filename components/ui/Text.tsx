@@ -1,8 +1,8 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import {
-  Text as NativeText,
   Platform,
   StyleSheet,
+  Text as NativeText,
   type TextProps as NativeProps,
   type TextStyle,
   useWindowDimensions,
@@ -70,6 +70,9 @@ function fontStyle(kind: TextKind, bold: boolean, fixed: boolean, color: string)
   }).font);
 }
 
+// Android caps a font's size but not its line's height. From Android 14 large sizes grow little, and need no cap.
+const linesOutgrowLetters = (): boolean => Platform.OS === 'android' && Platform.Version < 34;
+
 export function Text({
   kind = 'body',
   bold = false,
@@ -82,8 +85,7 @@ export function Text({
   const phoneScale = useContext(PhoneTextScale);
   const isFixed = useContext(SizeIsFixed) || fixed;
   const { line, maxScale } = textStyle[kind];
-  // Android caps the font's size by `maxFontSizeMultiplier`, but not the line's height.
-  const outgrowsCap = Platform.OS === 'android' && !isFixed && phoneScale > maxScale;
+  const outgrowsCap = !isFixed && phoneScale > maxScale && linesOutgrowLetters();
   return (
     <NativeText
       allowFontScaling={!isFixed}

@@ -1,12 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import {
-  EMPTY_LOGBOOK,
-  LIST_NAMES,
-  type Logbook,
-  refuseGrowthPastLimits,
-} from '@/lib/rules/logbook/collections';
-import { noLaterThan, withEarlierZonesKept } from '@/lib/rules/logbook/earlierZones';
+import { withClockSetRight } from '@/lib/rules/logbook/clockSetRight';
+import { EMPTY_LOGBOOK, limitPassed, LIST_NAMES, type Logbook } from '@/lib/rules/logbook/collections';
+import { withEarlierZonesKept } from '@/lib/rules/logbook/earlierZones';
+import { withoutOldQuestion } from '@/lib/rules/logbook/question';
 import { reasonFor, Refusal } from '@/lib/rules/refusal';
 import { NewerFormat } from '@/lib/storage/format';
 import type { Repository } from '@/lib/storage/repository';
@@ -85,19 +82,27 @@ export function createSession({ repository, clock, readLocale }: Surroundings): 
     setState({ ...state, now, latestSeen: Math.max(now, seenBefore), locale: readLocale(getState().locale) });
     // The user asked for nothing here, and the next tick tries again.
     enqueue(() => repository.saveLatestSeen(getState().latestSeen)).catch(() => {});
+    enqueue(deleteOldQuestion).catch(() => {});
+  }
+
+  async function deleteOldQuestion(): Promise<void> {
+    const { logbook, now } = getState();
+    const prefs = withoutOldQuestion(logbook.prefs, now);
+    if (prefs !== logbook.prefs) await write(() => ({ ...logbook, prefs }));
   }
 
   const opened = (logbook: Logbook | null): Partial<Snapshot> => ({
     phase: 'ready',
     logbook: logbook ?? EMPTY_LOGBOOK,
     chosenPrefs: {},
+    warning: undefined,
   });
 
   const load = (): Promise<void> =>
     enqueue(async () => {
       try {
-        const { logbook, latestSeen } = await repository.load();
-        setWithClock(opened(logbook), latestSeen);
+        const { logbook, latestSeen, warning } = await repository.load();
+        setWithClock({ ...opened(logbook), warning }, latestSeen);
       } catch (error) {
         setState({
           phase: error instanceof NewerFormat ? 'newer' : 'damaged',
@@ -110,7 +115,8 @@ export function createSession({ repository, clock, readLocale }: Surroundings): 
   async function write(edit: (before: Logbook, now: number) => Logbook): Promise<Undo> {
     const before = getState().logbook;
     const after = edit(before, clock());
-    refuseGrowthPastLimits(before, after);
+    const limit = limitPassed(after, before);
+    if (limit) throw new Refusal(`The log is full at ${limit}. Back it up, then delete old ones.`);
     await repository.save(after);
     setWithClock({ logbook: after });
     return async () => void (await enqueue(() => write(undoing(before, after))));
@@ -118,9 +124,11 @@ export function createSession({ repository, clock, readLocale }: Surroundings): 
 
   const change = (edit: Edit): Promise<Undo> =>
     enqueue(() =>
-      write((before, now) =>
-        withEarlierZonesKept(before, { ...before, ...edit(before, now) }, now, getState().locale.calendar),
-      ),
+      write((before, now) => {
+        const { latestSeen, locale } = getState();
+        const after = { ...before, ...edit(before, now) };
+        return withEarlierZonesKept(before, after, Math.max(now, latestSeen), locale.calendar);
+      }),
     );
 
   const replace = (logbook: Logbook | null): Promise<void> =>
@@ -131,7 +139,7 @@ export function createSession({ repository, clock, readLocale }: Surroundings): 
 
   const trustClock = (): Promise<void> =>
     enqueue(async () => {
-      await write((logbook, now) => ({ ...logbook, earlierZones: noLaterThan(logbook.earlierZones, now) }));
+      await write(withClockSetRight);
       await repository.saveLatestSeen(clock());
       setWithClock({}, 0);
     });

@@ -9,6 +9,8 @@ export interface Snapshot {
   phase: 'loading' | 'ready' | 'damaged' | 'newer';
   /** Why the log could not be read. */
   damage: string;
+  /** Why a log that was read takes no saves. */
+  warning?: string;
   /** Another browser tab has taken over, so this one writes nothing. */
   openElsewhere: boolean;
   logbook: Logbook;

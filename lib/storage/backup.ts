@@ -2,11 +2,13 @@ import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import {
   COLLECTIONS,
+  limitPassed,
   limitText,
   LIST_NAMES,
   type ListName,
   type Logbook,
 } from '@/lib/rules/logbook/collections';
+import { withoutOldQuestion } from '@/lib/rules/logbook/question';
 import { ZONES } from '@/lib/rules/logbook/zones';
 import { Refusal } from '@/lib/rules/refusal';
 import { toIso } from '@/lib/rules/time/instants';
@@ -22,9 +24,12 @@ export interface BackupFile {
 }
 
 const FORMAT = 'site-rotation-backup';
-export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
 
-/** Brackets and commas: over twice those of the largest backup. Parsing far more would run out of memory. */
+/** It holds a log that is full in every list, with every note at its longest. */
+const MAX_MEGABYTES = 80;
+export const MAX_BACKUP_BYTES = MAX_MEGABYTES * 2 ** 20;
+
+/** Brackets and commas: nearly twice those of the largest backup. Parsing far more would run out of memory. */
 const MAX_VALUES = 1_000_000;
 
 /** With one record on each line. */
@@ -34,13 +39,15 @@ export function writeBackup(logbook: Logbook, now: number): string {
     version: FORMAT_VERSION,
     exportedAt: toIso(now),
     ...logbook,
+    prefs: withoutOldQuestion(logbook.prefs, now),
     zones: ZONES,
   };
   return JSON.stringify(backup).replace(BETWEEN_RECORDS, ',\n');
 }
 
 function refuseTooLarge(size: number | null): void {
-  if ((size ?? 0) > MAX_BACKUP_BYTES) throw new Refusal('The file is larger than the limit of 50 MB.');
+  if ((size ?? 0) > MAX_BACKUP_BYTES)
+    throw new Refusal(`The file is larger than the limit of ${MAX_MEGABYTES} MB.`);
 }
 
 function decode(bytes: Uint8Array): string {
@@ -85,6 +92,10 @@ function parseJson(text: string): Record<string, unknown> {
   }
 }
 
+function refusePast(limit: string | undefined): void {
+  if (limit) throw new Refusal(`The backup holds more than the limit of ${limit}.`);
+}
+
 /** Checks the whole file, and gives its logbook or a `Refusal` that names the cause. */
 export async function readBackup(file: BackupFile): Promise<Logbook> {
   refuseTooLarge(file.size);
@@ -98,12 +109,14 @@ export async function readBackup(file: BackupFile): Promise<Logbook> {
   if (version > FORMAT_VERSION) {
     throw new Refusal('This backup was made by a newer version of the app. Update the app, then restore it.');
   }
+  // Before the records are read, which for far too many would take long.
   const overfull = LIST_NAMES.find(
     (name) => Array.isArray(backup[name]) && backup[name].length > COLLECTIONS[name].limit,
   );
-  if (overfull) throw new Refusal(`The backup holds more than the limit of ${limitText(overfull)}.`);
+  refusePast(overfull && limitText(overfull));
 
   const logbook = assembleLogbook(parseRecords(backup), version);
+  refusePast(limitPassed(logbook));
   if (logbook.deviceTypes.length === 0)
     throw new Refusal('The backup holds no device type and no placement.');
   return logbook;

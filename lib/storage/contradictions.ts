@@ -1,6 +1,7 @@
 import { LIST_NAMES, type ListName, type ParsedLogbook } from '@/lib/rules/logbook/collections';
 import { endOf } from '@/lib/rules/logbook/placements';
 import { type Place, spotFitsZone } from '@/lib/rules/logbook/zones';
+import { firstCheckAt } from '@/lib/rules/skin/marks';
 
 import { keyOf, nameRecord, quoted } from './recordNames';
 
@@ -24,8 +25,9 @@ export function findContradictions(read: ParsedLogbook, ordered: ParsedLogbook, 
   for (const list of LIST_NAMES) {
     const seen = new Map<unknown, number>();
     read[list].forEach((record, index) => {
-      const first = seen.get(keyOf(list, record));
-      if (first === undefined) seen.set(keyOf(list, record), index);
+      const key = keyOf(list, record);
+      const first = seen.get(key);
+      if (first === undefined) seen.set(key, index);
       else fault(list, record, () => `repeats the id of number ${first + 1}`);
     });
   }
@@ -56,5 +58,11 @@ export function findContradictions(read: ParsedLogbook, ordered: ParsedLogbook, 
     if (mark.avoidUntil !== null && mark.avoidUntil < mark.notedAt) {
       fault('skinMarks', mark, () => 'ends before it was noted');
     }
+    if (firstCheckAt(mark) < mark.notedAt) fault('skinMarks', mark, () => 'was checked before it was noted');
+  }
+
+  for (const pause of ordered.pauses) {
+    if (pause.until !== null && pause.until < pause.from)
+      fault('pauses', pause, () => 'ends before it starts');
   }
 }

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import {
-  type Collection,
   COLLECTIONS,
   forEachList,
   type ListName,
@@ -14,6 +13,7 @@ import { Refusal } from '@/lib/rules/refusal';
 
 import { findContradictions } from './contradictions';
 import { FORMAT_1 } from './format';
+import { inOrder } from './inOrder';
 import { nameRecord, quoted } from './recordNames';
 import { upgrade } from './upgrade';
 
@@ -40,14 +40,6 @@ export function parseRecords(data: object): ParsedLogbook {
   const parsed = v.safeParse(logbookSchema, data, { abortEarly: true });
   if (!parsed.success) throw new Refusal(describeIssue(parsed.issues[0]));
   return parsed.output as ParsedLogbook;
-}
-
-export function inOrder(records: ParsedLogbook): ParsedLogbook {
-  const lists = forEachList((name) => {
-    const { compare }: Collection = COLLECTIONS[name];
-    return compare ? ([...records[name]] as never[]).sort(compare) : records[name];
-  });
-  return { ...records, ...lists } as ParsedLogbook;
 }
 
 /** Checks that the records agree with each other, and makes of them the log that the rules expect. */

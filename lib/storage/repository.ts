@@ -12,6 +12,8 @@ export interface Loaded {
   /** Null on first run. */
   logbook: Logbook | null;
   latestSeen: number;
+  /** Why its upgrade could not be stored, where the cause is known. */
+  warning?: string;
 }
 
 /** Each write is all or nothing, and throws if it is nothing. Calls must not overlap. */
@@ -62,6 +64,13 @@ function readStored(values: Values): Stored {
   };
 }
 
+function explainFullBrowser(error: Error): never {
+  if (error.name !== 'QuotaExceededError') throw error;
+  throw new Refusal(
+    "This browser's storage is too full to save. Back up the log in Settings, and restore it on a phone.",
+  );
+}
+
 export function createRepository(store: KeyValueStore): Repository {
   const ownKeys = async (): Promise<string[]> =>
     (await store.getAllKeys()).filter((key) => OWN_KEY.test(key));
@@ -85,16 +94,16 @@ export function createRepository(store: KeyValueStore): Repository {
     lastLoadFailed = false;
 
     // The log opens even if storage is too full for these: the next save or launch tries again.
-    if (logbook) await save(logbook).catch(() => {});
+    const failure = logbook && (await save(logbook).catch((error: unknown) => error));
     const figure = JSON.stringify(ZONES);
     if (logbook && values.get(ZONES_KEY) !== figure) await store.setItem(ZONES_KEY, figure).catch(() => {});
-    return { logbook, latestSeen };
+    return { logbook, latestSeen, warning: failure instanceof Refusal ? failure.message : undefined };
   }
 
   async function save(logbook: Logbook): Promise<void> {
     if (stored === undefined) throw new Refusal("The log couldn't be read, so nothing can be saved to it.");
     const changes = changesBetween(stored, logbook);
-    if (changes.size > 0) await journal.commit(changes);
+    if (changes.size > 0) await journal.commit(changes).catch(explainFullBrowser);
     stored = { format: CURRENT_FORMAT, records: logbook };
   }
 

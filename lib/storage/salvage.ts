@@ -11,13 +11,14 @@ import {
 } from '@/lib/rules/logbook/collections';
 import { freeName, STARTING_DETAILS } from '@/lib/rules/logbook/devices';
 import { type DeviceType, type Prefs, prefsSchema } from '@/lib/rules/logbook/records';
+import { countedRecords } from '@/lib/wording/logbookText';
 import { counted } from '@/lib/wording/words';
 
 import { findContradictions } from './contradictions';
 import { CURRENT_FORMAT, formatOf } from './format';
+import { inOrder } from './inOrder';
 import { settledValues, type Values } from './journal';
 import { BETWEEN_RECORDS, PAGE_LENGTH, pageKey } from './pages';
-import { inOrder } from './parseLogbook';
 import { upgrade } from './upgrade';
 
 /** All that can be read of a damaged log. */
@@ -120,15 +121,14 @@ export function salvage(stored: Values): Salvage {
     const { unreadable, isCut } = lists[name];
     const dropped = unreadable + ordered[name].length - sound[name].length;
     if (isCut) losses.push(`Any other ${plural(name)}: part of their list is missing or cut off`);
-    if (dropped > 0)
-      losses.push(`${counted(dropped, COLLECTIONS[name].noun.toLowerCase())} that can't be read`);
+    if (dropped > 0) losses.push(`${countedRecords(name, dropped)} that can't be read`);
   }
   if (standIns.length > 0) {
     losses.push(
       `The name and kind of ${counted(standIns.length, 'device')}. Correct "${standIns[0].name}" in Settings afterwards`,
     );
   }
-  if (!isWhole) losses.push('Preferences such as the orientation and the report options');
+  if (!isWhole) losses.push('Preferences such as the orientation, the report options and the shared plan');
 
   return { logbook: upgrade({ ...sound, prefs } as ParsedLogbook, format.version), losses };
 }

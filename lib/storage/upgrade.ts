@@ -4,6 +4,8 @@ import type { Placement, Problem, SkinMark } from '@/lib/rules/logbook/records';
 import { completeSettings, todaysPlan } from '@/lib/rules/logbook/zoneSettings';
 import { compareCreation } from '@/lib/rules/order';
 
+import { withInnerListsInOrder } from './inOrder';
+
 /** Format 1 held these as whole lines of the note. */
 const PROBLEM_LINES: [line: string, Problem][] = [
   ['Fell off', 'fellOff'],
@@ -84,7 +86,7 @@ export function upgrade(records: ParsedLogbook, version: number): Logbook {
     return { ...placement, wearDays: wearDays ?? plan.wearDays, restDays: restDays ?? plan.restDays };
   };
   const logbook = {
-    ...records,
+    ...withInnerListsInOrder(records),
     zoneSettings,
     deviceTypes: withDistinctNames(records.deviceTypes),
     placements: records.placements.map(withPlan),

@@ -1,7 +1,6 @@
 import type * as v from 'valibot';
 
 import { compareCreation, compareText } from '@/lib/rules/order';
-import { Refusal } from '@/lib/rules/refusal';
 
 import { comparePlacements } from './placements';
 import {
@@ -91,11 +90,19 @@ export function limitText(name: ListName): string {
   return `${limit.toLocaleString('en-US')} ${noun.toLowerCase()}s`;
 }
 
-/** Nothing may be added past a limit, so that every backup can be restored. */
-export function refuseGrowthPastLimits(before: Logbook, after: Logbook): void {
+const CHECK_LIMIT = 5000;
+
+const countChecks = ({ skinMarks }: Records): number =>
+  skinMarks.reduce((total, { checks }) => total + checks.length, 0);
+
+/** The limit, in words, that `after` is past. One that `before` was already past counts only if it has grown. */
+export function limitPassed(after: Records, before: Records = EMPTY_LOGBOOK): string | undefined {
   const full = LIST_NAMES.find(
     (name) => after[name].length > Math.max(before[name].length, COLLECTIONS[name].limit),
   );
-  if (full)
-    throw new Refusal(`The log is full at ${limitText(full)}. Export a backup, then delete old ones.`);
+  if (full) return limitText(full);
+  return after.skinMarks !== before.skinMarks &&
+    countChecks(after) > Math.max(countChecks(before), CHECK_LIMIT)
+    ? `${CHECK_LIMIT.toLocaleString('en-US')} checks`
+    : undefined;
 }

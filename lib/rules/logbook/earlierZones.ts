@@ -33,10 +33,3 @@ export function withEarlierZonesKept(
   const earlierZones = [...before.earlierZones, { until: toIso(now), ...held }];
   return { ...after, earlierZones: earlierZones.sort(COLLECTIONS.earlierZones.compare) };
 }
-
-/** Changes that were made while the clock was ahead have been made by now. */
-export function noLaterThan(earlierZones: EarlierZones[], now: number): EarlierZones[] {
-  const at = toIso(now);
-  const first = earlierZones.findIndex(({ until }) => until >= at);
-  return first < 0 ? earlierZones : [...earlierZones.slice(0, first), { ...earlierZones[first], until: at }];
-}

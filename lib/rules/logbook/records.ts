@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { RANGE_PRESETS } from '@/lib/rules/time/ranges';
 
 import * as field from './fields';
-import { BODY_VIEWS, ZONES } from './zones';
+import { BODY_VIEWS, spotFitsZone, ZONES } from './zones';
 
 /** Each stored record is declared once, here: its type, its checks and its defaults all come from its schema. */
 
@@ -29,9 +29,10 @@ const zoneId = v.picklist(
   ZONES.map((zone) => zone.id),
   `must be one of the ${ZONES.length} zones`,
 );
-const spot = v.optional(v.nullable(v.string("must be one of its zone's spots, or null")), null);
+const SPOT_RULE = "must be one of its zone's spots, or null";
+const spot = v.nullish(v.string(SPOT_RULE), null);
 
-const sizeMm = v.optional(v.nullable(field.sizeMm), null);
+const sizeMm = v.nullish(field.sizeMm, null);
 
 export const deviceTypeSchema = field.record({
   id: field.id,
@@ -64,7 +65,7 @@ export const placementSchema = field.record({
   startEstimated: v.optional(field.flag, false),
   endEstimated: v.optional(field.flag, false),
   /** The latest time at which the user said that it was on. */
-  stillOnAt: v.optional(v.nullable(field.instant), null),
+  stillOnAt: v.nullish(field.instant, null),
   // Data without a plan gets today's as it is read.
   wearDays: v.optional(field.wearDays),
   restDays: v.optional(field.restDays),
@@ -95,7 +96,7 @@ export const skinMarkSchema = field.record({
   /** Its width when it was noted. */
   sizeMm,
   /** Null is until it has gone. */
-  avoidUntil: v.optional(v.nullable(field.instant), null),
+  avoidUntil: v.nullish(field.instant, null),
   note: v.optional(field.note, ''),
   checks: v.optional(field.list(checkSchema), []),
   /** The placement that left it, and to which it is tied. */
@@ -110,7 +111,7 @@ export const pauseSchema = field.record({
   zoneIds: v.pipe(field.list(zoneId), v.nonEmpty('must name at least one zone')),
   from: field.instant,
   /** Null is until it is ended. */
-  until: v.optional(v.nullable(field.instant), null),
+  until: v.nullish(field.instant, null),
   note: v.optional(field.note, ''),
   createdAt: field.instant,
   updatedAt: field.instant,
@@ -125,10 +126,15 @@ export const earlierZonesSchema = field.record({
 });
 export type EarlierZones = v.InferOutput<typeof earlierZonesSchema>;
 
-const sharedPlanSchema = field.record({
-  sharedAt: field.instant,
-  steps: field.list(field.record({ deviceTypeId: field.id, at: field.instant, zoneId, spot })),
-});
+const stepSchema = v.pipe(
+  field.record({ deviceTypeId: field.id, at: field.instant, zoneId, spot }),
+  v.forward(
+    v.check((step) => spotFitsZone(step), SPOT_RULE),
+    ['spot'],
+  ),
+);
+
+const sharedPlanSchema = field.record({ sharedAt: field.instant, steps: field.list(stepSchema) });
 export type SharedPlan = v.InferOutput<typeof sharedPlanSchema>;
 
 export const prefsSchema = field.record({

@@ -1,0 +1,12 @@
+import { DAY } from '@/lib/rules/time/instants';
+
+import type { Prefs } from './records';
+
+/** A question is for one visit, and must not turn up on the next. */
+const QUESTION_LIFE = 7 * DAY;
+
+/** The same object while there is nothing to delete. */
+export function withoutOldQuestion(prefs: Prefs, now: number): Prefs {
+  const { reportQuestion, ...others } = prefs;
+  return reportQuestion && now - Date.parse(reportQuestion.typedAt) >= QUESTION_LIFE ? others : prefs;
+}
