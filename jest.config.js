@@ -18,7 +18,7 @@ const project = (platform) => ({
     // The source, as Metro takes it: Babel finds no worklets in the CommonJS build.
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     // Empty, as Metro makes them, so that a need for one fails here and not on a phone.
-    [`^(${unusedModules.join('|')})$`]: '<rootDir>/test/phone/empty.ts',
+    [`^(${Object.values(unusedModules).flat().join('|')})(/index.js)?$`]: '<rootDir>/test/phone/empty.ts',
   },
 });
 

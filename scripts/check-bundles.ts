@@ -2,7 +2,7 @@ import { execSync } from 'node:child_process';
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-const ANDROID_LIMIT = 5_410_000;
+const ANDROID_LIMIT = 5_250_000;
 
 // Hermes ships no compiler for Linux on Arm.
 const hasCompiler = !(process.platform === 'linux' && process.arch === 'arm64');
