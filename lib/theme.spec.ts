@@ -12,7 +12,7 @@ const TEXT_ON = {
   card: ON_A_SURFACE,
   brandTint: ON_A_SURFACE,
   alertTint: ['alert'],
-  cautionTint: ['caution'],
+  cautionTint: ['caution', 'brand'],
   skin: ['card'],
   toast: ['onToast', 'toastAction', 'toastAlert'],
   toastPressed: ['onToast', 'toastAction'],
@@ -36,6 +36,8 @@ describe.each([LIGHT, DARK])('the $scheme palette', (palette) => {
     [palette.alert, zone.active.fill],
     [palette.alert, zone.disabled.fill],
     [zone.ready.ink, palette.card],
+    // The chosen chip of a device that is overdue.
+    [palette.caution, zone.resting.fill],
   ])('has text in %s on %s at a contrast of 4.5', (ink, ground) => {
     expect(getContrast(ink, ground)).toBeGreaterThanOrEqual(4.5);
   });

@@ -113,6 +113,7 @@ export const DARK: Palette = {
 export const BUTTON_LOOKS = {
   filled: { fill: 'brand', pressed: 'brandPressed', edge: 'brand', ink: 'onBrand' },
   outlined: { fill: 'card', pressed: 'brandTint', edge: 'outline', ink: 'ink' },
+  tinted: { fill: 'brandTint', pressed: 'card', edge: 'brandTint', ink: 'brand' },
   plain: { pressed: 'brandTint', ink: 'brand' },
   destructive: { fill: 'alert', pressed: 'alertPressed', edge: 'alert', ink: 'onBrand' },
   wary: { fill: 'card', pressed: 'alertTint', edge: 'alert', ink: 'alert' },

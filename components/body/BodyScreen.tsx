@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
+import { StillOnQuestion } from '@/components/catchUp/StillOnQuestion';
 import { QuickLogSheet } from '@/components/entry/QuickLogSheet';
 import { RemovalSheet } from '@/components/entry/RemovalSheet';
 import { Stage } from '@/components/figure/Stage';
+import { BackupOffer } from '@/components/settings/BackupOffer';
 import { ZoneSheet } from '@/components/skin/ZoneSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,18 +12,23 @@ import { goTo } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { useSheets } from '@/components/ui/SheetHost';
 import { figureFor } from '@/lib/drawing/figure';
+import type { Logbook } from '@/lib/rules/logbook/collections';
 import { devicesInUse } from '@/lib/rules/logbook/devices';
+import { placementInDoubt } from '@/lib/rules/logbook/doubt';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { type BodyView, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import { placeOf, recommend } from '@/lib/rules/sites/recommendation';
+import { type Offer, offerAfter, placeOf } from '@/lib/rules/sites/recommendation';
 import { type ZoneState, zoneStates } from '@/lib/rules/sites/status';
 import { clockLooksWrong } from '@/lib/rules/time/instants';
 import { useApp } from '@/lib/state/store';
 import { useWordingContext } from '@/lib/state/useWordingContext';
 
-import { ClockQuestion, FutureNotice } from './ClockNotice';
+import { BodyLinks } from './BodyLinks';
+import { MarkRemoved, OnNow } from './CardLines';
+import { ClockQuestion, FutureNotice, useFutureRecords } from './ClockNotice';
 import { DeviceChips } from './DeviceChips';
 import { RecommendationCard } from './RecommendationCard';
+import { ShortageNotice, useShortage } from './ShortageNotice';
 import { StatusFigure } from './StatusFigure';
 import { StatusLegend } from './StatusLegend';
 import { useSelectedDevice } from './useSelectedDevice';
@@ -49,18 +56,35 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
     view: logbook.prefs.defaultView,
   });
 
+  // A save or another device starts the card again.
+  const [passed, setPassed] = useState<{ zoneIds: string[]; logbook: Logbook; deviceId: string }>();
+  const shortage = useShortage(device.kind);
+  const future = useFutureRecords();
+
   const states = zoneStates(logbook, device, context.at);
   const view = (chosen.forDevice !== device.id && onlyViewFor(device, states)) || chosen.view;
   const figure = figureFor(view, logbook.prefs.orientation);
   const shown = states.filter(
     ({ leftOut, occupants, marks }) => !leftOut || occupants.length + marks.length > 0,
   );
-  const recommendation = recommend(states, logbook, device, context.at);
+  const passedOver = passed?.logbook === logbook && passed.deviceId === device.id ? passed.zoneIds : [];
+  const offerWithout = (zoneIds: string[]): Offer => offerAfter(zoneIds, states, logbook, device, context.at);
+  const { recommendation, another } = offerWithout(passedOver);
+  const doubtful = placementInDoubt(logbook.placements, device.id, context.at);
   const starred = asksAboutClock || recommendation.kind === 'waiting' ? undefined : placeOf(recommendation);
 
   function selectDevice(id: string): void {
     setChosen({ view });
+    setPassed(undefined);
     onSelectDevice(id);
+  }
+
+  function showAnother(zoneIds: string[]): void {
+    setPassed({ zoneIds, logbook, deviceId: device.id });
+    setChosen({
+      view: ZONE_BY_ID[placeOf(offerWithout(zoneIds).recommendation)!.zoneId].view,
+      forDevice: device.id,
+    });
   }
 
   function showLogged({ zoneId, deviceTypeId }: Pick<Placement, 'zoneId' | 'deviceTypeId'>): void {
@@ -69,8 +93,10 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
   }
 
   const remove = (placement: Placement): void => sheets.open(<RemovalSheet placement={placement} />);
-  const log = (zoneId: string, spot: string | null = null): void =>
-    sheets.open(<QuickLogSheet place={{ zoneId, spot }} deviceTypeId={device.id} onLogged={showLogged} />);
+  function log(zoneId: string, spot: string | null = null): void {
+    const place = spot === null && zoneId === starred?.zoneId ? starred : { zoneId, spot };
+    sheets.open(<QuickLogSheet place={place} deviceTypeId={device.id} onLogged={showLogged} />);
+  }
 
   return (
     <Screen scrollsItself>
@@ -80,8 +106,13 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
         starredView={starred && ZONE_BY_ID[starred.zoneId].view}
         targetsEnd={Math.max(...shown.map(({ zone: { target } }) => target.y + target.height))}
         onChangeView={(next) => setChosen({ view: next, forDevice: device.id })}
+        besideHead={<BodyLinks />}
         renderLegend={(upright) => (
-          <StatusLegend upright={upright} withMarks={shown.some(({ marks }) => marks.length > 0)} />
+          <StatusLegend
+            upright={upright}
+            withMarks={shown.some(({ marks }) => marks.length > 0)}
+            withPauses={shown.some(({ pause }) => pause)}
+          />
         )}
         renderFigure={(scale) => (
           <StatusFigure
@@ -92,7 +123,7 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
             context={context}
             starred={starred}
             actions={{
-              log: (zoneId) => log(zoneId, zoneId === starred?.zoneId ? starred.spot : null),
+              log,
               inspect: (zoneId) =>
                 sheets.open(<ZoneSheet zoneId={zoneId} device={device} onLog={log} onRemove={remove} />),
             }}
@@ -108,14 +139,24 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
           <ClockQuestion />
         ) : (
           <>
-            <FutureNotice />
+            {future && <FutureNotice {...future} />}
+            {doubtful && (
+              <StillOnQuestion placement={doubtful}>
+                <MarkRemoved placement={doubtful} />
+              </StillOnQuestion>
+            )}
             <RecommendationCard
               device={device}
               recommendation={recommendation}
               view={view}
+              isAnother={passedOver.length > 0}
               onLog={log}
-              onRemove={remove}
-            />
+              onAnother={another && (() => showAnother(another))}
+            >
+              {shortage && <ShortageNotice kind={device.kind} capacity={shortage} />}
+              {!doubtful && <OnNow device={device} />}
+            </RecommendationCard>
+            {!future && !shortage && <BackupOffer />}
           </>
         )}
       </Stage>

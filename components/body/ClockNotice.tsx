@@ -1,15 +1,18 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
+import { MarkSheet } from '@/components/skin/MarkSheet';
 import { Button, grow } from '@/components/ui/Button';
 import { goTo } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
+import { useSheets } from '@/components/ui/SheetHost';
 import { shielded } from '@/components/ui/TapShield';
 import { useSave } from '@/components/ui/useSave';
 import { datedInFuture } from '@/lib/rules/logbook/placements';
-import { clockLooksWrong } from '@/lib/rules/time/instants';
+import type { Placement, SkinMark } from '@/lib/rules/logbook/records';
+import { clockLooksWrong, latestAllowed, toIso } from '@/lib/rules/time/instants';
 import { actions, session, useApp } from '@/lib/state/store';
 import { momentText } from '@/lib/wording/dates';
-import { counted } from '@/lib/wording/words';
+import { counted, MARK_NAMES, placeText } from '@/lib/wording/words';
 
 const reviewFutureEntries = (): void => goTo({ pathname: '/history', params: { only: 'future' } });
 
@@ -48,19 +51,49 @@ export function ClockQuestion(): ReactElement {
   );
 }
 
-export function FutureNotice(): ReactElement | null {
-  // By a clock that is known to be behind, true entries would seem to be in the future.
-  const count = useApp(({ logbook, now, latestSeen }) =>
-    clockLooksWrong(now, latestSeen) ? 0 : datedInFuture(logbook.placements, now).length,
-  );
-  if (count === 0) return null;
+/** What was recorded while the clock was ahead. By a clock that is known to be behind, true entries would seem so too. */
+export function useFutureRecords(): { placements: Placement[]; marks: SkinMark[] } | undefined {
+  const { placements, skinMarks } = useApp((state) => state.logbook);
+  const limit = useApp(({ now, latestSeen }) => (clockLooksWrong(now, latestSeen) ? undefined : now));
+  return useMemo(() => {
+    if (limit === undefined) return undefined;
+    const latest = toIso(latestAllowed(limit));
+    const found = {
+      placements: datedInFuture(placements, limit),
+      marks: skinMarks.filter(({ notedAt }) => notedAt > latest),
+    };
+    return found.placements.length + found.marks.length > 0 ? found : undefined;
+  }, [placements, skinMarks, limit]);
+}
+
+export function FutureNotice({
+  placements,
+  marks,
+}: NonNullable<ReturnType<typeof useFutureRecords>>): ReactElement {
+  const { open } = useSheets();
+  const counts = [
+    placements.length > 0 && counted(placements.length, 'placement'),
+    marks.length > 0 && counted(marks.length, 'skin mark'),
+  ];
   return (
     <Notice
       icon="time-outline"
-      title={`${counted(count, 'placement')} dated in the future`}
+      title={`${counts.filter(Boolean).join(' and ')} dated in the future`}
       testID="future-notice"
     >
-      <Button compact look="outlined" label="Correct or delete" onPress={reviewFutureEntries} />
+      {placements.length > 0 && (
+        <Button compact look="outlined" label="Correct or delete" onPress={reviewFutureEntries} />
+      )}
+      {marks.map((mark) => (
+        <Button
+          key={mark.id}
+          compact
+          look="outlined"
+          label={`${MARK_NAMES[mark.kind]}: ${placeText(mark)}`}
+          onPress={() => open(<MarkSheet original={mark} />)}
+          testID="future-mark"
+        />
+      ))}
     </Notice>
   );
 }

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Chip } from '@/components/ui/Chip';
 import { KIND_ICONS } from '@/components/ui/Icon';
-import { openOfType } from '@/lib/rules/logbook/placements';
+import { isOverdue, openOfType } from '@/lib/rules/logbook/placements';
 import type { DeviceType } from '@/lib/rules/logbook/records';
 import { useApp } from '@/lib/state/store';
 import { useWordingContext } from '@/lib/state/useWordingContext';
@@ -40,24 +40,28 @@ export function DeviceChips({ devices, selectedId, onSelect }: DeviceChipsProps)
       contentContainerStyle={styles.grow}
     >
       <View role="radiogroup" aria-label="Device" style={styles.chips}>
-        {devices.map((device) => (
-          <View
-            key={device.id}
-            style={[styles.grow, { maxWidth }]}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setLefts((known) => ({ ...known, [device.id]: layout.x }))
-            }
-          >
-            <Chip
-              label={device.name}
-              detail={dueText(openOfType(placements, device.id), context)}
-              icon={KIND_ICONS[device.kind]}
-              chosen={device.id === selectedId}
-              onPress={() => onSelect(device.id)}
-              testID={`device-${device.id}`}
-            />
-          </View>
-        ))}
+        {devices.map((device) => {
+          const open = openOfType(placements, device.id);
+          return (
+            <View
+              key={device.id}
+              style={[styles.grow, { maxWidth }]}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setLefts((known) => ({ ...known, [device.id]: layout.x }))
+              }
+            >
+              <Chip
+                label={device.name}
+                detail={dueText(open, context)}
+                urgent={open && isOverdue(open, context.at)}
+                icon={KIND_ICONS[device.kind]}
+                chosen={device.id === selectedId}
+                onPress={() => onSelect(device.id)}
+                testID={`device-${device.id}`}
+              />
+            </View>
+          );
+        })}
       </View>
     </ScrollView>
   );

@@ -1,121 +1,98 @@
-import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, TextButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { themedStyles } from '@/components/ui/palette';
+import { goTo } from '@/components/ui/navigation';
 import { Hint, Overline, Text, useStackedLayout } from '@/components/ui/Text';
 import { openZonePicker } from '@/components/zones/ZonesLink';
-import { latestOfType } from '@/lib/rules/logbook/placements';
-import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
+import type { DeviceType } from '@/lib/rules/logbook/records';
 import { type BodyView, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { placeOf, type Recommendation } from '@/lib/rules/sites/recommendation';
-import { useApp } from '@/lib/state/store';
 import { useWordingContext } from '@/lib/state/useWordingContext';
-import { size, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 import { explainRecommendation } from '@/lib/wording/statusText';
-import { placeText } from '@/lib/wording/words';
+import { KIND_NOUNS, placeText } from '@/lib/wording/words';
 
-import { ShortageNotice } from './ShortageNotice';
+import { CardLine, CautionLine } from './CardLines';
 
 interface RecommendationCardProps {
   device: DeviceType;
   recommendation: Recommendation;
   view: BodyView;
+  /** Zones have been passed over to reach this one. */
+  isAnother: boolean;
   onLog(zoneId: string, spot: string | null): void;
-  onRemove(placement: Placement): void;
+  /** Absent when there is no other rested place. */
+  onAnother?(): void;
+  /** Further lines. */
+  children: ReactNode;
 }
 
 // Below this the longest zone name and the button do not share a line at the larger size.
 const ROOMY_WIDTH = 385;
 
-function OnNow({ device, onRemove }: Pick<RecommendationCardProps, 'device' | 'onRemove'>): ReactElement {
-  const latest = useApp(({ logbook }) => latestOfType(logbook.placements, device.id));
-  const styles = useStyles();
-  const stacked = useStackedLayout();
-  return (
-    <View style={[styles.onNow, stacked && styles.wrapped]} testID="on-now">
-      {latest?.removedAt === null ? (
-        <>
-          <Text kind="small">
-            On now:{' '}
-            <Text kind="small" bold>
-              {ZONE_BY_ID[latest.zoneId].label}
-            </Text>
-          </Text>
-          <TextButton label="Mark removed" onPress={() => onRemove(latest)} testID="mark-removed" />
-        </>
-      ) : (
-        <Hint>{latest ? 'None is on now.' : 'Wearing one already? Tap where it is now.'}</Hint>
-      )}
-    </View>
-  );
-}
-
-export function RecommendationCard({
-  device,
-  recommendation,
-  view,
-  onLog,
-  onRemove,
-}: RecommendationCardProps): ReactElement {
-  const styles = useStyles();
+export function RecommendationCard(props: RecommendationCardProps): ReactElement {
+  const { device, recommendation, view, isAnother, onLog, onAnother, children } = props;
   const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
   const stacked = useStackedLayout();
   const { title, detail } = explainRecommendation(recommendation, useWordingContext());
   const place = placeOf(recommendation);
   const placeView = place ? ZONE_BY_ID[place.zoneId].view : view;
   const otherView = placeView === view ? '' : ` · On the ${placeView}`;
+  const isHeld = recommendation.kind === 'none' && !['off', 'occupied'].includes(recommendation.cause);
+  const chooseZones = (): void => openZonePicker(device.kind);
 
   return (
     <Card style={styles.card}>
-      <View style={stacked ? styles.stack : styles.row} testID="recommendation">
-        <View style={!stacked && styles.grow}>
-          <Overline>{recommendation.kind === 'waiting' ? 'No zone is ready' : `Next${otherView}`}</Overline>
-          <Text role="heading" kind={roomy ? 'lead' : 'body'} bold>
-            {title}
-          </Text>
-          <Hint>{detail}</Hint>
+      <View testID="recommendation">
+        <View style={stacked ? styles.stack : styles.row}>
+          <View style={!stacked && styles.grow}>
+            <Overline>{recommendation.kind === 'waiting' ? 'No zone is ready' : `Next${otherView}`}</Overline>
+            <Text role="heading" aria-live="polite" kind={roomy ? 'lead' : 'body'} bold>
+              {title}
+            </Text>
+          </View>
+          {place ? (
+            <Button
+              label="Log here"
+              spoken={`Log here: ${device.name} on ${placeText(place)}`}
+              onPress={() => onLog(place.zoneId, place.spot)}
+              style={styles.button}
+              testID="recommendation-log"
+            />
+          ) : (
+            <Button
+              compact
+              look="outlined"
+              label={isHeld ? 'Open Skin' : 'Choose zones'}
+              onPress={isHeld ? () => goTo('/skin') : chooseZones}
+            />
+          )}
         </View>
-        {place ? (
-          <Button
-            label="Log here"
-            spoken={`Log here: ${device.name} on ${placeText(place)}`}
-            onPress={() => onLog(place.zoneId, place.spot)}
-            style={styles.button}
-            testID="recommendation-log"
-          />
-        ) : (
-          <Button
-            compact
-            look="outlined"
-            label="Zones"
-            spoken="Choose zones"
-            onPress={() => openZonePicker(device.kind)}
-          />
-        )}
+        <CardLine>
+          <Hint>{detail}</Hint>
+          {onAnother && (
+            <TextButton label="Somewhere else" onPress={onAnother} testID="recommendation-another" />
+          )}
+        </CardLine>
       </View>
-      <ShortageNotice kind={device.kind} />
-      <OnNow device={device} onRemove={onRemove} />
+      {place && <CautionLine device={device} place={place} />}
+      {isAnother && (
+        <CardLine>
+          <Hint>{`Never put ${KIND_NOUNS[device.kind]}s there?`}</Hint>
+          <TextButton label="Choose zones" onPress={chooseZones} />
+        </CardLine>
+      )}
+      {children}
     </Card>
   );
 }
 
-const useStyles = themedStyles(({ divider }) => ({
-  card: { gap: 6, paddingTop: 10, paddingBottom: 0, paddingRight: space.md },
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: space.sm, paddingBottom: 0, paddingRight: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   stack: { gap: space.sm },
-  wrapped: { flexWrap: 'wrap' },
   grow: { flex: 1 },
   button: { paddingHorizontal: 14 },
-  onNow: {
-    minHeight: size.compactControl + 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    columnGap: space.sm,
-    justifyContent: 'space-between',
-    paddingRight: space.xs,
-    borderTopWidth: 1,
-    borderColor: divider,
-  },
-}));
+});

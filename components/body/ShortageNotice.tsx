@@ -11,7 +11,7 @@ import { useSave } from '@/components/ui/useSave';
 import { openZonePicker } from '@/components/zones/ZonesLink';
 import { devicesInUse } from '@/lib/rules/logbook/devices';
 import type { DeviceKind } from '@/lib/rules/logbook/records';
-import { capacityFor, fallsShort } from '@/lib/rules/sites/capacity';
+import { type Capacity, capacityFor, fallsShort } from '@/lib/rules/sites/capacity';
 import { actions, useApp } from '@/lib/state/store';
 import { useAvailability } from '@/lib/state/useAvailability';
 import { corner, size, space } from '@/lib/theme';
@@ -19,16 +19,18 @@ import { explainShortage } from '@/lib/wording/statusText';
 
 const TRACKING = { message: 'Tracking spots. The card now names one.', undoable: true };
 
-/** Says when the zones cannot give the rest, and leads to the two ways out: more zones, or spots. */
-export function ShortageNotice({ kind }: { kind: DeviceKind }): ReactElement | null {
+/** Nothing while the zones can give the kind its rest. */
+export function useShortage(kind: DeviceKind): Capacity | undefined {
   const { deviceTypes, prefs } = useApp((state) => state.logbook);
+  const capacity = capacityFor(kind, devicesInUse(deviceTypes), useAvailability());
+  return fallsShort(capacity, prefs.trackSpots) ? capacity : undefined;
+}
 
+/** Says that the zones cannot give the rest, and leads to the two ways out: more zones, or spots. */
+export function ShortageNotice({ kind, capacity }: { kind: DeviceKind; capacity: Capacity }): ReactElement {
   const styles = useStyles();
   const stacked = useStackedLayout();
   const save = useSave();
-  const capacity = capacityFor(kind, devicesInUse(deviceTypes), useAvailability());
-  if (!fallsShort(capacity, prefs.trackSpots)) return null;
-
   const text = explainShortage(capacity, kind);
   return (
     <View style={[styles.notice, !stacked && styles.row]}>
@@ -60,7 +62,12 @@ export function ShortageNotice({ kind }: { kind: DeviceKind }): ReactElement | n
 }
 
 const useStyles = themedStyles(({ cautionTint }) => ({
-  notice: { marginLeft: -space.xs, borderRadius: corner.field, backgroundColor: cautionTint },
+  notice: {
+    marginLeft: -space.xs,
+    marginBottom: 6,
+    borderRadius: corner.field,
+    backgroundColor: cautionTint,
+  },
   row: { flexDirection: 'row', alignItems: 'center' },
   grow: { flex: 1 },
   link: {

@@ -16,11 +16,14 @@ const SWATCH = 15;
 export const StatusLegend = memo(function StatusLegend({
   upright,
   withMarks,
+  withPauses,
 }: {
   upright: boolean;
   withMarks: boolean;
+  withPauses: boolean;
 }): ReactElement {
   const palette = usePalette();
+  const off = palette.zone.disabled;
   return (
     <View aria-hidden style={upright ? styles.upright : styles.level}>
       {ENTRIES.map(([look, name]) => {
@@ -40,6 +43,14 @@ export const StatusLegend = memo(function StatusLegend({
           </View>
         );
       })}
+      {withPauses && (
+        <View style={styles.entry}>
+          <View style={[styles.swatch, { backgroundColor: off.fill, borderColor: off.stroke }]}>
+            <Icon name="pause" ink={off.ink} points={10} />
+          </View>
+          <Hint>Paused</Hint>
+        </View>
+      )}
       {withMarks && (
         <View style={styles.entry}>
           <MarkGlyph points={SWATCH} />

@@ -22,7 +22,7 @@ interface ZoneCueProps {
 /** What tells, without its colour, that a zone is recommended or not ready. It grows with the figure. */
 export function ZoneCue({ state, starred, cramped, scale, ink, context }: ZoneCueProps): ReactElement {
   const { alert } = usePalette();
-  const { status, occupants, bar } = state;
+  const { status, occupants, bar, pause } = state;
   const points = scale * (cramped || occupants.length > 1 ? 7 : 9);
   const fontSize = Math.max(scale * 5.4, cramped ? 12 : 14);
   const words = (text: string, color = ink): ReactElement => (
@@ -49,7 +49,7 @@ export function ZoneCue({ state, starred, cramped, scale, ink, context }: ZoneCu
         ))}
         {occupants.some((placement) => isOverdue(placement, context.at)) && words('!', alert)}
       </View>
-      {status === 'disabled' && bar !== 'marked' && words('off')}
+      {pause ? <Icon name="pause" ink={ink} points={scale * 7} /> : bar && bar !== 'marked' && words('off')}
     </>
   );
 }

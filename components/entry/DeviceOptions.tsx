@@ -7,7 +7,7 @@ import type { EntryForm } from './useEntryForm';
 
 export function DeviceOptions({ form, hideLabel }: { form: EntryForm; hideLabel?: boolean }): ReactElement {
   const options = form.logbook.deviceTypes
-    .filter(({ id, archived }) => !archived || id === form.draft.original?.deviceTypeId)
+    .filter(({ archived }) => !archived || form.draft.original)
     .map(({ id, name, kind, archived }) => ({
       value: id,
       label: name,

@@ -1,148 +1,116 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { WasItStillOn } from '@/components/catchUp/StillOnQuestion';
 import { Panel } from '@/components/ui/Card';
+import { Foldable } from '@/components/ui/Foldable';
 import { FoldedLine } from '@/components/ui/FoldedLine';
 import { KIND_ICONS } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { Toggle } from '@/components/ui/Toggle';
 import { devicesInUse } from '@/lib/rules/logbook/devices';
-import { dueAt, isEarly } from '@/lib/rules/logbook/placements';
-import { space } from '@/lib/theme';
+import { isEarly } from '@/lib/rules/logbook/placements';
 import { momentText } from '@/lib/wording/dates';
 import { explainEnd, explainHandover, explainOldSite } from '@/lib/wording/entryText';
-import { restText } from '@/lib/wording/words';
 
 import { DeviceOptions } from './DeviceOptions';
 import { SiteQuestions } from './SiteQuestions';
+import { SpotField } from './SpotField';
 import { ExactTimeField, RecentTimeField } from './TimeField';
 import type { EntryForm } from './useEntryForm';
 
-export type QuickLogPart = 'device' | 'time' | 'spot' | 'oldSite' | 'end';
-
-interface LinesProps {
-  form: EntryForm;
-  unfolded: QuickLogPart[];
-  onUnfold(part: QuickLogPart): void;
-}
-
-function Unfolded({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.unfolded}>{children}</View>;
-}
-
-/** What Save does to the placement before, and the question about its site. */
-function OldSite({ form, unfolded, onUnfold }: LinesProps): ReactElement | null {
-  const { outcome, context, choices } = form;
-  const { handover, saved } = outcome;
+/** What Save does to the placement before, and the questions about it. */
+function OldSite({ form }: { form: EntryForm }): ReactElement | null {
+  const { outcome, context, choices, entry } = form;
+  const { handover } = outcome;
   if (!handover) return null;
-  if (handover.effect !== 'closes')
-    return <FoldedLine icon="arrow-undo-outline" text={explainHandover(handover)} />;
+  const { before, after, effect } = handover;
+  const line = { icon: 'arrow-undo-outline', text: explainHandover(handover) } as const;
+  if (effect !== 'closes') return <FoldedLine {...line} />;
+  if (handover.inDoubt && !choices.wasStillOn)
+    return (
+      <WasItStillOn
+        placement={before}
+        until={entry.placedAt}
+        onYes={() => form.choose({ wasStillOn: true })}
+      />
+    );
 
-  const { before, after, offersDue } = handover;
-  const timeOn = Date.parse(saved.placedAt) - Date.parse(before.placedAt);
-  const isOpen =
-    unfolded.includes('oldSite') ||
-    isEarly(timeOn, before.wearDays) ||
-    choices.answers?.placementId === before.id;
+  const cameOffEarly =
+    isEarly(entry.placedAt - Date.parse(before.placedAt), before.wearDays) && !before.startEstimated;
   return (
-    <>
-      {isOpen ? (
-        <Panel style={styles.panel}>
-          <Text kind="small">
-            <Text kind="small" bold>
-              {explainOldSite(after)}
-            </Text>
-            {' Any problem there?'}
+    <Foldable
+      {...line}
+      action="Any problem?"
+      open={cameOffEarly || choices.answers?.placementId === before.id}
+      testID="old-site"
+    >
+      <Panel>
+        <Text kind="small">
+          <Text kind="small" bold>
+            {explainOldSite(after)}
           </Text>
-          <SiteQuestions form={form} site={before} />
-        </Panel>
-      ) : (
-        <FoldedLine
-          icon="arrow-undo-outline"
-          text={explainHandover(handover)}
-          action="Any problem?"
-          onUnfold={() => onUnfold('oldSite')}
-          testID="old-site"
+          {' Any problem there?'}
+        </Text>
+        <SiteQuestions
+          site={after}
+          answers={choices.answers}
+          context={context}
+          onAnswer={(answers) => form.choose({ answers })}
         />
-      )}
-      {offersDue && (
-        <Toggle
-          label="It came off when due"
-          hint={`About ${momentText(dueAt(before), context.locale, context.at)}, and not after ${restText(timeOn)}.`}
-          on={Boolean(choices.endPreviousAtDue)}
-          onChange={(endPreviousAtDue) => form.choose({ endPreviousAtDue })}
-        />
-      )}
-    </>
+      </Panel>
+    </Foldable>
   );
 }
 
 /** The device, the time, the spot and what Save ends: one line each until it is tapped. */
-export function QuickLogLines(props: LinesProps & { spotIsFolded: boolean }): ReactElement {
-  const { form, unfolded, onUnfold, spotIsFolded } = props;
+export function QuickLogLines({ form, withSpot }: { form: EntryForm; withSpot: boolean }): ReactElement {
   const { device, entry, fields, outcome, context, errors, logbook } = form;
-  const hasChoice = devicesInUse(logbook.deviceTypes).length > 1;
+  const deviceLine = {
+    icon: KIND_ICONS[device.kind],
+    name: 'Device',
+    text: device.name,
+    testID: 'log-device',
+  };
   return (
     <View>
-      {unfolded.includes('device') ? (
-        <Unfolded>
+      {devicesInUse(logbook.deviceTypes).length > 1 ? (
+        <Foldable {...deviceLine}>
           <DeviceOptions form={form} hideLabel />
-        </Unfolded>
+        </Foldable>
       ) : (
-        <FoldedLine
-          icon={KIND_ICONS[device.kind]}
-          name="Device"
-          text={device.name}
-          onUnfold={hasChoice ? () => onUnfold('device') : undefined}
-          testID="log-device"
-        />
+        <FoldedLine {...deviceLine} />
       )}
-      {unfolded.includes('time') ? (
-        <Unfolded>
-          <RecentTimeField form={form} time="placedAt" />
-        </Unfolded>
-      ) : (
-        <FoldedLine
-          icon="time-outline"
-          name="Time"
-          text={`${fields.placedAt}, ${momentText(entry.placedAt, context.locale, context.at)}`}
-          onUnfold={() => onUnfold('time')}
-          testID="log-when"
-        />
-      )}
-      {spotIsFolded && (
-        <FoldedLine
-          icon="locate-outline"
-          text="Spot (optional)"
-          onUnfold={() => onUnfold('spot')}
-          testID="log-spot"
-        />
+      <Foldable
+        icon="time-outline"
+        name="Time"
+        text={`Now, ${momentText(context.at, context.locale, context.at)}`}
+        open={fields.placedAt !== 'Now'}
+        testID="log-when"
+      >
+        <RecentTimeField form={form} />
+      </Foldable>
+      {withSpot && (
+        <Foldable icon="locate-outline" text="Spot (optional)" open={entry.spot !== null} testID="log-spot">
+          <SpotField form={form} />
+        </Foldable>
       )}
       {!errors.placedAt && (
         <View testID="log-effects">
           {outcome.addsZone && <FoldedLine icon="add" text="Adds this zone to yours" />}
-          <OldSite {...props} />
-          {outcome.next &&
-            (unfolded.includes('end') ? (
-              <Unfolded>
-                <ExactTimeField form={form} time="removedAt" />
-              </Unfolded>
-            ) : (
-              <FoldedLine
-                icon="flag-outline"
-                text={explainEnd(outcome, context)}
-                action="Change"
-                onUnfold={() => onUnfold('end')}
-                testID="log-end"
-              />
-            ))}
+          <OldSite form={form} />
+          {outcome.next && (
+            <Foldable
+              icon="flag-outline"
+              text={explainEnd(outcome, context)}
+              action="Change"
+              open={entry.removedAt !== null}
+              testID="log-end"
+            >
+              <ExactTimeField form={form} time="removedAt" />
+            </Foldable>
+          )}
         </View>
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  unfolded: { gap: space.sm, paddingVertical: space.sm },
-  panel: { marginTop: space.xs },
-});

@@ -4,9 +4,11 @@ import { Button, grow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useSheets } from '@/components/ui/SheetHost';
 import { outcomeOf, timeCorrection } from '@/lib/rules/entry/saving';
+import { plannedUse } from '@/lib/rules/sites/caution';
 import { recommend } from '@/lib/rules/sites/recommendation';
 import { zoneStates } from '@/lib/rules/sites/status';
 import { session } from '@/lib/state/store';
+import { cautionText } from '@/lib/wording/concernText';
 import { explainCorrection } from '@/lib/wording/entryText';
 
 import { EntryWarning } from './EntryWarning';
@@ -28,9 +30,11 @@ function readyInstead({ logbook, device, entry, context }: EntryForm): string {
 }
 
 export function QuickLogNotices({ form }: { form: EntryForm }): ReactElement {
-  const { logbook, outcome, context, draft } = form;
+  const { logbook, outcome, context, draft, device, entry, choices } = form;
   const sheets = useSheets();
   const correction = timeCorrection(outcome, '');
+  const planned =
+    !choices.wasStillOn && plannedUse(logbook, device, entry.zoneId, entry.placedAt || context.at);
   const correct = (): void =>
     form.saveInstead(
       { ...timeCorrection(outcome, draft.values.getState().note)!, mayTrim: true },
@@ -46,6 +50,13 @@ export function QuickLogNotices({ form }: { form: EntryForm }): ReactElement {
         >
           <Button compact label="Correct its time" style={grow.minor} onPress={correct} />
         </Notice>
+      )}
+      {planned && (
+        <Notice
+          title={cautionText(planned, device.kind, context)}
+          detail="That change is not in the log."
+          testID="log-planned"
+        />
       )}
       {form.concern && (
         <EntryWarning

@@ -8,18 +8,19 @@ import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
 import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { type Entry, newEntry } from '@/lib/rules/entry/entry';
+import { deviceById } from '@/lib/rules/logbook/devices';
 import { firstError } from '@/lib/rules/logbook/fields';
 import type { Place } from '@/lib/rules/logbook/zones';
 import { zoneStates } from '@/lib/rules/sites/status';
 import { ofZone } from '@/lib/rules/skin/availability';
-import { newId } from '@/lib/state/store';
+import { newId, session } from '@/lib/state/store';
 import { space } from '@/lib/theme';
 import { STATUS_NAMES } from '@/lib/wording/statusText';
 import { placeText, SIDE_NAMES } from '@/lib/wording/words';
 
 import { entryDraftOf } from './entryDraft';
 import { NoteField } from './NoteField';
-import { QuickLogLines, type QuickLogPart } from './QuickLogLines';
+import { QuickLogLines } from './QuickLogLines';
 import { isWarned, QuickLogNotices } from './QuickLogNotices';
 import { SpotField } from './SpotField';
 import { useEntryForm } from './useEntryForm';
@@ -31,14 +32,23 @@ interface QuickLogSheetProps {
   onLogged(entry: Entry): void;
 }
 
+/** With Track spots on, a zone comes with its suggested spot. */
+function withSuggestedSpot({ zoneId, spot }: Place, deviceTypeId: string): Place {
+  const { logbook, latestSeen } = session.store.getState();
+  if (spot !== null || !logbook.prefs.trackSpots) return { zoneId, spot };
+  const states = zoneStates(logbook, deviceById(logbook.deviceTypes, deviceTypeId), latestSeen);
+  return { zoneId, spot: ofZone(states, zoneId).suggestedSpot?.id ?? null };
+}
+
 export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetProps): ReactElement {
   const { close, push } = useSheets();
   const stacked = useStackedLayout();
   const [draft] = useState(() =>
-    entryDraftOf({ ...newEntry(newId(), deviceTypeId, place, NaN), placedAt: 'Now' }),
+    entryDraftOf({
+      ...newEntry(newId(), deviceTypeId, withSuggestedSpot(place, deviceTypeId), NaN),
+      placedAt: 'Now',
+    }),
   );
-
-  const [unfolded, setUnfolded] = useState<QuickLogPart[]>([]);
   const form = useEntryForm(draft, {
     confirmation: (entry, { name }) => `${name} logged: ${placeText(entry)}`,
     onSaved(entry) {
@@ -46,7 +56,7 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
       onLogged(entry);
     },
   });
-  const { site, device, logbook, entry, context } = form;
+  const { site, device, logbook, context } = form;
   const { zone } = site;
 
   function changeZone(): void {
@@ -55,13 +65,14 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
       <ZoneChoiceSheet
         zoneId={zone.id}
         describe={(zoneId) => STATUS_NAMES[ofZone(states, zoneId).status]}
-        onChoose={(zoneId) => form.update({ zoneId })}
+        onChoose={(zoneId) =>
+          zoneId !== zone.id && form.update(withSuggestedSpot({ zoneId, spot: null }, device.id))
+        }
       />,
     );
   }
 
-  const showsSpots =
-    unfolded.includes('spot') || logbook.prefs.trackSpots || site.marks.length > 0 || entry.spot !== null;
+  const showsSpots = logbook.prefs.trackSpots || site.marks.length > 0;
   return (
     <Sheet
       title={zone.label}
@@ -86,12 +97,7 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
       </View>
       <QuickLogNotices form={form} />
       {showsSpots && <SpotField form={form} />}
-      <QuickLogLines
-        form={form}
-        spotIsFolded={!showsSpots}
-        unfolded={unfolded}
-        onUnfold={(part) => setUnfolded([...unfolded, part])}
-      />
+      <QuickLogLines form={form} withSpot={!showsSpots} />
       <NoteField label="Note on the new site (optional)" values={draft.values} testID="log-note" />
     </Sheet>
   );

@@ -10,7 +10,7 @@ import type { DeviceEdit } from '@/lib/rules/logbook/devices';
 import { firstError } from '@/lib/rules/logbook/fields';
 import type { Placement } from '@/lib/rules/logbook/records';
 import { actions, session } from '@/lib/state/store';
-import { momentText } from '@/lib/wording/dates';
+import { startText } from '@/lib/wording/entryText';
 import { deviceInSentence, placeText } from '@/lib/wording/words';
 
 import { editDraft } from './entryDraft';
@@ -39,12 +39,12 @@ export function RemovalSheet({ placement, archiving }: RemovalSheetProps): React
     write: archiving && ((request) => actions.editDevice(archiving, request)),
     onSaved: close,
   });
-  const { device, entry, errors, context } = form;
+  const { device, outcome, choices, errors, context } = form;
 
   return (
     <Sheet
       title={`When did the ${deviceInSentence(device)} come off?`}
-      subtitle={`${placeText(placement)}, placed ${momentText(entry.placedAt, context.locale, context.at)}`}
+      subtitle={`${placeText(placement)}, placed ${startText(placement, context)}`}
       holdsInput={form.holdsInput}
 
       footer={
@@ -60,9 +60,14 @@ export function RemovalSheet({ placement, archiving }: RemovalSheetProps): React
       {errors.placedAt && (
         <Notice title="This entry is dated in the future" detail="Correct it in History first." />
       )}
-      <RecentTimeField form={form} time="removedAt" />
+      <RecentTimeField form={form} />
       <Labelled label="Any problem?">
-        <SiteQuestions form={form} site={placement} />
+        <SiteQuestions
+          site={outcome.saved}
+          answers={choices.answers}
+          context={context}
+          onAnswer={(answers) => form.choose({ answers })}
+        />
       </Labelled>
       <NoteField values={draft.values} testID="removal-note" />
     </Sheet>

@@ -3,16 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow, toggled } from '@/components/ui/Chip';
 import { Hint } from '@/components/ui/Text';
-import type { SiteAnswers } from '@/lib/rules/entry/saving';
-import { REMOVAL_MARKS } from '@/lib/rules/entry/tiedMarks';
+import { marksLeftBy, REMOVAL_MARKS, type SiteAnswers } from '@/lib/rules/entry/tiedMarks';
+import { deviceById } from '@/lib/rules/logbook/devices';
 import { problemsOffered } from '@/lib/rules/logbook/placements';
 import type { DeviceKind, MarkKind, Placement, Problem } from '@/lib/rules/logbook/records';
 import { newId } from '@/lib/state/store';
 import { space } from '@/lib/theme';
 import { explainMarksLeft } from '@/lib/wording/entryText';
+import type { WordingContext } from '@/lib/wording/statusText';
 import { MARK_NAMES, PROBLEM_NAMES } from '@/lib/wording/words';
-
-import type { EntryForm } from './useEntryForm';
 
 interface ProblemChipsProps {
   kind: DeviceKind;
@@ -41,41 +40,64 @@ export function ProblemChips({ kind, problems, onChange, children }: ProblemChip
   );
 }
 
-/** What was wrong with a site that is coming off. The answers go to that placement and its skin. */
-export function SiteQuestions({ form, site }: { form: EntryForm; site: Placement }): ReactElement {
-  const given = form.choices.answers;
-  const answers: SiteAnswers =
-    given?.placementId === site.id
-      ? given
-      : { placementId: site.id, problems: site.problems, marks: [], wholeZone: false };
-  const answer = (patch: Partial<SiteAnswers>): void => form.choose({ answers: { ...answers, ...patch } });
-  const markOf = (kind: MarkKind): SiteAnswers['marks'][number] | undefined =>
-    answers.marks.find((mark) => mark.kind === kind);
-  const { marksLeft } = form.outcome;
+export function MarkChips({
+  chosen,
+  onToggle,
+}: {
+  chosen: MarkKind[];
+  onToggle(kind: MarkKind): void;
+}): ReactElement[] {
+  return REMOVAL_MARKS.map((kind) => (
+    <Chip
+      key={kind}
+      compact
+      role="checkbox"
+      label={MARK_NAMES[kind]}
+      chosen={chosen.includes(kind)}
+      onPress={() => onToggle(kind)}
+      testID={`skin-${kind}`}
+    />
+  ));
+}
 
+/** Those given about the placement so far. */
+export function answersAbout({ id }: Placement, given?: SiteAnswers): SiteAnswers {
+  return given?.placementId === id ? given : { placementId: id, marks: [], wholeZone: false };
+}
+
+export function withMarkToggled(answers: SiteAnswers, kind: MarkKind): SiteAnswers {
+  const mark = answers.marks.find((each) => each.kind === kind) ?? { id: newId(), kind };
+  return { ...answers, marks: toggled(answers.marks, mark) };
+}
+
+interface SiteQuestionsProps {
+  /** With the end that it is being given. */
+  site: Placement;
+  answers?: SiteAnswers;
+  context: WordingContext;
+  onAnswer(answers: SiteAnswers): void;
+}
+
+/** What was wrong with a site that is coming off. The answers go to that placement and its skin. */
+export function SiteQuestions({ site, answers: given, context, onAnswer }: SiteQuestionsProps): ReactElement {
+  const answers = answersAbout(site, given);
+  const marksLeft = site.removedAt === null ? [] : marksLeftBy(site, answers, context.at);
   return (
     <>
       <ProblemChips
-        kind={form.device.kind}
-        problems={answers.problems}
-        onChange={(problems) => answer({ problems })}
+        kind={deviceById(context.deviceTypes, site.deviceTypeId).kind}
+        problems={answers.problems ?? site.problems}
+        onChange={(problems) => onAnswer({ ...answers, problems })}
       >
-        {REMOVAL_MARKS.map((kind) => (
-          <Chip
-            key={kind}
-            compact
-            role="checkbox"
-            label={MARK_NAMES[kind]}
-            chosen={markOf(kind) !== undefined}
-            onPress={() => answer({ marks: toggled(answers.marks, markOf(kind) ?? { id: newId(), kind }) })}
-            testID={`skin-${kind}`}
-          />
-        ))}
+        <MarkChips
+          chosen={answers.marks.map(({ kind }) => kind)}
+          onToggle={(kind) => onAnswer(withMarkToggled(answers, kind))}
+        />
       </ProblemChips>
       {marksLeft.length > 0 && (
         <View style={styles.marksLeft}>
           <Hint aria-live="polite" style={styles.words} testID="marks-left">
-            {explainMarksLeft(marksLeft, form.context)}
+            {explainMarksLeft(marksLeft, context)}
           </Hint>
           {site.spot !== null && (
             <Chip
@@ -83,7 +105,7 @@ export function SiteQuestions({ form, site }: { form: EntryForm; site: Placement
               role="checkbox"
               label="Whole zone"
               chosen={answers.wholeZone}
-              onPress={() => answer({ wholeZone: !answers.wholeZone })}
+              onPress={() => onAnswer({ ...answers, wholeZone: !answers.wholeZone })}
               style={styles.widen}
             />
           )}

@@ -4,11 +4,14 @@ import { Labelled } from '@/components/ui/Labelled';
 import { MomentPicker } from '@/components/ui/MomentPicker';
 import { Options } from '@/components/ui/Options';
 import { entryOf, likelyEnd } from '@/lib/rules/entry/entry';
-import { changeTimesOf } from '@/lib/rules/logbook/placements';
+import { changeTimesOf, latestOfType } from '@/lib/rules/logbook/placements';
+import { sameTimeOn } from '@/lib/rules/time/calendar';
 import { keepKnownInstant } from '@/lib/rules/time/instants';
+import { dateText } from '@/lib/wording/dates';
 
+import type { EntryFields } from './entryDraft';
 import type { EntryForm } from './useEntryForm';
-import { QUICK_TIMES, type When } from './when';
+import { QUICK_TIMES } from './when';
 
 interface TimeFieldProps {
   form: EntryForm;
@@ -17,13 +20,14 @@ interface TimeFieldProps {
 }
 
 const LABELS = { placedAt: 'Placed at', removedAt: 'Removed at' };
-const WHEN_DUE = 'When due';
+const DAYS_BACK = [2, 3, 4, 5, 6, 7];
 
 export function ExactTimeField({ form, time, hideLabel }: TimeFieldProps): ReactElement {
   const { entry, outcome, logbook, draft, errors } = form;
   // An end that the app fills in is shown as it will be saved.
   const isFilledIn = time === 'removedAt' && (entry.removedAt === null || entry.endEstimated);
   const value = (isFilledIn ? entryOf(outcome.saved).removedAt : entry[time]) ?? NaN;
+  const isEstimate = time === 'placedAt' ? entry.startEstimated : isFilledIn && outcome.saved.endEstimated;
 
   function pick(picked: number): void {
     const stored = draft.original && entryOf(draft.original)[time];
@@ -35,30 +39,52 @@ export function ExactTimeField({ form, time, hideLabel }: TimeFieldProps): React
     <Labelled
       label={hideLabel ? undefined : LABELS[time]}
       error={errors[time]}
-      hint={
-        isFilledIn && outcome.saved.endEstimated
-          ? 'An estimate: about when it was due. Set it if you know.'
-          : undefined
-      }
+      hint={isEstimate ? 'An estimate: about then. Set it if you know.' : undefined}
     >
       <MomentPicker label={LABELS[time]} mode="datetime" value={value} onChange={pick} />
     </Labelled>
   );
 }
 
-export function RecentTimeField({ form, time }: TimeFieldProps): ReactElement {
+/** By label, what each quick choice puts in the form. A start that is picked as a day is an estimate. */
+function quickChoices({
+  draft: { original },
+  logbook,
+  entry,
+  context,
+}: EntryForm): [string, Partial<EntryFields>][] {
+  const { at: now, locale } = context;
+  const recent = Object.keys(QUICK_TIMES) as (keyof typeof QUICK_TIMES)[];
+  if (original) {
+    const due = likelyEnd(original, now);
+    const choices = recent.map((removedAt): [string, Partial<EntryFields>] => [removedAt, { removedAt }]);
+    return due.endEstimated ? [...choices, ['When due', due]] : choices;
+  }
+  const lastStart =
+    Date.parse(latestOfType(logbook.placements, entry.deviceTypeId)?.placedAt ?? '') || -Infinity;
+  const days = DAYS_BACK.map((back) => sameTimeOn(locale.calendar.dayOf(now) - back, now, locale.calendar));
+  return [...recent, ...days.filter((at) => at > lastStart)].map((placedAt) => [
+    typeof placedAt === 'number' ? dateText(placedAt, locale, placedAt) : placedAt,
+    { placedAt, startEstimated: typeof placedAt === 'number' || placedAt === 'Yesterday' },
+  ]);
+}
+
+/** The start of a new entry, or the removal of one that is on. */
+export function RecentTimeField({ form }: { form: EntryForm }): ReactElement {
   const { fields, draft, context } = form;
-  const due = time === 'removedAt' && draft.original ? likelyEnd(draft.original, context.at) : undefined;
-  const choices = [...Object.keys(QUICK_TIMES), ...(due?.endEstimated ? [WHEN_DUE] : [])];
+  const time = draft.original ? 'removedAt' : 'placedAt';
+  const choices = new Map(quickChoices(form));
+  const when = fields[time];
+  const day = fields.startEstimated && typeof when === 'number' && dateText(when, context.locale, when);
   return (
     <>
       <Options
         label={`${LABELS[time]}, quick choices`}
         hideLabel
         compact
-        options={choices.map((label) => ({ label, value: label }))}
-        value={due && fields.endEstimated ? WHEN_DUE : String(fields[time])}
-        onChange={(choice) => form.update(choice === WHEN_DUE ? due! : { [time]: choice as When })}
+        options={[...choices.keys()].map((label) => ({ label, value: label }))}
+        value={draft.original ? (fields.endEstimated ? 'When due' : String(when)) : day || String(when)}
+        onChange={(label) => form.update(choices.get(label)!)}
       />
       <ExactTimeField form={form} time={time} hideLabel />
     </>

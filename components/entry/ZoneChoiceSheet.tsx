@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
 import { Labelled } from '@/components/ui/Labelled';
 import { Sheet } from '@/components/ui/Sheet';
@@ -8,9 +8,22 @@ import { useAvailability } from '@/lib/state/useAvailability';
 
 import { ZoneChooser } from './ZoneChooser';
 
-type ZoneChoiceSheetProps = Omit<ComponentProps<typeof ZoneChooser>, 'label' | 'zones'>;
+interface ZoneChoiceSheetProps extends Pick<
+  ComponentProps<typeof ZoneChooser>,
+  'zoneId' | 'describe' | 'onChoose'
+> {
+  title?: string;
+  /** Beside the title. */
+  aside?: ReactNode;
+}
 
-export function ZoneChoiceSheet({ zoneId, describe, onChoose }: ZoneChoiceSheetProps): ReactElement {
+export function ZoneChoiceSheet({
+  title = 'Choose a zone',
+  aside,
+  zoneId,
+  describe,
+  onChoose,
+}: ZoneChoiceSheetProps): ReactElement {
   const { back } = useSheets();
   const availability = useAvailability();
   const [added, notAdded] = [false, true].map((isLeftOut) =>
@@ -21,7 +34,7 @@ export function ZoneChoiceSheet({ zoneId, describe, onChoose }: ZoneChoiceSheetP
     back();
   }
   return (
-    <Sheet title="Choose a zone" footer={<BackButton />}>
+    <Sheet title={title} aside={aside} footer={<BackButton />}>
       <ZoneChooser label="Zone" zones={added} zoneId={zoneId} describe={describe} onChoose={choose} />
       {notAdded.length > 0 && (
         <Labelled label="Add a zone">

@@ -11,13 +11,21 @@ interface ZoneChooserProps {
   label: string;
   zones: Zone[];
   zoneId?: string;
+  starred?: string;
   /** A second line for each zone, such as its status. */
   describe?(zoneId: string): string;
   onChoose(zoneId: string): void;
 }
 
 /** The zones in pairs, with each side where the figure has it. */
-export function ZoneChooser({ label, zones, zoneId, describe, onChoose }: ZoneChooserProps): ReactElement {
+export function ZoneChooser({
+  label,
+  zones,
+  zoneId,
+  starred,
+  describe,
+  onChoose,
+}: ZoneChooserProps): ReactElement {
   const orientation = useApp((state) => state.logbook.prefs.orientation);
   const stacked = useStackedLayout();
   const inPairs = zones.flatMap((zone) => {
@@ -32,6 +40,8 @@ export function ZoneChooser({ label, zones, zoneId, describe, onChoose }: ZoneCh
           key={zone.id}
           compact
           label={zone.label}
+          spoken={zone.id === starred ? `${zone.label}, most likely` : undefined}
+          icon={zone.id === starred ? 'star' : undefined}
           detail={describe?.(zone.id)}
           chosen={zone.id === zoneId}
           onPress={() => onChoose(zone.id)}

@@ -38,6 +38,33 @@ export function editDraft(original: Placement, startWith?: Partial<EntryFields>)
   return entryDraftOf({ ...entryOf(original), ...startWith }, original);
 }
 
+/** The draft with some fields changed. What was said about other times or another device does not carry over. */
+export function updated(
+  { fields, choices }: DraftValues,
+  patch: Partial<EntryFields>,
+  isNew: boolean,
+): Partial<DraftValues> {
+  const changes = (key: keyof EntryFields): boolean => key in patch && patch[key] !== fields[key];
+  const endsAnew = isNew && (changes('placedAt') || changes('deviceTypeId'));
+  return {
+    fields: {
+      ...fields,
+      ...('placedAt' in patch && { startEstimated: false }),
+      ...('removedAt' in patch && { endEstimated: false }),
+      ...(endsAnew && { removedAt: null }),
+      ...patch,
+    },
+    choices: {
+      ...choices,
+      // A time that the app offers comes with its flag.
+      ...('removedAt' in patch && {
+        removalPicked: (patch.removedAt !== null && !('endEstimated' in patch)) || undefined,
+      }),
+      ...(changes('deviceTypeId') && { wasStillOn: undefined }),
+    },
+  };
+}
+
 export function requestAt(
   original: Placement | undefined,
   { fields, choices, note }: DraftValues,

@@ -20,8 +20,15 @@ import { momentText } from '@/lib/wording/dates';
 import { explainTrim } from '@/lib/wording/entryText';
 import type { WordingContext } from '@/lib/wording/statusText';
 
-import { type EntryChoices, type EntryDraft, type EntryFields, holdsInput, requestAt } from './entryDraft';
-import { TrimSheet } from './TrimSheet';
+import {
+  type EntryChoices,
+  type EntryDraft,
+  type EntryFields,
+  holdsInput,
+  requestAt,
+  updated,
+} from './entryDraft';
+import { TrimSheet, WidenSheet } from './SaveQuestions';
 
 interface Judgement {
   entry: Entry;
@@ -29,7 +36,7 @@ interface Judgement {
   errors: EntryErrors;
   /** While a time is wrong, it is for the stored times, or for now. */
   outcome: Outcome;
-  timesAreWhole: boolean;
+
   site: ZoneState;
   concern?: Concern;
 }
@@ -82,19 +89,8 @@ function judge(logbook: Logbook, request: EntryRequest, context: WordingContext)
     device: deviceById(logbook.deviceTypes, entry.deviceTypeId),
     errors,
     outcome,
-    timesAreWhole,
     site,
     concern,
-  };
-}
-
-/** Choices that were made about other times, another device or another zone do not carry over. */
-function dependents(fields: EntryFields, patch: Partial<EntryFields>, isNew: boolean): Partial<EntryFields> {
-  const changes = (key: keyof EntryFields): boolean => key in patch && patch[key] !== fields[key];
-  return {
-    ...(changes('zoneId') && { spot: null }),
-    ...('removedAt' in patch && { endEstimated: false }),
-    ...(isNew && (changes('placedAt') || changes('deviceTypeId')) && { removedAt: null }),
   };
 }
 
@@ -131,12 +127,23 @@ export function useEntryForm(
     const request = requestAt(original, values.getState(), atSave.at, locale.calendar);
     const { errors, outcome, device } = judge(logbook, request, atSave);
     if (firstError(errors)) return showToast(fieldsToast());
-    const message = confirmation(request.entry, device);
-    if (!outcome.needsConsent) return void commit(request, message);
+    const finish = (consents?: EntryChoices): void =>
+      void commit({ ...request, ...consents }, confirmation(request.entry, device));
+    const askAboutTrim = (consents?: EntryChoices): void =>
+      outcome.needsConsent
+        ? sheets.push(
+            <TrimSheet
+              question={explainTrim(outcome, !original, atSave)}
+              onTrim={() => finish({ ...consents, mayTrim: true })}
+            />,
+          )
+        : finish(consents);
+    if (outcome.widened.length === 0) return askAboutTrim();
     sheets.push(
-      <TrimSheet
-        question={explainTrim(outcome, !original, atSave)}
-        onTrim={() => commit({ ...request, mayTrim: true }, message)}
+      <WidenSheet
+        marks={outcome.widened}
+        zoneId={request.entry.zoneId}
+        onWiden={() => askAboutTrim({ mayWiden: true })}
       />,
     );
   }
@@ -149,10 +156,7 @@ export function useEntryForm(
     logbook,
     context,
     holdsInput: () => holdsInput(draft),
-    update: (patch) =>
-      values.setState((state) => ({
-        fields: { ...state.fields, ...dependents(state.fields, patch, !original), ...patch },
-      })),
+    update: (patch) => values.setState((state) => updated(state, patch, !original)),
     choose: (patch) => values.setState((state) => ({ choices: { ...state.choices, ...patch } })),
     save,
     saveInstead: commit,

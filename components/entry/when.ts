@@ -1,4 +1,4 @@
-import { type Calendar, sameTimeYesterday } from '@/lib/rules/time/calendar';
+import { type Calendar, sameTimeOn } from '@/lib/rules/time/calendar';
 import { HOUR } from '@/lib/rules/time/instants';
 
 /** A quick choice moves with the clock, so "Now" is the moment of saving however long the form was open. */
@@ -6,7 +6,7 @@ export const QUICK_TIMES = {
   Now: (now: number): number => now,
   '1 h ago': (now: number): number => now - HOUR,
   '3 h ago': (now: number): number => now - 3 * HOUR,
-  Yesterday: sameTimeYesterday,
+  Yesterday: (now: number, calendar: Calendar): number => sameTimeOn(calendar.dayOf(now) - 1, now, calendar),
 };
 
 /** A quick choice, or an instant. */

@@ -1,6 +1,8 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ButtonRow } from '@/components/ui/Button';
 import { column } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Text, useStackedLayout } from '@/components/ui/Text';
@@ -21,6 +23,8 @@ interface StageProps {
   /** `scale` is in points per unit of the figure. */
   renderFigure(scale: number): ReactNode;
   renderLegend?(upright: boolean): ReactNode;
+  /** Two controls, one for each side of the head. */
+  besideHead?: ReactNode;
   /** Above the figure. */
   children: ReactNode;
 }
@@ -58,9 +62,21 @@ function Room({ least, height, onHeight, children }: RoomProps): ReactElement {
 
 /** Gives the figure all the room that is left, and stands the controls beside its legs, always in sight. */
 export function Stage(props: StageProps): ReactElement {
-  const { figure, view, starredView, targetsEnd, onChangeView, renderFigure, renderLegend, children } = props;
+  const {
+    figure,
+    view,
+    starredView,
+    targetsEnd,
+    onChangeView,
+    renderFigure,
+    renderLegend,
+    besideHead,
+    children,
+  } = props;
   const window = useWindowDimensions();
   const stacked = useStackedLayout();
+  // A screen stays mounted under the next, and a handle must name one element.
+  const inFront = useIsFocused();
   const [height, setHeight] = useState(0);
 
   const width = Math.min(window.width, size.contentWidth) - 2 * space.lg;
@@ -71,21 +87,21 @@ export function Stage(props: StageProps): ReactElement {
       label: VIEW_NAMES[value],
       spoken: `${VIEW_NAMES[value]}${starred ? ', has the recommended zone' : ''}`,
       icon: starred ? ('star' as const) : undefined,
-      testID: `view-${value}`,
+      testID: inFront ? `view-${value}` : undefined,
     };
   });
   const viewSwitch = (
     <Segments label="View" options={views} value={view} upright={!stacked} onChange={onChangeView} />
   );
   const sides = (withHandles: boolean): ReactElement => (
-    <View style={[styles.sides, !stacked && styles.besideHead]}>
+    <View style={[styles.sides, !stacked && styles.atShoulders]}>
       {(['left', 'right'] as const).map((edge, index) => (
         <Text
           key={edge}
           bold
           tint="inkQuiet"
           style={{ textAlign: edge }}
-          testID={withHandles ? `side-at-${edge}` : undefined}
+          testID={withHandles && inFront ? `side-at-${edge}` : undefined}
         >
           {`${figure.sides[index]}${stacked ? ' ' : '\n'}side`}
         </Text>
@@ -97,6 +113,7 @@ export function Stage(props: StageProps): ReactElement {
     return (
       <ScrollView contentContainerStyle={[column.width, styles.content, styles.stacked]}>
         {children}
+        {besideHead && <ButtonRow>{besideHead}</ButtonRow>}
         {viewSwitch}
         {sides(true)}
         {renderFigure(Math.min(width / FIGURE_WIDTH, 4))}
@@ -121,14 +138,13 @@ export function Stage(props: StageProps): ReactElement {
               {renderFigure(scale)}
             </View>
           )}
+          {besideHead && <View style={[styles.sides, styles.passesTouches]}>{besideHead}</View>}
           {sides(true)}
+          <View style={styles.legend}>{renderLegend?.(true)}</View>
         </Room>
       </ScrollView>
       <View style={styles.controlsLayer}>
-        <View style={[column.width, styles.controls]}>
-          <View style={styles.untouchable}>{renderLegend?.(true)}</View>
-          {viewSwitch}
-        </View>
+        <View style={[column.width, styles.controls]}>{viewSwitch}</View>
       </View>
     </View>
   );
@@ -141,13 +157,13 @@ const styles = StyleSheet.create({
   stage: { flexGrow: 1, overflow: 'hidden' },
   figure: { position: 'absolute', left: 0, right: 0 },
   sides: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
-  besideHead: { paddingTop: space.xs, pointerEvents: 'none' },
+  atShoulders: { paddingTop: space.xs, pointerEvents: 'none' },
   controlsLayer: { position: 'absolute', left: 0, right: 0, bottom: space.md, pointerEvents: 'box-none' },
   controls: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  untouchable: { pointerEvents: 'none' },
+  legend: { position: 'absolute', left: 0, bottom: space.md, pointerEvents: 'none' },
+  passesTouches: { pointerEvents: 'box-none' },
 });

@@ -1,17 +1,20 @@
 import { type ReactElement, useState } from 'react';
 
+import type { EntryChoices } from '@/components/entry/entryDraft';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSaveOnce } from '@/components/ui/useSave';
+import { reopeningIn } from '@/lib/rules/entry/revisions';
 import { runOnOffer } from '@/lib/rules/entry/runOn';
-import { marksOfPlacement } from '@/lib/rules/entry/tiedMarks';
+import { canTakeBack, marksTiedTo } from '@/lib/rules/entry/tiedMarks';
 import { deviceById } from '@/lib/rules/logbook/devices';
 import type { Placement } from '@/lib/rules/logbook/records';
 import { actions, session } from '@/lib/state/store';
-import { momentText } from '@/lib/wording/dates';
-import { explainRunOn, marksInSentence } from '@/lib/wording/entryText';
+import { marksInSentence, startText } from '@/lib/wording/entryText';
 import { placeText } from '@/lib/wording/words';
+
+import { RunOnOffer, TakeBackOffer } from './ReopeningOffers';
 
 interface DeleteSheetProps {
   placement: Placement;
@@ -23,24 +26,27 @@ export function DeleteSheet({ placement, onDeleted }: DeleteSheetProps): ReactEl
   const [{ logbook, locale, now }] = useState(() => ({ ...session.store.getState(), now: session.clock() }));
   const saveOnce = useSaveOnce();
   const offer = runOnOffer(logbook, placement, undefined, now);
-  const marks = marksOfPlacement(logbook.skinMarks, placement.id);
-  const [runOn, setRunOn] = useState(offer?.likely ?? false);
+  const marks = marksTiedTo(logbook.skinMarks, placement.id).filter(canTakeBack);
+  const [choices, setChoices] = useState<EntryChoices>({ runOn: offer?.likely });
   const [withMarks, setWithMarks] = useState(false);
-  const { deviceTypes } = logbook;
-  const runOnText = offer && explainRunOn(offer.placement, { at: now, locale, deviceTypes });
+  const context = { at: now, locale, deviceTypes: logbook.deviceTypes };
+  const asked = { choices, onChoose: (patch: EntryChoices): void => setChoices({ ...choices, ...patch }) };
 
   async function remove(): Promise<void> {
-    const write = () => actions.deletePlacement({ original: placement, runOn, withMarks });
+    const write = () => actions.deletePlacement({ original: placement, ...choices, withMarks });
     if (await saveOnce(write, { message: 'Placement deleted', undoable: true })) onDeleted();
   }
 
   return (
     <Sheet
       title="Delete this placement?"
-      subtitle={`${deviceById(deviceTypes, placement.deviceTypeId).name}, ${placeText(placement)}, ${momentText(Date.parse(placement.placedAt), locale, now)}`}
+      subtitle={`${deviceById(logbook.deviceTypes, placement.deviceTypeId).name}, ${placeText(placement)}, ${startText(placement, context)}`}
       footer={<SheetButtons label="Delete" look="destructive" onPress={remove} testID="delete-confirm" />}
     >
-      {runOnText && <Toggle label={runOnText.title} hint={runOnText.detail} on={runOn} onChange={setRunOn} />}
+      <RunOnOffer offer={offer} context={context} {...asked} />
+      {offer && choices.runOn && (
+        <TakeBackOffer reopening={reopeningIn([offer], logbook.skinMarks)} {...asked} />
+      )}
       {marks.length > 0 && (
         <Toggle
           label={`Delete ${marksInSentence(marks)} that it left`}

@@ -62,6 +62,7 @@ export function FilterSheet({ initial, onApply }: FilterSheetProps): ReactElemen
       <Toggle label="Has a note" on={Boolean(filters.hasNote)} onChange={(hasNote) => update({ hasNote })} />
       <Toggle
         label="Between dates"
+        hint="By the day on which it was placed."
         on={Boolean(filters.range)}
         onChange={(on) => update({ range: on ? daysEndingOn(today, 30) : undefined })}
       />

@@ -5,23 +5,28 @@ import { KIND_ICONS } from '@/components/ui/Icon';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { goTo } from '@/components/ui/navigation';
 import { Hint, Text, useStackedLayout } from '@/components/ui/Text';
-import type { Placement } from '@/lib/rules/logbook/records';
+import type { Placement, SkinMark } from '@/lib/rules/logbook/records';
 import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
-import { momentText } from '@/lib/wording/dates';
-import { wornText } from '@/lib/wording/entryText';
-import { problemsText, SIDE_NAMES, spotName } from '@/lib/wording/words';
+import { startText, troublesText, wornText } from '@/lib/wording/entryText';
+import { capitalized, SIDE_NAMES, spotName } from '@/lib/wording/words';
 
 interface HistoryRowProps {
   placement: Placement;
+  /** Those that it left. */
+  marks?: SkinMark[];
   noteLine?: string;
 }
 
-export const HistoryRow = memo(function HistoryRow({ placement, noteLine }: HistoryRowProps): ReactElement {
-  const { id, zoneId, deviceTypeId, placedAt, spot, problems } = placement;
+export const HistoryRow = memo(function HistoryRow({
+  placement,
+  marks = [],
+  noteLine,
+}: HistoryRowProps): ReactElement {
+  const { id, zoneId, deviceTypeId, spot, problems } = placement;
   const device = useApp((state) => state.logbook.deviceTypes.find((type) => type.id === deviceTypeId));
-  const when = useApp(({ locale, now }) => momentText(Date.parse(placedAt), locale, now));
+  const when = useApp(({ locale, now }) => capitalized(startText(placement, { locale, at: now })));
   const stacked = useStackedLayout();
   const zone = ZONE_BY_ID[zoneId];
   const where = `${SIDE_NAMES[zone.side]} side${spot ? `, ${spotName(spot)}` : ''}`;
@@ -36,9 +41,9 @@ export const HistoryRow = memo(function HistoryRow({ placement, noteLine }: Hist
       testID="history-row"
     >
       <Hint>{`${device?.name} · ${where} · ${wornText(placement)}`}</Hint>
-      {problems.length > 0 && (
+      {problems.length + marks.length > 0 && (
         <Hint bold tint="caution">
-          {problemsText(problems)}
+          {troublesText(problems, marks)}
         </Hint>
       )}
       {noteLine !== undefined && (

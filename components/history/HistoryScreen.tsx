@@ -10,6 +10,7 @@ import { column, Screen } from '@/components/ui/Screen';
 import { useSheets } from '@/components/ui/SheetHost';
 import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { marksByPlacement } from '@/lib/rules/entry/tiedMarks';
 import { datedInFuture } from '@/lib/rules/logbook/placements';
 import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { useApp } from '@/lib/state/store';
@@ -22,7 +23,7 @@ import { FilterSheet } from './FilterSheet';
 import { HistoryRow } from './HistoryRow';
 
 function History(): ReactElement {
-  const { placements, deviceTypes } = useApp((state) => state.logbook);
+  const { placements, deviceTypes, skinMarks } = useApp((state) => state.logbook);
   const calendar = useApp((state) => state.locale.calendar);
   const now = useApp((state) => state.now);
   const wantsFuture = useLocalSearchParams<{ only?: string }>().only === 'future';
@@ -33,16 +34,17 @@ function History(): ReactElement {
 
   const future = wantsFuture ? datedInFuture(placements, now).reverse() : [];
   const matches = useMemo(
-    () => findPlacements({ placements, deviceTypes }, query, filters, calendar),
-    [placements, deviceTypes, query, filters, calendar],
+    () => findPlacements({ placements, deviceTypes, skinMarks }, query, filters, calendar),
+    [placements, deviceTypes, skinMarks, query, filters, calendar],
   );
+  const marksLeft = useMemo(() => marksByPlacement(skinMarks), [skinMarks]);
   const list = useRef<FlatList>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters, wantsFuture]);
   const activeFilters = [
     filters.deviceTypeId &&
       (deviceTypes.find(({ id }) => id === filters.deviceTypeId)?.name ?? 'A deleted device'),
     filters.zoneId && ZONE_BY_ID[filters.zoneId].label,
-    filters.range && rangeText(filters.range),
+    filters.range && `Placed ${rangeText(filters.range)}`,
     filters.hasNote && 'Has a note',
   ].filter(Boolean);
 
@@ -117,7 +119,13 @@ function History(): ReactElement {
         ref={list}
         data={future.length > 0 ? future : matches}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <HistoryRow placement={item} noteLine={matchingLine(item.note, query)} />}
+        renderItem={({ item }) => (
+          <HistoryRow
+            placement={item}
+            marks={marksLeft.get(item.id)}
+            noteLine={matchingLine(item.note, query)}
+          />
+        )}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[column.width, column.content, styles.list]}

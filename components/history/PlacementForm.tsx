@@ -5,10 +5,9 @@ import { DeviceOptions } from '@/components/entry/DeviceOptions';
 import type { EntryDraft } from '@/components/entry/entryDraft';
 import { EntryWarning } from '@/components/entry/EntryWarning';
 import { NoteField } from '@/components/entry/NoteField';
-import { ProblemChips } from '@/components/entry/SiteQuestions';
 import { SpotField } from '@/components/entry/SpotField';
 import { ExactTimeField } from '@/components/entry/TimeField';
-import { type EntryForm, useEntryForm } from '@/components/entry/useEntryForm';
+import { useEntryForm } from '@/components/entry/useEntryForm';
 import { ZoneChoiceSheet } from '@/components/entry/ZoneChoiceSheet';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -20,54 +19,45 @@ import { useSheets } from '@/components/ui/SheetHost';
 import { Toggle } from '@/components/ui/Toggle';
 import { entryOf, likelyEnd } from '@/lib/rules/entry/entry';
 import type { Placement } from '@/lib/rules/logbook/records';
-import { explainRunOn, marksInSentence } from '@/lib/wording/entryText';
+import { spotFitsZone } from '@/lib/rules/logbook/zones';
 
 import { DeleteSheet } from './DeleteSheet';
+import { RunOnOffer, TakeBackOffer } from './ReopeningOffers';
+import { TroubleField } from './TroubleField';
 import { useLeaveGuard } from './useLeaveGuard';
 
 const SITE_FIELDS = ['zoneId', 'spot', 'deviceTypeId', 'placedAt', 'removedAt'] as const;
-
-function MoveMarksOffer({ form }: { form: EntryForm }): ReactElement | null {
-  const { strandedMarks } = form.outcome;
-  if (strandedMarks.length === 0) return null;
-  return (
-    <Toggle
-      label={`Move ${marksInSentence(strandedMarks)} with it`}
-      hint="This placement left that on the skin."
-      on={!form.choices.leaveMarks}
-      onChange={(on) => form.choose({ leaveMarks: !on })}
-    />
-  );
-}
-
-function RunOnOffer({ form }: { form: EntryForm }): ReactElement | null {
-  const { runOn } = form.outcome;
-  if (!runOn) return null;
-  const { title, detail } = explainRunOn(runOn.placement, form.context);
-  return (
-    <Toggle
-      label={title}
-      hint={detail}
-      on={form.choices.runOn ?? runOn.likely}
-      onChange={(on) => form.choose({ runOn: on })}
-    />
-  );
-}
 
 export function PlacementForm({ draft, original }: { draft: EntryDraft; original: Placement }): ReactElement {
   const sheets = useSheets();
   const palette = usePalette();
   const form = useEntryForm(draft, { confirmation: () => 'Placement saved', onSaved: finish });
   const leave = useLeaveGuard(draft, () => router.dismissTo('/history'));
-  const { entry, device, site, outcome, errors, context } = form;
+  const { entry, site, outcome, errors, context } = form;
   const stored = entryOf(original);
-  const isOnAnotherZone = entry.zoneId !== stored.zoneId;
+  const hadSpot = original.spot !== null;
+  const asked = { choices: form.choices, onChoose: form.choose };
+  const takesBack =
+    entry.removedAt === null && stored.removedAt !== null && outcome.reopening && !form.choices.keepAnswers;
   const wasMoved = SITE_FIELDS.some((key) => entry[key] !== stored[key]);
 
   function finish(): void {
     sheets.close();
     leave();
   }
+
+  /** The spot of the same name comes along, and the first zone brings the first spot back. */
+  function moveTo(zoneId: string): void {
+    const likely = zoneId === original.zoneId ? [original.spot] : [entry.spot, original.spot];
+    if (zoneId !== entry.zoneId)
+      form.update({ zoneId, spot: likely.find((spot) => spot && spotFitsZone({ zoneId, spot })) ?? null });
+  }
+
+  const spotField = (
+    <Labelled label="Spot">
+      <SpotField form={form} />
+    </Labelled>
+  );
 
   const likelyRemoval = (): Pick<typeof stored, 'removedAt' | 'endEstimated'> =>
     stored.removedAt === null
@@ -100,19 +90,16 @@ export function PlacementForm({ draft, original }: { draft: EntryDraft; original
         <Labelled label="Zone" hint={outcome.addsZone ? 'Saving adds this zone to yours.' : undefined}>
           <LinkRow
             title={site.zone.label}
-            onPress={() =>
-              sheets.open(
-                <ZoneChoiceSheet zoneId={entry.zoneId} onChoose={(zoneId) => form.update({ zoneId })} />,
-              )
-            }
+            onPress={() => sheets.open(<ZoneChoiceSheet zoneId={entry.zoneId} onChoose={moveTo} />)}
             style={inputBox(palette)}
             testID="detail-zone"
           />
         </Labelled>
-        {isOnAnotherZone && <MoveMarksOffer form={form} />}
+        {hadSpot && spotField}
+
         <DeviceOptions form={form} />
         <ExactTimeField form={form} time="placedAt" />
-        <RunOnOffer form={form} />
+        <RunOnOffer offer={outcome.runOn} context={context} {...asked} />
         {wasMoved && <EntryWarning form={form} />}
         <Labelled error={entry.removedAt === null ? errors.removedAt : undefined}>
           <Toggle
@@ -121,19 +108,11 @@ export function PlacementForm({ draft, original }: { draft: EntryDraft; original
             onChange={(on) => form.update(on ? { removedAt: null } : likelyRemoval())}
           />
         </Labelled>
+        <TakeBackOffer reopening={outcome.reopening} {...asked} />
         {entry.removedAt !== null && <ExactTimeField form={form} time="removedAt" />}
         <NoteField values={draft.values} testID="detail-note" />
-        <Labelled label="Problems">
-          <ProblemChips
-            kind={device.kind}
-            problems={entry.problems}
-            onChange={(problems) => form.update({ problems })}
-          />
-        </Labelled>
-        <Labelled label="Spot">
-          <SpotField form={form} />
-        </Labelled>
-        {!isOnAnotherZone && <MoveMarksOffer form={form} />}
+        {!takesBack && <TroubleField form={form} original={original} />}
+        {!hadSpot && spotField}
       </Card>
     </Screen>
   );

@@ -12,7 +12,7 @@ interface ButtonProps {
   label: string;
   onPress(): void;
   look?: keyof typeof BUTTON_LOOKS;
-  icon?: IconName;
+  icon?: IconName | ReactElement;
   compact?: boolean;
   busy?: boolean;
   disabled?: boolean;
@@ -45,8 +45,10 @@ export function Button(props: ButtonProps): ReactElement {
     >
       {busy ? (
         <ActivityIndicator color={palette[ink]} aria-hidden />
+      ) : typeof icon === 'string' ? (
+        <Icon name={icon} tint={ink} points={20} />
       ) : (
-        icon && <Icon name={icon} tint={ink} points={20} />
+        icon
       )}
       <Text bold kind={compact ? 'small' : 'body'} tint={ink} style={styles.label}>
         {label}

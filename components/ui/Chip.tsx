@@ -17,11 +17,15 @@ export interface ChipProps {
   icon?: IconName;
   chosen: boolean;
   onPress(): void;
+  /** Amber with an alert, chosen or not. A thick edge then shows the choice. */
+  urgent?: boolean;
   role?: 'radio' | 'checkbox';
   compact?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
+
+const URGENT = { ink: 'caution', pressed: 'page' } as const;
 
 /** A choice shows by a tick as well as a fill. */
 export function Chip(props: ChipProps): ReactElement {
@@ -31,6 +35,7 @@ export function Chip(props: ChipProps): ReactElement {
     detail,
     icon,
     chosen,
+    urgent,
     onPress,
     role = 'radio',
     compact,
@@ -38,8 +43,8 @@ export function Chip(props: ChipProps): ReactElement {
     testID,
   } = props;
   const styles = useStyles();
-  const { ink, pressed } = BUTTON_LOOKS[chosen ? 'filled' : 'outlined'];
-  const mark = chosen ? 'checkmark' : icon;
+  const { ink, pressed } = urgent ? URGENT : BUTTON_LOOKS[chosen ? 'filled' : 'outlined'];
+  const mark = urgent ? 'alert-circle' : chosen ? 'checkmark' : icon;
   return (
     <Touch
       role={role}
@@ -51,7 +56,7 @@ export function Chip(props: ChipProps): ReactElement {
       style={[
         styles.chip,
         compact && styles.compact,
-        chosen && styles.chosen,
+        urgent ? [styles.urgent, chosen && styles.urgentChosen] : chosen && styles.chosen,
         compact && mark && styles.marked,
         style,
       ]}
@@ -80,7 +85,7 @@ export function toggled<T>(list: T[], item: T): T[] {
   return list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
 }
 
-const useStyles = themedStyles(({ outline, card, brand }) => ({
+const useStyles = themedStyles(({ outline, card, brand, cautionTint, zone: { resting } }) => ({
   chip: {
     minHeight: size.control - 4,
     maxWidth: '100%',
@@ -105,6 +110,8 @@ const useStyles = themedStyles(({ outline, card, brand }) => ({
   // As wide with its tick as without, so that choosing one moves no other under the finger.
   marked: { paddingHorizontal: space.xs },
   chosen: { backgroundColor: brand, borderColor: brand },
+  urgent: { backgroundColor: cautionTint, borderColor: resting.stroke },
+  urgentChosen: { backgroundColor: resting.fill, boxShadow: `inset 0 0 0 2px ${resting.stroke}` },
   words: { flexShrink: 1 },
   centered: { alignItems: 'center', textAlign: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

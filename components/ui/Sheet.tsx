@@ -31,7 +31,7 @@ export function Sheet({
   return (
     <>
       <View style={[styles.header, stacked && styles.wrapped]}>
-        <Focused accessible style={styles.heading}>
+        <Focused style={styles.heading}>
           <Text role="heading" aria-level={2} kind="title" bold>
             {title}
           </Text>

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 
 import { deletePlacement, type DeleteRequest } from '@/lib/rules/entry/deleting';
+import { editDevice } from '@/lib/rules/entry/editDevice';
 import { type EntryRequest, saveEntry } from '@/lib/rules/entry/saving';
 import type { Logbook } from '@/lib/rules/logbook/collections';
 import {
   deleteOrArchiveDevice,
   type DeviceDetails,
   type DeviceEdit,
-  editDevice,
   withDevice,
 } from '@/lib/rules/logbook/devices';
 import { type DeviceKind, type Prefs, prefsSchema, type ZoneSetting } from '@/lib/rules/logbook/records';

@@ -4,7 +4,8 @@ import type { Caution } from '@/lib/rules/sites/caution';
 import type { Concern } from '@/lib/rules/sites/concern';
 import type { ZoneState } from '@/lib/rules/sites/status';
 
-import { dateText, momentText, shortDayWriter } from './dates';
+import { dateText, shortDayWriter } from './dates';
+import { startText } from './entryText';
 import { marksSentence } from './markText';
 import { barText, type Explanation, readyWhen, restLeft, type WordingContext } from './statusText';
 import { capitalized, counted, deviceInSentence, KIND_NOUNS } from './words';
@@ -34,7 +35,7 @@ export function explainConcern(
         placedAt > saved.placedAt ? 'went here meanwhile' : isPast ? 'was here then' : 'is here now';
       return {
         title: `The ${deviceInSentence(deviceById(deviceTypes, deviceTypeId))} ${when}`,
-        detail: `Placed ${momentText(Date.parse(placedAt), locale, now)}.`,
+        detail: `Placed ${startText(concern.occupant, context)}.`,
       };
     }
     case 'resting': {

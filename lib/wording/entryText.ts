@@ -1,52 +1,69 @@
 import type { Handover } from '@/lib/rules/entry/ends';
 import type { Outcome } from '@/lib/rules/entry/saving';
 import { deviceById } from '@/lib/rules/logbook/devices';
-import type { Placement } from '@/lib/rules/logbook/records';
+import type { Placement, Problem } from '@/lib/rules/logbook/records';
 import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import type { MarkDetails } from '@/lib/rules/skin/marks';
+import { DAY } from '@/lib/rules/time/instants';
 
 import { momentText, shortDayWriter } from './dates';
 import { avoidedUntil, markNoun, markPhrase } from './markText';
 import type { Explanation, WordingContext } from './statusText';
-import { capitalized, deviceInSentence, wearText } from './words';
+import {
+  capitalized,
+  counted,
+  deviceInSentence,
+  MARK_NAMES,
+  placeText,
+  PROBLEM_NAMES,
+  wearText,
+} from './words';
 
 const zoneOf = (placement: Placement): string => ZONE_BY_ID[placement.zoneId].label;
 
-const moment = (iso: string, { locale, at }: WordingContext): string =>
+const moment = (iso: string, { locale, at }: Pick<WordingContext, 'locale' | 'at'>): string =>
   momentText(Date.parse(iso), locale, at);
 
 function placementText(placement: Placement, { deviceTypes }: WordingContext): string {
   return `the ${deviceInSentence(deviceById(deviceTypes, placement.deviceTypeId))} on ${zoneOf(placement)}`;
 }
 
-/** "about Wed 6 Jan, 7:42 am", for a closed placement. */
+/** "about Wed 6 Jan, 7:42 am" */
+export function startText(
+  { placedAt, startEstimated }: Placement,
+  context: Pick<WordingContext, 'locale' | 'at'>,
+): string {
+  return `${startEstimated ? 'about ' : ''}${moment(placedAt, context)}`;
+}
+
+/** The same, for a closed placement. */
 function endText({ removedAt, endEstimated }: Placement, context: WordingContext): string {
   return `${endEstimated ? 'about ' : ''}${moment(removedAt!, context)}`;
 }
 
 /** "2.9 d", "about 3.0 d" or "still on" */
-export function wornText({ placedAt, removedAt, endEstimated }: Placement): string {
+export function wornText({ placedAt, removedAt, startEstimated, endEstimated }: Placement): string {
   if (removedAt === null) return 'still on';
-  return `${endEstimated ? 'about ' : ''}${wearText(Date.parse(removedAt) - Date.parse(placedAt))}`;
+  return `${startEstimated || endEstimated ? 'about ' : ''}${wearText(Date.parse(removedAt) - Date.parse(placedAt))}`;
 }
 
 /** What saving a new entry does to the placement before it. */
 export function explainHandover({ effect, after }: Handover): string {
   return {
-    closes: `Ends ${zoneOf(after)}`,
-    movesEstimate: `Moves the estimated end of ${zoneOf(after)} to this start`,
+    closes: `Ends ${placeText(after)}`,
+    cutsEstimate: `Ends ${placeText(after)} earlier than was estimated`,
     trims: `Overlaps ${zoneOf(after)}`,
   }[effect];
 }
 
 export function explainOldSite(old: Placement): string {
-  return `${zoneOf(old)} comes off after ${wornText(old)}.`;
+  return `${placeText(old)}${old.spot ? ',' : ''} comes off after ${wornText(old)}.`;
 }
 
 /** How a new entry that is dated before another ends. */
 export function explainEnd({ saved, next }: Outcome, context: WordingContext): string {
-  const reason = saved.removedAt === next?.placedAt ? ', when the next was placed' : '';
-  return `This one ends ${endText(saved, context)}${saved.endEstimated ? ', when it was due' : reason}`;
+  const reason = saved.endEstimated ? ', when it was due' : '';
+  return `This one ends ${endText(saved, context)}${saved.removedAt === next?.placedAt ? ', when the next was placed' : reason}`;
 }
 
 /** The question asked before a placement is cut short. */
@@ -78,8 +95,8 @@ export function explainCorrection(
     ? ` ${zoneOf(corrected.handover.after)} then ends at that time too.`
     : '';
   return {
-    title: `Already logged here: ${moment(original.placedAt, context)}`,
-    detail: `If that is this one, correct its time to ${moment(corrected.saved.placedAt, context)}.${trimmed}`,
+    title: `Already logged here: ${startText(original, context)}`,
+    detail: `If that is this one, correct its time to ${startText(corrected.saved, context)}.${trimmed}`,
   };
 }
 
@@ -102,7 +119,30 @@ export function explainMarksLeft(marks: MarkDetails[], { locale, at }: WordingCo
     .join(' ');
 }
 
+/** "Lump: Back of left arm, upper spot, noted 3 Jan." */
+export function explainTiedMark(mark: MarkDetails, { locale, at }: WordingContext): string {
+  const noted = shortDayWriter(locale, at)(Date.parse(mark.notedAt));
+  return `${MARK_NAMES[mark.kind]}: ${placeText(mark)}${mark.spot ? '' : ', the whole zone'}, noted ${noted}.`;
+}
+
 /** "the lump and the rash" */
 export function marksInSentence(marks: MarkDetails[]): string {
   return marks.map(({ kind }) => `the ${markNoun(kind)}`).join(' and ');
+}
+
+/** "Fell off, lump": what went wrong with a placement, and the marks that it left. */
+export function troublesText(problems: Problem[], marks: MarkDetails[]): string {
+  return capitalized(
+    [
+      ...problems.map((problem) => PROBLEM_NAMES[problem]),
+      ...new Set(marks.map(({ kind }) => markNoun(kind))),
+    ]
+      .join(', ')
+      .toLowerCase(),
+  );
+}
+
+/** "After 6 days", or "After about 6 days" from an estimated start. */
+export function afterDaysText({ placedAt, startEstimated }: Placement, at: number): string {
+  return `After ${startEstimated ? 'about ' : ''}${counted(Math.floor((at - Date.parse(placedAt)) / DAY), 'day')}`;
 }

@@ -1,3 +1,4 @@
+import { marksByPlacement } from '@/lib/rules/entry/tiedMarks';
 import type { Records } from '@/lib/rules/logbook/collections';
 import type { Placement } from '@/lib/rules/logbook/records';
 import { ZONES } from '@/lib/rules/logbook/zones';
@@ -38,15 +39,16 @@ function searchableText(placement: Placement): string {
   return text;
 }
 
-/** Newest first. Each word of the query must stand in the note, or name the zone, spot, device or a problem. */
+/** Newest first. Each word of the query must stand in the note, or name the zone, spot, device, a problem or a mark that it left. */
 export function findPlacements(
-  { placements, deviceTypes }: Pick<Records, 'placements' | 'deviceTypes'>,
+  { placements, deviceTypes, skinMarks }: Pick<Records, 'placements' | 'deviceTypes' | 'skinMarks'>,
   query: string,
   { deviceTypeId, zoneId, range, hasNote }: Filters,
   calendar: Calendar,
 ): Placement[] {
   const words = wordsOf(query);
   const names = new Map(deviceTypes.map(({ id, name }) => [id, fold(name)]));
+  const marksLeft = marksByPlacement(skinMarks);
   const [from, to] = range ? boundsOf(range, calendar).map(toIso) : [];
   return placements
     .filter(
@@ -57,7 +59,9 @@ export function findPlacements(
         (!hasNote || placement.note.trim() !== '') &&
         words.every(
           (word) =>
-            searchableText(placement).includes(word) || names.get(placement.deviceTypeId)!.includes(word),
+            searchableText(placement).includes(word) ||
+            names.get(placement.deviceTypeId)!.includes(word) ||
+            marksLeft.get(placement.id)?.some(({ kind }) => kind.includes(word)),
         ),
     )
     .reverse();

@@ -1,51 +1,83 @@
-import { dueAt, endOf, outlastsTwoWears } from '@/lib/rules/logbook/placements';
+import { isInDoubt } from '@/lib/rules/logbook/doubt';
+import { dueAt, endOf, expectedEnd, outlastsTwoWears } from '@/lib/rules/logbook/placements';
 import type { Placement } from '@/lib/rules/logbook/records';
 import { toIso } from '@/lib/rules/time/instants';
+
+import type { Revision } from './revisions';
 
 /** How an entry and its neighbours of the same type are made to fit, and which ends the app fills in. */
 
 type End = Pick<Placement, 'removedAt' | 'endEstimated'>;
 
-const endAtDue = (placement: Placement): End => ({ removedAt: toIso(dueAt(placement)), endEstimated: true });
-
-const endAtStartOf = (next: Placement): End => ({ removedAt: next.placedAt, endEstimated: false });
+export const endAtStartOf = (next: Placement): End => ({
+  removedAt: next.placedAt,
+  endEstimated: next.startEstimated,
+});
 
 /** The end of a placement that would otherwise run into the next. */
 export function endBefore(placement: Placement, next: Placement): End {
   const wasForgotten = placement.removedAt === null && outlastsTwoWears(placement, Date.parse(next.placedAt));
-  return wasForgotten ? endAtDue(placement) : endAtStartOf(next);
+  if (wasForgotten) return { removedAt: toIso(dueAt(placement)), endEstimated: true };
+  return placement.endEstimated ? { removedAt: next.placedAt, endEstimated: true } : endAtStartOf(next);
+}
+
+/**
+ * An estimate that was taken from the due time follows a corrected start or wear, but never past the next start or
+ * now. `before` has the start and wear from which it was taken.
+ */
+export function withEstimateFollowing(
+  before: Placement,
+  after: Placement,
+  next: Placement | undefined,
+  now: number,
+): Placement {
+  const { removedAt, placedAt } = after;
+  if (
+    removedAt === null ||
+    !after.endEstimated ||
+    (dueAt(before) === dueAt(after) && placedAt === before.placedAt)
+  )
+    return after;
+  // One short of the due time was cut by the next start or by now, unless it is that start's own estimate.
+  const spare = expectedEnd(before) - Date.parse(removedAt);
+  const wasFromDue = spare === 0 || (spare > 0 && !(next?.startEstimated && next.placedAt === removedAt));
+  if (!wasFromDue && removedAt >= placedAt) return after;
+  const end = Math.min(expectedEnd(after), now, next ? Date.parse(next.placedAt) : Infinity);
+  return { ...after, removedAt: toIso(Math.max(end, Date.parse(placedAt))) };
+}
+
+/** A placement cannot have been on before its start or after its end. */
+export function withStillOnInside(placement: Placement): Placement {
+  const { stillOnAt, placedAt, removedAt } = placement;
+  if (stillOnAt === null) return placement;
+  return {
+    ...placement,
+    stillOnAt: stillOnAt < placedAt ? null : stillOnAt > endOf(placement) ? removedAt : stillOnAt,
+  };
 }
 
 /** What saving an entry does to the placement before it. */
-export interface Handover {
+export interface Handover extends Revision {
   /** Only `trims` is asked about. */
-  effect: 'closes' | 'movesEstimate' | 'trims';
+  effect: 'closes' | 'cutsEstimate' | 'trims';
   before: Placement;
-  after: Placement;
-  /** It has been on for more than twice its wear, so its due time is offered as its end. */
-  offersDue: boolean;
+  /** It may have come off before the entry began, without that being logged. */
+  inDoubt: boolean;
 }
 
 export function handoverTo(
   saved: Placement,
-  previous: Placement,
-  { isNew, atDue }: { isNew: boolean; atDue?: boolean },
+  before: Placement,
+  { isNew, wasStillOn }: { isNew: boolean; wasStillOn?: boolean },
 ): Handover | undefined {
-  const isFar = outlastsTwoWears(previous, Date.parse(saved.placedAt));
-  const isOpen = previous.removedAt === null;
-  const offersDue = isNew && isOpen && isFar;
-  const handover = (effect: Handover['effect']): Handover => ({
-    effect,
-    before: previous,
-    after: {
-      ...previous,
-      ...(offersDue && atDue ? endAtDue(previous) : endAtStartOf(saved)),
-      updatedAt: saved.updatedAt,
-    },
-    offersDue,
-  });
-
-  if (isNew && isOpen) return handover('closes');
-  if (isNew && previous.endEstimated && !isFar) return handover('movesEstimate');
-  return endOf(previous) > saved.placedAt ? handover('trims') : undefined;
+  if (endOf(before) <= saved.placedAt) return undefined;
+  const closes = isNew && before.removedAt === null;
+  const inDoubt = closes && isInDoubt(before, Date.parse(saved.placedAt));
+  const stillOnAt = inDoubt && wasStillOn ? saved.placedAt : before.stillOnAt;
+  return {
+    effect: closes ? 'closes' : before.endEstimated ? 'cutsEstimate' : 'trims',
+    before,
+    after: { ...before, ...endAtStartOf(saved), stillOnAt },
+    inDoubt,
+  };
 }

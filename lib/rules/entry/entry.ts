@@ -1,5 +1,5 @@
 import * as fields from '@/lib/rules/logbook/fields';
-import { dueAt } from '@/lib/rules/logbook/placements';
+import { expectedEnd } from '@/lib/rules/logbook/placements';
 import type { Placement, Plan } from '@/lib/rules/logbook/records';
 import type { Place } from '@/lib/rules/logbook/zones';
 import { EARLIEST_INSTANT, latestAllowed } from '@/lib/rules/time/instants';
@@ -56,11 +56,8 @@ export function entryErrors({ placedAt, removedAt, endEstimated, note }: Entry, 
 }
 
 /** When a device that was never marked removed most likely came off: when it was due, or else now. */
-export function likelyEnd(
-  placement: Pick<Placement, 'placedAt' | 'wearDays'>,
-  now: number,
-): { removedAt: number; endEstimated: boolean } {
-  const due = dueAt(placement);
+export function likelyEnd(placement: Placement, now: number): { removedAt: number; endEstimated: boolean } {
+  const due = expectedEnd(placement);
   return due < now
     ? { removedAt: due, endEstimated: true }
     : { removedAt: Math.max(now, Date.parse(placement.placedAt)), endEstimated: false };

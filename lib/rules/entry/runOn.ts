@@ -2,13 +2,12 @@ import type { Logbook } from '@/lib/rules/logbook/collections';
 import { deviceById } from '@/lib/rules/logbook/devices';
 import { outlastsTwoWears } from '@/lib/rules/logbook/placements';
 import type { Placement } from '@/lib/rules/logbook/records';
-import { compareText } from '@/lib/rules/order';
-import { toIso } from '@/lib/rules/time/instants';
+
+import { endAtStartOf } from './ends';
+import type { Revision } from './revisions';
 
 /** An offer to let the placement that an entry ended run on, now that the entry has moved or gone. */
-export interface RunOn {
-  /** That placement, with its new end. */
-  placement: Placement;
+export interface RunOn extends Revision {
   /** Whether the offer starts on. */
   likely: boolean;
 }
@@ -27,14 +26,15 @@ export function runOnOffer(
 
   const stays = edited?.deviceTypeId === original.deviceTypeId;
   const end = stays
-    ? { removedAt: [edited.placedAt, (next ?? edited).placedAt].sort(compareText)[0], endEstimated: false }
+    ? endAtStartOf(next && next.placedAt < edited.placedAt ? next : edited)
     : { removedAt: original.removedAt, endEstimated: original.endEstimated };
   const gainsNothing = end.removedAt !== null && end.removedAt <= original.placedAt;
   const putsArchivedOn = end.removedAt === null && deviceById(deviceTypes, previous.deviceTypeId).archived;
   if (gainsNothing || putsArchivedOn) return undefined;
 
   return {
-    placement: { ...previous, ...end, updatedAt: toIso(now) },
+    before: previous,
+    after: { ...previous, ...end },
     likely: !outlastsTwoWears(previous, end.removedAt === null ? now : Date.parse(end.removedAt)),
   };
 }

@@ -2,26 +2,20 @@ import type { Logbook } from '@/lib/rules/logbook/collections';
 import { deviceById } from '@/lib/rules/logbook/devices';
 import { firstError } from '@/lib/rules/logbook/fields';
 import { endOf, neighboursOf, withPlacements } from '@/lib/rules/logbook/placements';
-import type { MarkKind, Placement, Problem, SkinMark } from '@/lib/rules/logbook/records';
-import { samePlace, spotFitsZone } from '@/lib/rules/logbook/zones';
-import { todaysPlan, withZonesChosen } from '@/lib/rules/logbook/zoneSettings';
+import type { MarkKind, Placement, SkinMark } from '@/lib/rules/logbook/records';
+import { spotFitsZone } from '@/lib/rules/logbook/zones';
+import { withZonesChosen } from '@/lib/rules/logbook/zoneSettings';
 import { Refusal, refuseStale } from '@/lib/rules/refusal';
 import { availabilityAt, ofZone } from '@/lib/rules/skin/availability';
-import { type MarkDetails, withMark } from '@/lib/rules/skin/marks';
-import { HOUR, toIso } from '@/lib/rules/time/instants';
+import { withMark } from '@/lib/rules/skin/marks';
+import { DAY, latestAllowed, toIso } from '@/lib/rules/time/instants';
 
-import { endBefore, type Handover, handoverTo } from './ends';
-import { type Entry, entryErrors, entryOf, likelyEnd } from './entry';
+import { endBefore, type Handover, handoverTo, withEstimateFollowing } from './ends';
+import { type Entry, entryErrors, entryOf } from './entry';
+import { planFor } from './plans';
+import { type Reopening, reopeningIn, type Revision, withRevisions } from './revisions';
 import { type RunOn, runOnOffer } from './runOn';
-import { detached, markLeftBy, marksOfPlacement } from './tiedMarks';
-
-/** What was wrong with a site that came off. */
-export interface SiteAnswers {
-  placementId: string;
-  problems: Problem[];
-  marks: { id: string; kind: MarkKind }[];
-  wholeZone: boolean;
-}
+import { marksLeftBy, marksTiedTo, type SiteAnswers, withMarksParted } from './tiedMarks';
 
 /** All that the entry form asks for. */
 export interface EntryRequest {
@@ -29,11 +23,19 @@ export interface EntryRequest {
   /** The placement as the form found it. A new entry has none. */
   original?: Placement;
   mayTrim?: boolean;
-  endPreviousAtDue?: boolean;
+  /** A mark on its spot may take the whole zone, now that it has no spot. */
+  mayWiden?: boolean;
+  /** The user chose the removal's time, and so says that it was on until then. */
+  removalPicked?: boolean;
+  /** The placement before it, which was in doubt, stayed on until this one. */
+  wasStillOn?: boolean;
   /** Without an answer, the offer stands as it starts. */
   runOn?: boolean;
-  leaveMarks?: boolean;
+  /** A placement that is put back on keeps its problems and marks. */
+  keepAnswers?: boolean;
   answers?: SiteAnswers;
+  /** The kinds of mark that it did not leave after all. */
+  dropMarks?: MarkKind[];
 }
 
 /** What saving would do. The form shows it and the save applies it, so the two cannot disagree. */
@@ -46,103 +48,94 @@ export interface Outcome {
   stopsForNext: boolean;
   needsConsent: boolean;
   runOn?: RunOn;
-  /** Marks that it left on the place from which it is being moved. */
-  strandedMarks: SkinMark[];
-  /** The marks that the answers make or extend. */
-  marksLeft: MarkDetails[];
+  reopening?: Reopening;
+  /** Marks on its spot that would take the whole zone. */
+  widened: SkinMark[];
+
   addsZone: boolean;
 }
 
-const CORRECTION_SPAN = 12 * HOUR;
-
-function placementFrom(logbook: Logbook, { entry, original }: EntryRequest, now: number): Placement {
-  const keepsPlan = original?.zoneId === entry.zoneId && original.deviceTypeId === entry.deviceTypeId;
-  const { wearDays, restDays } = keepsPlan
-    ? original
-    : todaysPlan(logbook.zoneSettings, deviceById(logbook.deviceTypes, entry.deviceTypeId), entry.zoneId);
-  const placedAt = toIso(entry.placedAt);
-  // An estimate is the due time, so it follows a corrected start or wear.
-  const estimateStands =
-    original?.endEstimated && placedAt === original.placedAt && wearDays === original.wearDays;
-  const removedAt =
-    entry.endEstimated && !estimateStands
-      ? likelyEnd({ placedAt, wearDays }, now).removedAt
-      : entry.removedAt;
+function placementFrom(
+  logbook: Logbook,
+  { entry, original, removalPicked }: EntryRequest,
+  now: number,
+): Placement {
+  const removedAt = entry.removedAt === null ? null : toIso(entry.removedAt);
+  const endEstimated = entry.endEstimated && removedAt !== null;
+  // One that is in the future was given while the clock was ahead.
+  const stillOnAt = entry.stillOnAt && entry.stillOnAt <= toIso(latestAllowed(now)) ? entry.stillOnAt : null;
   return {
     ...entry,
-    wearDays,
-    restDays,
-    placedAt,
-    removedAt: removedAt === null ? null : toIso(removedAt),
+    ...planFor(logbook, entry, original),
+    placedAt: toIso(entry.placedAt),
+    removedAt,
+    endEstimated,
+    stillOnAt: removalPicked && removedAt !== null && !endEstimated ? removedAt : stillOnAt,
     note: entry.note.trim(),
     createdAt: original?.createdAt ?? toIso(now),
     updatedAt: toIso(now),
   };
 }
 
-function marksAfterMove(
-  marks: SkinMark[],
-  stranded: SkinMark[],
-  request: EntryRequest,
-  now: number,
-): SkinMark[] {
-  const { entry, original, leaveMarks } = request;
-  const moved = (mark: SkinMark): MarkDetails => {
-    const wasWidened = mark.spot === null && original!.spot !== null;
-    return { ...mark, zoneId: entry.zoneId, spot: wasWidened ? null : entry.spot };
-  };
-  return stranded.reduce((all, mark) => withMark(all, leaveMarks ? detached(mark) : moved(mark), now), marks);
-}
-
 /** The entry's times must be whole. */
 export function outcomeOf(logbook: Logbook, request: EntryRequest, now: number): Outcome {
-  const { entry, original, answers } = request;
-  const wanted = placementFrom(logbook, request, now);
+  const { entry, original, answers, dropMarks = [], wasStillOn } = request;
+  const asked = placementFrom(logbook, request, now);
 
-  const runOn = original && runOnOffer(logbook, original, wanted, now);
-  const ranOn = runOn && (request.runOn ?? runOn.likely);
-  const others = ranOn ? withPlacements(logbook.placements, [runOn.placement]) : logbook.placements;
+  const runOn = original && runOnOffer(logbook, original, asked, now);
+  const ranOn = runOn && (request.runOn ?? runOn.likely) ? [runOn] : [];
+  const others = ranOn.length > 0 ? withPlacements(logbook.placements, [ranOn[0].after]) : logbook.placements;
 
-  const { previous, next } = neighboursOf(others, wanted);
+  const { previous, next } = neighboursOf(others, asked);
+  const wanted = original ? withEstimateFollowing(original, asked, next, now) : asked;
   const stopsForNext = next !== undefined && next.placedAt < endOf(wanted);
   const saved = stopsForNext ? { ...wanted, ...endBefore(wanted, next) } : wanted;
-  const handover =
-    previous && handoverTo(saved, previous, { isNew: !original, atDue: request.endPreviousAtDue });
+  const handover = previous && handoverTo(saved, previous, { isNew: !original, wasStillOn });
 
-  const touched = handover ? [handover.after, saved] : [saved];
-  const cameOff = touched.find(({ id, removedAt }) => id === answers?.placementId && removedAt !== null);
-  const answered = (placement: Placement): Placement =>
-    placement === cameOff ? { ...placement, problems: answers!.problems } : placement;
-  const marksLeft = (cameOff ? answers!.marks : []).map((mark) =>
-    markLeftBy(logbook.skinMarks, cameOff!, { ...mark, wholeZone: answers!.wholeZone }),
+  const revisions = [...ranOn, ...(handover ? [handover] : []), { before: original, after: saved }];
+  const cameOff = revisions.find(
+    ({ after }) => after.id === answers?.placementId && after.removedAt !== null,
   );
-  const strandedMarks =
-    original && !samePlace(original, entry) ? marksOfPlacement(logbook.skinMarks, entry.id) : [];
+  const marksLeft = cameOff ? marksLeftBy(cameOff.after, answers!, now) : [];
+  const answered = (revision: Revision): Revision =>
+    revision === cameOff
+      ? { ...revision, after: { ...revision.after, problems: answers!.problems ?? revision.after.problems } }
+      : revision;
 
-  const { zoneSettings } = logbook;
+  const tied = original ? marksTiedTo(logbook.skinMarks, original.id) : [];
+  const dropped = tied.filter(({ kind }) => dropMarks.includes(kind));
+  const kept = withMarksParted(logbook.skinMarks, dropped, true, now);
+  const revised = withRevisions(
+    { ...logbook, skinMarks: kept },
+    revisions.map(answered),
+    now,
+    request.keepAnswers,
+  );
+
   const { kind } = deviceById(logbook.deviceTypes, entry.deviceTypeId);
   const addsZone =
     entry.zoneId !== original?.zoneId && ofZone(availabilityAt(logbook, now), entry.zoneId).leftOut;
 
   return {
     logbook: {
-      ...logbook,
-      zoneSettings: addsZone ? withZonesChosen(zoneSettings, kind, { [entry.zoneId]: true }) : zoneSettings,
-      placements: withPlacements(others, touched.map(answered)),
-      skinMarks: marksLeft.reduce(
-        (all, mark) => withMark(all, mark, now),
-        marksAfterMove(logbook.skinMarks, strandedMarks, request, now),
-      ),
+      ...revised,
+      zoneSettings: addsZone
+        ? withZonesChosen(logbook.zoneSettings, kind, { [entry.zoneId]: true })
+        : logbook.zoneSettings,
+      skinMarks: marksLeft.reduce((all, mark) => withMark(all, mark, now), revised.skinMarks),
     },
     saved,
     handover,
     next,
     stopsForNext,
     needsConsent:
-      handover?.effect === 'trims' || (stopsForNext && (original !== undefined || entry.removedAt !== null)),
+      handover?.effect === 'trims' ||
+      (stopsForNext && !wanted.endEstimated && (original !== undefined || entry.removedAt !== null)),
     runOn,
-    strandedMarks,
-    marksLeft,
+    reopening: reopeningIn(revisions, kept),
+    widened: tied.filter(
+      ({ id, spot }) => spot !== null && revised.skinMarks.find((mark) => mark.id === id)?.spot === null,
+    ),
     addsZone,
   };
 }
@@ -171,14 +164,25 @@ export function saveEntry(logbook: Logbook, request: EntryRequest, now: number):
   const archived = archivedError(logbook, outcome, original);
   if (archived) throw new Refusal(archived);
   if (outcome.needsConsent && !request.mayTrim) throw new Refusal('This overlaps another placement');
+  if (outcome.widened.length > 0 && !request.mayWiden)
+    throw new Refusal('Choose a spot for its mark, or the whole zone');
   return outcome.logbook;
 }
 
 /** For a new entry that looks like a second try at the next one: the request that corrects that one instead. */
 export function timeCorrection({ saved, next }: Outcome, newNote: string): EntryRequest | undefined {
   const placedAt = Date.parse(saved.placedAt);
-  if (next?.zoneId !== saved.zoneId || Date.parse(next.placedAt) - placedAt > CORRECTION_SPAN)
+  if (next?.zoneId !== saved.zoneId || Date.parse(next.placedAt) - placedAt > (next.wearDays * DAY) / 2)
     return undefined;
   const note = [next.note, newNote.trim()].filter(Boolean).join('\n');
-  return { original: next, entry: { ...entryOf(next), placedAt, spot: saved.spot ?? next.spot, note } };
+  return {
+    original: next,
+    entry: {
+      ...entryOf(next),
+      placedAt,
+      startEstimated: saved.startEstimated,
+      spot: saved.spot ?? next.spot,
+      note,
+    },
+  };
 }

@@ -1,45 +1,91 @@
-import type { MarkKind, Placement, SkinMark } from '@/lib/rules/logbook/records';
+import type { MarkKind, Placement, Problem, SkinMark } from '@/lib/rules/logbook/records';
 import { samePlace } from '@/lib/rules/logbook/zones';
-import { holdOfMark, holdsAt } from '@/lib/rules/skin/holds';
-import { avoidEnd, type MarkDetails, markEnd, STARTING_AVOID_DAYS } from '@/lib/rules/skin/marks';
+import { avoidEnd, type MarkDetails, notedAnew, STARTING_AVOID_DAYS, withMark } from '@/lib/rules/skin/marks';
+import { toIso } from '@/lib/rules/time/instants';
 
 /** The marks that can be given when a device comes off. */
 export const REMOVAL_MARKS = ['lump', 'bruise', 'rash'] as const satisfies MarkKind[];
 
-/**
- * The mark that a closed placement leaves. If one of that kind is in force on the same place, it is that one,
- * extended.
- */
-export function markLeftBy(
-  marks: SkinMark[],
+/** What was wrong with a site that came off. */
+export interface SiteAnswers {
+  placementId: string;
+  /** Without them, its problems stay as they are. */
+  problems?: Problem[];
+  marks: { id: string; kind: MarkKind }[];
+  wholeZone: boolean;
+}
+
+/** One for each answer. With an estimated end, all that is known is that the skin is like this now. */
+export function marksLeftBy(
   placement: Placement,
-  { id, kind, wholeZone }: { id: string; kind: MarkKind; wholeZone: boolean },
-): MarkDetails {
-  const notedAt = placement.removedAt!;
-  const left: MarkDetails = {
+  { marks, wholeZone }: SiteAnswers,
+  now: number,
+): MarkDetails[] {
+  const removal = Date.parse(placement.removedAt!);
+  const noted = placement.endEstimated ? Math.max(now, removal) : removal;
+  return marks.map(({ id, kind }) => ({
     id,
     zoneId: placement.zoneId,
     spot: wholeZone ? null : placement.spot,
     kind,
-    notedAt,
-    avoidUntil: avoidEnd(Date.parse(notedAt), STARTING_AVOID_DAYS[kind]),
+    notedAt: toIso(noted),
     sizeMm: null,
-    checks: [],
+    avoidUntil: avoidEnd(noted, STARTING_AVOID_DAYS[kind]),
     note: '',
+    checks: [],
     placementId: placement.id,
-  };
-  const same = marks.find(
-    (mark) => mark.kind === kind && samePlace(mark, left) && holdsAt(holdOfMark(mark), notedAt),
-  );
-  if (!same) return left;
-  return markEnd(same) < markEnd(left) ? { ...same, avoidUntil: left.avoidUntil } : same;
+  }));
 }
 
-export function marksOfPlacement(marks: SkinMark[], placementId: string): SkinMark[] {
+export function marksTiedTo(marks: SkinMark[], placementId: string): SkinMark[] {
   return marks.filter((mark) => mark.placementId === placementId);
 }
 
-/** A mark that stays behind when its placement is moved or deleted. */
-export function detached({ placementId: _, ...mark }: SkinMark): MarkDetails {
+/** By the id of the placement that left them. */
+export function marksByPlacement(marks: SkinMark[]): Map<unknown, SkinMark[]> {
+  const tied = new Map<unknown, SkinMark[]>();
+  for (const mark of marks.filter(({ placementId }) => placementId))
+    tied.set(mark.placementId, [...(tied.get(mark.placementId) ?? []), mark]);
+  return tied;
+}
+
+/** A mark that has been checked was really there, so no correction of its placement deletes it. */
+export function canTakeBack({ checks }: SkinMark): boolean {
+  return checks.length === 0;
+}
+
+function untied({ placementId: _, ...mark }: SkinMark): MarkDetails {
   return mark;
+}
+
+/** The marks, once `parting` no longer belong to their placement. */
+export function withMarksParted(
+  marks: SkinMark[],
+  parting: SkinMark[],
+  takeBack: boolean,
+  now: number,
+): SkinMark[] {
+  return parting.reduce(
+    (all, mark) =>
+      takeBack && canTakeBack(mark)
+        ? all.filter(({ id }) => id !== mark.id)
+        : withMark(all, untied(mark), now),
+    marks,
+  );
+}
+
+/** Where and when a mark stands once its placement is corrected. One on a whole zone is never narrowed. */
+export function following(mark: SkinMark, before: Placement, after: Placement, now: number): MarkDetails {
+  const moved = samePlace(before, after)
+    ? mark
+    : { ...mark, zoneId: after.zoneId, spot: mark.spot && after.spot };
+  const { placedAt, removedAt, endEstimated } = after;
+  const endChanged = removedAt !== before.removedAt || endEstimated !== before.endEstimated;
+  if (removedAt === null || before.removedAt === null || (!endChanged && mark.notedAt >= placedAt))
+    return moved;
+
+  const answered = Math.min(Date.parse(before.endEstimated ? mark.notedAt : mark.createdAt), now);
+  const dated = notedAnew(moved, endEstimated ? toIso(Math.max(answered, Date.parse(placedAt))) : removedAt);
+  // Its first check holds it back. If that is before the start, this placement did not leave it.
+  return dated.notedAt < placedAt ? untied({ ...mark, ...moved }) : dated;
 }

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { editDevice } from '@/lib/rules/entry/editDevice';
 import { summarize } from '@/lib/rules/stats/summary';
 import { daysEndingOn } from '@/lib/rules/time/calendar';
 import { logOf, newYork, NOW, pump, sensor, TODAY } from '@/test/support/logs';
@@ -7,7 +8,6 @@ import { logOf, newYork, NOW, pump, sensor, TODAY } from '@/test/support/logs';
 import {
   deleteOrArchiveDevice,
   deviceErrors,
-  editDevice,
   STARTING_DETAILS,
   withDevice,
   withDistinctNames,

@@ -1,12 +1,10 @@
 import { compareCreation } from '@/lib/rules/order';
 import { Refusal } from '@/lib/rules/refusal';
-import { toIso } from '@/lib/rules/time/instants';
 
 import type { Logbook } from './collections';
 import * as fields from './fields';
 import { latestOfType } from './placements';
-import type { DeviceKind, DeviceType, Placement } from './records';
-import { todaysPlan } from './zoneSettings';
+import type { DeviceKind, DeviceType } from './records';
 
 export type DeviceDetails = Omit<DeviceType, 'id' | 'archived' | 'createdAt'>;
 
@@ -80,28 +78,6 @@ export function withDevice(deviceTypes: DeviceType[], device: DeviceType): Devic
   const problem = fields.firstError(deviceErrors(device, others));
   if (problem) throw new Refusal(problem);
   return [...others, device].sort(compareCreation);
-}
-
-/** A new wear applies to the placement that is on. Those before it keep their plan unless they are corrected. */
-export function editDevice(
-  logbook: Logbook,
-  { id, patch, correctEarlier }: DeviceEdit,
-  now: number,
-): Logbook {
-  const device = { ...deviceById(logbook.deviceTypes, id), ...patch };
-  function replanned(placement: Placement): Placement {
-    if (placement.deviceTypeId !== id || !(correctEarlier || placement.removedAt === null)) return placement;
-    const { wearDays, restDays } = correctEarlier
-      ? todaysPlan(logbook.zoneSettings, device, placement.zoneId)
-      : { ...placement, ...patch, restDays: placement.restDays };
-    const unchanged = wearDays === placement.wearDays && restDays === placement.restDays;
-    return unchanged ? placement : { ...placement, wearDays, restDays, updatedAt: toIso(now) };
-  }
-  return {
-    ...logbook,
-    deviceTypes: withDevice(logbook.deviceTypes, device),
-    placements: logbook.placements.map(replanned),
-  };
 }
 
 export function deleteOrArchiveDevice({ deviceTypes, placements }: Logbook, id: string): DeviceType[] {

@@ -22,7 +22,11 @@ export function withPlacements(placements: Placement[], changed: Placement[]): P
   const changedIds = new Set(changed.map(({ id }) => id));
   const next = placements.filter(({ id }) => !changedIds.has(id));
   for (const placement of changed) {
-    next.splice(next.findLastIndex((other) => comparePlacements(other, placement) < 0) + 1, 0, placement);
+    next.splice(
+      firstIndexWhere(next, (other) => comparePlacements(other, placement) > 0),
+      0,
+      placement,
+    );
   }
   return next;
 }

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { editDevice } from '@/lib/rules/logbook/devices';
+import { editDevice } from '@/lib/rules/entry/editDevice';
 import { ZONES } from '@/lib/rules/logbook/zones';
 import { createCalendar, daysEndingOn } from '@/lib/rules/time/calendar';
 import { DAY } from '@/lib/rules/time/instants';

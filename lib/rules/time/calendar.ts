@@ -77,9 +77,9 @@ export function createCalendar(timeZone: string): Calendar {
   });
 }
 
-/** The same time on the clock, which is 23 or 25 hours back when the clocks have changed. */
-export function sameTimeYesterday(instant: number, calendar: Calendar): number {
-  return calendar.instantAt(calendar.wallTime(instant) - DAY);
+/** The same time on the clock on another day, also where the clocks have changed in between. */
+export function sameTimeOn(day: Day, instant: number, calendar: Calendar): number {
+  return calendar.instantAt(calendar.wallTime(instant) + (day - calendar.dayOf(instant)) * DAY);
 }
 
 export function daysIn(range: DayRange): number {

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { isoAgo, newYork, NOW, TODAY } from '@/test/support/logs';
 
-import { sameTimeYesterday } from './calendar';
+import { sameTimeOn } from './calendar';
 import { clockLooksWrong, MINUTE, toIso } from './instants';
 import { lastVisitDay, rangeChoice, rangeErrors, upToToday, withPdfMade } from './ranges';
 
@@ -54,7 +54,7 @@ test.each([
 ])(
   '"Yesterday" at %s, after a clock change in New York, is the same time on the day before',
   (now, expected) => {
-    expect(toIso(sameTimeYesterday(Date.parse(now), newYork))).toBe(expected);
+    expect(toIso(sameTimeOn(newYork.dayOf(Date.parse(now)) - 1, Date.parse(now), newYork))).toBe(expected);
   },
 );
 
