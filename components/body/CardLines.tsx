@@ -73,6 +73,7 @@ export function CautionLine({ device, place }: { device: DeviceType; place: Plac
   const logbook = useApp((state) => state.logbook);
   const context = useWordingContext();
   const styles = useStyles();
+  const stacked = useStackedLayout();
   const { open } = useSheets();
   const caution = cautionAbout(logbook, device, place, context.at);
   if (!caution) return null;
@@ -87,7 +88,7 @@ export function CautionLine({ device, place }: { device: DeviceType; place: Plac
     <Touch
       role="button"
       onPress={() => open(<CheckSheet markId={caution.group.marks[0].id} />)}
-      style={[styles.line, styles.link]}
+      style={[styles.line, styles.link, stacked && styles.wrapped]}
       testID="recommendation-caution"
     >
       <Hint tint="skin">{text}</Hint>
@@ -108,7 +109,7 @@ const useStyles = themedStyles(({ divider }) => ({
     paddingRight: space.xs,
   },
   ruled: { minHeight: size.compactControl + 1, borderTopWidth: 1, borderColor: divider },
-  wrapped: { flexWrap: 'wrap' },
+  wrapped: { flexWrap: 'wrap', paddingTop: space.sm },
   caution: { marginTop: -space.xs, paddingBottom: space.sm },
   link: { borderRadius: space.sm },
   action: { flexShrink: 0 },

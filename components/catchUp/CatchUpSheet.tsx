@@ -5,10 +5,10 @@ import { SiteQuestions } from '@/components/entry/SiteQuestions';
 import { SpotChoice } from '@/components/entry/SpotField';
 import { ZoneChoiceSheet } from '@/components/entry/ZoneChoiceSheet';
 import { ZoneChooser } from '@/components/entry/ZoneChooser';
+import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Foldable } from '@/components/ui/Foldable';
-import { FoldedLine } from '@/components/ui/FoldedLine';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
@@ -97,6 +97,7 @@ export function CatchUpSheet({ original, entryStart }: CatchUpSheetProps): React
   const plan =
     [...rows, current].some((change) => change?.planned) &&
     `From the plan shared on ${shortDayWriter(context.locale, now)(Date.parse(sharedPlan!.sharedAt))}.`;
+  const hints = [plan, rows.length > 0 && 'Tap a day to say where that one went.'].filter(Boolean);
   const none = (
     <Chip
       compact
@@ -112,9 +113,7 @@ export function CatchUpSheet({ original, entryStart }: CatchUpSheetProps): React
   return (
     <Sheet
       title={rows.length > 0 ? 'Catch up' : question}
-      subtitle={[`${device.name}.`, plan, rows.length > 0 && 'Tap a day to say where that one went.']
-        .filter(Boolean)
-        .join(' ')}
+      subtitle={hints.length > 0 ? `${device.name}. ${hints.join(' ')}` : device.name}
       aside={rows.length === 0 && none}
       holdsInput={() => Boolean(place || noneIsOn || answers) || Object.keys(chosen).length > 0}
       footer={
@@ -147,6 +146,16 @@ export function CatchUpSheet({ original, entryStart }: CatchUpSheetProps): React
             starred={starred}
             onChoose={choose}
           />
+          {offered.length < states.length && (
+            <Button
+              compact
+              look="plain"
+              label="Other zones"
+              onPress={() => push(<ZoneChoiceSheet zoneId={place?.zoneId} onChoose={choose} />)}
+              style={styles.other}
+              testID="catch-up-other"
+            />
+          )}
           <SinceField
             original={original}
             presumed={presumed}
@@ -158,14 +167,6 @@ export function CatchUpSheet({ original, entryStart }: CatchUpSheetProps): React
         </>
       )}
       <View>
-        {!noneIsOn && offered.length < states.length && (
-          <FoldedLine
-            icon="ellipsis-horizontal"
-            text="Other zones"
-            onUnfold={() => push(<ZoneChoiceSheet zoneId={place?.zoneId} onChoose={choose} />)}
-            testID="catch-up-other"
-          />
-        )}
         {logbook.prefs.trackSpots && !noneIsOn && (
           <Foldable
             icon="locate-outline"
@@ -210,6 +211,7 @@ export function CatchUpSheet({ original, entryStart }: CatchUpSheetProps): React
 
 const styles = StyleSheet.create({
   none: { flexGrow: 0 },
+  other: { marginTop: -space.sm, marginBottom: -space.md },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ButtonRow } from '@/components/ui/Button';
 import { column } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
-import { Text, useStackedLayout } from '@/components/ui/Text';
+import { Text, useStackedLayout, useTextScale } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { type Figure, FIGURE_HEIGHT, FIGURE_WIDTH } from '@/lib/drawing/figure';
 import { BODY_VIEWS, type BodyView } from '@/lib/rules/logbook/zones';
@@ -77,6 +77,8 @@ export function Stage(props: StageProps): ReactElement {
   const stacked = useStackedLayout();
   // A screen stays mounted under the next, and a handle must name one element.
   const inFront = useIsFocused();
+  // In larger text it would reach over the hand and the thigh.
+  const legendFits = useTextScale() <= 1;
   const [height, setHeight] = useState(0);
 
   const width = Math.min(window.width, size.contentWidth) - 2 * space.lg;
@@ -140,8 +142,9 @@ export function Stage(props: StageProps): ReactElement {
           )}
           {besideHead && <View style={[styles.sides, styles.passesTouches]}>{besideHead}</View>}
           {sides(true)}
-          <View style={styles.legend}>{renderLegend?.(true)}</View>
+          {legendFits && <View style={styles.legend}>{renderLegend?.(true)}</View>}
         </Room>
+        {!legendFits && renderLegend?.(false)}
       </ScrollView>
       <View style={styles.controlsLayer}>
         <View style={[column.width, styles.controls]}>{viewSwitch}</View>
