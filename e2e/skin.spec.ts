@@ -117,7 +117,9 @@ test('a zone where a removal found a lump is not recommended again', async ({ ap
   await expect(app.id('log-warning')).toContainText(/lump/i);
 });
 
-test('a mark is added from Quick Log, then changed, cleared, seen as past and deleted', async ({ app }) => {
+test('a mark is added from Quick Log, then changed, found gone, seen as past and deleted', async ({
+  app,
+}) => {
   const marks = () => app.stored('skinMarks');
   await app.open(logOf());
   await app.zone('chest-left').tap();
@@ -136,15 +138,18 @@ test('a mark is added from Quick Log, then changed, cleared, seen as past and de
     for (const handle of [...handles, 'mark-row']) await app.id(handle).click();
   }
   await openMark();
+  await app.id('mark-edit').click();
   await app.button('Whole zone').click();
-  await app.choose('Until I clear it');
+  await app.choose('Until it has gone');
   await app.finish(app.id('mark-save'));
   await expect(app.zone('chest-left')).toHaveAccessibleName(/disabled.*bruise/);
 
   await openMark();
-  await app.finish(app.id('mark-clear'));
+  await app.id('check-gone').click();
+  await app.finish(app.id('check-save'));
   await expect(app.zone('chest-left')).toHaveAccessibleName('Left upper chest, ready');
   await openMark('marks-past');
+  await app.id('mark-edit').click();
   await app.finish(app.id('mark-delete'));
   expect(await marks()).toEqual([]);
 });

@@ -14,9 +14,10 @@ import { useSaveOnce } from '@/components/ui/useSave';
 import type { SkinMark } from '@/lib/rules/logbook/records';
 import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { type Answer, answersFor, deleteCheck, saveCheck } from '@/lib/rules/skin/checks';
+import { isInFuture } from '@/lib/rules/skin/holds';
 import { groupOf } from '@/lib/rules/skin/markGroups';
 import { widthError } from '@/lib/rules/skin/marks';
-import { latestAllowed, NO_END, toIso } from '@/lib/rules/time/instants';
+import { NO_END, toIso } from '@/lib/rules/time/instants';
 import type { Undo } from '@/lib/state/session';
 import { actions, newId, session } from '@/lib/state/store';
 import { markNoun } from '@/lib/wording/markText';
@@ -58,11 +59,11 @@ export function CheckSheet({ markId, onDone }: CheckSheetProps): ReactElement {
   const [corrects, setCorrects] = useState(false);
 
   const leave = onDone ?? back;
-  if (Date.parse(group.from) > latestAllowed(now))
-    return <MarkSheet original={group.marks[0]} onDone={leave} />;
+  if (isInFuture(group, now)) return <MarkSheet original={group.marks[0]} onDone={leave} />;
 
   const noun = group.kind === 'other' ? 'mark' : markNoun(group.kind);
-  const takesWidth = group.kind === 'lump' && answer !== 'gone';
+  const hasEnded = group.until <= toIso(now);
+  const takesWidth = group.kind === 'lump' && (hasEnded ? answer === 'stillThere' : answer !== 'gone');
   const sizeMm = takesWidth ? widthFrom(width) : null;
 
   async function finish(write: () => Promise<Undo>, done: string): Promise<void> {
@@ -131,7 +132,7 @@ export function CheckSheet({ markId, onDone }: CheckSheetProps): ReactElement {
         hint={
           group.until === NO_END
             ? undefined
-            : `${group.until > toIso(now) ? 'Kept' : 'Was kept'} off until ${dayOf(Date.parse(group.until))}.`
+            : `${hasEnded ? 'Was avoided' : 'Avoided'} until ${dayOf(Date.parse(group.until))}.`
         }
       >
         <Options<Answer | undefined>

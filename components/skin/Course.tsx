@@ -51,7 +51,7 @@ export function CourseRows({ group, onEdit, onDelete }: CourseRowsProps): ReactE
         const label = mark ? 'Edit' : 'Delete';
         return (
           <View key={index} style={styles.row}>
-            <Text>{line}</Text>
+            <Text kind="small">{line}</Text>
             <TextButton
               label={label}
               spoken={`${label}, ${line}`}
@@ -67,5 +67,11 @@ export function CourseRows({ group, onEdit, onDelete }: CourseRowsProps): ReactE
 
 const styles = StyleSheet.create({
   link: { alignSelf: 'flex-start', marginVertical: -space.sm },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.md,
+    paddingVertical: 2,
+  },
 });

@@ -7,13 +7,19 @@ import { useSheets } from '@/components/ui/SheetHost';
 import { Hint, Text, useStackedLayout } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import type { Listed } from '@/lib/rules/skin/holdList';
-import { usedWhileHeld } from '@/lib/rules/skin/holds';
-import { latestAllowed, toIso } from '@/lib/rules/time/instants';
+import { isInFuture, usedWhileHeld } from '@/lib/rules/skin/holds';
+import { toIso } from '@/lib/rules/time/instants';
 import { useApp } from '@/lib/state/store';
 import { size, space } from '@/lib/theme';
-import { pauseName } from '@/lib/wording/holdText';
-import { heldUseText, latestText, markTitle, spanText, spotTitle } from '@/lib/wording/skinText';
-import { linesOf, placeText } from '@/lib/wording/words';
+import {
+  heldUseText,
+  latestText,
+  markTitle,
+  pauseHeading,
+  spanText,
+  spotTitle,
+} from '@/lib/wording/skinText';
+import { capitalized, linesOf, placeText } from '@/lib/wording/words';
 
 import { CheckSheet } from './CheckSheet';
 import { PauseSheet } from './PauseSheet';
@@ -23,8 +29,8 @@ interface HoldRowProps {
   item: Listed;
   /** In the sheet of its zone, which it then does not name. */
   inZone?: boolean;
-  /** After a save in the sheet that it opens. */
-  onDone(): void;
+  /** After a save in the sheet that it opens. Without it, that sheet goes back to the one that holds the row. */
+  onDone?(): void;
 }
 
 /** A mark or a pause: where, since when, how it was last found and whether the skin was used meanwhile. */
@@ -36,8 +42,15 @@ export function HoldRow({ item, inZone, onDone }: HoldRowProps): ReactElement {
   const now = useApp((state) => state.now);
   const { hold, group, pause } = item;
   const use = usedWhileHeld(placements, hold);
-  const wasUsed = use.used.length > 0;
-  const hasEnded = hold.until <= toIso(now);
+  const wasUsed = use.used.length + use.maybe.length > 0;
+  const useText = heldUseText(use, hold.until <= toIso(now));
+  const [title, where] = pause
+    ? pauseHeading(pause)
+    : [markTitle(group), inZone ? spotTitle(group.spot) : placeText(group).replace(/ spot$/, '')];
+  const facts = [
+    spanText(hold, now, dayOf),
+    ...(isInFuture(hold, now) ? [] : [group && latestText(group, dayOf), !wasUsed && useText]),
+  ];
   const [note] = linesOf(pause ? pause.note : (group.marks.findLast((mark) => mark.note !== '')?.note ?? ''));
   const check = group && item.wantsCheck && (
     <Hint bold tint="brand">
@@ -62,14 +75,12 @@ export function HoldRow({ item, inZone, onDone }: HoldRowProps): ReactElement {
     >
       {pause ? <Icon name="pause" tint="inkQuiet" /> : <MarkGlyph points={size.icon} />}
       <View style={styles.words}>
-        <Text bold>{pause ? pauseName(pause) : markTitle(group)}</Text>
-        {group && <Hint>{inZone ? spotTitle(group.spot) : placeText(group)}</Hint>}
-        <Hint>
-          {[spanText(hold, now, dayOf), group && latestText(group, dayOf)].filter(Boolean).join(' · ')}
-        </Hint>
-        {Date.parse(hold.from) <= latestAllowed(now) && (
-          <Hint bold={wasUsed} tint={wasUsed ? 'skin' : 'inkQuiet'}>
-            {heldUseText(use, hasEnded)}
+        <Text bold>{title}</Text>
+        {where !== undefined && <Hint>{where}</Hint>}
+        <Hint>{facts.filter(Boolean).join(' · ')}</Hint>
+        {wasUsed && (
+          <Hint bold tint="skin">
+            {capitalized(useText)}
           </Hint>
         )}
         {note !== undefined && <Hint numberOfLines={1}>{note}</Hint>}

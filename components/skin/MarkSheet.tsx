@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import { NoteField } from '@/components/entry/NoteField';
 import { ZoneChoiceSheet } from '@/components/entry/ZoneChoiceSheet';
 import { CloseUp } from '@/components/figure/CloseUp';
-import { Button, TextButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Labelled } from '@/components/ui/Labelled';
 import { Options } from '@/components/ui/Options';
 import { Sheet } from '@/components/ui/Sheet';
@@ -89,6 +89,7 @@ export function MarkSheet({ original, place, onDone }: MarkSheetProps): ReactEle
   const firstNoted = original && Date.parse(original.notedAt);
   const notedAt = choices.notedAt ?? firstNoted;
   const dateFault = dateError(notedAt ?? now, original, now);
+  const [startsWithDate] = useState(dateFault !== undefined);
 
   const requestAt = (at: number): MarkRequest => ({
     details: {
@@ -135,21 +136,36 @@ export function MarkSheet({ original, place, onDone }: MarkSheetProps): ReactEle
     return ofZone(zoneStates(logbook, device, context.at), zoneId);
   }, [logbook, context.at, zoneId]);
 
+  const dateField = (
+    <MarkDateField
+      value={notedAt ?? now}
+      now={now}
+      error={dateFault}
+      isTied={Boolean(original?.placementId)}
+      onChange={(picked) => choose({ notedAt: keepKnownInstant(picked, [firstNoted ?? now]) })}
+    />
+  );
+
   return (
     <Sheet
       title={original ? 'Edit the mark' : 'Mark the skin'}
       subtitle={state.zone.label}
       aside={
         original && (
-          <TextButton
-            label="Change zone"
-            onPress={() => push(<ZoneChoiceSheet zoneId={zoneId} onChoose={chooseZone} />)}
+          <Button
+            compact
+            look="wary"
+            label="Delete"
+            spoken="Delete this mark"
+            onPress={() => finish(() => actions.apply(deleteMark, original.id), original, 'deleted')}
+            testID="mark-delete"
           />
         )
       }
       holdsInput={() => choices !== first || values.getState() !== values.getInitialState()}
       footer={<SheetButtons label="Save" onPress={save} testID="mark-save" />}
     >
+      {startsWithDate && dateField}
       <CloseUp state={state} context={context} chosen={spot} onChoose={(chosen) => choose({ spot: chosen })}>
         <Text bold>{spotTitle(spot)}</Text>
         <Hint>{spot ? 'The other spots stay in use.' : 'Tap a spot to mark only that one.'}</Hint>
@@ -159,21 +175,12 @@ export function MarkSheet({ original, place, onDone }: MarkSheetProps): ReactEle
         {original && (
           <Button
             compact
-            look="wary"
-            label="Delete"
-            spoken="Delete this mark"
-            onPress={() => finish(() => actions.apply(deleteMark, original.id), original, 'deleted')}
-            testID="mark-delete"
+            look="plain"
+            label="Change zone"
+            onPress={() => push(<ZoneChoiceSheet zoneId={zoneId} onChoose={chooseZone} />)}
           />
         )}
       </CloseUp>
-      <MarkDateField
-        value={notedAt ?? now}
-        now={now}
-        error={dateFault}
-        isTied={Boolean(original?.placementId)}
-        onChange={(picked) => choose({ notedAt: keepKnownInstant(picked, [firstNoted ?? now]) })}
-      />
       <Options
         label="What is there"
         compact
@@ -191,6 +198,7 @@ export function MarkSheet({ original, place, onDone }: MarkSheetProps): ReactEle
         />
       </Labelled>
       {kind === 'lump' && <WidthField text={width} onChange={(text) => choose({ width: text })} />}
+      {!startsWithDate && dateField}
       <NoteField values={values} testID="mark-note" />
     </Sheet>
   );

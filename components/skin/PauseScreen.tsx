@@ -45,7 +45,7 @@ export function PauseScreen({ pauseId }: { pauseId?: string }): ReactElement {
   const [length, setLength] = useState<Length>(original ? original.until : 30);
   const [note, setNote] = useState(found?.note ?? '');
   const [view, setView] = useState(found ? ZONE_BY_ID[found.zoneIds[0]].view : logbook.prefs.defaultView);
-  const [asksWhy, setAsksWhy] = useState(stacked || height >= ROOMY_HEIGHT);
+  const [asksWhy, setAsksWhy] = useState(stacked || note !== '' || height >= ROOMY_HEIGHT);
 
   const [without, paused] = [[], zoneIds].map((ids) => availabilityIfPaused(logbook, ids, original, now));
   const offered = without
@@ -131,7 +131,11 @@ export function PauseScreen({ pauseId }: { pauseId?: string }): ReactElement {
           <SheetButtons
             onCancel={goBack}
             label={
-              original ? 'Save' : zoneIds.length > 0 ? `Pause ${counted(zoneIds.length, 'zone')}` : 'Pause'
+              original
+                ? 'Save'
+                : zoneIds.length > 0 && !stacked
+                  ? `Pause ${counted(zoneIds.length, 'zone')}`
+                  : 'Pause'
             }
             disabled={zoneIds.length === 0}
             onPress={save}

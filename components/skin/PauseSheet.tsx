@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { goTo } from '@/components/ui/navigation';
 import { Sheet } from '@/components/ui/Sheet';
-import { SheetButtons } from '@/components/ui/SheetButtons';
+import { BackButton, SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
 import { Hint, Text } from '@/components/ui/Text';
 import { useSaveOnce } from '@/components/ui/useSave';
@@ -14,21 +14,21 @@ import { toIso } from '@/lib/rules/time/instants';
 import type { Undo } from '@/lib/state/session';
 import { actions } from '@/lib/state/store';
 import { useFormView } from '@/lib/state/useFormView';
-import { pauseName } from '@/lib/wording/holdText';
-import { spanText } from '@/lib/wording/skinText';
+import { pauseHeading, spanText } from '@/lib/wording/skinText';
 
 import { useDayWriter } from './useDayWriter';
 
-/** What can be done with a pause. */
-export function PauseSheet({ pause, onDone }: { pause: Pause; onDone(): void }): ReactElement {
-  const { close } = useSheets();
+/** What can be done with a pause. Without `onDone` it is a step of a form, which going to another screen would lose. */
+export function PauseSheet({ pause, onDone }: { pause: Pause; onDone?(): void }): ReactElement {
+  const { back, close } = useSheets();
   const { now } = useFormView();
   const dayOf = useDayWriter();
   const saveOnce = useSaveOnce();
+  const [title, zones] = pauseHeading(pause);
   const hasEnded = pauseHasEnded(pause, now);
 
   async function finish(write: () => Promise<Undo>, message: string): Promise<void> {
-    if (await saveOnce(write, { message, undoable: true })) onDone();
+    if (await saveOnce(write, { message, undoable: true })) (onDone ?? back)();
   }
 
   function change(): void {
@@ -38,12 +38,17 @@ export function PauseSheet({ pause, onDone }: { pause: Pause; onDone(): void }):
 
   return (
     <Sheet
-      title={pauseName(pause)}
+      title={title}
       subtitle={spanText(holdOfPause(pause), now, dayOf)}
       footer={
-        <SheetButtons label={hasEnded ? 'Pause again' : 'Change'} onPress={change} testID="pause-change" />
+        onDone ? (
+          <SheetButtons label={hasEnded ? 'Pause again' : 'Change'} onPress={change} testID="pause-change" />
+        ) : (
+          <BackButton />
+        )
       }
     >
+      {zones !== undefined && <Text bold>{zones}</Text>}
       {pause.note !== '' && <Text>{pause.note}</Text>}
       <ButtonRow>
         {holdsAt(holdOfPause(pause), toIso(now)) && (

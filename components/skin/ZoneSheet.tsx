@@ -48,14 +48,14 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove }: ZoneSheetProps): 
   const context = useWordingContext();
   const save = useSave();
   const [spot, setSpot] = useState<string | null>(null);
-  const { push, back, close } = useSheets();
+  const { push, close } = useSheets();
   const state = ofZone(zoneStates(logbook, device, context.at), zoneId);
   const { zone, latest } = state;
   const deviceOf = ({ deviceTypeId }: Placement): DeviceType => deviceById(logbook.deviceTypes, deviceTypeId);
   const about = explainSpot(state, spot, context);
 
   // Undo is out of reach under a sheet, but Quick Log's entry must not be lost.
-  const onDone = onLog ? close : back;
+  const onDone = onLog && close;
   const { current, earlier } = listHolds(
     logbook.skinMarks.filter((mark) => mark.zoneId === zoneId),
     logbook.pauses.filter((pause) => pause.zoneIds.includes(zoneId) && !pauseHasEnded(pause, context.at)),
@@ -68,7 +68,8 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove }: ZoneSheetProps): 
       message,
       undoable: true,
     });
-    if (isSaved && onLog && !on) close();
+    // An extra zone then leaves the figure, so its way back is Undo.
+    if (isSaved && !on && zone.extra) onDone?.();
   }
 
   return (

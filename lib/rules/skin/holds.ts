@@ -1,7 +1,7 @@
 import { firstStartingFrom } from '@/lib/rules/logbook/placements';
 import type { Pause, Placement } from '@/lib/rules/logbook/records';
 import { touchesSpot } from '@/lib/rules/logbook/zones';
-import { type Iso, NO_END } from '@/lib/rules/time/instants';
+import { type Iso, latestAllowed, NO_END } from '@/lib/rules/time/instants';
 
 import { type MarkDetails, markEnd } from './marks';
 
@@ -31,6 +31,11 @@ export function holdOfPause({ zoneIds, from, until }: Pick<Pause, 'zoneIds' | 'f
 
 export function holdsAt({ from, until }: Hold, at: Iso): boolean {
   return from <= at && at < until;
+}
+
+/** As when it was made under a clock that ran ahead. */
+export function isInFuture({ from }: Hold, now: number): boolean {
+  return Date.parse(from) > latestAllowed(now);
 }
 
 export function onSkinHeldBy(hold: Hold, { id, zoneId, spot, placedAt }: Placement): OnHeldSkin {

@@ -17,7 +17,11 @@ export const STARTING_AVOID_DAYS: Record<MarkKind, number | null> = {
 export type MarkDetails = Omit<SkinMark, 'createdAt' | 'updatedAt'>;
 
 export function goneAt({ checks }: MarkDetails): Iso | undefined {
-  return checks.find(({ change }) => change === 'gone')?.at;
+  // A restored file may list them in any order.
+  return checks.reduce<Iso | undefined>(
+    (first, { at, change }) => (change === 'gone' && at < (first ?? NO_END) ? at : first),
+    undefined,
+  );
 }
 
 /** The earlier of the end of its length and the first check that found it gone. */

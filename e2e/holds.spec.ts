@@ -1,0 +1,159 @@
+import { DAY } from '@/lib/rules/time/instants';
+import { ABDOMEN, caseLog, isoAgo, logOf, pump } from '@/test/support/logs';
+
+import { expect, test } from './app';
+
+async function tapAll(app, ...handles) {
+  for (const handle of handles) await app.id(handle).click();
+}
+
+test('the abdomen is paused in five taps, left alone for three months at no cost to the score, and then used again', async ({
+  app,
+  page,
+}) => {
+  test.slow();
+  await app.open(logOf([], { devices: [pump] }));
+  await tapAll(app, 'open-skin', 'pause-add', 'region-abdomen');
+  await app.choose('3 months');
+  await expect(app.id('pause-verdict')).toHaveText('Back on 6 Apr. Enough zones are left: 12 for sets.');
+  await app.id('pause-save').click();
+  await expect(app.id('skin-row')).toContainText('Abdomen paused');
+  await app.button('Back').click();
+
+  async function followCard(from, to) {
+    const before = (await app.stored())?.length ?? 0;
+    for (let day = from; day < to; day += 3) {
+      await app.id('recommendation-log').click();
+      await app.finish(app.id('log-save'));
+      await page.clock.fastForward(3 * DAY);
+    }
+    return (await app.stored()).slice(before).filter(({ zoneId }) => ABDOMEN.includes(zoneId));
+  }
+  expect(await followCard(0, 90)).toEqual([]);
+  await app.tab('Patterns');
+  await app.choose('90');
+  expect(Number(await app.id('score').textContent())).toBeGreaterThanOrEqual(95);
+  await app.tab('Body');
+  expect(await followCard(90, 100)).toHaveLength(4);
+});
+
+test('Skin says where, since when, how it was last found and whether the skin was used', async ({ app }) => {
+  await app.open(caseLog('rest-not-followed'), '/skin');
+  await expect(app.id('skin-row')).toHaveText([
+    /Lump, 25 mm.*Abdomen lower-left, upper outer.*Since 14 Oct · worse on 17 Dec.*Used twice since, perhaps once more/,
+    /Front thigh \(both\) paused.*14 Oct to 9 Dec.*Used once in that time/,
+    /Rash.*Back of right arm.*17 Nov to 1 Dec · not used in that time/,
+    /Lump.*Right upper buttock.*not checked.*Check$/,
+  ]);
+});
+
+test('a lump is added on the figure with a width, checked, and the mistaken check deleted', async ({
+  app,
+}) => {
+  await app.open(logOf(), '/skin');
+  await tapAll(app, 'skin-add', 'pick-chest-left', 'spot-upper-inner');
+  await app.id('mark-width').fill('2.5');
+  await app.id('mark-save').click();
+  await expect(app.sheet).toContainText('Width must be a whole number from 1 to 200');
+  await app.id('mark-width').fill('20');
+  await app.finish(app.id('mark-save'));
+  await expect(app.id('skin-row')).toContainText('Lump, 20 mm');
+
+  await app.id('skin-row').click();
+  await expect(app.sheet.getByRole('radio', { checked: true })).toHaveCount(0);
+  await app.id('check-gone').click();
+  await app.finish(app.id('check-save'));
+  await expect(app.id('skin-row')).toContainText('gone on 6 Jan');
+  await tapAll(app, 'skin-row', 'checks-all');
+  await app.finish(app.id('check-delete'));
+  expect(await app.stored('skinMarks')).toMatchObject([{ spot: 'upper-inner', sizeMm: 20, checks: [] }]);
+});
+
+test('overlapping marks are one row, and deleting acts on one of them', async ({ app }) => {
+  await app.open(
+    logOf([], {
+      marks: [
+        ['lump', 'arm-left', 50],
+        ['lump', 'arm-left', 23],
+      ],
+    }),
+    '/skin',
+  );
+  await expect(app.id('skin-row')).toHaveText([/Since 17 Nov · again 14 Dec/]);
+  await tapAll(app, 'skin-row', 'mark-edit');
+  await app.id('course-edit').last().click();
+  await app.finish(app.id('mark-delete'));
+  expect(await app.stored('skinMarks')).toMatchObject([{ id: 'm0' }]);
+});
+
+test('a mark dated in the future is listed, and put right', async ({ app }) => {
+  await app.open(logOf([], { marks: [['rash', 'arm-left', -365, -379]] }), '/skin');
+  await app.id('skin-row').filter({ hasText: 'in the future' }).click();
+  await app.button('Set it to now').click();
+  await app.finish(app.id('mark-save'));
+  await expect(app.id('skin-row')).toContainText('Since 6 Jan, until 20 Jan');
+});
+
+test('a rash changed into a lump does not end by itself', async ({ app }) => {
+  await app.open(logOf([], { marks: [['rash', 'chest-left', 2, -12]] }));
+  await app.hold('chest-left');
+  await tapAll(app, 'mark-row', 'mark-edit', 'mark-kind-lump');
+  await app.finish(app.id('mark-save'));
+  expect(await app.stored('skinMarks')).toMatchObject([{ kind: 'lump', avoidUntil: null }]);
+});
+
+test('a pause is given a date, ended and deleted, each with Undo', async ({ app }) => {
+  const log = logOf([], { only: [...ABDOMEN, 'arm-left'], pauses: [[ABDOMEN, 10, -20]] });
+  async function expectThenUndo(pauses) {
+    await expect.poll(() => app.stored('pauses')).toMatchObject(pauses);
+    await app.id('toast-undo').click();
+    await expect.poll(() => app.stored('pauses')).toEqual(log.pauses);
+  }
+  await app.open(log, '/skin');
+  await tapAll(app, 'skin-row', 'pause-change', 'pause-until');
+  await app.field('Back in use on').fill('2027-01-06');
+  await expect(app.id('pause-date')).toBeDisabled();
+  await app.field('Back in use on').fill('2027-03-03');
+  await app.finish(app.id('pause-date'));
+  await expect(app.id('pause-verdict')).toContainText('Back on 3 Mar. Too few zones are left: 1 for sets');
+  await app.id('pause-save').click();
+  await expectThenUndo([{ from: isoAgo(10), until: '2027-03-03T05:00:00.000Z' }]);
+  await tapAll(app, 'skin-row', 'pause-end');
+  await expectThenUndo([{ until: expect.stringMatching(/^2027-01-06/) }]);
+  await tapAll(app, 'skin-row', 'pause-delete');
+  await expectThenUndo([]);
+});
+
+test('the zone sheet shows its pause and an estimated start', async ({ app }) => {
+  await app.open(
+    logOf([[pump, 'chest-left', 20, 17, { startEstimated: true }]], { pauses: [[['chest-left'], 10, -20]] }),
+  );
+  await app.hold('chest-left');
+  await expect(app.id('zone-placements')).toContainText('About 17 Dec');
+  await app.id('pause-row').click();
+  await app.finish(app.id('pause-end'));
+  await expect(app.zone('chest-left')).toHaveAccessibleName('Left upper chest, ready');
+});
+
+test('"Use this zone" is for the selected kind, and Undo brings back an extra zone', async ({
+  app,
+  page,
+}) => {
+  const zones = {
+    'chest-left': { allowedKinds: ['sensor'] },
+    'forearm-left': { enabled: true, allowedKinds: ['infusion'] },
+  };
+  const use = page.getByRole('switch', { name: 'Use this zone' });
+  await app.open(logOf([], { devices: [pump], zones }));
+  await app.hold('chest-left');
+  await expect(use).not.toBeChecked();
+  await use.click();
+  await app.finish(app.button('Close'));
+  await expect(app.zone('chest-left')).toHaveAccessibleName(/ready/);
+
+  await app.hold('forearm-left');
+  await app.finish(use);
+  await expect(app.zone('forearm-left')).toHaveCount(0);
+  await app.id('toast-undo').click();
+  await expect(app.zone('forearm-left')).toBeVisible();
+});
