@@ -167,3 +167,30 @@ test("a row shows the note's line that matches", () => {
     'moved early',
   ]);
 });
+
+test('a chip gives the date beyond a week, and says "about" from an estimated start', () => {
+  const due = (device, days, fields) =>
+    dueText(logOf([[device, 'arm-left', days, null, fields]]).placements[0], context);
+  const estimated = { startEstimated: true };
+  expect([due(sensor, 0), due(pump, 1, estimated), due(pump, 6, estimated)]).toEqual([
+    'Due 16 Jan',
+    'Due about Fri',
+    'About 3 d overdue',
+  ]);
+});
+
+test('search finds the marks that a placement left', () => {
+  const log = logOf(
+    [
+      [pump, 'arm-left', 9, 6],
+      [pump, 'arm-right', 3],
+    ],
+    {
+      marks: [
+        ['lump', 'arm-left', 6, null, { placementId: 'p0' }],
+        ['lump', 'arm-right', 1],
+      ],
+    },
+  );
+  expect(findPlacements(log, 'Lump', {}, newYork).map(({ id }) => id)).toEqual(['p0']);
+});

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { ABDOMEN, logOf, NOW, pump, sensor } from '@/test/support/logs';
 
-import { placeOf, recommend } from './recommendation';
+import { offerAfter, placeOf, recommend } from './recommendation';
 import { zoneStates } from './status';
 
 const recommended = (log, device = pump) => recommend(zoneStates(log, device, NOW), log, device, NOW);
@@ -217,4 +217,46 @@ test('the place to log is the zone, with a spot only when one is named', () => {
     { zoneId: 'arm-left', spot: 'upper' },
     undefined,
   ]);
+});
+
+describe('with no zone ready or resting', () => {
+  const prefs = { trackSpots: true };
+
+  test('a sensor on one forearm alone goes to the next spot there', () => {
+    const log = logOf([[sensor, 'forearm-left/upper', 9]], { only: ['forearm-left'], prefs });
+    expect(brief(log, sensor)).toEqual(['restedSpot', 'forearm-left', 'lower']);
+  });
+
+  test("a set stays in its own zone when the other holds the sensor, and never joins the sensor's", () => {
+    const wearing = (place) =>
+      logOf(
+        [
+          [sensor, 'arm-left/upper', 5],
+          [pump, place, 3],
+        ],
+        { only: ARMS, prefs },
+      );
+    expect(brief(wearing('arm-right/upper'))).toEqual(['restedSpot', 'arm-right', 'lower']);
+    expect(recommended(wearing('arm-right'))).toEqual({ kind: 'none', cause: 'occupied' });
+  });
+
+  test.each([
+    [{ pauses: [[ARMS, 1]] }, 'paused'],
+    [{ pauses: [[['arm-left'], 1]], marks: [['lump', 'arm-right', 1]] }, 'pausedOrMarked'],
+  ])('the card says what holds them %#', (holds, cause) => {
+    expect(recommended(logOf([], { only: ARMS, ...holds }))).toEqual({ kind: 'none', cause });
+  });
+});
+
+test('Somewhere else goes round the rested places, and is absent with fewer than two', () => {
+  const offer = (log, passedOver) => offerAfter(passedOver, zoneStates(log, pump, NOW), log, pump, NOW);
+  const log = logOf([[pump, 'chest-left', 5, 2]], { only: [...ARMS, 'chest-left'] });
+  const first = offer(log, []);
+  const second = offer(log, first.another);
+  expect([first, second].map(({ recommendation }) => placeOf(recommendation).zoneId)).toEqual([
+    'arm-right',
+    'arm-left',
+  ]);
+  expect(second.another).toEqual([]);
+  expect(offer(logOf([[pump, 'arm-left', 5, 2]], { only: ARMS }), []).another).toBeUndefined();
 });
