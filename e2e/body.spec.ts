@@ -53,7 +53,7 @@ test('two taps log the recommended zone, even on the other view, and it is there
   await app.finish(app.id('log-save'));
   await expect(app.zone('arm-left')).toHaveAccessibleName(/active/);
   await page.reload();
-  await expect(app.id('device-pump')).toHaveAccessibleName('Pump set, Day 1 of 3');
+  await expect(app.id('device-pump')).toHaveAccessibleName('Pump set, Due Sat');
 });
 
 test('with too few zones the card names the first to free up, and leads to the picker', async ({

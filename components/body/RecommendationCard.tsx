@@ -43,16 +43,19 @@ export function RecommendationCard(props: RecommendationCardProps): ReactElement
   const isHeld = recommendation.kind === 'none' && !['off', 'occupied'].includes(recommendation.cause);
   const chooseZones = (): void => openZonePicker(device.kind);
 
+  const reason = <Hint style={!stacked && styles.reason}>{detail}</Hint>;
+
   return (
     <Card style={styles.card}>
-      <View testID="recommendation">
-        <View style={stacked ? styles.stack : styles.row}>
-          <View style={!stacked && styles.grow}>
-            <Overline>{recommendation.kind === 'waiting' ? 'No zone is ready' : `Next${otherView}`}</Overline>
-            <Text role="heading" aria-live="polite" kind={roomy ? 'lead' : 'body'} bold>
-              {title}
-            </Text>
-          </View>
+      <View style={stacked ? styles.stack : styles.row} testID="recommendation">
+        <View style={!stacked && styles.words}>
+          <Overline>{recommendation.kind === 'waiting' ? 'No zone is ready' : `Next${otherView}`}</Overline>
+          <Text role="heading" aria-live="polite" kind={roomy ? 'lead' : 'body'} bold>
+            {title}
+          </Text>
+          {!stacked && reason}
+        </View>
+        <View style={[stacked ? styles.stack : styles.actions, !onAnother && styles.closed]}>
           {place ? (
             <Button
               label="Log here"
@@ -62,20 +65,12 @@ export function RecommendationCard(props: RecommendationCardProps): ReactElement
               testID="recommendation-log"
             />
           ) : (
-            <Button
-              compact
-              look="outlined"
-              label={isHeld ? 'Open Skin' : 'Choose zones'}
-              onPress={isHeld ? () => goTo('/skin') : chooseZones}
-            />
+            <Button compact look="outlined" label={isHeld ? 'Open Skin' : 'Choose zones'} onPress={isHeld ? () => goTo('/skin') : chooseZones} />
           )}
+          {/* In large text it comes after the button, which must stay in sight. */}
+          {stacked && reason}
+          {onAnother && <TextButton label="Somewhere else" onPress={onAnother} testID="recommendation-another" />}
         </View>
-        <CardLine>
-          <Hint>{detail}</Hint>
-          {onAnother && (
-            <TextButton label="Somewhere else" onPress={onAnother} testID="recommendation-another" />
-          )}
-        </CardLine>
       </View>
       {place && <CautionLine device={device} place={place} />}
       {isAnother && (
@@ -91,8 +86,11 @@ export function RecommendationCard(props: RecommendationCardProps): ReactElement
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: space.sm, paddingBottom: 0, paddingRight: space.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   stack: { gap: space.sm },
-  grow: { flex: 1 },
+  words: { flex: 1, paddingBottom: space.sm },
+ reason: { marginTop: 2 },
+ actions: { alignSelf: 'flex-start' },
+ closed: { alignSelf: 'auto', paddingBottom: space.sm },
   button: { paddingHorizontal: 14 },
 });
