@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 
+import { firstFormatValues } from '@/bench/firstFormat';
 import { simulateLog } from '@/bench/simulate';
 import { writeBackup } from '@/lib/storage/backup';
-import { caseLog, logOf, NOW, pump } from '@/test/support/logs';
+import { caseLog, isoAgo, logOf, NOW, pump } from '@/test/support/logs';
 
 import { drive, expect, test } from './app';
 
@@ -14,15 +15,26 @@ const threeSets = () =>
   ]);
 
 test('export, erase and restore give back identical data', async ({ app }) => {
-  await app.open(caseLog('failing-sites'));
+  await app.open(caseLog('rest-not-followed'));
   await app.log('chest-left');
   await app.tab('Settings');
   const everything = () =>
-    Promise.all(['deviceTypes', 'zones', 'zoneSettings', 'placements', 'skinMarks'].map(app.stored));
-  const before = await everything();
+    Promise.all(
+      [
+        'deviceTypes',
+        'zones',
+        'zoneSettings',
+        'placements',
+        'skinMarks',
+        'pauses',
+        'earlierZones',
+        'prefs',
+      ].map(app.stored),
+    );
   const { name, bytes } = await app.download('backup-export');
   expect(name).toBe('site-rotation-backup-2027-01-06.json');
-  await expect(app.id('last-export')).toHaveText('Last exported Wed 6 Jan.');
+  await expect(app.id('last-export')).toHaveText('Last backup Wed 6 Jan.');
+  const before = await everything();
 
   await app.button('Erase all data').click();
   await app.field('Type ERASE to confirm').fill('ERASE');
@@ -40,7 +52,7 @@ test('a restore says what it replaces; cancelled, refused or too big for a brows
   await expect(app.sheet).toContainText(/holds 96 placements up to 4 Jan 2027.*here now: 3 placements/);
   await app.finish(app.button('Cancel'));
 
-  await app.pickBackup('{"format":"site-rotation-backup","version":3}');
+  await app.pickBackup('{"format":"site-rotation-backup","version":4}');
   await expect(app.id('backup-error')).toContainText('made by a newer version of the app');
 
   await app.pickBackup(writeBackup(simulateLog({ count: 20_000, seed: 1, now: NOW }), NOW));
@@ -65,21 +77,89 @@ test('damaged data is never taken for a first run, and can be exported raw and r
   await expect(app.id('device-pump')).toHaveAccessibleName(/^Pump set, Was due/);
 });
 
-test('what release 1.0.0 stored opens whole, and takes the next entry', async ({ app, page }) => {
-  const keys = JSON.parse(readFileSync('test/stored/1.0.0-keys.json', 'utf8'));
-  const idsIn = (stored) =>
-    ['placements.v1', 'placements.v1.1'].flatMap((page) => JSON.parse(stored[page])).map(({ id }) => id);
+/** As an earlier launch left them. */
+async function openOnKeys(app, page, keys) {
   await app.open();
   await app.button('Done').waitFor();
-  await page.evaluate((stored) => Object.assign(localStorage, stored), keys);
+  await page.evaluate((stored) => void Object.assign(localStorage, stored), keys);
   await page.reload();
-  await app.id('recommendation-log').click();
-  await app.finish(app.id('log-save'));
-  expect(idsIn(await page.evaluate(() => ({ ...localStorage })))).toEqual([
-    ...idsIn(keys),
-    expect.any(String),
-  ]);
-  expect(await app.stored('format')).toMatchObject({ version: 2 });
+}
+
+for (const release of ['1.0.0', '1.1.0']) {
+  test(`what release ${release} stored opens whole, and takes the next entry`, async ({ app, page }) => {
+    const keys = JSON.parse(readFileSync(`test/stored/${release}-keys.json`, 'utf8'));
+    const idsIn = (stored) =>
+      ['placements.v1', 'placements.v1.1'].flatMap((page) => JSON.parse(stored[page])).map(({ id }) => id);
+    await openOnKeys(app, page, keys);
+    await app.id('recommendation-log').click();
+    await app.finish(app.id('log-save'));
+    expect(idsIn(await page.evaluate(() => ({ ...localStorage })))).toEqual([
+      ...idsIn(keys),
+      expect.any(String),
+    ]);
+    expect(await app.stored('format')).toMatchObject({ version: 3 });
+  });
+}
+
+test('a browser too full to store an upgrade says so, and still gives a backup', async ({ app, page }) => {
+  const values = firstFormatValues(simulateLog({ count: 9000, seed: 1, now: NOW }));
+  await openOnKeys(app, page, Object.fromEntries(values));
+  await expect(app.id('toast')).toContainText("This browser's storage is too full to save");
+  await app.button('Dismiss').click();
+  await app.tab('Settings');
+  await page.getByRole('switch', { name: 'Track spots' }).click();
+  await expect(app.id('toast')).toContainText('too full to save');
+  expect(JSON.parse((await app.download('backup-export')).bytes).placements).toHaveLength(9000);
+});
+
+test('Body offers a backup in one slim line, and the download counts by itself', async ({ app, page }) => {
+  const sets = Array.from({ length: 29 }, (_, index) => [pump, 'arm-left', 87 - 3 * index]);
+  await app.open(logOf(sets, { prefs: { lastExportAt: isoAgo(88) } }));
+  await expect(app.id('backup-offer')).toHaveCount(0);
+  await app.log('chest-left');
+  await expect(app.id('backup-offer')).toContainText(/^Last backup .*10 Oct/);
+  expect((await app.id('backup-offer').boundingBox()).height).toBe(44);
+
+  await app.download('backup-now');
+  await expect(app.id('backup-offer')).toHaveCount(0);
+  await expect(app.sheet).toHaveCount(0);
+  await page.reload();
+  await app.tab('Settings');
+  await expect(app.id('last-export')).toHaveText('Last backup Wed 6 Jan.');
+});
+
+test('a restored file counts as a backup of its log', async ({ app }) => {
+  await app.open(caseLog('two-devices'), '/settings');
+  await expect(app.id('last-export')).toContainText('Last backup');
+});
+
+test("the backup is within one screen's scroll of the top of Settings", async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open(caseLog('two-devices'), '/settings');
+  const top = (await page.getByRole('heading', { name: 'Device types' }).boundingBox()).y;
+  const bottom = (await page.getByRole('tablist').boundingBox()).y;
+  const { y, height } = await app.id('backup-export').boundingBox();
+  expect(y + height - bottom).toBeLessThan(bottom - top);
+});
+
+test('turning off an extra zone in Settings can be undone', async ({ app, page }) => {
+  await app.open(logOf([], { zones: { 'calf-left': { enabled: true } } }), '/settings');
+  await app.id('zone-rows').click();
+  const calf = page.getByRole('switch', { name: 'Left calf' });
+  await calf.click();
+  await expect(calf).toHaveCount(0);
+  await app.id('toast-undo').click();
+  await expect(calf).toBeChecked();
+  expect(await app.stored('earlierZones')).toEqual([]);
+});
+
+test('changing the kind of a used device says how many placements that changes', async ({ app, page }) => {
+  await app.open(threeSets(), '/settings');
+  await page.getByRole('button', { name: /Pump set/ }).click();
+  await expect(app.id('save-device')).toBeVisible();
+  await expect(app.id('kind-change')).toHaveCount(0);
+  await app.choose('Sensor');
+  await expect(app.id('kind-change')).toContainText('This also changes 3 past placements');
 });
 
 test('one damaged key does not lock the placements away', async ({ app, page }) => {

@@ -5,13 +5,29 @@ import { simulateLog } from '@/bench/simulate';
 import { entryOf } from '@/lib/rules/entry/entry';
 import { STARTING_DETAILS } from '@/lib/rules/logbook/devices';
 import { comparePlacements, datedInFuture, openOfType } from '@/lib/rules/logbook/placements';
+import { compareCreation } from '@/lib/rules/order';
 import { Refusal } from '@/lib/rules/refusal';
 import { zoneStates } from '@/lib/rules/sites/status';
 import { ofZone } from '@/lib/rules/skin/availability';
-import { clockLooksWrong, DAY, HOUR } from '@/lib/rules/time/instants';
+import { saveCheck } from '@/lib/rules/skin/checks';
+import { deleteMark, saveMark } from '@/lib/rules/skin/markEdits';
+import { savePause } from '@/lib/rules/skin/pauses';
+import { clockLooksWrong, DAY, HOUR, toIso } from '@/lib/rules/time/instants';
+import { readBackup, writeBackup } from '@/lib/storage/backup';
 import { createMemoryStore } from '@/lib/storage/memoryStore';
 import { launch, launchWith, relaunch } from '@/test/support/launch';
-import { caseLog, daysAgo, entryAt, isoAgo, logOf, NOW, pump, sensor } from '@/test/support/logs';
+import {
+  caseLog,
+  daysAgo,
+  entryAt,
+  fileOf,
+  isoAgo,
+  logOf,
+  newYork,
+  NOW,
+  pump,
+  sensor,
+} from '@/test/support/logs';
 
 import { prefOf } from './snapshot';
 
@@ -36,6 +52,9 @@ const editing = (original, patch, choices) => ({
 const logNow = ({ actions }) =>
   actions.saveEntry({ entry: entryAt(0, { deviceTypeId: pumpId, place: 'flank-left/upper' }), answers });
 
+const changeMark = ({ actions }) =>
+  actions.apply(saveMark, { details: { ...mark, kind: 'scar' }, original: mark });
+
 const UNDOABLE = {
   'log, with a problem, a mark and a new zone': logNow,
   edit: ({ actions }) => actions.saveEntry(editing(log.placements[3], { note: 'lump' })),
@@ -44,10 +63,19 @@ const UNDOABLE = {
   'mark removed': ({ actions }) => actions.saveEntry(editing(open, { removedAt: NOW }, { answers })),
   'delete with its mark': ({ actions }) => actions.deletePlacement({ original: marker, withMarks: true }),
   'delete and reopen': ({ actions }) => actions.deletePlacement({ original: open, runOn: true }),
-  'add a mark': ({ actions }) => actions.saveMark({ ...mark, id: 'another' }),
-  'change a mark': ({ actions }) => actions.saveMark({ ...mark, kind: 'scar' }, mark),
-  'clear a mark': ({ actions }) => actions.clearMark(mark, mark),
-  'delete a mark': ({ actions }) => actions.deleteMark(mark.id),
+  'add a mark': ({ actions }) => actions.apply(saveMark, { details: { ...mark, id: 'another' } }),
+  'change a mark': changeMark,
+  'check a mark': ({ actions }) =>
+    actions.apply(saveCheck, { markId: mark.id, answer: 'gone', sizeMm: null }),
+  'delete a mark': ({ actions }) => actions.apply(deleteMark, mark.id),
+  'pause zones': ({ actions }) =>
+    actions.apply(savePause, {
+      id: 'pause',
+      zoneIds: ['arm-left'],
+      until: null,
+      note: '',
+      calendar: newYork,
+    }),
   'add a device': ({ actions }) => actions.addDevice(details),
   'correct earlier placements': ({ actions }) =>
     actions.editDevice({ id: pumpId, patch: { restDays: 20 }, correctEarlier: true }),
@@ -196,8 +224,8 @@ test('a tab that another has taken over writes nothing', async () => {
 
 test('a mark that was deleted elsewhere is not brought back', async () => {
   const app = await launchWith(log);
-  await app.actions.deleteMark(mark.id);
-  await expect(app.actions.saveMark(mark, mark)).rejects.toThrow('deleted elsewhere');
+  await app.actions.apply(deleteMark, mark.id);
+  await expect(changeMark(app)).rejects.toThrow('deleted elsewhere');
 });
 
 test('a wrong option holds on screen and is not stored', async () => {
@@ -228,6 +256,33 @@ test.each([
     await (await padded(count + 1)).actions.updatePrefs({ trackSpots: true });
   },
 );
+
+test.each([
+  [
+    '500 pauses',
+    'pause zones',
+    500,
+    (length) => ({
+      pauses: logOf([], { pauses: Array(length).fill([['calf-left'], 9, 2]) }).pauses.sort(compareCreation),
+    }),
+  ],
+  [
+    '5,000 checks',
+    'check a mark',
+    5000,
+    (length) => ({
+      skinMarks: [
+        { ...mark, checks: Array(length).fill({ at: mark.notedAt, change: 'same', sizeMm: null }) },
+      ],
+    }),
+  ],
+])('nothing is added past %s, and zones can still be changed', async (limit, add, count, lists) => {
+  await UNDOABLE[add](await launchWith({ ...log, ...lists(count - 1) }));
+  const full = await launchWith({ ...log, ...lists(count) });
+  await expect(UNDOABLE[add](full)).rejects.toThrow(`The log is full at ${limit}.`);
+  await UNDOABLE['change a zone'](full);
+  expect(await readBackup(fileOf(writeBackup(full.state().logbook, NOW)))).toEqual(full.state().logbook);
+});
 
 test('no sequence of logs, removals, edits, changes of device, deletions and undos breaks the log', async () => {
   const step = fc.record({
@@ -308,6 +363,34 @@ describe('the clock', () => {
     expect([status(state), state.now]).toEqual(['ready', NOW - 5 * HOUR]);
   });
 
+  test.each([
+    ['a restore', ({ actions }) => actions.restore(log)],
+    ['an erase', ({ session, actions }) => session.replace(null).then(() => actions.addDevice(details))],
+  ])('once a year ahead, is forgotten by %s', async (_, replace) => {
+    const app = await relaunch(await launchWith(logOf(), () => NOW + 365 * DAY));
+    expect(app.state().latestSeen).toBe(NOW + 365 * DAY);
+    await replace(app);
+    await app.idle();
+    expect([app.state().latestSeen, (await relaunch(app)).state().latestSeen]).toEqual([NOW, NOW]);
+  });
+
+  test('once ahead, puts off no backup and keeps no question or plan in the future after "yes"', async () => {
+    const stamped = (at) => ({
+      lastExportAt: at,
+      backupPutOffAt: at,
+      reportQuestion: { text: 'Why?', typedAt: at },
+      sharedPlan: { sharedAt: at, steps: [] },
+    });
+    for (const [days, expected] of [
+      [-365, 0],
+      [2, 2],
+    ]) {
+      const app = await launchWith(logOf([], { prefs: stamped(isoAgo(days)) }));
+      await app.session.trustClock();
+      expect((await relaunch(app)).state().logbook.prefs).toMatchObject(stamped(isoAgo(expected)));
+    }
+  });
+
   test('once a year ahead, is asked about, and "yes" resets it and finds the entries made meanwhile', async () => {
     const ahead = await launchWith(logOf([[pump, 'arm-left', 5, 2]]), () => NOW + 365 * DAY);
     await ahead.actions.saveEntry({ entry: entryAt(-365, { place: 'arm-right' }) });
@@ -325,5 +408,109 @@ describe('the clock', () => {
     const state = (await relaunch(app)).state();
     expect([status(state), state.latestSeen]).toEqual(['resting', NOW]);
     expect(datedInFuture(state.logbook.placements, NOW).map(({ id }) => id)).toEqual(['new']);
+  });
+});
+
+describe('the zones that were on', () => {
+  const start = logOf([], { only: ['arm-left', 'arm-right'] });
+  const BOTH = ['arm-left', 'arm-right'];
+
+  async function living(logbook = start) {
+    let now = NOW;
+    const app = await launchWith(logbook, () => now);
+    const kept = async () => (await relaunch(app)).state().logbook.earlierZones;
+    return { ...app, kept, goTo: (instant) => void (now = instant) };
+  }
+
+  test("are stored by each calendar day's first change, and by no other", async () => {
+    const { actions, kept, goTo } = await living();
+    await actions.updateZone('arm-left', { restDaysOverride: 20 });
+    expect(await kept()).toEqual([]);
+
+    await actions.chooseZones('sensor', { 'arm-left': false });
+    // 23:00 and then midnight in New York.
+    goTo(NOW + 11 * HOUR);
+    await actions.updateZone('arm-right', { enabled: false });
+    goTo(NOW + 12 * HOUR);
+    await actions.updateZone('arm-right', { enabled: true });
+    expect(await kept()).toEqual([
+      { until: toIso(NOW), infusion: BOTH, sensor: BOTH },
+      { until: toIso(NOW + 12 * HOUR), infusion: ['arm-left'], sensor: [] },
+    ]);
+  });
+
+  test('are stored when logging turns an extra zone on', async () => {
+    const { actions, kept } = await living();
+    await actions.saveEntry({ entry: entryAt(0, { place: 'flank-left' }) });
+    expect(await kept()).toEqual([{ until: toIso(NOW), infusion: BOTH, sensor: BOTH }]);
+  });
+
+  test('are not stored on the day of set-up', async () => {
+    const { actions, kept, goTo } = await living(null);
+    await actions.setUp({ devices: [details], zoneSettings: start.zoneSettings, prefs: {} });
+    await actions.updateZone('arm-left', { enabled: false });
+    expect(await kept()).toEqual([]);
+    goTo(NOW + DAY);
+    await actions.updateZone('arm-left', { enabled: true });
+    expect(await kept()).toMatchObject([{ infusion: ['arm-right'] }]);
+  });
+
+  test('are taken back by Undo, with their change', async () => {
+    const { actions, kept } = await living();
+    const undo = await actions.updateZone('arm-left', { enabled: false });
+    expect(await kept()).toHaveLength(1);
+    await undo();
+    expect(await kept()).toEqual([]);
+  });
+
+  test('reach no further back when the clock has been set back', async () => {
+    const { actions, kept, goTo } = await living();
+    goTo(NOW - 40 * DAY);
+    await actions.updateZone('arm-left', { enabled: false });
+    expect(await kept()).toMatchObject([{ until: toIso(NOW) }]);
+  });
+
+  test('are brought back to now by "the clock is right"', async () => {
+    const { actions, session, kept, goTo } = await living();
+    for (const [days, zoneId] of [
+      [0, 'chest-left'],
+      [365, 'chest-right'],
+      [366, 'calf-left'],
+    ]) {
+      goTo(NOW + days * DAY);
+      await actions.updateZone(zoneId, { enabled: true });
+    }
+    goTo(NOW + DAY);
+    await session.trustClock();
+    expect(await kept()).toMatchObject([
+      { until: toIso(NOW), sensor: BOTH },
+      { until: toIso(NOW + DAY), sensor: ['chest-left', ...BOTH] },
+    ]);
+  });
+});
+
+describe('the visit question', () => {
+  const asked = logOf([], { prefs: { reportQuestion: { text: 'Is it a lump?', typedAt: toIso(NOW) } } });
+  const isStored = async (app) => {
+    await app.idle();
+    return [...app.storage.values.values()].join().includes('Is it a lump?');
+  };
+
+  test('is deleted after its 7 days, by a running app, a launch and a restore', async () => {
+    let now = NOW + 7 * DAY - 1;
+    const app = await launchWith(asked, () => now);
+    expect(await isStored(app)).toBe(true);
+    now += 1;
+    expect(await isStored(await relaunch(app, () => now))).toBe(false);
+    app.session.tick();
+    expect(await isStored(app)).toBe(false);
+    expect(await isStored(await launchWith(asked, () => now))).toBe(false);
+  });
+
+  test('is in no later backup, even if storage could not delete it', () => {
+    expect([6, 7].map((days) => writeBackup(asked, NOW + days * DAY).includes('Is it a lump?'))).toEqual([
+      true,
+      false,
+    ]);
   });
 });

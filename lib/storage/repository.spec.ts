@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { describe, expect, test, vi } from 'vitest';
 
 import { DATABASE_SIZE_MB } from '@/app.config';
+import { firstFormatValues } from '@/bench/firstFormat';
 import { simulateLog } from '@/bench/simulate';
 import { EMPTY_LOGBOOK } from '@/lib/rules/logbook/collections';
 import { ZONES } from '@/lib/rules/logbook/zones';
@@ -11,10 +12,10 @@ import { caseLog, entryAt, logOf, NOW, pump } from '@/test/support/logs';
 import { createMemoryStore } from './memoryStore';
 
 /** Android takes a value of any size but reads back 2 MB at most, and each platform caps the total. */
-function limitedStore(capacity, error = new Error('database or disk is full')) {
-  const store = createMemoryStore();
+function limitedStore(capacity, error = new Error('database or disk is full'), initial = []) {
+  const store = createMemoryStore(initial);
   const { setItem, multiGet } = store;
-  const sizes = new Map();
+  const sizes = new Map([...initial].map(([key, value]) => [key, Buffer.byteLength(value)]));
   store.setItem = async (key, value) => {
     const others = [...store.values.keys()].reduce(
       (total, other) => total + (other === key ? 0 : sizes.get(other)),
@@ -30,6 +31,8 @@ function limitedStore(capacity, error = new Error('database or disk is full')) {
   };
   return store;
 }
+
+const QUOTA = new DOMException('', 'QuotaExceededError');
 
 const nextEntry = (log) => ({ entry: entryAt(0, { deviceTypeId: log.deviceTypes[0].id }) });
 
@@ -61,7 +64,7 @@ test('a new placement writes only the last page, however long the log is', async
 test("whatever a browser's quota, a restore either fits or is refused with that reason, and the log stays usable", async () => {
   const outcomes = new Set();
   for (let capacity = 150_000; capacity < 450_000; capacity += 20_000) {
-    const app = await launch(limitedStore(capacity, new DOMException('', 'QuotaExceededError')));
+    const app = await launch(limitedStore(capacity, QUOTA));
     const refusal = await app.actions
       .restore(simulateLog({ count: 600, seed: 1, now: NOW }))
       .catch((error) => error.message);
@@ -71,6 +74,39 @@ test("whatever a browser's quota, a restore either fits or is refused with that 
     expect(app.storage.values.size).toBe(0);
   }
   expect([...outcomes]).toEqual([expect.stringContaining('a browser stores about 5 MB'), undefined]);
+});
+
+const bytesIn = (values) => Buffer.byteLength([...values.values()].join(''));
+
+test('a save that storage has room to commit, it has room to finish', async () => {
+  const log = simulateLog({ count: 100, seed: 1, now: NOW });
+  const { values } = (await launchWith(log)).storage;
+  const page = values.get('placements.v1').length;
+  const outcomes = new Set();
+  for (let room = page; room < 2 * page + 2000; room += room < page + 2000 ? 100 : 1000) {
+    const app = await launch(limitedStore(bytesIn(values) + room, QUOTA, values));
+    outcomes.add(
+      await app.actions.saveEntry(nextEntry(log)).then(
+        () => 'saved',
+        ({ message }) => message,
+      ),
+    );
+    expect([...app.storage.values.keys()].filter((key) => /tmp|journal/.test(key))).toEqual([]);
+  }
+  expect([...outcomes]).toEqual([
+    expect.stringContaining("This browser's storage is too full to save."),
+    'saved',
+  ]);
+});
+
+test('a browser too full for an upgrade opens the log, keeps it, and says so at launch and at each save', async () => {
+  const log = simulateLog({ count: 600, seed: 1, now: NOW });
+  const values = firstFormatValues(log);
+  const app = await launch(limitedStore(2 * bytesIn(values), QUOTA, values));
+  expect(app.state()).toMatchObject({ phase: 'ready', warning: expect.stringContaining('too full to save') });
+  await expect(app.actions.saveEntry(nextEntry(log))).rejects.toThrow('too full to save');
+  const roomy = (await relaunch(app)).state();
+  expect([roomy.logbook, roomy.warning]).toEqual([app.state().logbook, undefined]);
 });
 
 describe('damaged storage', () => {
@@ -84,6 +120,8 @@ describe('damaged storage', () => {
     ['placements.v1.2', '{}', '"placements.v1.2" is not a page of records.'],
     ['placements.v1.2', JSON.stringify(Array(251).fill(0)), '"placements.v1.2" is not a page of records.'],
     ['skinMarks.v1', undefined, '"skinMarks.v1" is missing.'],
+    ['pauses.v1', undefined, '"pauses.v1" is missing.'],
+    ['earlierZones.v1', '[{}]', 'Earlier zone list 1: until is missing.'],
     ['format.v1', undefined, '"format.v1" is missing or not readable.'],
     ['format.v1', '{"version":2}', '"format.v1" is missing or not readable.'],
     ['prefs.v1', '{}', 'prefs.orientation is missing.'],

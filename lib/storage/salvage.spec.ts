@@ -2,14 +2,19 @@ import { expect, test } from 'vitest';
 
 import { firstFormatValues } from '@/bench/firstFormat';
 import { simulateLog } from '@/bench/simulate';
+import { withSkinHistory } from '@/bench/skinHistory';
 import { storeOf } from '@/bench/tasks';
 import { launchWith } from '@/test/support/launch';
-import { entryAt, fileOf, logOf, NOW, pump } from '@/test/support/logs';
+import { entryAt, fileOf, isoAgo, logOf, NOW, pump } from '@/test/support/logs';
 
 import { readBackup, writeBackup } from './backup';
 import { salvage } from './salvage';
 
-const log = simulateLog({ count: 600, seed: 1, now: NOW, note: 'a note with },{"id": in it' });
+const log = withSkinHistory(
+  simulateLog({ count: 600, seed: 1, now: NOW, note: 'a note with },{"id": in it' }),
+  1,
+  NOW,
+);
 log.prefs = { ...log.prefs, orientation: 'mirror' };
 
 const editJson = (edit) => (text) => {
@@ -26,7 +31,7 @@ async function salvaged(key, damage) {
 }
 
 const OTHERS = 'Any other placements: part of their list is missing or cut off';
-const PREFS = 'Preferences such as the orientation and the report options';
+const PREFS = 'Preferences such as the orientation, the report options and the shared plan';
 
 test.each([
   ['prefs.v1', () => '{', 600, [PREFS]],
@@ -41,6 +46,13 @@ test.each([
   ['placements.v1', editJson((page) => (page[7].removedAt = null)), 599, ["1 placement that can't be read"]],
   ['placements.v1', editJson((page) => (page[7] = page[8])), 599, ["1 placement that can't be read"]],
   ['skinMarks.v1', () => '', 600, ['Any other skin marks: part of their list is missing or cut off']],
+  ['pauses.v1', editJson((page) => (page[1].until = isoAgo(9999))), 600, ["1 pause that can't be read"]],
+  [
+    'earlierZones.v1',
+    undefined,
+    600,
+    ['Any other earlier zone lists: part of their list is missing or cut off'],
+  ],
   [
     'deviceTypes.v1',
     () => '[]',
@@ -51,6 +63,12 @@ test.each([
   const { logbook, losses } = await salvaged(key, damage);
   expect([logbook.placements.length, losses]).toEqual([count, expected]);
   expect(await readBackup(fileOf(writeBackup(logbook, NOW)))).toEqual(logbook);
+});
+
+test('a page of marks that is cut off gives those before the cut, with their checks', async () => {
+  const { logbook, losses } = await salvaged('skinMarks.v1', (text) => text.slice(0, -9));
+  expect(logbook.skinMarks).toEqual(log.skinMarks.slice(0, -1));
+  expect(losses).toEqual(['Any other skin marks: part of their list is missing or cut off']);
 });
 
 test('one wrong preference does not cost the others', async () => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { Platform, StatusBar, StyleSheet, useColorScheme } from 'react-native';
 
 import { DARK, LIGHT, textStyle } from '@/lib/theme';
 import { logOf } from '@/test/support/logs';
@@ -51,9 +51,26 @@ test('the shield against a second tap has a background, which Android needs to s
   expect(styleOf(shield).backgroundColor).toMatch(/^rgba\(0, 0, 0, 0\.0*[1-9]/);
 });
 
-test("past the largest text size, a line's height stops growing as its letters do", async () => {
-  await openApp(logOf(), { settings: { fontScale: 3 } });
-  const { line, maxScale } = textStyle.small;
-  const { lineHeight } = styleOf(screen.getByText('Never used'));
-  expect(lineHeight * (isAndroid ? 3 : maxScale)).toBeCloseTo(line * maxScale);
+test.each([
+  [33, isAndroid ? textStyle.title.maxScale / 2 : 1],
+  [34, 1],
+])(
+  "a title's line is capped as its letters are only where Android scales it in full: API %i",
+  async (version, share) => {
+    const api = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+    await openApp(logOf(), { url: '/zones/sensor', settings: { fontScale: 2 } });
+    expect(styleOf(screen.getByText('Where do sensors go?')).lineHeight).toBe(textStyle.title.line * share);
+    api.mockRestore();
+  },
+);
+
+test('every action that a screen reader lists has a label', async () => {
+  await openApp(logOf([], { prefs: { trackSpots: true } }));
+  await tap('recommendation-log');
+  if (screen.queryByTestId('log-spot')) await tap('log-spot');
+  const actions = screen.UNSAFE_root.findAll(({ props }) => props.accessibilityActions).flatMap(
+    ({ props }) => props.accessibilityActions,
+  );
+  expect(actions).toContainEqual({ name: 'activate', label: 'Choose this spot' });
+  expect(actions.filter(({ label }) => !label)).toEqual([]);
 });
