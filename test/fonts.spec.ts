@@ -6,7 +6,9 @@ import { beforeAll, expect, test } from 'vitest';
 
 const sources = ['app', 'components', 'lib']
   .flatMap((folder) => readdirSync(folder, { recursive: true }).map((path) => `${folder}/${path}`))
-  .filter((path) => /(?<!\.spec)\.tsx?$/.test(path));
+  .filter((path) => /(?<!\.spec)\.tsx?$/.test(path))
+  // Printed pages use the system's fonts.
+  .filter((path) => !readFileSync(path, 'utf8').includes('html`'));
 
 /** Each character of the strings and JSX text, with a file that has it. */
 function charactersInUse() {

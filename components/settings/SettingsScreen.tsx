@@ -69,21 +69,6 @@ export function SettingsScreen(): ReactElement {
           onPress={() => sheets.open(<DeviceSheet />)}
         />
       </Section>
-      <Section title="Diagram">
-        <Options
-          label="Orientation"
-          listed
-          options={ORIENTATIONS}
-          value={prefs.orientation}
-          onChange={(orientation) => save(() => actions.updatePrefs({ orientation }))}
-        />
-        <Options
-          label="Default view"
-          options={VIEWS}
-          value={prefs.defaultView}
-          onChange={(defaultView) => save(() => actions.updatePrefs({ defaultView }))}
-        />
-      </Section>
       <Section title="Zones">
         {DEVICE_KINDS.map((kind) => (
           <ZonesLink key={kind} kind={kind} zones={zones} onOpen={openZonePicker} />
@@ -100,6 +85,21 @@ export function SettingsScreen(): ReactElement {
         <BackupRow />
         <RestoreButton />
         <EraseButton />
+      </Section>
+      <Section title="Diagram">
+        <Options
+          label="Orientation"
+          listed
+          options={ORIENTATIONS}
+          value={prefs.orientation}
+          onChange={(orientation) => save(() => actions.updatePrefs({ orientation }))}
+        />
+        <Options
+          label="Default view"
+          options={VIEWS}
+          value={prefs.defaultView}
+          onChange={(defaultView) => save(() => actions.updatePrefs({ defaultView }))}
+        />
       </Section>
       <Hint>
         {`Site Rotation ${Constants.expoConfig?.version}. This is a logbook, not a medical device, and it gives no medical advice.`}

@@ -161,6 +161,21 @@ test('each key that version 3 added is optional', async () => {
   expect(restored.prefs).not.toHaveProperty('sharedPlan');
 });
 
+test('a "still on" outside its placement is read as a correction would leave it', async () => {
+  const { placements } = await read(
+    changed(({ placements: [first, second, third] }) => {
+      first.stillOnAt = '2020-01-01T00:00Z';
+      second.stillOnAt = '2040-01-01T00:00Z';
+      third.stillOnAt = third.placedAt;
+    }),
+  );
+  expect(placements.slice(0, 3).map(({ stillOnAt }) => stillOnAt)).toEqual([
+    null,
+    placements[1].removedAt,
+    placements[2].placedAt,
+  ]);
+});
+
 test('a restore can say what the file lacks', () => {
   const lacking = { ...log, placements: log.placements.slice(1), skinMarks: [], pauses: [log.pauses[1]] };
   expect([missingFrom(lacking, log), missingFrom(log, lacking)]).toEqual([

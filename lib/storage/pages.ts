@@ -9,8 +9,11 @@ import type { Changes, Values } from './journal';
  */
 export const PAGE_LENGTH = 250;
 
-/** A comma between two records. None inside a string matches, since a quote there is escaped or ends it. */
-export const BETWEEN_RECORDS = /,(?=\{"\w)/g;
+/**
+ * A comma between two records, but not between two checks of one mark, which begin with "at". None inside a string
+ * matches, since a quote there is escaped or ends it.
+ */
+export const BETWEEN_RECORDS = /,(?=\{"(?!at")\w)/g;
 
 export type Pages = readonly (readonly unknown[])[];
 

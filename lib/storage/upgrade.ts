@@ -1,3 +1,4 @@
+import { withStillOnInside } from '@/lib/rules/entry/ends';
 import { COLLECTIONS, type Logbook, type ParsedLogbook } from '@/lib/rules/logbook/collections';
 import { deviceById, withDistinctNames } from '@/lib/rules/logbook/devices';
 import type { Placement, Problem, SkinMark } from '@/lib/rules/logbook/records';
@@ -67,6 +68,11 @@ function withNoteLinesAsData(logbook: Logbook): Logbook {
   };
 }
 
+function withSoundStillOn(placement: Placement): Placement {
+  const sound = withStillOnInside(placement);
+  return sound.stillOnAt === placement.stillOnAt ? placement : sound;
+}
+
 /** Format 2 cleared a mark by ending it at the time of that change. */
 function withClearingAsCheck(mark: SkinMark): SkinMark {
   if (mark.avoidUntil !== mark.updatedAt || mark.checks.length > 0) return mark;
@@ -89,7 +95,7 @@ export function upgrade(records: ParsedLogbook, version: number): Logbook {
     ...withInnerListsInOrder(records),
     zoneSettings,
     deviceTypes: withDistinctNames(records.deviceTypes),
-    placements: records.placements.map(withPlan),
+    placements: records.placements.map((placement) => withSoundStillOn(withPlan(placement))),
   };
   if (version === 1) return withNoteLinesAsData(logbook);
   return version === 2 ? { ...logbook, skinMarks: logbook.skinMarks.map(withClearingAsCheck) } : logbook;
