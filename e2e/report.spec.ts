@@ -1,7 +1,8 @@
 import { simulateLog } from '@/bench/simulate';
 import { ZONE_BY_ID, ZONES } from '@/lib/rules/logbook/zones';
 import { LIGHT } from '@/lib/theme';
-import { caseJson, caseLog, logOf, NOW, pump, sensor } from '@/test/support/logs';
+import { crowdedLog } from '@/test/support/crowdedLog';
+import { caseJson, caseLog, logOf, NOW, pump } from '@/test/support/logs';
 import { findingsIn, TABLES, timelineOf } from '@/test/support/reports';
 import { WORKED_OUT } from '@/test/support/workedOut';
 
@@ -33,12 +34,14 @@ const rowsIn = (pages) =>
 /** WebKit prints only 1.25 CSS pixels to the point, and iOS prints without the stylesheet's zoom. */
 const IN_WEBKIT = { A4: { width: 654, height: 962 }, Letter: { width: 675, height: 900 } };
 
-async function expectOverviewToFit({ page, pages }, paper = 'Letter') {
-  expect(pages[0]).toContain('The log is self-reported');
+/** `last` is the last thing that must be on page one. */
+async function expectOverviewToFit({ page, pages }, paper = 'Letter', last = 'footer') {
+  expect(pages[0]).toContain(last === 'footer' ? 'The log is self-reported' : 'Zones to pause');
   await page.emulateMedia({ media: 'print' });
   await page.addStyleTag({ content: 'body { zoom: 1 !important }' });
   await page.setViewportSize(IN_WEBKIT[paper]);
-  expect((await page.locator('.overview').boundingBox()).height).toBeLessThan(IN_WEBKIT[paper].height - 10);
+  const { y, height } = await page.locator(last).boundingBox();
+  expect(y + height).toBeLessThan(IN_WEBKIT[paper].height - 10);
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(IN_WEBKIT[paper].width);
 }
 
@@ -104,9 +107,9 @@ test('250 placements with 500-character notes lose no row, and split none', asyn
   await app.field('Start date').fill('2025-01-01');
   const pdf = await printToPdf(context, await app.printedHtml());
 
-  await expectOverviewToFit(pdf);
+  await expectOverviewToFit(pdf, 'Letter', '.top');
   expect(rowsIn(pdf.pages)).toEqual(log.placements.map(expectedRow));
-  for (const text of pdf.pages.slice(1)) {
+  for (const text of pdf.pages.filter((each) => each.includes(LIST_HEADINGS))) {
     const rows = text.match(ROW).length;
     expect([text.match(/BEGIN/g).length, text.match(/END/g).length]).toEqual([rows, rows]);
   }
@@ -118,47 +121,75 @@ const HARD_NOTES = [
   'W'.repeat(500),
 ];
 
+async function printWith(app, context, paper, options = {}) {
+  await app.id('export-options').click();
+  for (const [name, text] of Object.entries(options)) await app.id(`export-${name}`).fill(text);
+  await app.choose(paper);
+  await app.finish(app.id('export-options-done'));
+  const html = await app.printedHtml();
+  expect(html).toContain(`size: ${paper}`);
+  return printToPdf(context, html);
+}
+
+const LONGEST_OPTIONS = {
+  reference: '1 January 2016',
+  question: 'Is this lump new? '.repeat(11),
+  name: `<u>${'Long Name '.repeat(5)}</u>`,
+};
+
 for (const paper of ['A4', 'Letter']) {
-  for (const deviceCount of [2, 4]) {
-    test(`on ${paper}, page one holds ${deviceCount} devices and every kind of fact, and text stays text`, async ({
+  test(`on ${paper}, page one holds all of a log with two devices, 16 zones and two letters`, async ({
+    app,
+    context,
+  }) => {
+    const log = caseLog('rest-not-followed');
+    const zoneSettings = log.zoneSettings.map((setting) =>
+      setting.zoneId.startsWith('chest') ? { ...setting, enabled: true } : setting,
+    );
+    await app.open({ ...log, zoneSettings }, '/export');
+    const pdf = await printWith(app, context, paper, { name: 'A. B.', question: 'Is the lump smaller?' });
+    await expectOverviewToFit(pdf, paper);
+    for (const { label } of ZONES.slice(0, 16)) expect(pdf.pages[0]).toContain(label);
+    expect(pdf.pages[0]).not.toContain('Marks and pauses');
+    for (const text of pdf.pages.slice(1)) expect(text).toContain('A. B. · 9 Oct 2026 – 6 Jan 2027');
+  });
+
+  for (const lumpZones of [4, 12]) {
+    test(`on ${paper}, page one keeps its figures, findings, score and visit box with 26 zones, 3 pauses and 12 lumps in ${lumpZones}`, async ({
       app,
       context,
     }) => {
-      const devices = [pump, sensor, { ...pump, id: 'c' }, { ...sensor, id: 'd' }]
-        .slice(0, deviceCount)
-        .map((device, index) => ({ ...device, name: `<i>Extended wear set no. ${index}</i>` }));
-      const placements = Array.from({ length: 30 }, (_, index) => [
-        devices[index % deviceCount],
-        ZONES[index < 11 ? index + 5 : 8 + (index % 3)].id,
-        88 - index * 2,
-        87 - index * 2,
-        { note: HARD_NOTES[index % 3], problems: index % 4 ? [] : ['blocked', 'highGlucose', 'bled'] },
-      ]);
-      const only = ZONES.filter((_, index) => index < 15).map(({ id }) => id);
-      const marks = ZONES.slice(2, 8).map(({ id, spots }) => ['lump', `${id}/${spots[0].id}`, 40]);
-      await app.open(logOf(placements, { devices, only, marks }), '/export');
-      await app.id('export-options').click();
-      await app.id('export-reference').fill('1 January 2016');
-      await app.id('export-question').fill('Is this lump new? '.repeat(11));
-      await app.id('export-name').fill(`<u>${'Long Name '.repeat(5)}</u>`);
-      await app.choose(paper);
-      await app.finish(app.id('export-options-done'));
-      const html = await app.printedHtml();
-      const pdf = await printToPdf(context, html);
-
-      expect(html).toContain(`size: ${paper}`);
-      await expectOverviewToFit(pdf, paper);
+      await app.open(crowdedLog(lumpZones), '/export');
+      const pdf = await printWith(app, context, paper, LONGEST_OPTIONS);
+      await expectOverviewToFit(pdf, paper, '.top');
+      expect(pdf.pages[0].match(/better same worse gone/g)).toHaveLength(12);
       expect(pdf.pages[0]).toMatch(
-        /<u>Long Name.*1 January 2016.*Is this lump new.*Worth a look.*lump at the.*came off early.*Gaps in the log.*Zones with notes/i,
+        /<u>Long Name.*Is this lump new.*of 100.*lump at the.*came off early.*No set is logged/,
       );
-      for (const { label } of ZONES.slice(0, 16)) expect(pdf.pages[0]).toContain(label);
-      for (const { name } of devices) expect(pdf.pages[0]).toContain(name);
-      expect(pdf.pages[1]).toContain('<b>bold</b> &');
-      await expect(pdf.page.locator('script, u, td b:text("bold")')).toHaveCount(0);
-      expect(await pdf.page.locator('.placements .note').nth(1).innerText()).toBe(HARD_NOTES[1]);
+      for (const { label } of ZONES)
+        expect(pdf.pages.slice(0, 2).join()).toMatch(
+          new RegExp(`${label}( \\(\\w+\\))?( [A-Z])? \\d+ \\d+%`),
+        );
+      for (const text of pdf.pages)
+        expect(
+          text.replace(/<u>Long Name[^·]*· 1 January 2016 · 9 Oct.*|Page \d+ of \d+/g, '').trim(),
+        ).not.toMatch(/(Marks and pauses|On now|1 Jan|finished its rest\.|Problems, marks|Used meanwhile)$/);
     });
   }
 }
+
+test("users' text stays text in the PDF", async ({ app, context }) => {
+  const devices = [{ ...pump, name: '<i>Extended wear set no. 1</i>' }];
+  const placements = HARD_NOTES.map((note, index) => [pump, 'arm-left', 9 - 3 * index, null, note]);
+  await app.open(logOf(placements, { devices }), '/export');
+  const pdf = await printWith(app, context, 'A4', { name: '"; } </style><u>A\\' });
+  await expectOverviewToFit(pdf, 'A4');
+  expect(pdf.pages[0]).toContain(devices[0].name);
+  expect(pdf.pages[1]).toContain('<b>bold</b> &');
+  expect(pdf.pages[1]).toContain('"; } </style><u>A\\ · 9 Oct 2026');
+  await expect(pdf.page.locator('script, u, i, td b:text("bold")')).toHaveCount(0);
+  expect(await pdf.page.locator('.placements .note').nth(1).innerText()).toBe(HARD_NOTES[1]);
+});
 
 for (const [name, { findings, score, rows, timelines }] of Object.entries(WORKED_OUT)) {
   test(`the PDF for ${name} prints the findings, rows and timelines that were worked out`, async ({
@@ -181,19 +212,79 @@ for (const [name, { findings, score, rows, timelines }] of Object.entries(WORKED
   });
 }
 
-test('with all 26 zones in use, the least used move to page two and none is lost', async ({
+const spaced = (text) => text.replace(/\s+/g, ' ');
+
+test('Patterns has the findings of the PDF above the score, and the image has the first of them', async ({
   app,
-  context,
 }) => {
-  const devices = [pump, sensor, { ...pump, id: 'c', name: 'C' }, { ...sensor, id: 'd', name: 'D' }];
-  const placements = ZONES.map(({ id }, index) => [devices[index % 4], id, 80 - index * 3, 79 - index * 3]);
-  const marks = ZONES.slice(0, 12).map(({ id }) => ['lump', id, 1]);
-  await app.open(logOf(placements, { devices, marks, only: ZONES.map(({ id }) => id) }), '/export');
-  const pdf = await printToPdf(context, await app.printedHtml());
-  await expectOverviewToFit(pdf);
-  for (const { label } of ZONES)
-    expect(pdf.pages.slice(0, 2).join()).toMatch(new RegExp(`${label}( \\(\\w+\\))?( [A-Z])? 1 `));
+  const said = WORKED_OUT['rest-not-followed'].findings.map((text) => text.slice(2));
+  await app.open(caseLog('rest-not-followed'), '/patterns');
+  const shown = spaced(await app.id('findings').textContent());
+  expect(said.filter((text) => !shown.includes(text))).toEqual([]);
+  expect((await app.id('findings').boundingBox()).y).toBeLessThan((await app.id('score').boundingBox()).y);
+
+  await app.id('export-open').click();
+  await app.id('show-image').click();
+  const image = spaced(await app.id('export-preview').textContent());
+  expect(said.filter((text) => image.includes(text))).toEqual(said.slice(0, 3));
+  expect(image).toContain('And 3 more findings in the PDF.');
 });
+
+test('without a score, Patterns has no findings that only say how little is logged', async ({
+  app,
+  page,
+}) => {
+  await app.open(logOf([[pump, 'arm-left', 1]]), '/patterns');
+  await expect(page.getByText('Not enough data in this range')).toBeVisible();
+  await expect(app.id('findings')).toHaveCount(0);
+});
+
+test('without a score, Patterns tells of a lump', async ({ app, page }) => {
+  await app.open(logOf([[pump, 'arm-left', 1]], { marks: [['lump', 'arm-left', 5]] }), '/patterns');
+  await expect(page.getByText('Not enough data in this range')).toBeVisible();
+  await expect(app.id('findings')).toContainText('Used once since');
+});
+
+test("a past range on Patterns has that time's marks, not today's", async ({ app, page }) => {
+  const marks = [
+    ['lump', 'chest-left', 60, 20],
+    ['lump', 'chest-right', 5],
+  ];
+  await app.open(
+    logOf(
+      [60, 50].map((days) => [pump, 'arm-left', days]),
+      { marks },
+    ),
+    '/patterns',
+  );
+  await app.id('range-custom').click();
+  await app.field('End date').fill('2026-11-30');
+  await expect(page.locator('[data-testid^=mark-chest]:visible')).toHaveAttribute(
+    'data-testid',
+    'mark-chest-left',
+  );
+});
+
+for (const count of [4, 10]) {
+  test(`the image accounts for each of ${count} devices with long names`, async ({ app }) => {
+    const devices = Array.from({ length: count }, (_, index) => ({
+      ...pump,
+      id: `d${index}`,
+      name: `Extended wear infusion set ${index}`,
+    }));
+    await app.open(
+      logOf(
+        devices.map((device) => [device, 'arm-left', 1]),
+        { devices },
+      ),
+      '/export',
+    );
+    await app.id('show-image').click();
+    const line = app.id('export-preview').getByText(`${count} placements: `);
+    await expect(line).toContainText(count === 4 ? 'set 3 (1)' : 'set 7 (1), and 2 more devices');
+    expect(await line.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+  });
+}
 
 test('a note of 120 short lines stays with its row, and leaves no page nearly empty', async ({
   app,

@@ -1,16 +1,14 @@
 import type { ReactElement, Ref } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
+import { FindingList } from '@/components/patterns/FindingList';
 import { Heatmaps } from '@/components/patterns/Heatmaps';
 import { ScoreBlock } from '@/components/patterns/ScoreBlock';
-import { DrawingView } from '@/components/ui/DrawingView';
 import { LightPalette } from '@/components/ui/palette';
-import { FixedTextSize, Hint, Overline, Text } from '@/components/ui/Text';
-import { letterBadge } from '@/lib/drawing/letters';
+import { FixedTextSize, Hint, Text } from '@/components/ui/Text';
 import { type Report, REPORT_TITLE } from '@/lib/report/report';
 import { LIGHT, space } from '@/lib/theme';
 import { rangeText } from '@/lib/wording/dates';
-import type { FindingText } from '@/lib/wording/findingsText';
 import { counted } from '@/lib/wording/words';
 
 interface ReportImageProps {
@@ -21,38 +19,21 @@ interface ReportImageProps {
 
 /** Every letter on the figures is explained, and other findings follow up to this many lines. */
 const FEWEST_FINDINGS = 3;
-
-function Finding({ letter, runs }: FindingText): ReactElement {
-  return (
-    <View style={styles.finding}>
-      <View style={styles.bullet}>
-        {letter ? (
-          <DrawingView drawing={letterBadge(letter, LIGHT)} description={letter} />
-        ) : (
-          <Text kind="small" style={styles.dot}>
-            •
-          </Text>
-        )}
-      </View>
-      <Text kind="small">
-        {runs.map((run, index) => (
-          <Text key={index} kind="small" bold={index % 2 === 1}>
-            {run}
-          </Text>
-        ))}
-      </Text>
-    </View>
-  );
-}
+const MOST_DEVICES = 8;
 
 /** The preview is the very view that is captured. Its corners are square so that no pixel is transparent. */
 export function ReportImage({ ref, report, onLayout }: ReportImageProps): ReactElement {
-  const { summary, options, devices, findings, findingTexts, heatmap, beginning } = report;
+  const { summary, options, devices, findingTexts, heatmap, beginning } = report;
   const wearer = [options.name, options.reference].filter(Boolean).join(' · ');
-  const room = Math.max(findings.zones.length, FEWEST_FINDINGS);
+  const room = Math.max(findingTexts.findLastIndex(({ letter }) => letter) + 1, FEWEST_FINDINGS);
   // A last one takes no more room than saying that there is one.
   const shown = findingTexts.length > room + 1 ? findingTexts.slice(0, room) : findingTexts;
   const rest = findingTexts.length - shown.length;
+  const counts = devices
+    .slice(0, MOST_DEVICES)
+    .map(({ device, placements }) => `${device.name} (${placements})`);
+  if (devices.length > MOST_DEVICES)
+    counts.push(`and ${counted(devices.length - MOST_DEVICES, 'more device')}`);
   return (
     <LightPalette>
       <FixedTextSize>
@@ -64,18 +45,14 @@ export function ReportImage({ ref, report, onLayout }: ReportImageProps): ReactE
               </Text>
               {wearer !== '' && <Text>{wearer}</Text>}
               <Hint>{[rangeText(summary.range), beginning].filter(Boolean).join(' · ')}</Hint>
-              <Hint numberOfLines={2}>
-                {`${counted(summary.wears.length, 'placement')}: ${devices.map(({ device, placements }) => `${device.name} (${placements})`).join(', ')}`}
+              <Hint>
+                {[counted(summary.wears.length, 'placement'), counts.join(', ')].filter(Boolean).join(': ')}
               </Hint>
             </View>
             <Heatmaps heatmap={heatmap} />
-            <View style={styles.findings}>
-              <Overline>Worth a look</Overline>
-              {shown.map((finding, index) => (
-                <Finding key={index} {...finding} />
-              ))}
-              {rest > 0 && <Hint>{`And ${rest} more in the PDF.`}</Hint>}
-            </View>
+            <FindingList texts={shown}>
+              {rest > 0 && <Hint>{`And ${counted(rest, 'more finding')} in the PDF.`}</Hint>}
+            </FindingList>
             <ScoreBlock small summary={summary} />
             <Hint>{"Left and right are the wearer's own.\nThe log is self-reported."}</Hint>
           </View>
@@ -89,8 +66,4 @@ const styles = StyleSheet.create({
   frame: { width: '100%', maxWidth: 440, alignSelf: 'center', boxShadow: LIGHT.shadow },
   image: { gap: space.md, padding: space.lg, backgroundColor: LIGHT.card },
   header: { paddingBottom: space.sm, borderBottomWidth: 2, borderColor: LIGHT.brand },
-  findings: { gap: space.xs },
-  finding: { flexDirection: 'row', gap: 6 },
-  bullet: { width: 19 },
-  dot: { textAlign: 'center' },
 });

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MarkGlyph } from '@/components/figure/MarkGlyph';
 import { DrawingView } from '@/components/ui/DrawingView';
 import { themedStyles, usePalette } from '@/components/ui/palette';
 import { Hint, Text } from '@/components/ui/Text';
-import { describeHeatmap, heatLegend, type Heatmap, heatmapDrawing } from '@/lib/drawing/heatmap';
+import { describeHeatmap, heatKey, heatLegend, type Heatmap, heatmapDrawing } from '@/lib/drawing/heatmap';
 import { BODY_VIEWS } from '@/lib/rules/logbook/zones';
 import { space } from '@/lib/theme';
 import { VIEW_NAMES } from '@/lib/wording/words';
@@ -36,12 +35,16 @@ export function Heatmaps({ heatmap }: { heatmap: Heatmap }): ReactElement {
             <Hint>{counts}</Hint>
           </View>
         ))}
-        {heatmap.marks.length > 0 && (
-          <View style={styles.step}>
-            <MarkGlyph points={14} />
-            <Hint>Mark</Hint>
+      </View>
+      <View style={[styles.legend, styles.key]}>
+        {heatKey(heatmap.summary, palette).map(({ name, drawing }) => (
+          <View key={name} style={styles.entry}>
+            <View style={styles.sign}>
+              <DrawingView drawing={drawing} />
+            </View>
+            <Hint>{name}</Hint>
           </View>
-        )}
+        ))}
       </View>
     </View>
   );
@@ -58,6 +61,9 @@ const useStyles = themedStyles(({ outline }) => ({
     alignItems: 'flex-end',
     columnGap: 6,
   },
+  key: { columnGap: space.md },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  sign: { width: 14 },
   step: { alignItems: 'center' },
   swatch: { width: 24, height: 12, borderRadius: 3, borderWidth: 1, borderColor: outline },
 }));

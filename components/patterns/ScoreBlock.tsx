@@ -8,6 +8,8 @@ import { space } from '@/lib/theme';
 import { rangeDayWriter } from '@/lib/wording/dates';
 import { describeScore, SCORE_TITLE } from '@/lib/wording/scoreText';
 
+import { Runs } from './FindingList';
+
 interface ScoreBlockProps {
   summary: Summary;
   /** For where the score is not the main thing. */
@@ -17,7 +19,10 @@ interface ScoreBlockProps {
 
 export function ScoreBlock({ summary, small, testID }: ScoreBlockProps): ReactElement {
   const locale = useApp((state) => state.locale);
-  const { value, previous, breakdown } = describeScore(summary, rangeDayWriter(summary.range, locale));
+  const { value, previous, breakdown, heldSkin } = describeScore(
+    summary,
+    rangeDayWriter(summary.range, locale),
+  );
   // A large bold dash looks like a blot.
   const hasScore = summary.score.value !== null;
   return (
@@ -38,6 +43,7 @@ export function ScoreBlock({ summary, small, testID }: ScoreBlockProps): ReactEl
         </View>
       </View>
       <Text kind="small">{breakdown.join(small ? ' ' : '\n')}</Text>
+      {heldSkin.length > 0 && <Runs runs={heldSkin} />}
     </View>
   );
 }

@@ -3,7 +3,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { themedStyles } from '@/components/ui/palette';
 import { Hint, Text, useStackedLayout, useTextScale } from '@/components/ui/Text';
-import { type Summary, zonesByUse, type ZoneSummary } from '@/lib/rules/stats/summary';
+import type { Summary } from '@/lib/rules/stats/summary';
+import { zonesByUse, type ZoneSummary } from '@/lib/rules/stats/zoneSummary';
 import { useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
 import { shortDayWriter } from '@/lib/wording/dates';

@@ -1,12 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
-import { reportOptionsFrom } from '@/lib/report/options';
-import { buildReport } from '@/lib/report/report';
 import { BODY_VIEWS, ZONES } from '@/lib/rules/logbook/zones';
-import { heatStep, summarize } from '@/lib/rules/stats/summary';
-import { daysEndingOn } from '@/lib/rules/time/calendar';
+import { heatStep } from '@/lib/rules/stats/zoneSummary';
 import { LIGHT } from '@/lib/theme';
-import { logOf, newYork, NOW, TODAY } from '@/test/support/logs';
+import { logOf } from '@/test/support/logs';
+import { reportOf } from '@/test/support/reports';
 
 import { CLOSE_UP_SIZE, closeUpOf } from './closeUp';
 import { figureFor } from './figure';
@@ -70,13 +68,7 @@ test.each(ZONES.flatMap((zone) => zone.spots.map((spot) => [zone.id, spot.id, zo
   'the letter for a lump on %s, %s points at that spot on that view alone',
   (zoneId, spotId, zone, spot) => {
     const log = logOf([], { marks: [['lump', `${zoneId}/${spotId}`, 1]] });
-    const { heatmap } = buildReport(
-      log,
-      summarize(log, daysEndingOn(TODAY, 30), newYork),
-      reportOptionsFrom(log.prefs, null, NOW),
-      { calendar: newYork },
-      NOW,
-    );
+    const { heatmap } = reportOf(log);
     const pointers = BODY_VIEWS.flatMap((view) =>
       heatmapDrawing(heatmap, view, LIGHT)
         .paths.filter(({ name }) => name === 'pointer-A')

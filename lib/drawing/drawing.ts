@@ -31,6 +31,12 @@ export interface DrawnLabel {
   bold?: boolean;
 }
 
+/** A sign, and what it means. */
+export interface KeyEntry {
+  name: string;
+  drawing: Drawing;
+}
+
 export const DASHES = '2 1.5';
 
 /** Keeps long path data short. */
@@ -40,6 +46,11 @@ export function round(value: number): number {
 
 export function viewBoxOf({ origin = { x: 0, y: 0 }, width, height }: Drawing): string {
   return `${origin.x} ${origin.y} ${width} ${height}`;
+}
+
+/** A cross whose top left corner is at the point. */
+export function cross({ x, y }: Point, size: number): string {
+  return `M${x} ${y}l${size} ${size}m0 ${-size}l${-size} ${size}`;
 }
 
 export function circle({ x, y }: Point, radius: number): string {

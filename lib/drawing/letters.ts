@@ -1,5 +1,5 @@
 import type { Point } from '@/lib/rules/logbook/zones';
-import type { ZoneFinding } from '@/lib/rules/stats/findings';
+import type { LetteredZone } from '@/lib/rules/stats/zoneFindings';
 import type { Palette } from '@/lib/theme';
 
 import { centeredLabel, circle, type Drawing, round } from './drawing';
@@ -50,27 +50,30 @@ export function letterBadge(letter: string, { ink, card }: Palette): Drawing {
 }
 
 function pointer(
-  { letter, usage, spots }: ZoneFinding,
+  letter: string,
   shape: ZoneShape,
   place: Point,
   targets: Point[],
+  marks: Point[],
   palette: Palette,
 ): Drawing['paths'] {
   const countClearance = shape.narrow ? CLEARANCE.narrowCount : CLEARANCE.count;
+  const isMarked = (target: Point): boolean => marks.some((mark) => distance(mark, target) < 1);
   // A spot that has no mark to point at gets a dot, unless the count stands on it.
-  const isDotted =
-    usage.marks.length === 0 &&
-    spots.length > 0 &&
-    distance(targets[0], shape.center) > CLEARANCE.narrowCount;
+  const dotted = targets.filter(
+    (target) => !isMarked(target) && distance(target, shape.center) > CLEARANCE.narrowCount,
+  );
   const ends = targets.map((target) =>
-    isDotted ? target : towards(target, place, usage.marks.length > 0 ? CLEARANCE.mark : countClearance),
+    dotted.includes(target)
+      ? target
+      : towards(target, place, isMarked(target) ? CLEARANCE.mark : countClearance),
   );
   const lines = ends.map(({ x, y }) => `M${place.x} ${place.y}L${x} ${y}`).join('');
   return [
     { d: lines, stroke: palette.card, strokeWidth: 1.7 },
     { d: lines, stroke: palette.ink, strokeWidth: 0.7, name: `pointer-${letter}` },
     {
-      d: (isDotted ? circle(ends[0], 1.4) : '') + circle(place, RADIUS),
+      d: dotted.map((dot) => circle(dot, 1.4)).join('') + circle(place, RADIUS),
       fill: palette.ink,
       stroke: palette.card,
       strokeWidth: 0.5,
@@ -81,7 +84,7 @@ function pointer(
 /** Each finding's letter beside the figure, with a line to its spots or its zone. `marks` are where marks are drawn. */
 export function letterDrawing(
   figure: Figure,
-  findings: ZoneFinding[],
+  findings: LetteredZone[],
   marks: Point[],
   palette: Palette,
 ): Pick<Drawing, 'paths' | 'labels'> {
@@ -98,7 +101,7 @@ export function letterDrawing(
       .sort((a, b) => a.cost - b.cost);
     free.delete(place);
     return {
-      paths: pointer(finding, shape, place, targets, palette),
+      paths: pointer(finding.letter, shape, place, targets, marks, palette),
       label: centeredLabel(finding.letter, place, 7.2, palette.card),
     };
   });

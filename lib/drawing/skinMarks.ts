@@ -6,12 +6,21 @@ import type { Palette } from '@/lib/theme';
 import { type DrawnPath, round } from './drawing';
 import type { ZoneShape } from './figure';
 
+export function diamond({ x, y }: Point, radius: number): string {
+  return `M${x} ${round(y - radius)}l${radius} ${radius}l${-radius} ${radius}l${-radius} ${-radius}z`;
+}
+
+/** A mark that has ended is hollow. */
+export function endedMarkPath(at: Point, radius: number, { card, skin }: Palette, name?: string): DrawnPath {
+  return { d: diamond(at, radius), fill: card, stroke: skin, strokeWidth: radius * 0.25, name };
+}
+
 /** A diamond with "!", so that a mark shows by its shape as well as its colour. */
 export function markPaths({ x, y }: Point, radius: number, palette: Palette, name?: string): DrawnPath[] {
   const at = (share: number): number => round(y + share * radius);
   return [
     {
-      d: `M${x} ${at(-1)}l${radius} ${radius}l${-radius} ${radius}l${-radius} ${-radius}z`,
+      d: diamond({ x, y }, radius),
       fill: palette.skin,
       stroke: palette.card,
       strokeWidth: radius * 0.2,
@@ -26,7 +35,6 @@ export function markPaths({ x, y }: Point, radius: number, palette: Palette, nam
 }
 
 export interface MarkLayout {
-  points: Point[];
   paths: DrawnPath[];
   /** Where the zone's own label or cue stands clear of its marks. */
   labelAt: Point;
@@ -35,23 +43,22 @@ export interface MarkLayout {
 const RADIUS = 3.4;
 const CLEARANCE = 6.5;
 
-/** A zone's marks: each at its spot, or one in the middle where they close the zone. */
-export function layOutMarks(
-  shape: ZoneShape,
-  marks: SkinMark[],
-  palette: Palette,
-  eachSpot = false,
-): MarkLayout {
-  const { zone, center, spots } = shape;
-  const marked = spots.filter(({ id }) => marks.some(({ spot }) => spot === id));
-  const isClosed = eachSpot ? marks.some(({ spot }) => spot === null) : closesZone(marks, zone);
-  const points = [...(isClosed ? [center] : []), ...(eachSpot || !isClosed ? marked : [])];
+/** The place nearest the zone's middle that is clear of the marks. */
+export function clearOf(marks: Point[], { center, spots }: ZoneShape): Point {
   const isClear = (at: Point): boolean =>
-    points.every(({ x, y }) => Math.hypot(x - at.x, y - at.y) > CLEARANCE);
+    marks.every(({ x, y }) => Math.hypot(x - at.x, y - at.y) > CLEARANCE);
   const halfway = spots.map(({ x, y }) => ({ x: (x + center.x) / 2, y: (y + center.y) / 2 }));
+  return [center, ...halfway, ...spots].find(isClear) ?? center;
+}
+
+/** A zone's marks: each at its spot, or one in the middle where they close the zone. */
+export function layOutMarks(shape: ZoneShape, marks: SkinMark[], palette: Palette): MarkLayout {
+  const { zone, center, spots } = shape;
+  const points = closesZone(marks, zone)
+    ? [center]
+    : spots.filter(({ id }) => marks.some(({ spot }) => spot === id));
   return {
-    points,
     paths: points.flatMap((point) => markPaths(point, RADIUS, palette, `mark-${zone.id}`)),
-    labelAt: [center, ...halfway, ...spots].find(isClear) ?? center,
+    labelAt: clearOf(points, shape),
   };
 }

@@ -1,10 +1,11 @@
-import type { Wear } from '@/lib/rules/stats/wears';
+import { compareText } from '@/lib/rules/order';
+import type { ZoneSummary } from '@/lib/rules/stats/zoneSummary';
 import { boundsOf, type Calendar, type Day, type DayRange, daysIn } from '@/lib/rules/time/calendar';
 import { DAY } from '@/lib/rules/time/instants';
 import { LIGHT } from '@/lib/theme';
 import { dayText, monthText, yearOf } from '@/lib/wording/dates';
 
-import { type Drawing, type DrawnPath, round } from './drawing';
+import { cross, type Drawing, type DrawnPath, type KeyEntry, round } from './drawing';
 
 const WIDTH = 250;
 const HEIGHT = 14;
@@ -16,14 +17,28 @@ const MOST_TICKS = 4;
 
 const setMark = (x: number, width: number): string => `M${x} 7h${width}v6h-${width}z`;
 const sensorMark = (x: number, width: number): string => `M${x} 7.4h${width}v5.2h-${width}z`;
-const problemMark = (x: number): string => `M${x} 7.6l4.6 4.8m0-4.8l-4.6 4.8`;
+const problemMark = (x: number): string => cross({ x, y: 7.6 }, 4.7);
 const unrestedMark = (x: number): string => `M${x} 6l-2.7-5.2h5.4z`;
 
-type Layers = Record<'sets' | 'sensors' | 'unrested' | 'problems', string>;
+/** Drawn line by line, since a print engine may drop an SVG pattern. */
+function hatching(from: number, to: number): string {
+  let lines = `M${from} 4.5V13.5M${to} 4.5V13.5`;
+  for (let x = from; x + 4 <= to; x += 3) lines += `M${round(x)} 13.5l4-9`;
+  return lines;
+}
 
-/** Filled, hollow, pointed and crossed, so that the four differ in grey. */
-function paint({ sets = '', sensors = '', unrested = '', problems = '' }: Partial<Layers>): DrawnPath[] {
+type Layers = Record<'held' | 'sets' | 'sensors' | 'unrested' | 'problems', string>;
+
+/** Hatched, filled, hollow, pointed and crossed, so that they differ in grey. */
+function paint({
+  held = '',
+  sets = '',
+  sensors = '',
+  unrested = '',
+  problems = '',
+}: Partial<Layers>): DrawnPath[] {
   return [
+    { name: 'held', d: held, stroke: LIGHT.skin, strokeWidth: 0.45 },
     { name: 'sensors', d: sensors, fill: LIGHT.card, stroke: LIGHT.ink, strokeWidth: 0.8 },
     { name: 'sets', d: sets, fill: LIGHT.brand },
     { name: 'unrested', d: unrested, fill: LIGHT.ink },
@@ -31,18 +46,15 @@ function paint({ sets = '', sensors = '', unrested = '', problems = '' }: Partia
   ].filter(({ d }) => d !== '');
 }
 
-const keyEntry = (
-  name: string,
-  width: number,
-  layers: Partial<Layers>,
-): { name: string; drawing: Drawing } => ({
+const keyEntry = (name: string, width: number, layers: Partial<Layers>): KeyEntry => ({
   name,
   drawing: { width, height: HEIGHT, paths: paint(layers), labels: [] },
 });
 
 export const TIMELINE_KEY = [
-  keyEntry('Infusion set', 10, { sets: setMark(1, 8) }),
+  keyEntry('Set', 10, { sets: setMark(1, 8) }),
   keyEntry('Sensor', 18, { sensors: sensorMark(1, 16) }),
+  keyEntry('Marked or paused', 18, { held: hatching(1, 17) }),
   keyEntry('Not rested', 8, { unrested: 'M4 12.5l-3.2-6h6.4z' }),
   keyEntry('Problem', 8, { problems: problemMark(1.5) }),
 ];
@@ -71,15 +83,14 @@ function ticksOf(range: DayRange): { day: Day; text: string }[] {
 
 export interface Timeline {
   axis: Drawing;
-  strip(wears: Wear[]): Drawing;
+  strip(usage: ZoneSummary): Drawing;
 }
 
 export function createTimeline(range: DayRange, calendar: Calendar, now: number): Timeline {
   const [start, end] = boundsOf(range, calendar);
+  const scale = (10 * (WIDTH - INSET - END_INSET)) / (end - start);
   const xOf = (instant: number): number =>
-    round(
-      INSET + ((WIDTH - INSET - END_INSET) * Math.max(Math.min(instant, end) - start, 0)) / (end - start),
-    );
+    Math.round(10 * INSET + scale * (instant < start ? 0 : (instant < end ? instant : end) - start)) / 10;
   const ticks = ticksOf(range).map(({ day, text }) => ({ text, x: xOf(calendar.startOf(day)) }));
   const grid = {
     d: ticks.map(({ x }) => `M${x} 0v${HEIGHT}`).join(''),
@@ -105,9 +116,20 @@ export function createTimeline(range: DayRange, calendar: Calendar, now: number)
       })),
   };
 
-  function strip(wears: Wear[]): Drawing {
-    const layers: Layers = { sets: '', sensors: '', unrested: '', problems: '' };
-    for (const wear of wears) {
+  function strip({ carriedOver, wears, marks, pauses }: ZoneSummary): Drawing {
+    const layers: Layers = { held: '', sets: '', sensors: '', unrested: '', problems: '' };
+    // Where holds overlap they are hatched once.
+    let hatchedTo = 0;
+    for (const { from, until, inForce } of [...marks, ...pauses].sort((a, b) =>
+      compareText(a.from, b.from),
+    )) {
+      const left = Math.max(xOf(Date.parse(from)), hatchedTo);
+      const right = xOf(inForce ? now : Math.min(Date.parse(until), now));
+      if (right < left) continue;
+      layers.held += hatching(left, right);
+      hatchedTo = right;
+    }
+    for (const wear of carriedOver.concat(wears)) {
       const x = xOf(wear.start);
       // A hair short of its end, so that back-to-back placements can be counted.
       const width = round(Math.max(xOf(wear.end ?? now) - x - 0.7, 1.8));

@@ -4,25 +4,24 @@ import { overview, setupOf } from './overview';
 import { pageHtml } from './page';
 import { placementList } from './placementList';
 import type { Report } from './report';
-import { REPORT_STYLES } from './reportStyles';
+import { reportStyles } from './reportStyles';
 import type { MarginSource } from './styles';
 
 function page(report: Report, margins: MarginSource, body: Html): string {
-  return pageHtml(setupOf(report), margins, REPORT_STYLES, body);
+  return pageHtml(setupOf(report), margins, reportStyles(report.options.paper), body);
 }
 
 /** The whole report as one page of HTML that needs no script, font or other file. */
 export function reportHtml(report: Report, margins: MarginSource): string {
-  const { pageOne, overflow } = overview(report);
-  const rest = html`${overflow}${markTable(report)}${placementList(report)}`;
+  const lists = html`${markTable(report)}${placementList(report)}`;
   return page(
     report,
     margins,
-    html`${pageOne}${rest.markup !== '' && html`<section class="list">${rest}</section>`}`,
+    html`${overview(report)}${lists.markup !== '' && html`<section class="list">${lists}</section>`}`,
   );
 }
 
-/** The same document, ending after page one, so that a preview is quick for any range. */
+/** The same document, without its lists, so that a preview is quick for any range. */
 export function pageOneHtml(report: Report, margins: MarginSource): string {
-  return page(report, margins, overview(report).pageOne);
+  return page(report, margins, overview(report));
 }

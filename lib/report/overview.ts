@@ -1,5 +1,6 @@
-import { heatLegend, heatmapDrawing } from '@/lib/drawing/heatmap';
-import { markPaths } from '@/lib/drawing/skinMarks';
+import { countedCloseUp, liesOnSpots } from '@/lib/drawing/countedCloseUp';
+import type { KeyEntry } from '@/lib/drawing/drawing';
+import { heatKey, heatLegend, heatmapDrawing } from '@/lib/drawing/heatmap';
 import { TIMELINE_KEY } from '@/lib/drawing/timeline';
 import { trendDrawing } from '@/lib/drawing/trendLine';
 import type { BodyView } from '@/lib/rules/logbook/zones';
@@ -7,18 +8,18 @@ import { reportTrend } from '@/lib/rules/stats/trend';
 import { daysIn } from '@/lib/rules/time/calendar';
 import { LIGHT } from '@/lib/theme';
 import { dayText, rangeText } from '@/lib/wording/dates';
-import type { FindingText } from '@/lib/wording/findingsText';
-import { describeScore, SCORE_TITLE, type ScoreText } from '@/lib/wording/scoreText';
+import { FINDINGS_TITLE, type FindingText } from '@/lib/wording/findingsText';
+import { describeScore, SCORE_TITLE } from '@/lib/wording/scoreText';
 import { counted, VIEW_NAMES } from '@/lib/wording/words';
 
 import { reportFileName } from './fileNames';
 import { footerText, zoneFootnotes } from './footnotes';
 import { html, type Html, userText } from './html';
 import { pageHeader, type PageSetup } from './page';
-import { fitPageOne } from './pageFit';
 import { type Report, REPORT_TITLE } from './report';
 import { svg } from './svg';
 import { deviceTable, letterTag, zoneRows, zoneTable } from './tables';
+import { visitBox } from './visitBox';
 
 export function setupOf({ summary: { range }, options }: Report): PageSetup {
   return { title: REPORT_TITLE, fileName: reportFileName(range, 'pdf'), options, dates: rangeText(range) };
@@ -30,6 +31,12 @@ function heading(report: Report): Html {
   return html`${pageHeader(setupOf(report), made, `(${counted(daysIn(summary.range), 'day')})`)}
 ${(options.question || beginning) && html`<p class="question">${beginning && html`The ${beginning}. `}${options.question && html`<b>For this visit:</b> ${userText(options.question)}`}</p>`}`;
 }
+
+const keyOf = (entries: KeyEntry[]): Html =>
+  html`<p class="key">${entries.map(({ name, drawing }) => html`<span>${svg(drawing)} ${name}</span>`)}</p>`;
+
+const inRuns = (runs: string[]): Html[] =>
+  runs.map((run, index) => (index % 2 ? html`<b>${run}</b>` : html`${run}`));
 
 function heatmaps({ summary, heatmap }: Report): Html {
   const figure = (view: BodyView): Html =>
@@ -45,64 +52,37 @@ function heatmaps({ summary, heatmap }: Report): Html {
   const steps = heatLegend(summary.highestCount, LIGHT).map(
     ({ fill, counts }) => html`<span>${swatch(fill)}${counts}</span>`,
   );
-  const mark = svg({ width: 10, height: 9, labels: [], paths: markPaths({ x: 5, y: 4.5 }, 4.5, LIGHT) });
-  return html`<div class="heatmaps"><div class="figures">${figure('front')}${figure('back')}</div>
-<div class="legend">Placements ${steps}${summary.marks.length > 0 && html`<span>${mark}Mark</span>`}</div></div>`;
+  return html`<div class="figures">${figure('front')}${figure('back')}</div>
+<div class="legend">Placements ${steps}</div>${keyOf(heatKey(summary, LIGHT))}`;
 }
 
-function finding({ letter, runs }: FindingText): Html {
-  const text = runs.map((run, index) => (index % 2 ? html`<b>${run}</b>` : html`${run}`));
-  return html`<li><span class="bullet">${letter ? letterTag(letter) : '•'}</span><span>${text}</span></li>`;
+function findingList({ findings, findingTexts }: Report): Html {
+  function item({ letter, runs }: FindingText): Html {
+    const zone = findings.zones.find((lettered) => lettered.letter === letter);
+    const closeUp =
+      zone && liesOnSpots(zone) && html`<span class="close-up">${svg(countedCloseUp(zone, LIGHT))}</span>`;
+    return html`<li><span class="bullet">${letter ? letterTag(letter) : '•'}</span><span class="said">${inRuns(runs)}</span>${closeUp}</li>`;
+  }
+  return html`<h2>${FINDINGS_TITLE}</h2><ul>${findingTexts.map(item)}</ul>`;
 }
 
-function score({ summary }: Report, { value, previous, breakdown }: ScoreText): Html {
+function score({ summary, dayOf }: Report): Html {
+  const { value, previous, breakdown, heldSkin } = describeScore(summary, dayOf);
   const trend = reportTrend(summary);
-  return html`<div class="scoring">
-<div><h2>${SCORE_TITLE}</h2><p><span class="${summary.score.value === null ? '' : 'score'}">${value}</span> of 100</p><p>${previous}</p></div>
-${trend && html`<div class="trend"><h2>${trend.windowDays}-day score</h2>${svg(trendDrawing(trend, { width: 170, height: 50, textSize: 8.5 }, LIGHT))}</div>`}
-</div>
-<p>${breakdown.join(' ')}</p>`;
+  return html`<div class="scoring"><h2>${SCORE_TITLE}${trend && html`<span>${trend.windowDays}-day trend</span>`}</h2>
+<div class="standing"><p><span class="${summary.score.value === null ? '' : 'score'}">${value}</span> of 100 <span class="before">${previous}</span></p>
+${trend && svg(trendDrawing(trend, { width: 140, height: 42, textSize: 8 }, LIGHT))}</div>
+<p>${breakdown.join(' ')} ${inRuns(heldSkin)}</p></div>`;
 }
 
-const timelineKey = (): Html =>
-  html`<p class="key">${TIMELINE_KEY.map(({ name, drawing }) => html`<span>${svg(drawing)} ${name}</span>`)}</p>`;
-
-/** Page one, which stands alone, and the rows of its tables that did not fit. */
-export function overview(report: Report): { pageOne: Html; overflow: Html } {
-  const { options, summary, devices, findingTexts, beginning } = report;
-  const scoreText = describeScore(summary, report.dayOf);
+/** Page one, which stands alone. Its tables run on to the next page if they must. */
+export function overview(report: Report): Html {
   const zones = zoneRows(report);
-  const footnotes = zoneFootnotes(report, zones);
-  const footer = footerText(report);
-  const fit = fitPageOne(
-    {
-      names: `${options.name} · ${options.reference}`,
-      findings: findingTexts.map(({ runs }) => runs.join('')),
-      score: scoreText.breakdown.join(' '),
-      paragraphs: [
-        options.question || beginning ? `${beginning} For this visit: ${options.question}` : '',
-        footnotes,
-        footer,
-      ],
-      devices: devices.length,
-      zones: zones.length,
-    },
-    options.paper,
-  );
-  const [moreDevices, moreZones] = [devices.slice(fit.devices), zones.slice(fit.zones)];
-  const moved = [
-    moreDevices.length > 0 && counted(moreDevices.length, 'more device'),
-    moreZones.length > 0 && counted(moreZones.length, 'more zone'),
-  ].filter(Boolean);
-
-  return {
-    pageOne: html`<section class="overview" style="font-size:${fit.fontSize}px">
+  return html`<section class="overview">
 ${heading(report)}
-<div class="top">${heatmaps(report)}<div class="reading"><h2>Worth a look</h2><ul style="font-size:${fit.findingsSize}px">${findingTexts.map(finding)}</ul>${score(report, scoreText)}</div></div>
-${deviceTable(devices.slice(0, fit.devices))}${zoneTable(report, zones.slice(0, fit.zones))}
-<div class="below"><p>${moved.length > 0 && html`<b>${moved.join(' and ')} on page 2.</b>`}</p>${timelineKey()}</div>
-<p class="footnotes">${footnotes}</p><footer>${footer}</footer>
-</section>`,
-    overflow: html`${moved.length > 0 && html`<div class="overflow"><h2>Continued from page 1</h2>${moreDevices.length > 0 && deviceTable(moreDevices)}${moreZones.length > 0 && zoneTable(report, moreZones)}</div>`}`,
-  };
+<div class="top"><div class="picture">${heatmaps(report)}${score(report)}</div>${findingList(report)}${visitBox(report)}</div>
+${deviceTable(report)}${zoneTable(report, zones)}
+<div class="below"><p class="footnotes">${zoneFootnotes(report, zones)}</p>${keyOf(TIMELINE_KEY)}</div>
+<footer>${footerText(report)}</footer>
+</section>`;
 }

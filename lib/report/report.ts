@@ -34,10 +34,10 @@ export function buildReport(
   options: ReportOptions,
   locale: Locale,
   now: number,
+  findings = findingsOf(summary, now),
 ): Report {
-  const { range, logStart, marks, wears } = summary;
+  const { range, logStart } = summary;
   const dayOf = rangeDayWriter(range, locale);
-  const findings = findingsOf(logbook, summary, now);
   const oneLine = (text: string): string => linesOf(text).join(' ');
   const isYoung = logStart !== null && locale.calendar.dayOf(logStart) > range.from;
   return {
@@ -48,10 +48,10 @@ export function buildReport(
       reference: oneLine(options.reference),
       question: oneLine(options.question),
     },
-    devices: deviceUses(logbook, wears),
+    devices: deviceUses(logbook, summary, now),
     findings,
     findingTexts: describeFindings(findings, dayOf),
-    heatmap: { summary, orientation: CLINICAL, marks, lettered: findings.zones },
+    heatmap: { summary, orientation: CLINICAL, lettered: findings.zones },
     beginning: isYoung ? `log began ${dayOf(logStart)}` : undefined,
     locale,
     now,

@@ -1,44 +1,60 @@
+import type { Paper } from '@/lib/rules/logbook/records';
 import { LIGHT } from '@/lib/theme';
 
-import { html } from './html';
-import { FIGURES_SHARE } from './pageFit';
+import { type Html, html } from './html';
+import { contentSize } from './paper';
 
-export const REPORT_STYLES = html`.question { margin-top: .5em; }
-.top { display: flex; margin-top: .7em; }
-.heatmaps { flex: none; width: ${FIGURES_SHARE * 100}%; }
-.figures { display: flex; justify-content: space-between; }
-figure { width: 49%; }
+/**
+ * The figures and the score float, so that many findings run on below them at the page's full width. The overview is
+ * almost a page high at the least: the lists then start on page two, or straight after its tables if those run on.
+ */
+export function reportStyles(paper: Paper): Html {
+  return html`.overview { min-height: ${contentSize(paper).height - 12}px; font-size: 10.5px; }
+.question { margin-top: .4em; }
+.top { overflow: hidden; margin-top: .6em; }
+.picture { float: left; width: 41%; margin-right: 12px; }
+.figures { display: flex; justify-content: center; }
+figure { width: 47%; }
 figcaption { text-align: center; font-weight: 700; }
-figure svg, .trend svg, .strip svg { display: block; width: 100%; height: auto; }
-.legend { display: flex; justify-content: center; align-items: flex-start; margin-top: .4em; font-size: 9px; line-height: 1.1; white-space: nowrap; }
+figure svg, .strip svg, .close-up svg { display: block; width: 100%; height: auto; }
+.legend { display: flex; justify-content: center; align-items: flex-start; margin-top: .3em; font-size: 9px; line-height: 1.1; white-space: nowrap; }
 .legend span { flex: none; min-width: 26px; padding: 0 2px; text-align: center; }
 .legend span:first-child { margin-left: 3px; }
 .legend svg { display: block; margin: 0 auto 1px; }
-.reading { flex: 1; min-width: 0; display: flex; flex-direction: column; padding-left: 14px; }
-.reading ul { flex: 1 0 auto; }
-.reading li { display: flex; margin-top: .3em; }
-.bullet { flex: none; width: 1.9em; padding-right: .6em; text-align: center; }
-.letter svg { width: 1.2em; height: 1.2em; vertical-align: top; }
-.scoring { display: flex; justify-content: space-between; margin-top: .5em; padding-top: .4em; border-top: 1px solid ${LIGHT.divider}; }
-.score { font-size: 28px; line-height: 1.15; font-weight: 700; }
-.trend { flex: none; width: 170px; }
-.trend h2 { text-align: right; }
-.figures-right { margin-top: .6em; }
+.key { flex: none; font-size: 9px; text-align: center; white-space: nowrap; }
+.key span { margin-left: 8px; }
+.key svg { vertical-align: -2px; }
+.scoring { margin-top: .3em; padding-top: .4em; border-top: 1px solid ${LIGHT.divider}; }
+.standing { display: flex; justify-content: space-between; align-items: center; }
+.score { font-size: 26px; line-height: 1.1; font-weight: 700; }
+.before { display: inline-block; color: ${LIGHT.inkQuiet}; }
+.standing svg { flex: none; }
+.scoring h2 span { float: right; font-size: 8.5px; font-weight: 400; letter-spacing: 0; text-transform: none; }
+li { display: flex; align-items: flex-start; margin-top: .35em; font-size: 11px; }
+.bullet { flex: none; width: 1.8em; padding-right: .5em; text-align: center; }
+.said { flex: 1; }
+.letter svg { width: 1.25em; height: 1.25em; vertical-align: top; }
+.close-up { flex: none; width: 70px; margin-left: 6px; overflow: hidden; border: 1px solid ${LIGHT.divider}; border-radius: 6px; }
+.visit { overflow: hidden; margin-top: .7em; padding: 5px 8px; border: 1px solid ${LIGHT.outline}; border-radius: 6px; }
+.checks { display: grid; grid-template-columns: repeat(auto-fill, minmax(290px, 1fr)); column-gap: 16px; }
+.check { display: flex; justify-content: space-between; align-items: center; min-height: 18px; font-size: 9.5px; line-height: 1; }
+.check span + span { flex: none; }
+.tick { display: inline-block; width: 9px; height: 9px; margin: 0 2px -1px 3px; border: 1px solid ${LIGHT.ink}; }
+.pen { padding: 4px 0 14px; }
+.figures-right { margin-top: .6em; font-size: 10px; }
+thead { break-after: avoid; page-break-after: avoid; }
 .figures-right th, .figures-right td { padding: 1px 0 1px 6px; text-align: right; white-space: nowrap; }
 .figures-right td { border-bottom: 1px solid ${LIGHT.divider}; }
 .figures-right th:first-child, .figures-right td:first-child { padding-left: 0; text-align: left; }
-.figures-right .device { width: 26%; max-width: 0; overflow: hidden; text-overflow: ellipsis; }
-.figures-right .strip { width: 35%; padding: 0 0 0 8px; }
+.figures-right .device { width: 24%; white-space: normal; }
+.figures-right .strip { width: 41%; padding: 0 0 0 8px; }
 .unused { color: ${LIGHT.inkQuiet}; }
-.below { display: flex; justify-content: space-between; font-size: .92em; white-space: nowrap; }
-.key span { margin-left: 10px; }
-.key svg { vertical-align: -1px; }
-.footnotes { margin-top: .2em; }
+.below { display: flex; justify-content: space-between; align-items: baseline; font-size: 9.5px; }
+.below, footer { break-inside: avoid; page-break-inside: avoid; }
+.overview footer { font-size: 8.5px; }
 
-.list { break-before: page; page-break-before: always; font-size: 9.5px; }
-.list h2 { font-size: 14px; letter-spacing: 0; text-transform: none; color: inherit; break-after: avoid; }
-.overflow, .marks { margin-bottom: 14px; }
-.placements > p { break-after: avoid; }
+.list { font-size: 9.5px; }
+.list h2 { padding-top: 14px; font-size: 14px; letter-spacing: 0; text-transform: none; color: inherit; }
 .whole table { table-layout: fixed; }
 .whole th { padding: 9px 4px 2px 0; }
 .whole td { padding: 2px 4px 2px 0; vertical-align: top; }
@@ -49,5 +65,10 @@ figure svg, .trend svg, .strip svg { display: block; width: 100%; height: auto; 
 .zone { width: 15.6%; }
 .spot { width: 9.2%; }
 .rest { width: 9.6%; }
-.whole .note { padding: 0 4px 3px 14px; white-space: pre-wrap; font-style: italic; }
-`;
+.day { width: 11%; }
+.what { width: 7%; }
+.course { width: 27%; }
+.used { width: 12%; }
+.lines, .note { white-space: pre-wrap; }
+.whole .note { padding: 0 4px 3px 14px; font-style: italic; }`;
+}

@@ -22,7 +22,8 @@ function noteLines(note: string): string[] {
   return lines.length > MOST_NOTE_LINES ? [lines.join(' / ')] : lines;
 }
 
-export function shortTables(headings: Html, columns: number, rows: Row[]): Html {
+/** `title` stays with the first table, so that it never stands alone at the foot of a page. */
+export function shortTables(title: Html, headings: Html, columns: number, rows: Row[]): Html {
   function noteRow(note: string): { row: Html; lines: number } | undefined {
     const shown = noteLines(note);
     if (shown.length === 0) return undefined;
@@ -45,5 +46,5 @@ export function shortTables(headings: Html, columns: number, rows: Row[]): Html 
 
     tables[tables.length - 1].push(html`<tbody><tr>${cells}</tr>${below?.row}</tbody>`);
   }
-  return html`${tables.map((bodies) => html`<div class="whole"><table><thead><tr>${headings}</tr></thead>${bodies}</table></div>`)}`;
+  return html`${tables.map((bodies, index) => html`<div class="whole">${index === 0 && title}<table><thead><tr>${headings}</tr></thead>${bodies}</table></div>`)}`;
 }

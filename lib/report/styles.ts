@@ -2,7 +2,6 @@ import type { Paper } from '@/lib/rules/logbook/records';
 import { LIGHT } from '@/lib/theme';
 
 import { html, type Html } from './html';
-import { LINE_HEIGHT } from './pageFit';
 import { contentSize, PAGE_MARGIN, PAPER_SIZES, SCREEN_PAGE, screenPageHeight } from './paper';
 
 /** iOS takes its margins from the print call, and might add those of `@page` to them. */
@@ -39,7 +38,7 @@ export function styles(paper: Paper, margins: MarginSource, runningHead: string,
 ${margins === 'stylesheet' && pageRule(paper, runningHead)}
 * { box-sizing: border-box; margin: 0; padding: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 html { -webkit-text-size-adjust: none; text-size-adjust: none; }
-body { font: 10px/${LINE_HEIGHT} -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${LIGHT.ink}; background: #fff; }
+body { font: 10px/1.25 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${LIGHT.ink}; background: #fff; }
 h1 { font-size: 20px; line-height: 1.2; }
 h2 { font-size: .92em; letter-spacing: .03em; text-transform: uppercase; color: ${LIGHT.inkQuiet}; }
 bdi, .note { overflow-wrap: anywhere; word-break: break-word; }

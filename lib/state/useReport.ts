@@ -3,10 +3,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { type ReportOptions, reportOptionsFrom } from '@/lib/report/options';
 import { buildReport, type Report } from '@/lib/report/report';
-import { MINUTE } from '@/lib/rules/time/instants';
 
 import { useApp } from './store';
-import { useRecords, useSummary } from './useSummary';
+import { useFindings, useMinute, useRecords, useSummary } from './useSummary';
 
 /** As they stand on screen, even if remembering them failed: notes switched off stay out. */
 export function useReportOptions(): ReportOptions {
@@ -22,10 +21,10 @@ export function useReport(options: ReportOptions): Report | undefined {
   const records = useRecords();
   const summary = useSummary();
   const locale = useApp((state) => state.locale);
-  // To the minute, so that remembering an option, which reads the clock, builds nothing again.
-  const now = useApp((state) => state.now - (state.now % MINUTE));
+  const now = useMinute();
+  const findings = useFindings(summary);
   return useMemo(
-    () => summary && buildReport(records, summary, options, locale, now),
-    [records, summary, options, locale, now],
+    () => summary && buildReport(records, summary, options, locale, now, findings),
+    [records, summary, options, locale, now, findings],
   );
 }

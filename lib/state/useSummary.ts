@@ -1,9 +1,11 @@
-import { useMemo } from 'react';
+import { shallow } from 'zustand/shallow';
 import { useShallow } from 'zustand/react/shallow';
 
 import { forEachList, type Records } from '@/lib/rules/logbook/collections';
 import { firstError } from '@/lib/rules/logbook/fields';
+import { type Findings, findingsOf } from '@/lib/rules/stats/findings';
 import { summarize, type Summary } from '@/lib/rules/stats/summary';
+import { MINUTE } from '@/lib/rules/time/instants';
 import {
   DEFAULT_PRESET,
   lastVisitDay,
@@ -33,14 +35,33 @@ export function useRecords(): Records {
   return useApp(useShallow(({ logbook }) => forEachList((name) => logbook[name]) as Records));
 }
 
+/** Gives its last result again for like arguments, so that screens that are open together share the work. */
+function sharing<Args extends unknown[], Result>(work: (...args: Args) => Result): (...args: Args) => Result {
+  let last: { args: Args; result: Result } | undefined;
+  return (...args) => {
+    if (!last?.args.every((arg, index) => shallow(arg, args[index]))) last = { args, result: work(...args) };
+    return last.result;
+  };
+}
+
+const sharedSummary = sharing(summarize);
+const sharedFindings = sharing(findingsOf);
+
 /** Nothing while the dates are wrong, so that nothing acts on other dates than the fields show. */
 export function useSummary(): Summary | undefined {
   const records = useRecords();
   const calendar = useApp((state) => state.locale.calendar);
   const { dates, error } = useRangeChoice();
-  const { from, to } = upToToday(dates, useApp(todayOf));
-  return useMemo(
-    () => (error ? undefined : summarize(records, { from, to }, calendar)),
-    [records, from, to, error, calendar],
-  );
+  const range = upToToday(dates, useApp(todayOf));
+  return error ? undefined : sharedSummary(records, range, calendar);
+}
+
+/** To the minute, so that remembering an option, which reads the clock, works nothing out again. */
+export function useMinute(): number {
+  return useApp((state) => state.now - (state.now % MINUTE));
+}
+
+export function useFindings(summary: Summary | undefined): Findings | undefined {
+  const now = useMinute();
+  return summary && sharedFindings(summary, now);
 }

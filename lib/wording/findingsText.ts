@@ -1,125 +1,151 @@
-import type { SkinMark } from '@/lib/rules/logbook/records';
-import { compareText } from '@/lib/rules/order';
-import {
-  type Findings,
-  type ProblemRate,
-  WORTH_A_LOOK_FROM,
-  type ZoneFinding,
-} from '@/lib/rules/stats/findings';
-import { DAY } from '@/lib/rules/time/instants';
+import { DEVICE_KINDS } from '@/lib/rules/logbook/records';
+import type { Findings, Stay, ZoneCount } from '@/lib/rules/stats/findings';
+import type { Gap } from '@/lib/rules/stats/gaps';
+import { sumOf } from '@/lib/rules/stats/sumOf';
+import { FAILURES_FROM, type Reason, REASONS } from '@/lib/rules/stats/zoneFindings';
 
-import { type DayWriter, markNoun, markPlace } from './markText';
-import { averageRestText } from './scoreText';
-import { counted, KIND_NOUNS, PROBLEM_NAMES, restText, wearText, zoneList } from './words';
+import { morePausesText, pauseUseText, type Telling } from './heldSkinText';
+import type { DayWriter } from './markText';
+import { judgedWearText } from './scoreText';
+import { counted, KIND_NOUNS, wearText, zoneList } from './words';
+import { letteredText, moreZonesText, problemRatesText } from './zoneFindingText';
 
 /** Text in runs. Those at odd places are strong. None of it is the user's own text. */
 export interface FindingText {
   letter?: string;
   runs: string[];
+  /** It says only how little was logged, or that nothing stands out. */
+  isSlight?: boolean;
 }
 
-// These caps keep page one to one page. The tables hold the rest.
-const MOST_MARKS = 2;
-const MOST_PROBLEM_KINDS = 2;
-const MOST_GAPS = 2;
+export const FINDINGS_TITLE = 'Worth a look';
+
+/** A line that belongs to no letter. It goes before the letters if it is worse than the first of them. */
+type Line = [text: string | false, worseThan?: Reason | false];
+
+// These caps keep the findings on page one. The tables hold the rest.
+const MOST_PAUSES = 3;
+const MOST_CHARACTERS = 1700;
 const MOST_ZONES_NAMED = 4;
 
 /** A number stays with the word after it, or "until 1 Dec. 1" could end one line and "of 2" begin the next. */
-const line = (text: string, letter?: string): FindingText => ({
+const inRuns = (text: string, letter?: string): FindingText => ({
   letter,
   runs: text.replace(/(\d) (?=[a-z])/gi, '$1\u00a0').split('*'),
 });
 
-const andMore = (count: number): string => (count > 0 ? `; and ${count} more` : '');
-
-const lengthText = (length: number): string => (length < DAY ? wearText(length) : restText(length));
-
-function marksText(marks: SkinMark[], dayOf: DayWriter): string {
-  const isLump = ({ kind }: SkinMark): number => Number(kind === 'lump');
-  const describe = (mark: SkinMark): string => {
-    const until =
-      mark.avoidUntil === null ? 'still avoided' : `avoided until ${dayOf(Date.parse(mark.avoidUntil))}`;
-    const place = mark.spot === null ? '' : ` ${markPlace(mark)}`;
-    return `*${markNoun(mark.kind)}*${place}, noted ${dayOf(Date.parse(mark.notedAt))}, ${until}`;
-  };
-  const named = [...marks].sort((a, b) => isLump(b) - isLump(a) || compareText(b.notedAt, a.notedAt));
-  return `${named.slice(0, MOST_MARKS).map(describe).join('; ')}${andMore(marks.length - MOST_MARKS)}.`;
+function zoneCountsText(counts: ZoneCount[]): string {
+  return counts.length > 1 && counts.length <= MOST_ZONES_NAMED
+    ? counts.map(({ zone, count }) => `${zone.label.toLowerCase()} (${count})`).join(', ')
+    : zoneList(counts.map(({ zone }) => zone));
 }
 
-function problemText({ kind, here, elsewhere, counts }: ProblemRate): string {
-  const named = counts
-    .slice(0, MOST_PROBLEM_KINDS)
-    .map(
-      ({ problem, count }) =>
-        `${PROBLEM_NAMES[problem].toLowerCase()}${here.withProblem > 1 ? ` ${count}` : ''}`,
-    );
-  const others = counts.length > MOST_PROBLEM_KINDS ? ', others' : '';
-  const against =
-    elsewhere.placements > 0 ? `, against ${elsewhere.withProblem} of ${elsewhere.placements} elsewhere` : '';
-  return `*${here.withProblem} of ${counted(here.placements, KIND_NOUNS[kind])} here had a problem* (${named.join(', ')}${others})${against}.`;
+const stayText = ({ worn, wear: { placement } }: Stay): string =>
+  `${judgedWearText(worn, placement.wearDays)} against ${placement.wearDays}`;
+
+/** Only what the wearer confirmed is told as a fact about them. */
+function longText({ long, longConfirmed }: Findings): string {
+  const kinds = DEVICE_KINDS.map((kind) => ({
+    noun: KIND_NOUNS[kind],
+    stays: long.filter(({ wear }) => wear.device.kind === kind),
+  })).filter(({ stays }) => stays.length > 0);
+  const counts = kinds.map(({ noun, stays }) => counted(stays.length, noun)).join(' and ');
+  const longest = kinds.map(
+    ({ noun, stays }) => `${kinds.length > 1 ? `${noun} ` : ''}${stayText(stays[0])}`,
+  );
+  const isOne = long.length === 1;
+  const doubt = 'may hide changes that were not logged';
+  let trust = `The wearer confirmed ${longConfirmed}; the rest ${doubt}`;
+  if (longConfirmed === long.length) trust = `The wearer confirmed ${isOne ? 'it' : 'each'}`;
+  if (longConfirmed === 0)
+    trust = `${isOne ? 'It is not confirmed, and' : 'None is confirmed, so they'} ${doubt}`;
+  return `*${counts} ${isOne ? 'is' : 'are'} logged over a day past the plan*, ${isOne ? '' : 'the longest '}${longest.join(', ')}. ${trust}.`;
 }
 
-function zoneText({ letter, usage, problems }: ZoneFinding, dayOf: DayWriter): FindingText {
-  const { zone, marks, placements, early, unrested, wears } = usage;
-  const average = wears.some(({ placement }) => placement.spot !== null)
-    ? ''
-    : `, avg. rest ${averageRestText(usage)}`;
-  const facts = [
-    marks.length > 0 && marksText(marks, dayOf),
-    ...problems.map(problemText),
-    early >= WORTH_A_LOOK_FROM && `${early} of ${placements} came off early.`,
-    unrested >= WORTH_A_LOOK_FROM && `${unrested} of ${placements} not rested${average}.`,
-  ];
-  return line(`*${zone.label}:* ${facts.filter(Boolean).join(' ')}`, letter);
+function doubtfulText([longest, ...others]: Stay[], dayOf: DayWriter): string {
+  const { device, start, end } = longest.wear;
+  const more = others.length > 0 ? `, as may ${counted(others.length, 'other')}` : '';
+  return `*A ${KIND_NOUNS[device.kind]} from ${dayOf(start)} ${end === null ? 'has no removal logged after' : 'is logged for'} ${stayText(longest)}*. It may hide a change that was not logged${more}.`;
 }
 
-function longText({ long, overlong }: Findings, dayOf: DayWriter): string {
-  const counts = long.map(({ kind, count }) => counted(count, KIND_NOUNS[kind])).join(' and ');
-  const longest = long.map(({ kind, longest: { start, end, placement } }) => {
-    const which = long.length > 1 ? `${KIND_NOUNS[kind]} ` : '';
-    return `${which}${wearText(end! - start)} against ${placement.wearDays} planned`;
+function missingText({ gaps, estimatedStarts }: Findings, dayOf: DayWriter): string {
+  const lengthText = (some: Gap[]): string =>
+    wearText(sumOf(some, ({ start, end }) => end - start)).replace('.0 ', ' ');
+  const sentences = DEVICE_KINDS.flatMap((kind) => {
+    const own = gaps.filter((gap) => gap.kind === kind);
+    if (own.length === 0) return [];
+    const longest = own.length > 1 ? ` in ${own.length} gaps, the longest ${lengthText([own[0]])}` : '';
+    return `*No ${KIND_NOUNS[kind]} is logged for ${lengthText(own)}*${longest} from ${dayOf(own[0].start)}.`;
   });
-  const named = overlong
-    .slice(0, 1)
-    .map(
-      ({ wear, worn }) =>
-        `*A ${KIND_NOUNS[wear.device.kind]}* from ${dayOf(wear.start)} ${wear.end === null ? 'has been' : 'was'} on for ${restText(worn)}, or a change not logged${andMore(overlong.length - 1)}.`,
+  if (estimatedStarts > 0)
+    sentences.push(
+      `${counted(estimatedStarts, 'start')} ${estimatedStarts === 1 ? 'is an estimate' : 'are estimates'}.`,
     );
-  const ofSeveral = long.some(({ count }) => count > 1) ? 'the longest ' : '';
-  const sentence = `*${counts} stayed on over a day past the plan*: ${ofSeveral}${longest.join(', ')}.`;
-  return [...(long.length > 0 ? [sentence] : []), ...named].join(' ');
+  return sentences.join(' ');
 }
 
-function gapsText({ gaps }: Findings, dayOf: DayWriter): string {
-  const named = gaps
-    .slice(0, MOST_GAPS)
-    .map(
-      ({ kind, start, end }) =>
-        `no ${KIND_NOUNS[kind]} logged for ${lengthText(end - start)} from ${dayOf(start)}`,
-    );
-  return `*${gaps.length === 1 ? 'Gap' : 'Gaps'} in the log:* ${named.join('; ')}${andMore(gaps.length - MOST_GAPS)}.`;
+function generalLines(findings: Findings, telling: Telling): Line[] {
+  const { zones, pauses, totals, problems, crowded, unrested, long, doubtful } = findings;
+  const unlettered = totals.withProblem - sumOf(zones, ({ usage }) => usage.withProblem);
+  const mostEarly = zones.find(({ usage }) => usage.early > totals.early / 2);
+  const earlyAt = mostEarly
+    ? `, ${mostEarly.usage.early === totals.early ? '' : `${mostEarly.usage.early} of them `}at ${mostEarly.letter}`
+    : '';
+  // What befell a quarter of the placements matters more than a mark that is not a lump.
+  const ifCommon = (count: number): Reason | false =>
+    count >= FAILURES_FROM && 4 * count >= totals.placements && 'mark';
+  return [
+    ...pauses
+      .slice(0, MOST_PAUSES)
+      .map((pause): Line => [pauseUseText(pause, telling), pause.usedInRange && 'failures']),
+    [pauses.length > MOST_PAUSES && morePausesText(pauses.slice(MOST_PAUSES))],
+    [
+      unlettered > 0 &&
+        `${problemRatesText(problems)}${unlettered < totals.withProblem ? `, ${unlettered} of them outside the lettered zones` : ''}.`,
+      unlettered >= FAILURES_FROM && 'mark',
+    ],
+    [
+      crowded.length > 0 &&
+        `*${sumOf(crowded, ({ count }) => count)} of ${findings.sets} sets went into ${crowded.length > 1 ? 'two zones' : 'one zone'}*: ${zoneCountsText(crowded)}.`,
+      'mark',
+    ],
+    [
+      totals.unrested > 0 &&
+        `*${counted(totals.unrested, 'placement')} went into skin that had not finished resting*: ${zoneCountsText(unrested)}.`,
+      ifCommon(totals.unrested),
+    ],
+    [
+      totals.early > 0 && `*${counted(totals.early, 'placement')} came off early*${earlyAt}.`,
+      ifCommon(totals.early),
+    ],
+    [long.length > 0 && longText(findings)],
+    [doubtful.length > 0 && doubtfulText(doubtful, telling.dayOf)],
+    [missingText(findings, telling.dayOf)],
+  ];
 }
 
-/** Plain facts, each given only when true. None is a diagnosis or advice. */
+function slightText({ totals, unused }: Findings): string | undefined {
+  if (totals.placements === 0) return 'No placement was logged in this range.';
+  if (unused.length === 0) return undefined;
+  return `*Not used:* ${unused.length > MOST_ZONES_NAMED ? counted(unused.length, 'zone') : zoneList(unused)}.`;
+}
+
+/** Plain facts, each given only when true, and the worst first. None is a diagnosis or advice. */
 export function describeFindings(findings: Findings, dayOf: DayWriter): FindingText[] {
-  const { zones, moreZones, totals, unused, gaps } = findings;
-  function mostAt(measure: 'early' | 'unrested'): string {
-    const most = zones.find(({ usage }) => usage[measure] > totals[measure] / 2);
-    if (!most) return '';
-    return `, ${most.usage[measure] === totals[measure] ? '' : `${most.usage[measure]} of them `}at ${most.letter}`;
-  }
-  const general = [
-    moreZones.length > 0 &&
-      `*${counted(moreZones.length, 'more zone')}* worth a look${moreZones.length > MOST_ZONES_NAMED ? ', in the tables' : `: ${zoneList(moreZones)}`}.`,
-    totals.placements === 0 && 'No placement was logged in this range.',
-    longText(findings, dayOf),
-    totals.early > 0 && `*${counted(totals.early, 'placement')} came off early*${mostAt('early')}.`,
-    totals.unrested > 0 &&
-      `*${counted(totals.unrested, 'placement')} went into skin that had not finished resting*${mostAt('unrested')}.`,
-    unused.length > 0 &&
-      `*Not used:* ${unused.length > MOST_ZONES_NAMED ? `${unused.length} zones, marked 0 on the figures` : zoneList(unused)}.`,
-    gaps.length > 0 && gapsText(findings, dayOf),
-  ].flatMap((text) => (text ? line(text) : []));
-  const lines = [...zones.map((zone) => zoneText(zone, dayOf)), ...general];
-  return lines.length > 0 ? lines : [line('Nothing stands out in this range.')];
+  const { zones, moreZones, isPast } = findings;
+  const telling = { dayOf, isPast };
+  const leads = ([, worseThan]: Line): boolean =>
+    !!worseThan && REASONS.indexOf(worseThan) <= REASONS.indexOf(zones[0]?.reason ?? 'endedMark');
+  const general = generalLines(findings, telling);
+  const textsOf = (lines: Line[]): FindingText[] => lines.flatMap(([text]) => (text ? inRuns(text) : []));
+  const told = (brief: boolean): FindingText[] => [
+    ...textsOf(general.filter(leads)),
+    ...zones.map((zone) => inRuns(letteredText(zone, findings, telling, brief), zone.letter)),
+    ...(moreZones.length > 0 ? [inRuns(moreZonesText(moreZones))] : []),
+    ...textsOf(general.filter((line) => !leads(line))),
+  ];
+  const inFull = told(false);
+  const texts = sumOf(inFull, ({ runs }) => runs.join('').length) > MOST_CHARACTERS ? told(true) : inFull;
+  const slight = slightText(findings) ?? (texts.length === 0 && 'Nothing stands out in this range.');
+  return slight ? [...texts, { ...inRuns(slight), isSlight: true }] : texts;
 }

@@ -1,139 +1,112 @@
-import type { Records } from '@/lib/rules/logbook/collections';
-import { outlastsTwoWears } from '@/lib/rules/logbook/placements';
-import { DEVICE_KINDS, type DeviceKind, type Problem, PROBLEMS } from '@/lib/rules/logbook/records';
+import { isInDoubt, wearIsConfirmed } from '@/lib/rules/logbook/doubt';
 import type { Zone } from '@/lib/rules/logbook/zones';
-import { compareText } from '@/lib/rules/order';
 
-import { type Gap, gapsBetween } from './gaps';
-import { type Summary, wasWorn, type ZoneSummary } from './summary';
-import { tally, type Tally, type Wear } from './wears';
+import { type Gap, gapsIn } from './gaps';
+import type { MarkUse, PauseUse } from './holdUse';
+import type { Summary } from './summary';
+import { sumOf } from './sumOf';
+import { ofKind, type Tally, tally, type Wear } from './wears';
+import {
+  isLumpInForce,
+  type LetteredZone,
+  type Problems,
+  problemsOf,
+  rankZones,
+  withLetter,
+  type ZoneFinding,
+} from './zoneFindings';
+import { wasWorn, type ZoneSummary } from './zoneSummary';
 
-/** One kind of device in one zone, against the same kind everywhere else. */
-export interface ProblemRate {
-  kind: DeviceKind;
-  here: Pick<Tally, 'withProblem' | 'placements'>;
-  elsewhere: Pick<Tally, 'withProblem' | 'placements'>;
-  /** The commonest first. */
-  counts: { problem: Problem; count: number }[];
-}
-
-export interface ZoneFinding {
-  letter: string;
-  usage: ZoneSummary;
-  /** The spots that the letter points to. With none it points to the zone. */
-  spots: string[];
-  problems: ProblemRate[];
-}
-
-export interface LongWears {
-  kind: DeviceKind;
+export interface ZoneCount {
+  zone: Zone;
   count: number;
-  longest: Wear;
 }
 
-/** What is worth a look in a range, as values. The PDF, the image and the tests all read these. */
+/** A wear, and how long it is logged as on. */
+export interface Stay {
+  wear: Wear;
+  worn: number;
+}
+
+/** What is worth a look in a range, as values. Patterns, the PDF, the image and the tests all read these. */
 export interface Findings {
-  zones: ZoneFinding[];
+  /** The range's end, or now if that is sooner. */
+  asOf: number;
+  /** Whether the range has ended. Then nothing that was planned for later is told, since it can still change. */
+  isPast: boolean;
+  zones: LetteredZone[];
   /** Worth a look too, but past the last letter. */
-  moreZones: Zone[];
-  long: LongWears[];
-  /** On for more than twice their plan, closed or not, the longest first. */
-  overlong: { wear: Wear; worn: number }[];
+  moreZones: ZoneFinding[];
+  /** In force at the range's end, in the order of their zones' rank. */
+  lumps: MarkUse[];
+  /** Those whose skin was used first, then those in force, then the latest. */
+  pauses: PauseUse[];
   totals: Tally;
-  unused: Zone[];
+  /** How many of those placements were infusion sets. */
+  sets: number;
+  problems: Problems;
+  /** The one or two zones that hold most of the sets. */
+  crowded: ZoneCount[];
+  /** The most first. */
+  unrested: ZoneCount[];
+  /** The longest first. */
+  long: Stay[];
+  longConfirmed: number;
+  /** Unconfirmed past twice their plan, or still open and in doubt. The longest first. */
+  doubtful: Stay[];
   gaps: Gap[];
+  estimatedStarts: number;
+  unused: Zone[];
 }
 
 const LETTERS = ['A', 'B', 'C', 'D'];
-export const WORTH_A_LOOK_FROM = 2;
+const CROWDED_FROM = { sets: 8, share: 0.75 };
 
-const ofKind = (wears: Wear[], kind: DeviceKind): Wear[] =>
-  wears.filter(({ device }) => device.kind === kind);
-
-function isWorthALook({ marks, withProblem, early, unrested }: ZoneSummary): boolean {
-  return marks.length > 0 || Math.max(withProblem, early, unrested) >= WORTH_A_LOOK_FROM;
+function countsOf(zones: ZoneSummary[], countOf: (usage: ZoneSummary) => number): ZoneCount[] {
+  return zones
+    .map((usage) => ({ zone: usage.zone, count: countOf(usage) }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count);
 }
 
-function byConcern(a: ZoneSummary, b: ZoneSummary): number {
-  const hasLump = ({ marks }: ZoneSummary): number => Number(marks.some(({ kind }) => kind === 'lump'));
-  const troubles = ({ withProblem, early, unrested }: ZoneSummary): number => withProblem + early + unrested;
-  const hasMark = ({ marks }: ZoneSummary): number => Number(marks.length > 0);
-  return (
-    hasLump(b) - hasLump(a) ||
-    troubles(b) - troubles(a) ||
-    hasMark(b) - hasMark(a) ||
-    compareText(a.zone.label, b.zone.label)
-  );
-}
+export function findingsOf(summary: Summary, now: number): Findings {
+  const { wears, carriedOver, zones, bounds } = summary;
+  const asOf = Math.min(now, bounds[1]);
+  const ranked = rankZones(zones);
+  const staysOf = (some: Wear[]): Stay[] =>
+    some.map((wear) => ({ wear, worn: (wear.end ?? asOf) - wear.start })).sort((a, b) => b.worn - a.worn);
+  const long = wears.filter(({ length }) => length === 'long');
+  const isDoubtful = (wear: Wear): boolean =>
+    wear.end === null ? isInDoubt(wear.placement, asOf) : wear.length === 'overlong';
 
-/** Where its marks are, or else the one spot that all of its troubled placements share. */
-function spotsOf({ marks, wears }: ZoneSummary): string[] {
-  const troubled = wears.filter(
-    ({ placement, length, rested }) => placement.problems.length > 0 || length === 'early' || !rested,
-  );
-  const spots = [
-    ...new Set(
-      (marks.length > 0 ? marks : troubled.map(({ placement }) => placement)).map(({ spot }) => spot),
-    ),
-  ];
-  const named = spots.filter((spot) => spot !== null);
-  return marks.length > 0 || spots.length === 1 ? named : [];
-}
+  const setsByZone = countsOf(zones, (usage) => ofKind(usage.wears, 'infusion').length);
+  const sets = sumOf(setsByZone, ({ count }) => count);
+  const fullest = setsByZone.slice(0, 2);
+  const isCrowded =
+    sets >= CROWDED_FROM.sets && sumOf(fullest, ({ count }) => count) >= CROWDED_FROM.share * sets;
 
-function problemRates(usage: ZoneSummary, everywhere: Record<DeviceKind, Tally>): ProblemRate[] {
-  return DEVICE_KINDS.flatMap((kind) => {
-    const wears = ofKind(usage.wears, kind);
-    const { withProblem, placements } = tally(wears);
-    if (withProblem === 0) return [];
-    const counts = PROBLEMS.map((problem) => ({
-      problem,
-      count: wears.filter(({ placement }) => placement.problems.includes(problem)).length,
-    }));
-    return {
-      kind,
-      here: { withProblem, placements },
-      elsewhere: {
-        withProblem: everywhere[kind].withProblem - withProblem,
-        placements: everywhere[kind].placements - placements,
-      },
-      counts: counts.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count),
-    };
-  });
-}
-
-function longWears(wears: Wear[]): LongWears[] {
-  const worn = ({ start, end }: Wear): number => end! - start;
-  const long = wears.filter(({ length }) => length === 'long').sort((a, b) => worn(b) - worn(a));
-  return DEVICE_KINDS.flatMap((kind) => {
-    const own = ofKind(long, kind);
-    return own.length > 0 ? { kind, count: own.length, longest: own[0] } : [];
-  });
-}
-
-export function findingsOf(logbook: Records, summary: Summary, now: number): Findings {
-  const { wears, zones } = summary;
-  const everywhere = { infusion: tally(ofKind(wears, 'infusion')), sensor: tally(ofKind(wears, 'sensor')) };
-  const worthALook = zones.filter(isWorthALook).sort(byConcern);
   return {
-    zones: worthALook.slice(0, LETTERS.length).map((usage, index) => ({
-      letter: LETTERS[index],
-      usage,
-      spots: spotsOf(usage),
-      problems: problemRates(usage, everywhere),
-    })),
-    moreZones: worthALook.slice(LETTERS.length).map(({ zone }) => zone),
-    long: longWears(wears),
-    overlong: [...zones.flatMap(({ carriedOver }) => carriedOver), ...wears]
-      .filter(({ length, end, placement }) =>
-        end === null ? outlastsTwoWears(placement, now) : length === 'overlong',
-      )
-      .map((wear) => ({ wear, worn: (wear.end ?? now) - wear.start }))
-      .sort((a, b) => b.worn - a.worn),
+    asOf,
+    isPast: now >= bounds[1],
+    zones: ranked.slice(0, LETTERS.length).map((finding, index) => withLetter(finding, LETTERS[index])),
+    moreZones: ranked.slice(LETTERS.length),
+    lumps: ranked.flatMap(({ marks }) => marks.filter(isLumpInForce)),
+    pauses: [...summary.pauseUses]
+      .reverse()
+      .sort((a, b) => Number(b.usedInRange) - Number(a.usedInRange) || Number(b.inForce) - Number(a.inForce)),
     totals: tally(wears),
+    sets,
+    problems: problemsOf(wears),
+    crowded: isCrowded ? fullest : [],
+    unrested: countsOf(zones, ({ unrested }) => unrested),
+    long: staysOf(long),
+    longConfirmed: long.filter(({ placement }) => wearIsConfirmed(placement)).length,
+    doubtful: staysOf([...carriedOver, ...wears].filter(isDoubtful)),
+    gaps: gapsIn(summary.worn, bounds, now),
+    estimatedStarts: wears.filter(({ placement }) => placement.startEstimated).length,
     unused:
       wears.length === 0
         ? []
         : zones.filter((usage) => usage.standing === 'on' && !wasWorn(usage)).map(({ zone }) => zone),
-    gaps: gapsBetween(logbook, summary.bounds, now),
   };
 }

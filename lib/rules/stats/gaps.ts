@@ -1,41 +1,57 @@
 import type { Records } from '@/lib/rules/logbook/collections';
-import { devicesInUse } from '@/lib/rules/logbook/devices';
 import { endOf } from '@/lib/rules/logbook/placements';
-import { DEVICE_KINDS, type DeviceKind, type Placement } from '@/lib/rules/logbook/records';
+import { DEVICE_KINDS, type DeviceKind } from '@/lib/rules/logbook/records';
+import { firstIndexWhere } from '@/lib/rules/order';
 import type { Bounds } from '@/lib/rules/time/calendar';
 import { DAY, toIso } from '@/lib/rules/time/instants';
 
-/** A time with no device of a kind on, for more than twice the wear of the placement before it. */
+import type { Wear } from './wears';
+
+/** For each kind, the stretches in which some device of it was on, in order. One still on ends at Infinity. */
+export type WornSpans = Record<DeviceKind, Bounds[]>;
+
+/** More than a day with no device of a kind logged, cut to a range. */
 export interface Gap {
   kind: DeviceKind;
   start: number;
   end: number;
 }
 
-/** Each is judged whole, then cut to the bounds and to now. The longest comes first. */
-export function gapsBetween({ deviceTypes, placements }: Records, [from, to]: Bounds, now: number): Gap[] {
-  const [fromIso, toText] = [toIso(from), toIso(to)];
-  return DEVICE_KINDS.flatMap((kind) => {
-    const devices = deviceTypes.filter((device) => device.kind === kind);
-    const ids = new Set(devices.map(({ id }) => id));
-    const own = placements.filter(({ deviceTypeId }) => ids.has(deviceTypeId));
-    const isExpectedOn = devicesInUse(devices).length > 0;
-    if (!isExpectedOn && !own.some(({ placedAt }) => placedAt >= fromIso && placedAt < toText)) return [];
+/** `wears` need not go back to the log's start: one stretch long ago stands for any placements before them. */
+export function wornSpans({ deviceTypes, placements }: Records, wears: Wear[], since: number): WornSpans {
+  const spans: WornSpans = { infusion: [], sensor: [] };
+  const before = toIso(since);
+  for (const { id, kind } of deviceTypes) {
+    const first = placements.find(({ deviceTypeId }) => deviceTypeId === id);
+    if (first && endOf(first) < before) spans[kind] = [[-Infinity, -Infinity]];
+  }
+  wears.forEach((wear) => {
+    const own = spans[wear.device.kind];
+    const last = own[own.length - 1];
+    const end = wear.end ?? Infinity;
+    if (!last || wear.start > last[1]) own.push([wear.start, end]);
+    else if (end > last[1]) last[1] = end;
+  });
+  return spans;
+}
 
-    const gaps: Gap[] = [];
-    function consider({ removedAt, wearDays }: Placement, nextStart: number): void {
-      const lastEnd = Date.parse(removedAt!);
-      const gap = { kind, start: Math.max(lastEnd, from), end: Math.min(nextStart, to, now) };
-      if (nextStart - lastEnd > 2 * wearDays * DAY && gap.start < gap.end) gaps.push(gap);
-    }
+/** A placement that runs into the bounds counts as worn in them. */
+export function kindsWorn(spans: WornSpans, [start, end]: Bounds): DeviceKind[] {
+  return DEVICE_KINDS.filter((kind) => {
+    const own = spans[kind];
+    return own[firstIndexWhere(own, (span) => span[1] > start || span[0] >= start)]?.[0] < end;
+  });
+}
 
-    let lastToEnd: Placement | undefined;
-    for (const placement of own) {
-      if (lastToEnd && placement.placedAt > endOf(lastToEnd))
-        consider(lastToEnd, Date.parse(placement.placedAt));
-      if (!lastToEnd || endOf(placement) >= endOf(lastToEnd)) lastToEnd = placement;
-    }
-    if (isExpectedOn && lastToEnd?.removedAt) consider(lastToEnd, now);
-    return gaps;
-  }).sort((a, b) => b.end - b.start - (a.end - a.start));
+/** The longest first. Each is judged as it stood at the end of the bounds, so that nothing later makes a gap. */
+export function gapsIn(spans: WornSpans, bounds: Bounds, now: number): Gap[] {
+  const until = Math.min(bounds[1], now);
+  return kindsWorn(spans, bounds)
+    .flatMap((kind) =>
+      spans[kind].flatMap(([, left], index, own) => {
+        const end = Math.min(own[index + 1]?.[0] ?? until, until);
+        return end - left > DAY && end > bounds[0] ? { kind, start: Math.max(left, bounds[0]), end } : [];
+      }),
+    )
+    .sort((a, b) => b.end - b.start - (a.end - a.start));
 }

@@ -1,14 +1,20 @@
 import type { Records } from '@/lib/rules/logbook/collections';
-import { devicesInUse } from '@/lib/rules/logbook/devices';
-import type { DeviceKind, SkinMark } from '@/lib/rules/logbook/records';
-import { kindsOn } from '@/lib/rules/logbook/zoneSettings';
+import type { DeviceKind } from '@/lib/rules/logbook/records';
+import { firstIndexWhere } from '@/lib/rules/order';
+import { availabilityAt, type ZoneAvailability } from '@/lib/rules/skin/availability';
+import { type Hold, onSkinHeldBy } from '@/lib/rules/skin/holds';
 import type { Bounds } from '@/lib/rules/time/calendar';
+import { NO_END } from '@/lib/rules/time/instants';
 
-import type { Wear } from './wears';
+import { kindsWorn, type WornSpans } from './gaps';
+import { sliceWears, type Wear } from './wears';
 
 export interface Score {
   placements: number;
   rested: number;
+  /** On at its end for a kind that was worn. */
+  zonesOn: ReadonlySet<string>;
+  /** Those of them that count for evenness. */
   enabledZones: ReadonlySet<string>;
   /** From 0 to 1. */
   evenness: number;
@@ -16,31 +22,52 @@ export interface Score {
   value: number | null;
 }
 
-/** The time for which a whole-zone mark is in force. */
+/** The time for which a mark or a pause holds whole zones. */
 export interface Closure {
-  zoneId: string;
+  hold: Hold;
   start: number;
   end: number;
 }
 
-export type Scorer = (wears: Wear[], bounds: Bounds, closures: Closure[]) => Score;
+export type Scorer = (bounds: Bounds, closures: Closure[]) => Score;
 
 const MIN_PLACEMENTS = 2;
+const MIN_ZONES = 2;
 
 /** In order of their start. */
-export function closuresOf(marks: SkinMark[]): Closure[] {
-  return marks
+export function closuresOf(holds: Hold[]): Closure[] {
+  return holds
     .filter(({ spot }) => spot === null)
-    .map(({ zoneId, notedAt, avoidUntil }) => ({
-      zoneId,
-      start: Date.parse(notedAt),
-      end: avoidUntil === null ? Infinity : Date.parse(avoidUntil),
+    .map((hold) => ({
+      hold,
+      start: Date.parse(hold.from),
+      end: hold.until === NO_END ? Infinity : Date.parse(hold.until),
     }))
     .sort((a, b) => a.start - b.start);
 }
 
-export function coversMostOf([start, end]: Bounds, closure: Closure): boolean {
-  return Math.min(closure.end, end) - Math.max(closure.start, start) > (end - start) / 2;
+/** Leaves out the zones that one closure held for most of the bounds, and that were kept off meanwhile. */
+function withoutHeld(
+  zones: ReadonlySet<string>,
+  wears: Wear[],
+  bounds: Bounds,
+  closures: Closure[],
+): ReadonlySet<string> {
+  const half = (bounds[1] - bounds[0]) / 2;
+  const held = closures
+    .filter(({ start, end }) => Math.min(end, bounds[1]) - Math.max(start, bounds[0]) > half)
+    .flatMap(({ hold }) =>
+      hold.zoneIds.filter(
+        (zoneId) =>
+          !wears.some(
+            ({ placement }) => placement.zoneId === zoneId && onSkinHeldBy(hold, placement) === 'yes',
+          ),
+      ),
+    );
+  if (held.length === 0) return zones;
+  const left = new Set(zones);
+  for (const zoneId of held) left.delete(zoneId);
+  return left.size < MIN_ZONES ? zones : left;
 }
 
 function evennessOf(counts: number[], zoneCount: number): number {
@@ -59,40 +86,48 @@ function combine(restedShare: number, evenness: number): number {
   return Math.round(100 * (0.6 * restedShare + 0.4 * evenness) + 1e-9);
 }
 
-/** Gives a function that scores any stretch of this logbook's placements. */
-export function createScorer({ deviceTypes, zoneSettings }: Records): Scorer {
-  const zonesFor = (kind: DeviceKind): string[] =>
-    zoneSettings.filter((setting) => kindsOn(setting).includes(kind)).map(({ zoneId }) => zoneId);
-  const zonesInUse = new Set(devicesInUse(deviceTypes).flatMap(({ kind }) => zonesFor(kind)));
+/** The zones' settings as they were when a range ended. */
+export function zonesAtEnd(logbook: Records, end: number): ZoneAvailability[] {
+  return availabilityAt({ ...logbook, skinMarks: [], pauses: [] }, end - 1, Infinity);
+}
 
-  return (wears, bounds, closures) => {
-    const counts = new Map<string, number>();
-    let enabledZones = zonesInUse;
+/** Gives a function that scores any stretch of the wears. */
+export function createScorer(logbook: Records, known: Wear[], spans: WornSpans): Scorer {
+  // A trend scores hundreds of stretches, and the zones seldom change.
+  const changes = logbook.earlierZones.map(({ until }) => Date.parse(until));
+  const zonesByEra: Record<string, Set<string> | undefined> = {};
+  function zonesOnIn(bounds: Bounds): Set<string> {
+    const worn = kindsWorn(spans, bounds);
+    const counts = (kind: DeviceKind): boolean => worn.length === 0 || worn.includes(kind);
+    return (zonesByEra[`${firstIndexWhere(changes, (at) => at >= bounds[1])} ${worn}`] ??= new Set(
+      zonesAtEnd(logbook, bounds[1])
+        .filter(({ kinds }) => kinds.some(counts))
+        .map(({ zone }) => zone.id),
+    ));
+  }
+
+  return (bounds, closures) => {
+    const wears = sliceWears(known, bounds);
+    const zonesOn = zonesOnIn(bounds);
+    const enabledZones = withoutHeld(zonesOn, wears, bounds, closures);
+    const counts: Record<string, number> = {};
     let rested = 0;
-    const archivedKinds: DeviceKind[] = [];
-    for (const { placement, device, rested: wasRested } of wears) {
-      counts.set(placement.zoneId, (counts.get(placement.zoneId) ?? 0) + 1);
-      if (wasRested) rested += 1;
-      if (device.archived && !archivedKinds.includes(device.kind)) {
-        archivedKinds.push(device.kind);
-        enabledZones = new Set([...enabledZones, ...zonesFor(device.kind)]);
-      }
-    }
-    for (const closure of closures) {
-      if (!coversMostOf(bounds, closure)) continue;
-      enabledZones = new Set(enabledZones);
-      enabledZones.delete(closure.zoneId);
-    }
-    const enabledCounts: number[] = [];
-    counts.forEach((count, zoneId) => enabledZones.has(zoneId) && enabledCounts.push(count));
-    const evenness = evennessOf(enabledCounts, enabledZones.size);
+    wears.forEach((wear) => {
+      const { zoneId } = wear.placement;
+      if (enabledZones.has(zoneId)) counts[zoneId] = (counts[zoneId] ?? 0) + 1;
+      if (wear.rested) rested += 1;
+    });
+    const evenness = evennessOf(Object.values(counts), enabledZones.size);
     const value = wears.length < MIN_PLACEMENTS ? null : combine(rested / wears.length, evenness);
-    return { placements: wears.length, rested, enabledZones, evenness, value };
+    return { placements: wears.length, rested, zonesOn, enabledZones, evenness, value };
   };
 }
 
-/** The score of as many placements, all rested and spread as evenly as they can be. */
-export function bestPossible({ placements, enabledZones: { size } }: Score): number {
+/**
+ * The score of as many placements, all rested and spread as evenly as they can be. Those in zones that do not count
+ * can leave the rest more even than that.
+ */
+export function bestPossible({ placements, evenness, enabledZones: { size } }: Score): number {
   const counts = Array.from({ length: size }, (_, index) => Math.floor((placements + index) / size));
-  return combine(1, evennessOf(counts, size));
+  return combine(1, Math.max(evenness, evennessOf(counts, size)));
 }

@@ -1,8 +1,5 @@
 import type { Records } from '@/lib/rules/logbook/collections';
 import type { Pause, SkinMark } from '@/lib/rules/logbook/records';
-import { type Zone, ZONES } from '@/lib/rules/logbook/zones';
-import { settingOf } from '@/lib/rules/logbook/zoneSettings';
-import { marksBetween } from '@/lib/rules/skin/marks';
 import {
   type Bounds,
   boundsOf,
@@ -12,26 +9,13 @@ import {
   daysEndingOn,
   daysIn,
 } from '@/lib/rules/time/calendar';
-import { DAY, type Iso, NO_END, toIso } from '@/lib/rules/time/instants';
+import { DAY } from '@/lib/rules/time/instants';
 
-import { bestPossible, type Closure, closuresOf, coversMostOf, createScorer, type Score } from './score';
-import { sliceWears, tally, type Tally, type Wear, wearsBetween } from './wears';
-
-export interface ZoneSummary extends Tally {
-  zone: Zone;
-  /** Only a zone that is `on` counts for evenness. `otherKind` is on, but for no device in use. */
-  standing: 'on' | 'off' | 'otherKind' | 'marked';
-  wears: Wear[];
-  /** Began before the range and ran into it. They are drawn, and not counted. */
-  carriedOver: Wear[];
-  /** In force at any time in the range. */
-  marks: SkinMark[];
-  share: number;
-  /** 0 for an unused zone, else 1 to 5. */
-  heatStep: number;
-  averageRest: number | null;
-  lastUsed: number | null;
-}
+import { type WornSpans, wornSpans } from './gaps';
+import { marksIn, type MarkUse, pausesIn, type PauseUse } from './holdUse';
+import { bestPossible, type Closure, closuresOf, createScorer, type Score } from './score';
+import { holdsOf, sliceWears, type Wear, wearsBetween } from './wears';
+import { summarizeZones, type ZoneSummary } from './zoneSummary';
 
 export interface ScoredWindow {
   /** Its last day. */
@@ -44,9 +28,15 @@ export interface ScoredWindow {
 export interface Summary {
   range: DayRange;
   bounds: Bounds;
-  /** When the log's first placement began. */
+  /** When the log's first placement began, if it had by the range's end. */
   logStart: number | null;
   wears: Wear[];
+  /** Began before the range and ran into it. They are drawn, and not counted. */
+  carriedOver: Wear[];
+  worn: WornSpans;
+  markUses: MarkUse[];
+  pauseUses: PauseUse[];
+  /** The records behind those two. */
   marks: SkinMark[];
   pauses: Pause[];
   score: Score;
@@ -62,83 +52,32 @@ export interface Summary {
   windows(days: number, most?: number): ScoredWindow[];
 }
 
-export const HEAT_STEPS = 5;
 export const WEEK_WINDOW = 7;
 export const MONTH_WINDOW = 30;
 
 /** How late into the period before the log may begin, for the two to be compared. */
 const LATEST_COMPARABLE_START = 7 * DAY;
 
-export function heatStep(count: number, highestCount: number): number {
-  return count === 0 ? 0 : Math.ceil((HEAT_STEPS * count) / highestCount);
-}
-
-function averageRestOf(wears: Wear[]): number | null {
-  const rests = wears.map(({ zoneRest }) => zoneRest).filter((rest) => rest !== null);
-  return rests.length > 0 ? rests.reduce((total, rest) => total + rest) / rests.length : null;
-}
-
-function summarizeZones(
-  { placements, zoneSettings }: Records,
-  { wears, marks, score, bounds }: Pick<Summary, 'wears' | 'marks' | 'score' | 'bounds'>,
-  carriedOver: Wear[],
-): Pick<Summary, 'zones' | 'highestCount'> {
-  const byZone = Object.fromEntries(ZONES.map(({ id }): [string, Wear[]] => [id, []]));
-  for (const wear of wears) byZone[wear.placement.zoneId].push(wear);
-  const rangeEnd = toIso(bounds[1]);
-  const lastUses: Record<string, Iso | undefined> = {};
-  for (const { zoneId, placedAt } of placements) if (placedAt < rangeEnd) lastUses[zoneId] = placedAt;
-  const highestCount = Math.max(...ZONES.map(({ id }) => byZone[id].length));
-
-  function standingOf(zoneId: string, ownMarks: SkinMark[]): ZoneSummary['standing'] {
-    if (score.enabledZones.has(zoneId)) return 'on';
-    if (!settingOf(zoneSettings, zoneId).enabled) return 'off';
-    return closuresOf(ownMarks).some((closure) => coversMostOf(bounds, closure)) ? 'marked' : 'otherKind';
-  }
-
-  const zones = ZONES.map((zone): ZoneSummary => {
-    const own = byZone[zone.id];
-    const ownMarks = marks.filter(({ zoneId }) => zoneId === zone.id);
-    const lastUse = lastUses[zone.id];
-    return {
-      ...tally(own),
-      zone,
-      standing: standingOf(zone.id, ownMarks),
-      wears: own,
-      carriedOver: carriedOver.filter(({ placement }) => placement.zoneId === zone.id),
-      marks: ownMarks,
-      share: own.length / Math.max(wears.length, 1),
-      heatStep: heatStep(own.length, highestCount),
-      averageRest: averageRestOf(own),
-      lastUsed: lastUse ? Date.parse(lastUse) : null,
-    };
-  }).filter(
-    (usage) =>
-      !usage.zone.extra ||
-      settingOf(zoneSettings, usage.zone.id).enabled ||
-      wasWorn(usage) ||
-      usage.marks.length > 0,
-  );
-  return { zones, highestCount };
-}
-
-export function wasWorn({ wears, carriedOver }: ZoneSummary): boolean {
-  return wears.length + carriedOver.length > 0;
-}
-
 export function summarize(logbook: Records, range: DayRange, calendar: Calendar): Summary {
   const bounds = boundsOf(range, calendar);
   const [start, end] = bounds;
-  const lookBack = Math.max(daysIn(range), MONTH_WINDOW);
-  const known = wearsBetween(logbook, [calendar.startOf(range.from - lookBack), end]);
-  const closures = closuresOf(logbook.skinMarks);
-  const scoreWears = createScorer(logbook);
-  const logStart = logbook.placements.length > 0 ? Date.parse(logbook.placements[0].placedAt) : null;
+  const since = calendar.startOf(range.from - Math.max(daysIn(range), MONTH_WINDOW));
+  const holds = holdsOf(logbook);
+  const known = wearsBetween(logbook, holds, [since, end]);
+  const worn = wornSpans(logbook, known, since);
+  const closures = closuresOf(holds);
+  const scoreOf = createScorer(logbook, known, worn);
+  const firstStart = Date.parse(logbook.placements[0]?.placedAt);
+  const logStart = firstStart < end ? firstStart : null;
 
-  const wears = sliceWears(known, bounds);
-  const score = scoreWears(wears, bounds, closures);
-  const marks = marksBetween(logbook.skinMarks, toIso(start), toIso(end));
-  const carriedOver = sliceWears(known, [-Infinity, start]).filter((wear) => (wear.end ?? Infinity) > start);
+  const facts = {
+    bounds,
+    wears: sliceWears(known, bounds),
+    carriedOver: sliceWears(known, [-Infinity, start]).filter((wear) => (wear.end ?? Infinity) > start),
+    markUses: marksIn(logbook, bounds),
+    pauseUses: pausesIn(logbook, bounds),
+    score: scoreOf(bounds, closures),
+  };
 
   const before = boundsOf(daysEndingOn(range.from - 1, daysIn(range)), calendar);
   const isComparable = logStart !== null && logStart <= before[0] + LATEST_COMPARABLE_START;
@@ -154,28 +93,21 @@ export function summarize(logbook: Records, range: DayRange, calendar: Calendar)
       const span = boundsOf(daysEndingOn(day, days), calendar);
       while (closures[next]?.start < span[1]) open.push(closures[next++]);
       open = open.filter((closure) => closure.end > span[0]);
-      return { day, start: span[0], score: scoreWears(sliceWears(known, span), span, open) };
+      return { day, start: span[0], score: scoreOf(span, open) };
     });
   }
 
   return {
+    ...facts,
+    ...summarizeZones(logbook, facts),
     range,
-    bounds,
     logStart,
-    wears,
-    marks,
-    pauses: logbook.pauses.filter(({ from, until }) => from < toIso(end) && (until ?? NO_END) > toIso(start)),
-    score,
-    restedByZone: wears.filter(({ restedByZone }) => restedByZone).length,
-    bestPossible: bestPossible(score),
-    previousScore: isComparable ? scoreWears(sliceWears(known, before), before, closures).value : null,
-    ...summarizeZones(logbook, { wears, marks, score, bounds }, carriedOver),
+    worn,
+    marks: facts.markUses.flatMap(({ marks }) => marks),
+    pauses: facts.pauseUses.map(({ pause }) => pause),
+    restedByZone: facts.wears.filter(({ restedByZone }) => restedByZone).length,
+    bestPossible: bestPossible(facts.score),
+    previousScore: isComparable ? scoreOf(before, closures).value : null,
     windows,
   };
-}
-
-/** Most used first; equal counts keep the figure's order. */
-export function zonesByUse(summary: Summary): ZoneSummary[] {
-  const isIdle = (usage: ZoneSummary): number => Number(!wasWorn(usage)) + Number(usage.standing !== 'on');
-  return [...summary.zones].sort((a, b) => b.placements - a.placements || isIdle(a) - isIdle(b));
 }

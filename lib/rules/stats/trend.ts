@@ -28,15 +28,17 @@ export function weeklyTrend(summary: Summary): Trend {
 }
 
 /** Its chart is too small to show more, so a range of years gets a point every few weeks. */
-const MOST_REPORT_POINTS = 60;
+const MOST_REPORT_POINTS = 30;
+const LEAST_MOVE = 5;
 
-/** For the PDF. A window that starts before the log does would show a change that is only the log filling up. */
+/** For the PDF, if it moves. A window that starts before the log does would show a change that is only the log filling up. */
 export function reportTrend(summary: Summary): Trend | undefined {
   if (summary.score.value === null) return undefined;
   const points = summary
     .windows(MONTH_WINDOW, MOST_REPORT_POINTS)
     .filter(({ start }) => start >= summary.logStart!)
     .map(({ day, score }) => ({ day, score: score.value }));
-  const trend = { windowDays: MONTH_WINDOW, points };
-  return scoredPoints(trend) >= 2 ? trend : undefined;
+  const scores = points.flatMap(({ score }) => score ?? []);
+  const moves = Math.max(...scores) - Math.min(...scores) >= LEAST_MOVE;
+  return moves ? { windowDays: MONTH_WINDOW, points } : undefined;
 }

@@ -1,12 +1,15 @@
 import type { Records } from '@/lib/rules/logbook/collections';
+import { wearIsConfirmed } from '@/lib/rules/logbook/doubt';
 import { dueAt, isEarly } from '@/lib/rules/logbook/placements';
-import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
+import type { DeviceKind, DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { ZONES } from '@/lib/rules/logbook/zones';
 import { compareText, firstIndexWhere } from '@/lib/rules/order';
 import { type LastEnd, lastEndOn, noteEnd, restedAt, restsFrom, type ZoneEnds } from '@/lib/rules/sites/rest';
 import { type Hold, holdOfMark, holdOfPause, type OnHeldSkin, onSkinHeldBy } from '@/lib/rules/skin/holds';
 import type { Bounds } from '@/lib/rules/time/calendar';
 import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
+
+type Length = 'early' | 'long' | 'overlong';
 
 /** A placement, judged by its own plan against all that came before it. */
 export interface Wear {
@@ -23,8 +26,8 @@ export interface Wear {
   rested: boolean;
   restedByZone: boolean;
   onHeldSkin: OnHeldSkin;
-  /** Past twice its plan it is `overlong`, and may be a change that was not logged. */
-  length?: 'early' | 'long' | 'overlong';
+  /** Past twice its plan and unconfirmed it is `overlong`, and likely to hide a change that was not logged. */
+  length?: Length;
 }
 
 interface ZoneHistory extends ZoneEnds {
@@ -38,11 +41,19 @@ function restSince(last: LastEnd | undefined, start: number): number | null {
   return last ? Math.max(0, start - restsFrom(last)) : null;
 }
 
-function lengthOf({ wearDays, endEstimated }: Placement, worn: number): Wear['length'] {
-  if (endEstimated) return undefined;
-  if (worn > 2 * wearDays * DAY) return 'overlong';
-  if (worn > (wearDays + 1) * DAY) return 'long';
+/** By its time alone. */
+export function lengthAgainst(wearDays: number, worn: number): Length | undefined {
+  if (worn > (wearDays + 1) * DAY) return worn > 2 * wearDays * DAY ? 'overlong' : 'long';
   return isEarly(worn, wearDays) ? 'early' : undefined;
+}
+
+export function hasEstimate({ startEstimated, endEstimated }: Placement): boolean {
+  return startEstimated || endEstimated;
+}
+
+function lengthOf(placement: Placement, worn: number): Length | undefined {
+  const length = hasEstimate(placement) ? undefined : lengthAgainst(placement.wearDays, worn);
+  return length === 'overlong' && wearIsConfirmed(placement) ? 'long' : length;
 }
 
 function heldSkinUnder(placement: Placement, zone: ZoneHistory): OnHeldSkin {
@@ -75,19 +86,19 @@ function judge(placement: Placement, device: DeviceType, zone: ZoneHistory): Wea
   };
 }
 
+/** Every mark and pause, in no order. */
+export function holdsOf({ skinMarks, pauses }: Records): Hold[] {
+  return [...skinMarks.map(holdOfMark), ...pauses.map(holdOfPause)];
+}
+
 /** The placements that were made or still on in the bounds. */
-export function wearsBetween(
-  { deviceTypes, placements, skinMarks, pauses }: Records,
-  bounds: Bounds,
-): Wear[] {
+export function wearsBetween({ deviceTypes, placements }: Records, allHolds: Hold[], bounds: Bounds): Wear[] {
   const devices = new Map(deviceTypes.map((device) => [device.id, device]));
   const zones = Object.fromEntries(
     ZONES.map(({ id }): [string, ZoneHistory] => [id, { bySpot: {}, holds: [] }]),
   );
   const [from, to] = bounds.map(toIso);
-  const holds = [...skinMarks.map(holdOfMark), ...pauses.map(holdOfPause)].sort((a, b) =>
-    compareText(b.from, a.from),
-  );
+  const holds = allHolds.filter(({ until }) => until > from).sort((a, b) => compareText(b.from, a.from));
   const wears: Wear[] = [];
 
   for (const placement of placements) {
@@ -126,10 +137,14 @@ export interface Tally {
 
 export function tally(wears: Wear[]): Tally {
   const counts = { placements: wears.length, early: 0, long: 0, withProblem: 0, unrested: 0 };
-  for (const { length, placement, rested } of wears) {
+  wears.forEach(({ length, placement, rested }) => {
     if (length === 'early' || length === 'long') counts[length] += 1;
     if (placement.problems.length > 0) counts.withProblem += 1;
     if (!rested) counts.unrested += 1;
-  }
+  });
   return counts;
+}
+
+export function ofKind(wears: Wear[], kind: DeviceKind): Wear[] {
+  return wears.filter((wear) => wear.device.kind === kind);
 }
