@@ -33,7 +33,7 @@ test('export, erase and restore give back identical data', async ({ app }) => {
     );
   const { name, bytes } = await app.download('backup-export');
   expect(name).toBe('site-rotation-backup-2027-01-06.json');
-  await expect(app.id('last-export')).toHaveText('Last backup Wed 6 Jan.');
+  await expect(app.id('last-export')).toHaveText('Last backup 6 Jan 2027.');
   const before = await everything();
 
   await app.button('Erase all data').click();
@@ -117,7 +117,7 @@ test('Body offers a backup in one slim line, and the download counts by itself',
   await app.open(logOf(sets, { prefs: { lastExportAt: isoAgo(88) } }));
   await expect(app.id('backup-offer')).toHaveCount(0);
   await app.log('chest-left');
-  await expect(app.id('backup-offer')).toContainText(/^Last backup .*10 Oct/);
+  await expect(app.id('backup-offer')).toContainText('Last backup 10 Oct 2026');
   expect((await app.id('backup-offer').boundingBox()).height).toBe(44);
 
   await app.download('backup-now');
@@ -125,7 +125,7 @@ test('Body offers a backup in one slim line, and the download counts by itself',
   await expect(app.sheet).toHaveCount(0);
   await page.reload();
   await app.tab('Settings');
-  await expect(app.id('last-export')).toHaveText('Last backup Wed 6 Jan.');
+  await expect(app.id('last-export')).toHaveText('Last backup 6 Jan 2027.');
 });
 
 test('a restored file counts as a backup of its log', async ({ app }) => {

@@ -5,7 +5,7 @@ import { ExportFailure } from '@/components/export/ExportFailure';
 import { useExportJob } from '@/components/export/useExportJob';
 import { Button } from '@/components/ui/Button';
 import { shielded } from '@/components/ui/TapShield';
-import { Hint } from '@/components/ui/Text';
+import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { useSave } from '@/components/ui/useSave';
 import { offersBackup } from '@/lib/rules/logbook/backups';
 import { toIso } from '@/lib/rules/time/instants';
@@ -19,6 +19,7 @@ export function BackupOffer(): ReactElement | null {
   const isOffered = useApp(({ logbook, now }) => offersBackup(logbook, backupAt, now));
   const job = useExportJob({ backup: useBackup() });
   const save = useSave();
+  const stacked = useStackedLayout();
   if (!isOffered) return null;
 
   const putOff = shielded(() => save(() => actions.updatePrefs({ backupPutOffAt: toIso(session.clock()) })));
@@ -26,7 +27,9 @@ export function BackupOffer(): ReactElement | null {
   return (
     <View testID="backup-offer">
       <View style={styles.line}>
-        <Hint style={styles.words}>{backupAt ? `Last backup ${date}` : unconfirmed}</Hint>
+        <Hint style={stacked ? styles.ownLine : styles.words}>
+          {backupAt ? `Last backup ${date}` : unconfirmed}
+        </Hint>
         <Button
           compact
           look="plain"
@@ -51,5 +54,6 @@ export function BackupOffer(): ReactElement | null {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  words: { flexGrow: 1, flexBasis: 150 },
+  words: { flex: 1 },
+  ownLine: { width: '100%' },
 });

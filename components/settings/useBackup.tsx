@@ -10,7 +10,7 @@ import { backedUp, lastBackupAt } from '@/lib/rules/logbook/backups';
 import { type Iso, toIso } from '@/lib/rules/time/instants';
 import { DELIVERY_SAVES, prepareBackupFile } from '@/lib/state/dataFiles';
 import { actions, session, useApp } from '@/lib/state/store';
-import { dateText } from '@/lib/wording/dates';
+import { dayText } from '@/lib/wording/dates';
 
 function SavedQuestion({ at }: { at: Iso }): ReactElement {
   const { back } = useSheets();
@@ -49,7 +49,7 @@ export function useBackup(): () => Promise<Delivery> {
 export function useLastExport(): { date?: string; backupAt?: Iso } {
   const prefs = useApp((state) => state.logbook.prefs);
   const date = useApp(
-    ({ locale, now }) => prefs.lastExportAt && dateText(Date.parse(prefs.lastExportAt), locale, now),
+    ({ locale }) => prefs.lastExportAt && dayText(locale.calendar.dayOf(Date.parse(prefs.lastExportAt))),
   );
   return { date, backupAt: lastBackupAt(prefs, DELIVERY_SAVES) };
 }

@@ -52,7 +52,7 @@ describe('a backup on a phone', () => {
 
     await tap('backup-export');
     await tap('backup-saved');
-    expect(lastExport()).toHaveTextContent('Last backup Wed 6 Jan.');
+    expect(lastExport()).toHaveTextContent('Last backup 6 Jan 2027.');
   });
 
   test('is not asked about, nor counted, when the system refuses the file', async () => {
@@ -65,7 +65,7 @@ describe('a backup on a phone', () => {
 
   test('is not claimed for an export of 1.1.0, which may have been cancelled', async () => {
     await openApp(logOf([], { prefs: { lastExportAt: isoAgo(1) } }), { url: '/settings' });
-    expect(lastExport()).toHaveTextContent('Last exported Tue 5 Jan, but not known to be saved.');
+    expect(lastExport()).toHaveTextContent('Last exported 5 Jan 2027, but not known to be saved.');
   });
 
   test('before a restore is asked about as a step, which leads back to the restore', async () => {
