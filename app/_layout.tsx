@@ -21,6 +21,9 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="export" />
           <Stack.Screen name="report" />
+          <Stack.Screen name="skin" />
+          <Stack.Screen name="mark" />
+          <Stack.Screen name="pause" />
           <Stack.Screen name="zones/[kind]" />
           <Stack.Screen name="placement/[id]" />
         </Stack.Protected>

@@ -58,6 +58,7 @@ test("the picker's 26 targets take a thumb and do not overlap, and Settings stay
   await app.id('pick-calf-left').click();
   await expect(app.id('pick-verdict')).toContainText(/1 zone/);
   await app.id('pick-done').click();
+  await app.id('zone-rows').click();
   await expect(page.getByRole('button', { name: /^Left calf/ })).toContainText('Infusion');
   await app.tab('Body');
   await expect(app.id('recommendation')).toContainText('Left calf');

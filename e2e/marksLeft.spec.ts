@@ -5,7 +5,7 @@ import { expect, test } from './app';
 const withLump = (place) =>
   logOf(
     [
-      [pump, place, 6, 3, { problems: ['fellOff'] }],
+      [pump, place, 5, 3, { problems: ['fellOff'] }],
       [pump, 'thigh-front-left', 3],
     ],
     { marks: [['lump', place, 3, null, { placementId: 'p0' }]] },
