@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { MarkCloseUp } from '@/components/figure/CloseUp';
-import { Button, TextButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Labelled } from '@/components/ui/Labelled';
 import { Options } from '@/components/ui/Options';
 import { Sheet } from '@/components/ui/Sheet';
@@ -112,7 +112,9 @@ export function CheckSheet({ markId, onDone }: CheckSheetProps): ReactElement {
       title={question}
       subtitle={ZONE_BY_ID[group.zoneId].label}
       aside={
-        <TextButton
+        <Button
+          compact
+          look="plain"
           label="Edit"
           spoken={`Edit or delete the ${noun}`}
           onPress={() => (group.marks.length > 1 ? correct() : edit(group.marks[0]))}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TextButton } from '@/components/ui/Button';
+import { Button, TextButton } from '@/components/ui/Button';
 import { Hint, Text } from '@/components/ui/Text';
 import type { SkinMark } from '@/lib/rules/logbook/records';
 import { courseOf, isCheck, type MarkGroup, type Sighting } from '@/lib/rules/skin/markGroups';
@@ -52,7 +52,9 @@ export function CourseRows({ group, onEdit, onDelete }: CourseRowsProps): ReactE
         return (
           <View key={index} style={styles.row}>
             <Text kind="small">{line}</Text>
-            <TextButton
+            <Button
+              compact
+              look="plain"
               label={label}
               spoken={`${label}, ${line}`}
               onPress={() => (mark ? onEdit(mark) : onDelete(sighting))}

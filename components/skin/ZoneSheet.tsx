@@ -48,7 +48,7 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove }: ZoneSheetProps): 
   const context = useWordingContext();
   const save = useSave();
   const [spot, setSpot] = useState<string | null>(null);
-  const { push, close } = useSheets();
+  const { push, back, close } = useSheets();
   const state = ofZone(zoneStates(logbook, device, context.at), zoneId);
   const { zone, latest } = state;
   const deviceOf = ({ deviceTypeId }: Placement): DeviceType => deviceById(logbook.deviceTypes, deviceTypeId);
@@ -61,6 +61,11 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove }: ZoneSheetProps): 
     logbook.pauses.filter((pause) => pause.zoneIds.includes(zoneId) && !pauseHasEnded(pause, context.at)),
     context.at,
   );
+
+  function backToEntry(): void {
+    back();
+    back();
+  }
 
   async function turn(on: boolean): Promise<void> {
     const message = `${zone.label} is ${on ? 'on' : 'off'} for ${KIND_NOUNS[device.kind]}s`;
@@ -91,7 +96,7 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove }: ZoneSheetProps): 
           look="outlined"
           icon="add"
           label="Mark the skin"
-          onPress={() => push(<MarkSheet place={{ zoneId, spot }} onDone={onDone} />)}
+          onPress={() => push(<MarkSheet place={{ zoneId, spot }} onDone={onDone ?? backToEntry} />)}
           testID="mark-add"
         />
       </CloseUp>
