@@ -29,13 +29,22 @@ const HEADINGS = [
   'Skin marks',
 ];
 
+/** These follow the note, so that no column moves in a sheet that reads the file. */
+const LAST_HEADINGS = ['Start estimated', 'On marked or paused skin'];
+
 const FORMULA_START = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
 
 const yesOrNo = (value: boolean): string => (value ? 'yes' : 'no');
 
+/** Rounded away from the plan when it is early or long, so that it never reads as within it. */
+function hoursWorn(worn: number, length: Wear['length']): string {
+  const round = length === 'early' ? Math.floor : length ? Math.ceil : Math.round;
+  return (round((10 * worn) / HOUR) / 10).toFixed(1);
+}
+
 /** The range's placements as CSV. `marks` are all of the log's, since one can be left after the range has ended. */
 export function spreadsheetCsv(
-  { summary, options, locale: { calendar } }: Report,
+  { summary, options, locale: { calendar, decimalComma } }: Report,
   marks: SkinMark[],
 ): string {
   const marksLeft = new Map<unknown, string[]>();
@@ -47,15 +56,18 @@ export function spreadsheetCsv(
     return `${sortableDay(Math.floor(wallTime / DAY))} ${clockText(wallTime, false)}`;
   }
 
-  function row({ placement, device, start, end, restBefore, restFrom, rested }: Wear): string[] {
+  const decimal = (number: string): string => (decimalComma ? number.replace('.', ',') : number);
+
+  function row(wear: Wear): string[] {
+    const { placement, device, start, end, restBefore, restFrom, rested } = wear;
     const zone = ZONE_BY_ID[placement.zoneId];
-    const rest = restBefore === null ? '' : daysRoundedDown(restBefore);
+    const rest = restBefore === null ? '' : decimal(daysRoundedDown(restBefore));
     return [
       localTime(start),
       end === null ? '' : localTime(end),
       yesOrNo(end !== null && placement.endEstimated),
       calendar.timeZone,
-      end === null ? '' : ((end - start) / HOUR).toFixed(1),
+      end === null ? '' : decimal(hoursWorn(end - start, wear.length)),
       String(placement.wearDays),
       device.name,
       KIND_NAMES[device.kind],
@@ -67,10 +79,17 @@ export function spreadsheetCsv(
       placement.problems.map((problem) => PROBLEM_NAMES[problem]).join('; '),
       marksLeft.get(placement.id)?.join('; ') ?? '',
       ...(options.notes ? [placement.note] : []),
+      yesOrNo(placement.startEstimated),
+      wear.onHeldSkin,
     ];
   }
 
-  const rows = [options.notes ? [...HEADINGS, 'Note'] : HEADINGS, ...summary.wears.map(row)];
+  const rows = [
+    [...HEADINGS, ...(options.notes ? ['Note'] : []), ...LAST_HEADINGS],
+    ...summary.wears.map(row),
+  ];
+  // Where numbers have a decimal comma, Excel splits a line at its semicolons.
+  const delimiter = decimalComma ? ';' : ',';
   // Excel reads UTF-8 only after a byte-order mark.
-  return `${Papa.BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`;
+  return `${Papa.BYTE_ORDER_MARK}${Papa.unparse(rows, { delimiter, escapeFormulae: FORMULA_START })}\r\n`;
 }
