@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { Keyboard, Platform, type ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { RangePicker } from '@/components/patterns/RangePicker';
 import { Button, ButtonRow, grow, TextButton } from '@/components/ui/Button';
@@ -9,18 +9,20 @@ import { Segments } from '@/components/ui/Segments';
 import { useSheetIsOpen, useSheets } from '@/components/ui/SheetHost';
 import { Hint } from '@/components/ui/Text';
 import { describeOptions, optionErrors } from '@/lib/report/options';
-import { countNotes } from '@/lib/report/report';
 import { firstError } from '@/lib/rules/logbook/fields';
 import { prepareImage, preparePdf, prepareSpreadsheet } from '@/lib/state/reportFiles';
+import { todayOf } from '@/lib/state/snapshot';
+import { useApp } from '@/lib/state/store';
 import { useReport, useReportOptions } from '@/lib/state/useReport';
 import { useRangeChoice } from '@/lib/state/useSummary';
 import { space } from '@/lib/theme';
 
 import { ExportFailure } from './ExportFailure';
+import { LumpReminder } from './LumpReminder';
 import { PagePreview } from './PagePreview';
 import { ReportImage } from './ReportImage';
 import { ReportOptionsSheet } from './ReportOptionsSheet';
-import { useExportJob } from './useExportJob';
+import { controlsOf, useExportJob } from './useExportJob';
 import { useImageCapture } from './useImageCapture';
 
 const IN_BROWSER = Platform.OS === 'web';
@@ -40,6 +42,8 @@ export function ExportScreen(): ReactElement {
   const report = useReport(settledOptions);
   const obstacle = useRangeChoice().error ?? firstError(optionErrors(options));
 
+  const today = useApp(todayOf);
+
   const [preview, setPreview] = useState('pdf');
   const scroller = useRef<ScrollView>(null);
   const { imageRef, onImageLayout, capture } = useImageCapture(scroller, preview === 'image', () =>
@@ -56,22 +60,12 @@ export function ExportScreen(): ReactElement {
     obstacle !== undefined,
   );
 
-  const controlsOf = (name: Parameters<typeof job.run>[0]) => ({
-    busy: job.running === name,
-    disabled: job.running !== undefined || job.isBlocked,
-    testID: `export-${name}`,
-    onPress(): void {
-      Keyboard.dismiss();
-      job.run(name);
-    },
-  });
-
   return (
     <Screen
       title="Export"
       place="pushed"
       scrollRef={scroller}
-      aside={!IN_BROWSER && <TextButton label="Print" {...controlsOf('print')} />}
+      aside={!IN_BROWSER && <TextButton label="Print" {...controlsOf(job, 'print')} />}
       footer={
         <>
           <ExportFailure job={job} />
@@ -79,21 +73,27 @@ export function ExportScreen(): ReactElement {
             <Hint tint="alert" testID="export-obstacle">{`Can't export yet. ${obstacle}.`}</Hint>
           )}
           <ButtonRow>
-            <Button look="outlined" label={`${SHARE} image`} style={grow.minor} {...controlsOf('image')} />
+            <Button
+              look="outlined"
+              label={`${SHARE} image`}
+              style={grow.minor}
+              {...controlsOf(job, 'image')}
+            />
             <Button
               label={IN_BROWSER ? 'Print or save PDF' : 'Share PDF'}
               style={grow.major}
-              {...controlsOf('pdf')}
+              {...controlsOf(job, 'pdf')}
             />
           </ButtonRow>
         </>
       }
     >
       <RangePicker quiet />
+      {report && report.summary.range.to === today && <LumpReminder />}
       <LinkRow
         raised
         title="Name, notes, paper"
-        detail={describeOptions(options, report && countNotes(report.summary))}
+        detail={describeOptions(options, report?.summary)}
         onPress={() => sheets.open(<ReportOptionsSheet />)}
         testID="export-options"
       />
@@ -106,7 +106,7 @@ export function ExportScreen(): ReactElement {
         ))}
       <View style={styles.below}>
         <Hint>{report && preview === 'pdf' ? 'Tap the page to read it all.' : ''}</Hint>
-        <TextButton label={`${SHARE} spreadsheet`} {...controlsOf('csv')} />
+        <TextButton label={`${SHARE} spreadsheet`} {...controlsOf(job, 'csv')} />
       </View>
     </Screen>
   );

@@ -16,8 +16,8 @@ import { useReportOptions } from '@/lib/state/useReport';
 
 const PAPER_OPTIONS = PAPERS.map((value) => ({ value, label: PAPER_SIZES[value].name }));
 
-/** Each change holds at once, so there is nothing to lose by closing it. */
-export function ReportOptionsSheet(): ReactElement {
+/** Each change holds at once, so there is nothing to lose by closing it. A plan takes only the name and the paper. */
+export function ReportOptionsSheet({ forPlan = false }: { forPlan?: boolean }): ReactElement {
   const { close } = useSheets();
   const save = useSave();
   const options = useReportOptions();
@@ -25,42 +25,47 @@ export function ReportOptionsSheet(): ReactElement {
   const choose = (patch: Partial<Prefs>): void => void save(() => actions.choosePrefs(patch));
   return (
     <Sheet
-      title="On the report"
+      title={forPlan ? 'On the plan and the report' : 'On the report'}
       footer={<Button label="Done" onPress={close} testID="export-options-done" />}
     >
       <TextField
-        label="Name on the report (optional)"
+        label={forPlan ? 'Name (optional)' : 'Name on the report (optional)'}
         autoCapitalize="words"
         value={options.name}
         error={errors.name}
         onChangeText={(reportName) => choose({ reportName })}
         testID="export-name"
       />
-      <TextField
-        label="Date of birth or record number (optional)"
-        autoCorrect={false}
-        value={options.reference}
-        error={errors.reference}
-        onChangeText={(reportReference) => choose({ reportReference })}
-        testID="export-reference"
-      />
-      <TextField
-        label="Question for this visit (optional)"
-        hint="Kept for 7 days."
-        multiline
-        value={options.question}
-        error={errors.question}
-        onChangeText={(text) =>
-          choose({ reportQuestion: text === '' ? undefined : { text, typedAt: toIso(session.clock()) } })
-        }
-        testID="export-question"
-      />
-      <Toggle
-        label="Include notes"
-        hint="In the PDF and the spreadsheet. The image has none."
-        on={options.notes}
-        onChange={(reportNotes) => choose({ reportNotes })}
-      />
+      {!forPlan && (
+        <>
+          {' '}
+          <TextField
+            label="Date of birth or record number (optional)"
+            autoCorrect={false}
+            value={options.reference}
+            error={errors.reference}
+            onChangeText={(reportReference) => choose({ reportReference })}
+            testID="export-reference"
+          />
+          <TextField
+            label="Question for this visit (optional)"
+            hint="Kept for 7 days."
+            multiline
+            value={options.question}
+            error={errors.question}
+            onChangeText={(text) =>
+              choose({ reportQuestion: text === '' ? undefined : { text, typedAt: toIso(session.clock()) } })
+            }
+            testID="export-question"
+          />
+          <Toggle
+            label="Include notes"
+            hint="In the PDF and the spreadsheet. The image has none."
+            on={options.notes}
+            onChange={(reportNotes) => choose({ reportNotes })}
+          />
+        </>
+      )}{' '}
       <Options
         label="Paper size"
         compact

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { DOUBLE_TAP_TIME } from '@/components/ui/TapShield';
 import type { Delivery } from '@/lib/platform/delivery';
@@ -48,6 +49,23 @@ export function useExportJob<Name extends string>(
   }
 
   return { running, isBlocked, failure, run };
+}
+
+/** For the button that runs one of a screen's jobs. */
+export function controlsOf<Name extends string>(
+  job: ExportJob<Name>,
+  name: Name,
+  screen = 'export',
+): { busy: boolean; disabled: boolean; testID: string; onPress(): void } {
+  return {
+    busy: job.running === name,
+    disabled: job.running !== undefined || job.isBlocked,
+    testID: `${screen}-${name}`,
+    onPress(): void {
+      Keyboard.dismiss();
+      job.run(name);
+    },
+  };
 }
 
 function pause(milliseconds: number): Promise<void> {

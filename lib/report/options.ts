@@ -1,5 +1,6 @@
 import { fieldError, reportLine, reportQuestion } from '@/lib/rules/logbook/fields';
 import type { Paper, Prefs } from '@/lib/rules/logbook/records';
+import type { Summary } from '@/lib/rules/stats/summary';
 import { DAY } from '@/lib/rules/time/instants';
 import { counted } from '@/lib/wording/words';
 
@@ -30,12 +31,23 @@ export function reportOptionsFrom(prefs: Prefs, region: string | null, now: numb
   };
 }
 
+const countNotes = (records: { note: string }[]): number =>
+  records.filter(({ note }) => note.trim() !== '').length;
+
+/** The spreadsheet has the notes of placements, and the PDF those of marks and pauses too. */
+function notesText({ wears, marks, pauses }: Summary): string {
+  const inBoth = countNotes(wears.map(({ placement }) => placement));
+  const inPdf = inBoth + countNotes([...marks, ...pauses]);
+  const notes = counted(inPdf, 'note');
+  return inPdf === inBoth ? notes : `${notes} in the PDF, ${inBoth || 'none'} in the spreadsheet`;
+}
+
 /** "No name · 2 notes": what the files will hold about the person. */
 export function describeOptions(
   { name, reference, question, notes }: ReportOptions,
-  noteCount?: number,
+  summary?: Summary,
 ): string {
-  const included = noteCount === undefined ? 'With notes' : counted(noteCount, 'note');
+  const included = summary ? notesText(summary) : 'With notes';
   return [
     name.trim() || 'No name',
     reference.trim(),

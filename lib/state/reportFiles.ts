@@ -3,19 +3,29 @@ import { prepareFile } from '@/lib/platform/exportFiles';
 import { preparePrintedPdf, prepareSharedPdf } from '@/lib/platform/pdf';
 import { reportHtml } from '@/lib/report/document';
 import { reportFileName } from '@/lib/report/fileNames';
+import type { Printable } from '@/lib/report/printable';
 import type { Report } from '@/lib/report/report';
 import { spreadsheetCsv } from '@/lib/report/spreadsheet';
 import { withPdfMade } from '@/lib/rules/time/ranges';
 
 import { session } from './store';
 
-export async function preparePdf(report: Report, to: 'share' | 'print'): Promise<Delivery> {
+export type PdfTarget = 'share' | 'print';
+
+export function preparePrintable(printable: Printable, to: PdfTarget): Promise<Delivery> {
+  return (to === 'share' ? prepareSharedPdf : preparePrintedPdf)(printable);
+}
+
+export async function preparePdf(report: Report, to: PdfTarget): Promise<Delivery> {
   const { summary, options, locale, now } = report;
-  const deliver = await (to === 'share' ? prepareSharedPdf : preparePrintedPdf)({
-    fileName: reportFileName(summary.range, 'pdf'),
-    paper: options.paper,
-    html: (margins) => reportHtml(report, margins),
-  });
+  const deliver = await preparePrintable(
+    {
+      fileName: reportFileName(summary.range, 'pdf'),
+      paper: options.paper,
+      html: (margins) => reportHtml(report, margins),
+    },
+    to,
+  );
   // A reprint of old dates does not mark a visit.
   if (summary.range.to < locale.calendar.dayOf(now)) return deliver;
   return onHandover(deliver, () =>

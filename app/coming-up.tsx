@@ -1,0 +1,1 @@
+export { ComingUpScreen as default } from '@/components/comingUp/ComingUpScreen';

@@ -1,0 +1,111 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { StillOnQuestion } from '@/components/catchUp/StillOnQuestion';
+import { ExportFailure } from '@/components/export/ExportFailure';
+import { ReportOptionsSheet } from '@/components/export/ReportOptionsSheet';
+import { controlsOf, useExportJob } from '@/components/export/useExportJob';
+import { Button, TextButton } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { goBack } from '@/components/ui/navigation';
+import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { useSheets } from '@/components/ui/SheetHost';
+import { Hint, Text } from '@/components/ui/Text';
+import { useSave } from '@/components/ui/useSave';
+import { type Delivery, onHandover } from '@/lib/platform/delivery';
+import { optionErrors } from '@/lib/report/options';
+import { PAPER_SIZES } from '@/lib/report/paper';
+import { planPrintable } from '@/lib/report/plan/planPage';
+import { isInDoubt } from '@/lib/rules/logbook/doubt';
+import { asShared, comingUp } from '@/lib/rules/sites/comingUp';
+import { type PdfTarget, preparePrintable } from '@/lib/state/reportFiles';
+import { actions, useApp } from '@/lib/state/store';
+import { useReportOptions } from '@/lib/state/useReport';
+import { counted } from '@/lib/wording/words';
+
+import { PlanView } from './PlanView';
+
+const IN_BROWSER = Platform.OS === 'web';
+
+const SPANS = [7, 14, 28].map((days) => ({
+  value: days,
+  label: counted(days / 7, 'week'),
+  testID: `plan-${days}`,
+}));
+
+const FRAME = { title: 'Coming up', place: 'pushed' } as const;
+
+export function ComingUpScreen(): ReactElement {
+  const sheets = useSheets();
+  const save = useSave();
+  const logbook = useApp((state) => state.logbook);
+  const now = useApp((state) => state.latestSeen);
+  const locale = useApp((state) => state.locale);
+  const options = useReportOptions();
+  const [days, setDays] = useState(14);
+  const plan = useMemo(() => comingUp(logbook, days, now), [logbook, days, now]);
+
+  const prepare = async (to: PdfTarget): Promise<Delivery> =>
+    onHandover(await preparePrintable(planPrintable(plan, options, locale), to), () =>
+      save(() => actions.updatePrefs({ sharedPlan: asShared(plan) })),
+    );
+  const obstacle = optionErrors(options).name;
+  const job = useExportJob({ share: () => prepare('share'), print: () => prepare('print') }, !!obstacle);
+
+  const doubtful = plan.worn.find(({ placement }) => isInDoubt(placement, now));
+  if (doubtful) {
+    return (
+      <Screen {...FRAME}>
+        <Text tint="inkQuiet">The plan starts from what is on now.</Text>
+        <Text role="heading" aria-level={2} kind="lead" bold>
+          {doubtful.device.name}
+        </Text>
+        <StillOnQuestion placement={doubtful.placement} />
+      </Screen>
+    );
+  }
+
+  if (plan.worn.length === 0) {
+    return (
+      <Screen {...FRAME}>
+        <EmptyState
+          icon="calendar-outline"
+          title="Nothing is on"
+          detail="Log where a device is now, and its next sites appear here."
+        >
+          <Button label="Back to Body" onPress={goBack} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      {...FRAME}
+      aside={!IN_BROWSER && <TextButton label="Print" {...controlsOf(job, 'print', 'plan')} />}
+      footer={
+        <>
+          <ExportFailure job={job} />
+          {obstacle && <Hint tint="alert">{`Can't share yet. ${obstacle}.`}</Hint>}
+          <Button
+            label={IN_BROWSER ? 'Print or save this plan' : 'Share this plan'}
+            {...controlsOf(job, 'share', 'plan')}
+          />
+        </>
+      }
+    >
+      <Segments label="How far ahead" options={SPANS} value={days} onChange={setDays} />
+      <PlanView plan={plan} />
+      <LinkRow
+        raised
+        title="Name and paper"
+        detail={`${options.name.trim() || 'No name'} · ${PAPER_SIZES[options.paper].name}`}
+        onPress={() => sheets.open(<ReportOptionsSheet forPlan />)}
+        testID="plan-options"
+      />
+      <Hint>The last plan that you share is kept, so that catching up afterwards takes a few taps.</Hint>
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import type { Orientation } from '@/lib/rules/logbook/records';
+import { type BodyView, type Point, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
+import type { ComingUp, Step } from '@/lib/rules/sites/comingUp';
+import { barTo, ofZone } from '@/lib/rules/skin/availability';
+import type { Palette } from '@/lib/theme';
+
+import { centeredLabel, circle, type Drawing, round } from './drawing';
+import { CLINICAL, FIGURE_HEIGHT, FIGURE_WIDTH, figureFor, outlinePaths, zonePath } from './figure';
+import { layOutZone, type PlacedSign } from './planLayout';
+import { markPaths } from './skinMarks';
+
+type Parts = Pick<Drawing, 'paths' | 'labels'>;
+
+/** A set's number is solid and a sensor's is hollow, which reads in grey too. */
+function numberParts({ number, device }: Step, at: Point, radius: number, { ink, card }: Palette): Parts {
+  const [fill, color] = device.kind === 'sensor' ? [card, ink] : [ink, card];
+  const text = String(number);
+  const d = circle(at, round(radius * 0.9));
+  return {
+    paths: [{ d, fill, stroke: ink, strokeWidth: radius * 0.12, name: `step-${text}` }],
+    labels: [centeredLabel(text, at, round(radius * Math.min(1.35, 2.3 / text.length)), color)],
+  };
+}
+
+function signParts({ sign, radius, ...at }: PlacedSign, palette: Palette): Parts {
+  if (typeof sign === 'object') return numberParts(sign, at, radius, palette);
+  if (sign === 'mark') return { paths: markPaths(at, Math.min(radius, 4), palette), labels: [] };
+  if (sign === 'now') return { paths: [], labels: [centeredLabel('now', at, 4.8, palette.zone.active.ink)] };
+  const d = `M${round(at.x - 1.2)} ${round(at.y - 2)}v4m2.4 0v-4`;
+  return { paths: [{ d, stroke: palette.zone.disabled.ink, strokeWidth: 1.2 }], labels: [] };
+}
+
+/** A sign by itself, for the words that go with it. */
+export function signBadge(sign: PlacedSign['sign'], palette: Palette): Drawing {
+  const radius = typeof sign === 'object' ? 5 : 4;
+  return {
+    width: 2 * radius,
+    height: 2 * radius,
+    ...signParts({ sign, radius, x: radius, y: radius }, palette),
+  };
+}
+
+/** For a step that the figure has no room for, the number that shows its place. */
+export function shownBy(plan: ComingUp, step: Step): number | undefined {
+  const { place } = step;
+  if (!place) return undefined;
+  const zone = ZONE_BY_ID[place.zoneId];
+  const shape = ofZone(figureFor(zone.view, CLINICAL).shapes, zone.id);
+  const drawn = layOutZone(plan, shape).flatMap(({ sign }) => (typeof sign === 'object' ? sign : []));
+  if (drawn.includes(step)) return undefined;
+  return (drawn.find((other) => other.place!.spot === place.spot) ?? drawn[0]).number;
+}
+
+export function planFigure(
+  plan: ComingUp,
+  view: BodyView,
+  orientation: Orientation,
+  palette: Palette,
+): Drawing {
+  const figure = figureFor(view, orientation);
+  const { active, ready, disabled } = palette.zone;
+  const zones = figure.shapes.flatMap((shape) => {
+    const signs = layOutZone(plan, shape);
+    const zone = ofZone(plan.zones, shape.zone.id);
+    const bars = plan.worn.map(({ device }) => barTo(zone, device.kind));
+    const isOpen = bars.includes(undefined);
+    if (!isOpen && signs.length === 0) return [];
+    const isWorn = plan.worn.some(({ placement }) => placement.zoneId === shape.zone.id);
+    const isNext = signs.some(({ sign }) => typeof sign === 'object');
+    const { fill, stroke } = isNext ? ready : isOpen ? { ...disabled, fill: palette.card } : disabled;
+    const look = isWorn ? { fill: active.fill, stroke: active.stroke, strokeWidth: 1.2 } : { fill, stroke };
+    return { path: zonePath(shape, look), signs };
+  });
+  const parts = zones.flatMap(({ signs }) => signs.map((sign) => signParts(sign, palette)));
+  return {
+    width: FIGURE_WIDTH,
+    height: FIGURE_HEIGHT,
+    paths: [
+      ...outlinePaths(figure, palette),
+      ...zones.map(({ path }) => path),
+      ...parts.flatMap(({ paths }) => paths),
+    ],
+    labels: [
+      ...figure.sides.map((side, index) =>
+        centeredLabel(side, { x: 21 + 58 * index, y: 14 }, 8, palette.inkQuiet),
+      ),
+      ...parts.flatMap(({ labels }) => labels),
+    ],
+  };
+}

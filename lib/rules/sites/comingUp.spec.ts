@@ -1,0 +1,110 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { simulateLog } from '@/bench/simulate';
+import { newEntry } from '@/lib/rules/entry/entry';
+import { saveEntry } from '@/lib/rules/entry/saving';
+import { holdOfMark, holdOfPause, onSkinHeldBy } from '@/lib/rules/skin/holds';
+import { DAY, toIso } from '@/lib/rules/time/instants';
+import { ABDOMEN, caseJson, caseLog, isoAgo, logOf, NOW, pump, sensor } from '@/test/support/logs';
+import { crowdedLogs } from '@/test/support/plans';
+
+import { asShared, comingUp } from './comingUp';
+import { isRested, placeOf, recommend } from './recommendation';
+import { zoneStates } from './status';
+
+const outline = ({ steps }) =>
+  steps.map(({ device, at, place, rested, spare }) =>
+    [device.id, (at - NOW) / DAY, place?.zoneId ?? 'nowhere', !rested && 'unrested', spare && 'spare']
+      .filter((part) => part !== false)
+      .join(' '),
+  );
+
+test.each(Object.entries(caseJson('expected-plans').cases))('%s: two weeks', (name, { comingUp14Days }) => {
+  const { steps } = comingUp(caseLog(name), 14, NOW);
+  expect(
+    steps.map(({ device, at, place, rested, spare }) => ({
+      deviceTypeId: device.id,
+      at: toIso(at),
+      ...place,
+      rested,
+      spare,
+    })),
+  ).toEqual(comingUp14Days);
+});
+
+test("changes fall when due and then the device's present wear apart, and one on the last day is the spare", () => {
+  const log = logOf([[pump, 'arm-left', 2]]);
+  log.deviceTypes = [{ ...pump, wearDays: 2 }, sensor, { ...sensor, id: 'old', archived: true }];
+  const plan = comingUp(log, 7, NOW);
+  expect(plan.steps.map(({ at, spare }) => [(at - NOW) / DAY, spare])).toEqual([
+    [1, false],
+    [3, false],
+    [5, false],
+    [7, true],
+  ]);
+  expect(plan.leftOut).toEqual([sensor]);
+});
+
+test('with no place the device comes off all the same, and only steps with a place are kept', () => {
+  const plan = comingUp(logOf([[pump, 'arm-left', 3.5]], { only: ['arm-left'] }), 7, NOW);
+  expect(outline(plan)).toEqual([
+    'pump 0 nowhere unrested',
+    'pump 3 arm-left unrested',
+    'pump 6 nowhere unrested',
+    'pump 9 arm-left unrested spare',
+  ]);
+  expect(asShared(plan)).toEqual({
+    sharedAt: toIso(NOW),
+    steps: [-3, -9].map((days) => ({
+      deviceTypeId: 'pump',
+      at: isoAgo(days),
+      zoneId: 'arm-left',
+      spot: null,
+    })),
+  });
+});
+
+test('a zone comes back into the plan when its pause ends', () => {
+  const log = logOf([[pump, 'arm-left', 1]], { only: ABDOMEN.slice(0, 2), pauses: [[[ABDOMEN[0]], 9, -4]] });
+  expect(outline(comingUp(log, 7, NOW)).slice(0, 2)).toEqual([
+    `pump 2 ${ABDOMEN[1]}`,
+    `pump 5 ${ABDOMEN[0]}`,
+  ]);
+});
+
+test('a plan is never dated before the start of what is on', () => {
+  const log = logOf([[pump, 'arm-left', -0.002]]);
+  expect(asShared(comingUp(log, 7, NOW)).sharedAt).toBe(log.placements[0].placedAt);
+});
+
+test.each([1, 2, 3, 4])('seed %i: following the card through the whole log gives the same steps', (seed) => {
+  let log = simulateLog({ count: 400, seed, now: NOW });
+  log.prefs = { ...log.prefs, trackSpots: seed > 1 };
+  log.zoneSettings = log.zoneSettings.map((setting, index) => ({
+    ...setting,
+    enabled: index < 20 - 4 * seed,
+  }));
+  for (const { device, at, place, rested, number } of comingUp(log, 28, NOW).steps) {
+    const card = recommend(zoneStates(log, device, at), log, device, at);
+    expect([place, rested]).toEqual([placeOf(card), isRested(card)]);
+    log = saveEntry(log, { entry: newEntry(`new ${number}`, device.id, place, at) }, at);
+  }
+});
+
+test('it never names skin that is, or may be, held at the time of the step', () => {
+  let nearHolds = 0;
+  fc.assert(
+    fc.property(crowdedLogs, (log) => {
+      const holds = [...log.skinMarks.map(holdOfMark), ...log.pauses.map(holdOfPause)];
+      for (const { place, at } of comingUp(log, 28, NOW).steps.filter((step) => step.place)) {
+        const near = holds.filter(({ zoneIds }) => zoneIds.includes(place.zoneId));
+        nearHolds += near.length;
+        for (const hold of near)
+          expect(onSkinHeldBy(hold, { id: 'step', ...place, placedAt: toIso(at) })).toBe('no');
+      }
+    }),
+    { seed: 16, numRuns: 60 },
+  );
+  expect(nearHolds).toBeGreaterThan(200);
+});
