@@ -14,9 +14,10 @@ const INSET = 4;
 const END_INSET = 8;
 const EDGE = 21;
 const MOST_TICKS = 4;
+const LEAST_WIDTH = 1.8;
 
-const setMark = (x: number, width: number): string => `M${x} 7h${width}v6h-${width}z`;
-const sensorMark = (x: number, width: number): string => `M${x} 7.4h${width}v5.2h-${width}z`;
+const setMark = (x: number, width: number): string => `M${x} 7v6h${width}V7z`;
+const sensorMark = (x: number, width: number): string => `M${x} 7.4v5.2h${width}V7.4z`;
 const problemMark = (x: number): string => cross({ x, y: 7.6 }, 4.7);
 const unrestedMark = (x: number): string => `M${x} 6l-2.7-5.2h5.4z`;
 
@@ -129,17 +130,18 @@ export function createTimeline(range: DayRange, calendar: Calendar, now: number)
       layers.held += hatching(left, right);
       hatchedTo = right;
     }
-    for (const wear of carriedOver.concat(wears)) {
+    carriedOver.concat(wears).forEach((wear) => {
       const x = xOf(wear.start);
       // A hair short of its end, so that back-to-back placements can be counted.
-      const width = round(Math.max(xOf(wear.end ?? now) - x - 0.7, 1.8));
+      const length = xOf(wear.end ?? now) - x - 0.7;
+      const width = length > LEAST_WIDTH ? round(length) : LEAST_WIDTH;
       if (wear.device.kind === 'sensor') layers.sensors += sensorMark(x, width);
       else layers.sets += setMark(x, width);
       // One that began before the range is not counted, so it is not marked either.
-      if (wear.start < start) continue;
+      if (wear.start < start) return;
       if (!wear.rested) layers.unrested += unrestedMark(x);
       if (wear.placement.problems.length > 0) layers.problems += problemMark(round(x + width + 1.6));
-    }
+    });
     return { width: WIDTH, height: HEIGHT, paths: [grid, ...paint(layers)], labels: [] };
   }
 

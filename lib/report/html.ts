@@ -1,6 +1,6 @@
 import { escape } from 'html-escaper';
 
-/** Markup that is safe to put in a page. Only `html` makes it, so text cannot get in unescaped. */
+/** Markup that is safe to put in a page. Only this module makes it, so text cannot get in unescaped. */
 export interface Html {
   readonly markup: string;
 }
@@ -19,9 +19,14 @@ function toMarkup(part: Part): string {
 
 export function html(literals: TemplateStringsArray, ...parts: Part[]): Html {
   let markup = literals[0];
+  // Most parts are markup already, and without a JIT a call for each would cost more than the joining.
   for (let index = 0; index < parts.length; index += 1)
-    markup += toMarkup(parts[index]) + literals[index + 1];
+    markup += ((parts[index] as Html | undefined)?.markup ?? toMarkup(parts[index])) + literals[index + 1];
   return { markup };
+}
+
+export function plain(text: string): Html {
+  return { markup: escape(text) };
 }
 
 /** Isolated, so that right-to-left text cannot reorder the words around it. */

@@ -14,7 +14,7 @@ import { counted, VIEW_NAMES } from '@/lib/wording/words';
 
 import { reportFileName } from './fileNames';
 import { footerText, zoneFootnotes } from './footnotes';
-import { html, type Html, userText } from './html';
+import { html, type Html, plain, userText } from './html';
 import { pageHeader, type PageSetup } from './page';
 import { type Report, REPORT_TITLE } from './report';
 import { svg } from './svg';
@@ -36,7 +36,7 @@ const keyOf = (entries: KeyEntry[]): Html =>
   html`<p class="key">${entries.map(({ name, drawing }) => html`<span>${svg(drawing)} ${name}</span>`)}</p>`;
 
 const inRuns = (runs: string[]): Html[] =>
-  runs.map((run, index) => (index % 2 ? html`<b>${run}</b>` : html`${run}`));
+  runs.map((run, index) => (index % 2 ? html`<b>${run}</b>` : plain(run)));
 
 function heatmaps({ summary, heatmap }: Report): Html {
   const figure = (view: BodyView): Html =>

@@ -1,13 +1,13 @@
-import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
+import { ZONES } from '@/lib/rules/logbook/zones';
 import type { OnHeldSkin } from '@/lib/rules/skin/holds';
 import type { Wear } from '@/lib/rules/stats/wears';
 import { DAY } from '@/lib/rules/time/instants';
 import { clockText, dayText, rangeText } from '@/lib/wording/dates';
 import { markNoun } from '@/lib/wording/markText';
-import { judgedWearText } from '@/lib/wording/scoreText';
+import { printedWear } from '@/lib/wording/scoreText';
 import { problemsText, restText, spotWords, wearText } from '@/lib/wording/words';
 
-import { html, type Html, userText } from './html';
+import { html, type Html, plain, userText } from './html';
 import { wearerLine } from './page';
 import type { Report } from './report';
 import { type Row, shortTables } from './shortTables';
@@ -21,15 +21,19 @@ const HELD_REMARKS: Record<OnHeldSkin, string> = {
 };
 const LETTERS_PER_REMARK_LINE = 20;
 
-/** Most cells recur: one placement's removal is the next one's start, and there are few zones and devices. */
-function cellsOf<Key>(content: (key: Key) => Html | string): (key: Key) => Html {
-  const cells = new Map<Key, Html>();
+/** Most cells recur: one placement's removal is the next one's start, and there are few zones and lengths. */
+function remembering<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new Map<Key, Value>();
   return (key) => {
-    let cell = cells.get(key);
-    if (!cell) cells.set(key, (cell = html`<td>${content(key)}</td>`));
-    return cell;
+    let value = made.get(key);
+    if (value === undefined) made.set(key, (value = make(key)));
+    return value;
   };
 }
+
+const NOTHING = html``;
+
+const about = (estimate: Html): Html => html`about ${estimate}`;
 
 function restBeforeText({ restBefore, restFrom }: Wear): string {
   if (restFrom === 'neverClosed') return NEVER_CLOSED;
@@ -42,47 +46,43 @@ export function placementList(report: Report): Html {
   const { calendar, hour12 } = locale;
   if (summary.wears.length === 0) return html``;
 
-  function timeText(instant: number): string {
+  const timeCell = remembering((instant: number) => {
     const wallTime = calendar.wallTime(instant);
-    return `${dayText(Math.floor(wallTime / DAY))}, ${clockText(wallTime, hour12)}`;
-  }
-  const timeCell = cellsOf(timeText);
-  const textCell = cellsOf((text: string) => text);
-  const strongCell = cellsOf((text: string) => html`<b>${text}</b>`);
-  const deviceCell = cellsOf(userText);
-  const spotCell = cellsOf((spot: string | null) => (spot ? spotWords(spot) : ''));
+    return plain(`${dayText(Math.floor(wallTime / DAY))}, ${clockText(wallTime, hour12)}`);
+  });
+  const wearCell = remembering((length: number) => plain(wearText(length)));
+  const restedCell = remembering(plain);
+  const unrestedCell = remembering((rest: string) => html`<b>${rest} ▼</b>`);
+  const deviceCell = remembering(userText);
+  const placeCells = Object.fromEntries(
+    ZONES.map(({ id, label }) => [
+      id,
+      remembering((spot: string | null) => html`<td>${label}</td><td>${spotWords(spot ?? '')}</td>`),
+    ]),
+  );
 
   const marksLeft = new Map<unknown, string[]>();
   for (const { placementId, kind } of summary.marks)
     marksLeft.set(placementId, [...(marksLeft.get(placementId) ?? []), markNoun(kind)]);
 
+  function remarksOn({ placement: { id, problems }, onHeldSkin }: Wear): string {
+    const left = marksLeft.get(id);
+    if (!left && problems.length === 0) return HELD_REMARKS[onHeldSkin];
+    const remarks = [HELD_REMARKS[onHeldSkin], problemsText(problems), left && `Left: ${left.join(', ')}`];
+    return remarks.filter(Boolean).join('. ');
+  }
+
   function row(wear: Wear): Row {
-    const { placement, device, start, end, rested, onHeldSkin } = wear;
-    const { startEstimated, endEstimated, problems } = placement;
-    const worn =
-      end === null
-        ? wearText(Math.max(findings.asOf - start, 0))
-        : judgedWearText(end - start, placement.wearDays);
-    const left = marksLeft.get(placement.id);
-    const remarks = [
-      HELD_REMARKS[onHeldSkin],
-      problems.length > 0 && problemsText(problems),
-      left && `Left: ${left.join(', ')}`,
-    ]
-      .filter(Boolean)
-      .join('. ');
-    const cells = [
-      startEstimated ? textCell(`about ${timeText(start)}`) : timeCell(start),
-      end === null ? textCell('still on') : endEstimated ? textCell(`about ${timeText(end)}`) : timeCell(end),
-      textCell(startEstimated || endEstimated ? `about ${worn}` : worn),
-      deviceCell(device.name),
-      textCell(ZONE_BY_ID[placement.zoneId].label),
-      spotCell(placement.spot),
-      rested ? textCell(restBeforeText(wear)) : strongCell(`${restBeforeText(wear)} ▼`),
-      strongCell(remarks),
-    ];
+    const { placement, start, end } = wear;
+    const { startEstimated, endEstimated } = placement;
+    const worn = wearCell(
+      end === null ? Math.max(findings.asOf - start, 0) : printedWear(end - start, placement.wearDays),
+    );
+    const placed = startEstimated ? about(timeCell(start)) : timeCell(start);
+    const removed = end === null ? 'still on' : endEstimated ? about(timeCell(end)) : timeCell(end);
+    const remarks = remarksOn(wear);
     return {
-      cells,
+      cells: html`<td>${placed}</td><td>${removed}</td><td>${startEstimated || endEstimated ? about(worn) : worn}</td><td>${deviceCell(wear.device.name)}</td>${placeCells[placement.zoneId](placement.spot)}<td>${(wear.rested ? restedCell : unrestedCell)(restBeforeText(wear))}</td><td>${remarks === '' ? NOTHING : html`<b>${remarks}</b>`}</td>`,
       note: options.notes ? placement.note : '',
       lines: Math.ceil(remarks.length / LETTERS_PER_REMARK_LINE) || 1,
     };

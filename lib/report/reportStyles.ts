@@ -6,10 +6,12 @@ import { contentSize } from './paper';
 
 /**
  * The figures and the score float, so that many findings run on below them at the page's full width. The overview is
- * almost a page high at the least: the lists then start on page two, or straight after its tables if those run on.
+ * almost a page high at the least: the lists then start on page two, or straight after its tables if those run on. Its parts
+ * are positioned so that the PDF holds their text in reading order.
  */
 export function reportStyles(paper: Paper): Html {
   return html`.overview { min-height: ${contentSize(paper).height - 12}px; font-size: 10.5px; }
+.overview > * { position: relative; }
 .question { margin-top: .4em; }
 .top { overflow: hidden; margin-top: .6em; }
 .picture { float: left; width: 41%; margin-right: 12px; }

@@ -3,7 +3,7 @@ import { linesOf } from '@/lib/wording/words';
 import { html, type Html } from './html';
 
 export interface Row {
-  cells: Html | Html[];
+  cells: Html;
   /** It stands under its row, across the page. */
   note: string;
   /** About how many lines the cells take. */
@@ -12,6 +12,9 @@ export interface Row {
 
 // iOS does not repeat `thead` and can split a row, so a list is many short tables that each stay whole.
 const LINES_PER_TABLE = 15;
+
+const BODY_START = html`<tbody><tr>`;
+const BODY_END = html`</tr></tbody>`;
 
 const MOST_NOTE_LINES = 4;
 const LETTERS_PER_LINE = 70;
@@ -24,27 +27,27 @@ function noteLines(note: string): string[] {
 
 /** `title` stays with the first table, so that it never stands alone at the foot of a page. */
 export function shortTables(title: Html, headings: Html, columns: number, rows: Row[]): Html {
-  function noteRow(note: string): { row: Html; lines: number } | undefined {
+  function noteRow(note: string): { ending: Html; lines: number } | undefined {
     const shown = noteLines(note);
     if (shown.length === 0) return undefined;
     return {
-      row: html`<tr><td class="note" dir="auto" colspan="${columns}">${shown.join('\n')}</td></tr>`,
+      ending: html`</tr><tr><td class="note" dir="auto" colspan="${columns}">${shown.join('\n')}</td>${BODY_END}`,
       lines: shown.reduce((total, line) => total + Math.ceil(line.length / LETTERS_PER_LINE), 0),
     };
   }
 
   const tables: Html[][] = [];
+  let bodies: Html[] = [];
   let used = Infinity;
-  for (const { cells, note, lines } of rows) {
+  rows.forEach(({ cells, note, lines }) => {
     const below = note === '' ? undefined : noteRow(note);
-    const height = lines + (below?.lines ?? 0);
+    const height = below ? lines + below.lines : lines;
     if (used + height > LINES_PER_TABLE) {
-      tables.push([]);
+      tables.push((bodies = []));
       used = 0;
     }
     used += height;
-
-    tables[tables.length - 1].push(html`<tbody><tr>${cells}</tr>${below?.row}</tbody>`);
-  }
-  return html`${tables.map((bodies, index) => html`<div class="whole">${index === 0 && title}<table><thead><tr>${headings}</tr></thead>${bodies}</table></div>`)}`;
+    bodies.push(BODY_START, cells, below ? below.ending : BODY_END);
+  });
+  return html`${tables.map((parts, index) => html`<div class="whole">${index === 0 && title}<table><thead><tr>${headings}</tr></thead>${parts}</table></div>`)}`;
 }

@@ -4,8 +4,8 @@ import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import type { DeviceUse } from '@/lib/rules/stats/deviceUse';
 import { hasFacts, wasWorn, zonesByUse, type ZoneSummary } from '@/lib/rules/stats/zoneSummary';
 import { LIGHT } from '@/lib/theme';
-import { averageRestText, judgedWearText, spotsMadeADifference, zoneRowName } from '@/lib/wording/scoreText';
-import { NO_VALUE, percent, spreadText } from '@/lib/wording/words';
+import { averageRestText, printedWear, spotsMadeADifference, zoneRowName } from '@/lib/wording/scoreText';
+import { NO_VALUE, percent, spreadText, wearText } from '@/lib/wording/words';
 
 import { html, type Html, userText } from './html';
 import type { Report } from './report';
@@ -19,7 +19,7 @@ export function letterTag(letter: string): Html {
 export function deviceTable({ devices, findings: { isPast } }: Report): Html {
   function row(use: DeviceUse): Html {
     const { device, placements, medianWear, plans, early, long, withProblem, unrested, on } = use;
-    const median = medianWear === null ? NO_VALUE : judgedWearText(medianWear, plans[0].wearDays);
+    const median = medianWear === null ? NO_VALUE : wearText(printedWear(medianWear, plans[0].wearDays));
     return html`<tr><td class="device">${userText(device.name)}</td><td>${placements}</td>
 <td>${median} of ${spreadText(plans.map(({ wearDays }) => wearDays))}</td><td>${spreadText(plans.map(({ restDays }) => restDays))} d</td>
 <td>${early}</td><td>${long}</td><td>${withProblem}</td><td>${unrested}</td>

@@ -6,7 +6,7 @@ import { FAILURES_FROM, type Reason, REASONS } from '@/lib/rules/stats/zoneFindi
 
 import { morePausesText, pauseUseText, type Telling } from './heldSkinText';
 import type { DayWriter } from './markText';
-import { judgedWearText } from './scoreText';
+import { printedWear } from './scoreText';
 import { counted, KIND_NOUNS, wearText, zoneList } from './words';
 import { letteredText, moreZonesText, problemRatesText } from './zoneFindingText';
 
@@ -41,7 +41,7 @@ function zoneCountsText(counts: ZoneCount[]): string {
 }
 
 const stayText = ({ worn, wear: { placement } }: Stay): string =>
-  `${judgedWearText(worn, placement.wearDays)} against ${placement.wearDays}`;
+  `${wearText(printedWear(worn, placement.wearDays))} against ${placement.wearDays}`;
 
 /** Only what the wearer confirmed is told as a fact about them. */
 function longText({ long, longConfirmed }: Findings): string {

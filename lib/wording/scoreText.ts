@@ -7,7 +7,7 @@ import { daysIn } from '@/lib/rules/time/calendar';
 import { DAY } from '@/lib/rules/time/instants';
 
 import type { DayWriter } from './markText';
-import { counted, daysRoundedDown, KIND_NOUNS, NO_VALUE, percent, spreadText, wearText } from './words';
+import { counted, daysRoundedDown, KIND_NOUNS, NO_VALUE, percent, spreadText } from './words';
 
 /** The score in words, the same on Patterns, the image and the PDF. */
 export interface ScoreText {
@@ -114,12 +114,12 @@ export function averageRestText({ averageRest, wears }: ZoneSummary): string {
 
 const TENTH = DAY / 10;
 
-/** To the nearest tenth of a day, unless that figure would be judged otherwise against the plan. */
-export function judgedWearText(worn: number, wearDays: number): string {
-  if (worn < DAY) return wearText(worn);
+/** The length to print: to the nearest tenth of a day, unless that would be judged otherwise against the plan. */
+export function printedWear(worn: number, wearDays: number): number {
+  if (worn < DAY) return worn;
   const nearest = Math.round(worn / TENTH) * TENTH;
   const agrees = lengthAgainst(wearDays, nearest) === lengthAgainst(wearDays, worn);
-  return wearText(agrees ? nearest : nearest + Math.sign(worn - nearest) * TENTH);
+  return agrees ? nearest : nearest + Math.sign(worn - nearest) * TENTH;
 }
 
 const STANDING_SUFFIXES = { on: '', off: ' (off)', otherKind: '', marked: ' (marked)', paused: ' (paused)' };

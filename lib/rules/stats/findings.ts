@@ -5,7 +5,7 @@ import { type Gap, gapsIn } from './gaps';
 import type { MarkUse, PauseUse } from './holdUse';
 import type { Summary } from './summary';
 import { sumOf } from './sumOf';
-import { ofKind, type Tally, tally, type Wear } from './wears';
+import type { Tally, Wear } from './wears';
 import {
   isLumpInForce,
   type LetteredZone,
@@ -41,7 +41,7 @@ export interface Findings {
   lumps: MarkUse[];
   /** Those whose skin was used first, then those in force, then the latest. */
   pauses: PauseUse[];
-  totals: Tally;
+  totals: Omit<Tally, 'long'>;
   /** How many of those placements were infusion sets. */
   sets: number;
   problems: Problems;
@@ -79,7 +79,7 @@ export function findingsOf(summary: Summary, now: number): Findings {
   const isDoubtful = (wear: Wear): boolean =>
     wear.end === null ? isInDoubt(wear.placement, asOf) : wear.length === 'overlong';
 
-  const setsByZone = countsOf(zones, (usage) => ofKind(usage.wears, 'infusion').length);
+  const setsByZone = countsOf(zones, (usage) => usage.sets);
   const sets = sumOf(setsByZone, ({ count }) => count);
   const fullest = setsByZone.slice(0, 2);
   const isCrowded =
@@ -94,14 +94,19 @@ export function findingsOf(summary: Summary, now: number): Findings {
     pauses: [...summary.pauseUses]
       .reverse()
       .sort((a, b) => Number(b.usedInRange) - Number(a.usedInRange) || Number(b.inForce) - Number(a.inForce)),
-    totals: tally(wears),
+    totals: {
+      placements: wears.length,
+      early: sumOf(zones, ({ early }) => early),
+      withProblem: sumOf(zones, ({ withProblem }) => withProblem),
+      unrested: sumOf(zones, ({ unrested }) => unrested),
+    },
     sets,
-    problems: problemsOf(wears),
+    problems: problemsOf(zones),
     crowded: isCrowded ? fullest : [],
     unrested: countsOf(zones, ({ unrested }) => unrested),
     long: staysOf(long),
     longConfirmed: long.filter(({ placement }) => wearIsConfirmed(placement)).length,
-    doubtful: staysOf([...carriedOver, ...wears].filter(isDoubtful)),
+    doubtful: staysOf(carriedOver.concat(wears).filter(isDoubtful)),
     gaps: gapsIn(summary.worn, bounds, now),
     estimatedStarts: wears.filter(({ placement }) => placement.startEstimated).length,
     unused:

@@ -1,6 +1,6 @@
 import type { Records } from '@/lib/rules/logbook/collections';
 import { wearIsConfirmed } from '@/lib/rules/logbook/doubt';
-import { dueAt, isEarly } from '@/lib/rules/logbook/placements';
+import { dueAt, firstStartingFrom, isEarly } from '@/lib/rules/logbook/placements';
 import type { DeviceKind, DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { ZONES } from '@/lib/rules/logbook/zones';
 import { compareText, firstIndexWhere } from '@/lib/rules/order';
@@ -69,18 +69,18 @@ function judge(placement: Placement, device: DeviceType, zone: ZoneHistory): Wea
   const end = removedAt === null ? null : Date.parse(removedAt);
   const own = lastEndOn(zone, spot);
   const zoneRest = restSince(zone.any, start);
-  const restBefore = restSince(own, start);
+  const restedByZone = start >= restedAt(zone.any, restDays);
   return {
     placement,
     device,
     start,
     end,
     zoneRest,
-    restBefore,
+    restBefore: own === zone.any ? zoneRest : restSince(own, start),
     restFrom:
       zone.openDue && zone.openDue < placedAt ? 'neverClosed' : own?.estimated ? 'estimate' : 'removal',
-    rested: start >= restedAt(own, restDays),
-    restedByZone: start >= restedAt(zone.any, restDays),
+    rested: restedByZone || start >= restedAt(own, restDays),
+    restedByZone,
     onHeldSkin: heldSkinUnder(placement, zone),
     length: end === null ? undefined : lengthOf(placement, end - start),
   };
@@ -101,9 +101,8 @@ export function wearsBetween({ deviceTypes, placements }: Records, allHolds: Hol
   const holds = allHolds.filter(({ until }) => until > from).sort((a, b) => compareText(b.from, a.from));
   const wears: Wear[] = [];
 
-  for (const placement of placements) {
+  placements.slice(0, firstStartingFrom(placements, to)).forEach((placement) => {
     const { placedAt, removedAt } = placement;
-    if (placedAt >= to) break;
     while (holds.length > 0 && holds[holds.length - 1].from <= placedAt) {
       const hold = holds.pop()!;
       for (const zoneId of hold.zoneIds) zones[zoneId].holds.push(hold);
@@ -117,7 +116,7 @@ export function wearsBetween({ deviceTypes, placements }: Records, allHolds: Hol
     const end = removedAt ?? toIso(dueAt(placement));
     if (removedAt === null && !(zone.openDue && zone.openDue < end)) zone.openDue = end;
     noteEnd(zone, placement, end, wear?.end);
-  }
+  });
   return wears;
 }
 

@@ -3,6 +3,7 @@ import type { Place } from '@/lib/rules/logbook/zones';
 import { compareText } from '@/lib/rules/order';
 
 import type { MarkUse } from './holdUse';
+import { sumOf } from './sumOf';
 import { ofKind, type Wear } from './wears';
 import type { ZoneSummary } from './zoneSummary';
 
@@ -47,7 +48,6 @@ export const FAILURES_FROM = 2;
 const MOST_FAILING_SPOTS = 2;
 
 export const isLumpInForce = ({ kind, inForce }: MarkUse): boolean => inForce && kind === 'lump';
-export const hadProblem = ({ placement }: Wear): boolean => placement.problems.length > 0;
 
 const EARNS: Record<Reason, (mark: MarkUse) => boolean> = {
   lump: isLumpInForce,
@@ -57,13 +57,15 @@ const EARNS: Record<Reason, (mark: MarkUse) => boolean> = {
   endedMark: () => true,
 };
 
-export function problemsOf(wears: Wear[]): Problems {
-  const troubled = wears.filter(hadProblem);
+export function problemsOf(zones: ZoneSummary[]): Problems {
+  const troubled = zones.flatMap((usage) => usage.troubled);
+  const sets = sumOf(zones, (usage) => usage.sets);
+  const placements = { infusion: sets, sensor: sumOf(zones, (usage) => usage.placements) - sets };
   const named = troubled.flatMap(({ placement }) => placement.problems);
   return {
     rates: DEVICE_KINDS.flatMap((kind) => {
       const withProblem = ofKind(troubled, kind).length;
-      return withProblem > 0 ? { kind, withProblem, placements: ofKind(wears, kind).length } : [];
+      return withProblem > 0 ? { kind, withProblem, placements: placements[kind] } : [];
     }),
     counts: PROBLEMS.map((problem) => ({ problem, count: named.filter((each) => each === problem).length }))
       .filter(({ count }) => count > 0)
@@ -98,10 +100,10 @@ function spotsOf(places: Place[], most = Infinity): string[] {
 }
 
 export function withLetter(finding: ZoneFinding, letter: string): LetteredZone {
-  const { wears, withProblem } = finding.usage;
-  const placesOf = (test: (wear: Wear) => boolean): Place[] =>
-    wears.filter(test).map(({ placement }) => placement);
-  const failed = withProblem >= FAILURES_FROM ? hadProblem : ({ length }: Wear) => length === 'early';
+  const { wears, troubled } = finding.usage;
+  const placesOf = (some: Wear[]): Place[] => some.map(({ placement }) => placement);
+  const failed =
+    troubled.length >= FAILURES_FROM ? troubled : wears.filter(({ length }) => length === 'early');
   return {
     ...finding,
     letter,
@@ -109,7 +111,7 @@ export function withLetter(finding: ZoneFinding, letter: string): LetteredZone {
       finding.reason === 'failures'
         ? spotsOf(placesOf(failed), MOST_FAILING_SPOTS)
         : spotsOf(finding.earnedBy),
-    problems: problemsOf(wears),
-    problemSpot: spotsOf(placesOf(hadProblem), 1)[0],
+    problems: problemsOf([finding.usage]),
+    problemSpot: spotsOf(placesOf(troubled), 1)[0],
   };
 }

@@ -7,13 +7,17 @@ import { type Iso, toIso } from '@/lib/rules/time/instants';
 import type { MarkUse, PauseUse } from './holdUse';
 import { zonesAtEnd } from './score';
 import type { Summary } from './summary';
-import { type Tally, tally, type Wear } from './wears';
+import { ofKind, type Tally, tally, type Wear } from './wears';
 
 export interface ZoneSummary extends Tally {
   zone: Zone;
   /** Only a zone that is `on` counts for evenness. `otherKind` is on, but for no kind that was worn. */
   standing: 'on' | Bar;
   wears: Wear[];
+  /** Those that had a problem. */
+  troubled: Wear[];
+  /** How many were infusion sets. */
+  sets: number;
   carriedOver: Wear[];
   marks: MarkUse[];
   pauses: PauseUse[];
@@ -31,8 +35,8 @@ export function heatStep(count: number, highestCount: number): number {
 }
 
 function averageRestOf(wears: Wear[]): number | null {
-  const rests = wears.map(({ zoneRest }) => zoneRest).filter((rest) => rest !== null);
-  return rests.length > 0 ? rests.reduce((total, rest) => total + rest) / rests.length : null;
+  const reuses = wears.filter((wear) => wear.zoneRest !== null);
+  return reuses.length > 0 ? reuses.reduce((total, wear) => total + wear.zoneRest!, 0) / reuses.length : null;
 }
 
 export function wasWorn({ wears, carriedOver }: ZoneSummary): boolean {
@@ -70,6 +74,8 @@ export function summarizeZones(
       zone,
       standing: standing(),
       wears: own,
+      troubled: own.filter((wear) => wear.placement.problems.length > 0),
+      sets: ofKind(own, 'infusion').length,
       carriedOver: carriedOver.filter(({ placement }) => placement.zoneId === zone.id),
       marks,
       pauses: pauseUses.filter(({ zoneIds }) => zoneIds.includes(zone.id)),
