@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { firstFormatValues } from '@/bench/firstFormat';
 import { simulateLog } from '@/bench/simulate';
 import { writeBackup } from '@/lib/storage/backup';
+import { firstFormatValues } from '@/test/support/firstFormat';
 import { caseLog, isoAgo, logOf, NOW, pump } from '@/test/support/logs';
 
 import { drive, expect, test } from './app';

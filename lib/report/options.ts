@@ -1,7 +1,7 @@
 import { fieldError, reportLine, reportQuestion } from '@/lib/rules/logbook/fields';
+import { withoutOldQuestion } from '@/lib/rules/logbook/question';
 import type { Paper, Prefs } from '@/lib/rules/logbook/records';
 import type { Summary } from '@/lib/rules/stats/summary';
-import { DAY } from '@/lib/rules/time/instants';
 import { counted } from '@/lib/wording/words';
 
 import { paperFor } from './paper';
@@ -17,15 +17,11 @@ export interface ReportOptions {
 
 export type OptionErrors = Partial<Record<'name' | 'reference' | 'question', string>>;
 
-/** A question is for one visit, and must not turn up on the next. */
-const QUESTION_LIFE = 7 * DAY;
-
 export function reportOptionsFrom(prefs: Prefs, region: string | null, now: number): ReportOptions {
-  const { reportQuestion: question } = prefs;
   return {
     name: prefs.reportName ?? '',
     reference: prefs.reportReference ?? '',
-    question: question && now - Date.parse(question.typedAt) < QUESTION_LIFE ? question.text : '',
+    question: withoutOldQuestion(prefs, now).reportQuestion?.text ?? '',
     notes: prefs.reportNotes ?? true,
     paper: prefs.reportPaper ?? paperFor(region),
   };

@@ -1,11 +1,12 @@
+import { readFileSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
 import { describe, expect, test, vi } from 'vitest';
 
 import { DATABASE_SIZE_MB } from '@/app.config';
-import { firstFormatValues } from '@/bench/firstFormat';
 import { simulateLog } from '@/bench/simulate';
 import { EMPTY_LOGBOOK } from '@/lib/rules/logbook/collections';
 import { ZONES } from '@/lib/rules/logbook/zones';
+import { firstFormatValues } from '@/test/support/firstFormat';
 import { launch, launchWith, relaunch } from '@/test/support/launch';
 import { caseLog, entryAt, logOf, NOW, pump } from '@/test/support/logs';
 
@@ -188,7 +189,9 @@ test('erase works on storage that is too full to take any write', async () => {
 });
 
 test('a launch with nothing to upgrade writes only the clock', async () => {
-  const storage = createMemoryStore((await launchWith(caseLog('failing-sites'))).storage.values);
+  const storage = createMemoryStore(
+    Object.entries(JSON.parse(readFileSync('test/stored/1.2.0-keys.json', 'utf8'))),
+  );
   const setItem = vi.spyOn(storage, 'setItem');
   await launch(storage);
   expect(setItem.mock.calls).toEqual([['clock.v1', String(NOW)]]);

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { firstFormatValues } from '@/bench/firstFormat';
 import { simulateLog } from '@/bench/simulate';
 import { withSkinHistory } from '@/bench/skinHistory';
 import { storeOf } from '@/bench/tasks';
+import { firstFormatValues } from '@/test/support/firstFormat';
 import { launchWith } from '@/test/support/launch';
 import { entryAt, fileOf, isoAgo, logOf, NOW, pump } from '@/test/support/logs';
 

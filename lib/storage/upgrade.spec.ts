@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 
-import { firstFormatValues } from '@/bench/firstFormat';
 import { simulateLog } from '@/bench/simulate';
+import { COLLECTIONS, LIST_NAMES } from '@/lib/rules/logbook/collections';
+import { prefsSchema } from '@/lib/rules/logbook/records';
 import { marksInForce } from '@/lib/rules/skin/marks';
 import { summarize } from '@/lib/rules/stats/summary';
 import { daysEndingOn } from '@/lib/rules/time/calendar';
+import { firstFormatValues } from '@/test/support/firstFormat';
 import { launch, launchWith, relaunch } from '@/test/support/launch';
 import { ABDOMEN, ago, fileOf, isoAgo, logOf, newYork, NOW, pump, sensor, TODAY } from '@/test/support/logs';
 
@@ -24,6 +26,7 @@ const scores = (log) =>
 describe.each([
   ['1.0.0', 261, [63, 75, 75]],
   ['1.1.0', 261, [72, 75, 81]],
+  ['1.2.0', 263, [85, 89, 84]],
 ])('what release %s stored', (release, count, released) => {
   const {
     deviceTypes,
@@ -42,6 +45,14 @@ describe.each([
     expect([placements.length, latestSeen, scores(logbook)]).toEqual([count, NOW, released]);
     expect(await readBackup(fileOf(fixture(`${release}-backup`)))).toEqual(logbook);
   });
+});
+
+test('the latest fixture gives every field a value, so that no later release can drop one unseen', () => {
+  const backup = JSON.parse(fixture('1.2.0-backup'));
+  const unused = (schema, records) =>
+    Object.keys(schema.entries).filter((key) => !records.some((record) => String(record[key] || '')));
+  expect(LIST_NAMES.flatMap((name) => unused(COLLECTIONS[name].schema, backup[name]))).toEqual([]);
+  expect(Object.keys(backup.prefs).sort()).toEqual(Object.keys(prefsSchema.entries).sort());
 });
 
 /** With a mark that was cleared by hand, so that the upgrade has a record to rewrite. */
