@@ -73,7 +73,7 @@ const asItStands = v.string();
 
 /** As the app writes them, on a day that every year has. Parsing each of those took half of a launch's reading. */
 const NEEDS_NO_PARSING =
-  /^20\d\d-(?!02-29|02-30|0[2469]-31|11-31)(?:0[1-9]|1[0-2])-(?:[12]\d|0[1-9]|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ$/;
+  /^(?:20|19)\d\d-(?!02-29|02-30|0[2469]-31|11-31)(?:0[1-9]|1[0-2])-(?:[12]\d|0[1-9]|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ$/;
 
 export const instant = v.lazy((text) =>
   typeof text === 'string' && NEEDS_NO_PARSING.test(text) ? asItStands : anyInstant,
