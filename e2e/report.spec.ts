@@ -178,6 +178,17 @@ for (const paper of ['A4', 'Letter']) {
   }
 }
 
+test('a zone table that does not fit starts on page one, and runs on under its headings', async ({
+  app,
+  context,
+}) => {
+  const placements = ZONES.map(({ id }, index) => [pump, id, 80 - 3 * index]);
+  await app.open(logOf(placements, { only: ZONES.map(({ id }) => id) }), '/export');
+  const { pages } = await printToPdf(context, await app.printedHtml());
+  expect(pages[0]).toContain('Left upper chest 1');
+  expect(pages[1]).toMatch(/Zone Count Share.*Right calf 1.*Every placement/);
+});
+
 test("users' text stays text in the PDF", async ({ app, context }) => {
   const devices = [{ ...pump, name: '<i>Extended wear set no. 1</i>' }];
   const placements = HARD_NOTES.map((note, index) => [pump, 'arm-left', 9 - 3 * index, null, note]);

@@ -12,6 +12,7 @@ import { VIEW_NAMES } from '@/lib/wording/words';
 export function Heatmaps({ heatmap }: { heatmap: Heatmap }): ReactElement {
   const palette = usePalette();
   const styles = useStyles();
+  const key = heatKey(heatmap.summary, palette);
   return (
     <View style={styles.heatmaps}>
       <View style={styles.figures}>
@@ -36,16 +37,18 @@ export function Heatmaps({ heatmap }: { heatmap: Heatmap }): ReactElement {
           </View>
         ))}
       </View>
-      <View style={[styles.legend, styles.key]}>
-        {heatKey(heatmap.summary, palette).map(({ name, drawing }) => (
-          <View key={name} style={styles.entry}>
-            <View style={styles.sign}>
-              <DrawingView drawing={drawing} />
+      {key.length > 0 && (
+        <View style={[styles.legend, styles.key]}>
+          {key.map(({ name, drawing }) => (
+            <View key={name} style={styles.entry}>
+              <View style={styles.sign}>
+                <DrawingView drawing={drawing} />
+              </View>
+              <Hint>{name}</Hint>
             </View>
-            <Hint>{name}</Hint>
-          </View>
-        ))}
-      </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

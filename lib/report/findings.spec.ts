@@ -38,6 +38,14 @@ describe('the findings hide nothing, and say nothing untrue, about', () => {
     ]);
   });
 
+  test('sets blocked everywhere, beside a zone where two came off early', () => {
+    const early = [80, 60].map((days) => [pump, 'buttock-right', days, days - 1]);
+    expect(findingsFor(logOf([...early, ...inTurn(zoneIds(15), () => blocked)])).slice(0, 2)).toEqual([
+      '• 15 of 17 sets had a problem (blocked or leaking).',
+      'A Right upper buttock: 2 of 2 came off early.',
+    ]);
+  });
+
   test.each([
     ['/upper', 'lump at the upper spot'],
     ['', 'lump'],

@@ -3,13 +3,15 @@ import { expect, test } from 'vitest';
 import { newEntry } from '@/lib/rules/entry/entry';
 import { STARTING_DETAILS } from '@/lib/rules/logbook/devices';
 import { endOf } from '@/lib/rules/logbook/placements';
+import { ZONES } from '@/lib/rules/logbook/zones';
 import { saveCheck } from '@/lib/rules/skin/checks';
 import { saveMark } from '@/lib/rules/skin/markEdits';
 import { endPause, savePause } from '@/lib/rules/skin/pauses';
+import { daysEndingOn } from '@/lib/rules/time/calendar';
 import { DAY, toIso } from '@/lib/rules/time/instants';
 import { launchWith } from '@/test/support/launch';
-import { ABDOMEN, caseLog, logOf, newYork, NOW, pump } from '@/test/support/logs';
-import { findingsIn, NOVEMBER, pageOf, TABLES } from '@/test/support/reports';
+import { ABDOMEN, caseLog, logOf, newYork, NOW, pump, TODAY } from '@/test/support/logs';
+import { findingsIn, NOVEMBER, pageOf, reportOf, TABLES } from '@/test/support/reports';
 
 const FIRST_OF_DECEMBER = Date.parse('2026-12-01T15:00:00Z');
 
@@ -75,6 +77,16 @@ test("November's PDF reads the same in January", async () => {
     'B Back of right arm: rash, since 17 Nov. Not used since.',
     '• Front thigh (both) paused since 14 Oct 2026: used once since, on 18 Nov.',
   ]);
+});
+
+test("zones turned on today leave a past range's score and findings alone, and count for today's", async () => {
+  const { actions, state } = await launchWith(caseLog('failing-sites'));
+  const reportFor = (range) => reportOf(state().logbook, { range });
+  const before = reportFor(NOVEMBER);
+  await actions.chooseZones('infusion', Object.fromEntries(ZONES.map(({ id }) => [id, true])));
+  const after = reportFor(NOVEMBER);
+  expect([after.summary.score, after.findingTexts]).toEqual([before.summary.score, before.findingTexts]);
+  expect(reportFor(daysEndingOn(TODAY, 90)).summary.score.enabledZones.size).toBe(26);
 });
 
 test('a range before the log began does not tell when it did', () => {

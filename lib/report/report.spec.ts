@@ -265,7 +265,7 @@ describe('the report says nothing untrue about', () => {
       '5 Jan 2027, 12:00 pm|still on|1.0 d|Pump set|Back of left arm||earlier one never closed|',
     );
     expect(findingsIn(page)).toEqual([
-      '• A sensor from 3 Aug 2026 has no removal logged after 156.0 d against 10. It may hide a change that was not logged.',
+      '• A sensor from 3 Aug 2026 is still logged as on after 156.0 d against 10. It may hide a change that was not logged.',
     ]);
     expect(textOf(page)).toMatch(/~145 d.*~ counts from an estimated end/);
   });

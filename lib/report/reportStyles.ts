@@ -30,7 +30,7 @@ figure svg, .strip svg, .close-up svg { display: block; width: 100%; height: aut
 .standing { display: flex; justify-content: space-between; align-items: center; }
 .score { font-size: 26px; line-height: 1.1; font-weight: 700; }
 .before { display: inline-block; color: ${LIGHT.inkQuiet}; }
-.standing svg { flex: none; }
+.standing svg { flex: none; margin-bottom: 2px; }
 .scoring h2 span { float: right; font-size: 8.5px; font-weight: 400; letter-spacing: 0; text-transform: none; }
 li { display: flex; align-items: flex-start; margin-top: .35em; font-size: 11px; }
 .bullet { flex: none; width: 1.8em; padding-right: .5em; text-align: center; }
@@ -44,6 +44,7 @@ li { display: flex; align-items: flex-start; margin-top: .35em; font-size: 11px;
 .tick { display: inline-block; width: 9px; height: 9px; margin: 0 2px -1px 3px; border: 1px solid ${LIGHT.ink}; }
 .pen { padding: 4px 0 14px; }
 .figures-right { margin-top: .6em; font-size: 10px; }
+.figures-right tbody { break-inside: auto; page-break-inside: auto; }
 thead { break-after: avoid; page-break-after: avoid; }
 .figures-right th, .figures-right td { padding: 1px 0 1px 6px; text-align: right; white-space: nowrap; }
 .figures-right td { border-bottom: 1px solid ${LIGHT.divider}; }

@@ -54,7 +54,7 @@ function longText({ long, longConfirmed }: Findings): string {
     ({ noun, stays }) => `${kinds.length > 1 ? `${noun} ` : ''}${stayText(stays[0])}`,
   );
   const isOne = long.length === 1;
-  const doubt = 'may hide changes that were not logged';
+  const doubt = `may hide ${isOne ? 'a change that was' : 'changes that were'} not logged`;
   let trust = `The wearer confirmed ${longConfirmed}; the rest ${doubt}`;
   if (longConfirmed === long.length) trust = `The wearer confirmed ${isOne ? 'it' : 'each'}`;
   if (longConfirmed === 0)
@@ -65,7 +65,7 @@ function longText({ long, longConfirmed }: Findings): string {
 function doubtfulText([longest, ...others]: Stay[], dayOf: DayWriter): string {
   const { device, start, end } = longest.wear;
   const more = others.length > 0 ? `, as may ${counted(others.length, 'other')}` : '';
-  return `*A ${KIND_NOUNS[device.kind]} from ${dayOf(start)} ${end === null ? 'has no removal logged after' : 'is logged for'} ${stayText(longest)}*. It may hide a change that was not logged${more}.`;
+  return `*A ${KIND_NOUNS[device.kind]} from ${dayOf(start)} is ${end === null ? 'still logged as on after' : 'logged for'} ${stayText(longest)}*. It may hide a change that was not logged${more}.`;
 }
 
 function missingText({ gaps, estimatedStarts }: Findings, dayOf: DayWriter): string {
@@ -102,7 +102,7 @@ function generalLines(findings: Findings, telling: Telling): Line[] {
     [
       unlettered > 0 &&
         `${problemRatesText(problems)}${unlettered < totals.withProblem ? `, ${unlettered} of them outside the lettered zones` : ''}.`,
-      unlettered >= FAILURES_FROM && 'mark',
+      unlettered >= FAILURES_FROM && (zones[0]?.usage.withProblem >= FAILURES_FROM ? 'mark' : 'failures'),
     ],
     [
       crowded.length > 0 &&

@@ -28,8 +28,8 @@ function restsOf(wears: Wear[], dayOf: DayWriter): string {
   const change = rests.findIndex((rest) => rest !== rests[0]);
   const changedOnce = change > 0 && rests.slice(change).every((rest) => rest === rests[change]);
   return changedOnce
-    ? `${rests[0]} d, then ${rests[change]} d from ${dayOf(wears[change].start)}`
-    : `${spreadText(rests)} d`;
+    ? `${rests[0]}\u00a0d, then ${rests[change]}\u00a0d from ${dayOf(wears[change].start)}`
+    : `${spreadText(rests)}\u00a0d`;
 }
 
 /** The rest lengths by which the range's placements were judged. */
