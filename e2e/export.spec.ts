@@ -81,6 +81,37 @@ test('a report shared a while ago starts a range of its own', async ({ app, page
   expect((await app.download('export-csv')).name).toBe('site-rotation-2027-01-06-to-2027-02-15.csv');
 });
 
+test('a double tap makes one file', async ({ app, page }) => {
+  await app.open(caseLog('four-even'), '/export');
+  let files = 0;
+  page.on('download', () => (files += 1));
+  await app.id('export-csv').scrollIntoViewIfNeeded();
+  const { x, y } = await app.id('export-csv').boundingBox();
+  await page.mouse.dblclick(x + 20, y + 20, { delay: 100 });
+  await app.download('export-image');
+  expect(files).toBe(2);
+});
+
+test('a lump that is due a check can be checked before the report is made', async ({ app }) => {
+  const marks = [
+    ['lump', 'arm-right/upper', 40],
+    ['lump', 'chest-left', 35],
+    ['lump', 'chest-right', 29],
+  ];
+  await app.open(logOf([[pump, 'arm-left', 2]], { marks }), '/export');
+  for (const text of [
+    /2 lumps are due a check.*Back of right arm/,
+    /A lump is due a check.*Left upper chest/,
+  ]) {
+    await expect(app.id('export-check')).toHaveText(text);
+    await app.id('export-check').click();
+    await app.id('check-better').click();
+    await app.finish(app.id('check-save'));
+  }
+  await expect(app.id('export-check')).toHaveCount(0);
+  expect(await app.printedHtml()).toMatch(/better on 6.Jan/);
+});
+
 test('custom dates outlast a preset, an end after today means today, and wrong ones block the export', async ({
   app,
   page,
@@ -141,13 +172,26 @@ test('Patterns shows the marks in force, and its table holds its columns at 320 
   expect(new Set(rightEdges).size).toBe(1);
 });
 
-test('the image is a sharp, opaque PNG that shows the heatmap, light even in the dark', async ({
+test('the image is a sharp, opaque PNG that has its fonts and the heatmap, light even in the dark', async ({
   app,
   page,
 }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await app.open(caseLog('two-devices'), '/export');
+  await app.id('export-image').waitFor();
+  await page.context().setOffline(true);
+  const drawn = page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const { drawImage } = CanvasRenderingContext2D.prototype;
+        CanvasRenderingContext2D.prototype.drawImage = function (image, ...box) {
+          resolve(decodeURIComponent(image.src));
+          drawImage.call(this, image, ...box);
+        };
+      }),
+  );
   const { name, bytes } = await app.download('export-image');
+  expect((await drawn).match(/@font-face {[^}]*Inter[^}]*url\("?data:/g)).toHaveLength(2);
   expect(name).toBe('site-rotation-2026-10-09-to-2027-01-06.png');
   expect((await sharp(bytes).stats()).isOpaque).toBe(true);
   const { data, info } = await sharp(bytes).removeAlpha().raw().toBuffer({ resolveWithObject: true });

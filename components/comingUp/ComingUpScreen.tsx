@@ -12,7 +12,7 @@ import { goBack } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { useSheets } from '@/components/ui/SheetHost';
-import { Hint, Text } from '@/components/ui/Text';
+import { Hint, Text, useTextScale } from '@/components/ui/Text';
 import { useSave } from '@/components/ui/useSave';
 import { type Delivery, onHandover } from '@/lib/platform/delivery';
 import { optionErrors } from '@/lib/report/options';
@@ -44,6 +44,7 @@ export function ComingUpScreen(): ReactElement {
   const now = useApp((state) => state.latestSeen);
   const locale = useApp((state) => state.locale);
   const options = useReportOptions();
+  const isTextLarge = useTextScale() > 1.5;
   const [days, setDays] = useState(14);
   const plan = useMemo(() => comingUp(logbook, days, now), [logbook, days, now]);
 
@@ -58,7 +59,7 @@ export function ComingUpScreen(): ReactElement {
   if (doubtful) {
     return (
       <Screen {...FRAME}>
-        <Text tint="inkQuiet">The plan starts from what is on now.</Text>
+        <Text tint="inkQuiet">One question first, as the plan starts from what is on now.</Text>
         <Text role="heading" aria-level={2} kind="lead" bold>
           {doubtful.device.name}
         </Text>
@@ -96,7 +97,7 @@ export function ComingUpScreen(): ReactElement {
         </>
       }
     >
-      <Segments label="How far ahead" options={SPANS} value={days} onChange={setDays} />
+      <Segments label="How far ahead" options={SPANS} upright={isTextLarge} value={days} onChange={setDays} />
       <PlanView plan={plan} />
       <LinkRow
         raised

@@ -25,9 +25,23 @@ function numberParts({ number, device }: Step, at: Point, radius: number, { ink,
 function signParts({ sign, radius, ...at }: PlacedSign, palette: Palette): Parts {
   if (typeof sign === 'object') return numberParts(sign, at, radius, palette);
   if (sign === 'mark') return { paths: markPaths(at, Math.min(radius, 4), palette), labels: [] };
-  if (sign === 'now') return { paths: [], labels: [centeredLabel('now', at, 4.8, palette.zone.active.ink)] };
-  const d = `M${round(at.x - 1.2)} ${round(at.y - 2)}v4m2.4 0v-4`;
-  return { paths: [{ d, stroke: palette.zone.disabled.ink, strokeWidth: 1.2 }], labels: [] };
+  if (sign === 'now') {
+    // A short, thick line with round ends is a pill.
+    const pill = {
+      d: `M${round(at.x - 2.8)} ${at.y}h5.6`,
+      stroke: palette.zone.active.ink,
+      strokeWidth: 5.6,
+    };
+    return { paths: [pill], labels: [centeredLabel('now', { ...at, y: at.y - 0.4 }, 4.5, palette.card)] };
+  }
+  const { fill, stroke, ink } = palette.zone.disabled;
+  const disc = { d: circle(at, Math.min(radius, 3.6)), fill, stroke, strokeWidth: 0.4 };
+  const bars = {
+    d: `M${round(at.x - 0.9)} ${round(at.y - 1.3)}v2.6m1.8 0v-2.6`,
+    stroke: ink,
+    strokeWidth: 0.9,
+  };
+  return { paths: [disc, bars], labels: [] };
 }
 
 /** A sign by itself, for the words that go with it. */

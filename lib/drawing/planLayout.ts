@@ -54,6 +54,6 @@ export function layOutZone({ steps, worn, zones }: ComingUp, shape: ZoneShape): 
     if (free.delete(slot)) return { sign, x: slot.x, y: slot.y, radius: RADIUS.atSpot };
     // Skin to keep off is always shown.
     if (sign !== 'mark' && sign !== 'pause') return [];
-    return { sign, x: round(slot.x + 5), y: round(slot.y - 4), radius: RADIUS.atCorner };
+    return { sign, x: round(slot.x + 6), y: round(slot.y - 3.5), radius: RADIUS.atCorner };
   });
 }

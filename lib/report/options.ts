@@ -35,7 +35,7 @@ function notesText({ wears, marks, pauses }: Summary): string {
   const inBoth = countNotes(wears.map(({ placement }) => placement));
   const inPdf = inBoth + countNotes([...marks, ...pauses]);
   const notes = counted(inPdf, 'note');
-  return inPdf === inBoth ? notes : `${notes} in the PDF, ${inBoth || 'none'} in the spreadsheet`;
+  return inPdf === inBoth ? notes : `${notes}, ${inBoth > 0 ? `${inPdf - inBoth} ` : ''}only in the PDF`;
 }
 
 /** "No name · 2 notes": what the files will hold about the person. */

@@ -1,3 +1,4 @@
+import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import type { ComingUp, Step } from '@/lib/rules/sites/comingUp';
 import { holdOfPause } from '@/lib/rules/skin/holds';
 import { groupMarks } from '@/lib/rules/skin/markGroups';
@@ -8,6 +9,10 @@ import { markNoun } from './markText';
 import { capitalized, placeText, zoneList } from './words';
 
 export const NO_PLACE = 'No zone is available';
+
+export function stepZone({ place }: Step): string {
+  return place ? ZONE_BY_ID[place.zoneId].label : NO_PLACE;
+}
 
 export function stepDay({ at, spare }: Step, locale: Locale, now: number): string {
   return spare ? 'If needed' : dateText(at, locale, now);

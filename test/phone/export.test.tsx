@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { EXPORT_TIME_LIMIT } from '@/lib/platform/timeLimit';
-import { caseLog } from '@/test/support/logs';
+import { DAY, toIso } from '@/lib/rules/time/instants';
+import { caseLog, NOW, TODAY } from '@/test/support/logs';
 
-import { isAndroid, openApp, tap, wait } from './driver';
+import { isAndroid, openApp, returnAfter, stored, tap, wait } from './driver';
 import {
   CACHE,
   closeSystemSheets,
@@ -219,4 +220,59 @@ test('one export runs at a time, and a share sheet that never answers does not l
   expect(viewShot.captureRef).not.toHaveBeenCalled();
   await wait(2000);
   expect(screen.getByTestId('export-pdf')).toBeEnabled();
+});
+
+describe('"Since" counts a PDF', () => {
+  const counted = () => stored('prefs').pdfTimes?.length ?? 0;
+
+  test.each([
+    ['pdf', sharing.shareAsync],
+    ['print', print.printAsync],
+  ])('only once the system has taken it: %s', async (kind, call) => {
+    await openExport();
+    call.mockRejectedValueOnce(new Error('It broke'));
+    await tap(`export-${kind}`);
+    await returnAfter(0);
+    expect(counted()).toBe(0);
+    await tap('export-retry');
+    expect(counted()).toBe(1);
+  });
+
+  test('for the day when it was made, however long its sheet stayed open', async () => {
+    await openExport();
+    phone.keepsOpen = true;
+    await tap('export-pdf');
+    await returnAfter(2 * DAY);
+    closeSystemSheets();
+    await wait();
+    expect(stored('prefs').pdfTimes).toEqual([toIso(NOW)]);
+  });
+
+  test('only if its range includes today', async () => {
+    const log = caseLog('two-devices');
+    const range = { rangePreset: 'custom', customRange: { from: TODAY - 30, to: TODAY - 1 } };
+    await openApp({ ...log, prefs: { ...log.prefs, ...range } }, { url: '/export' });
+    await tap('export-pdf');
+    expect([phone.shared.length, counted()]).toEqual([1, 0]);
+  });
+});
+
+test.each([
+  [',', ';'],
+  ['.', ','],
+  [null, ','],
+])('with %j as the decimal separator, %j parts the cells', async (decimalSeparator, delimiter) => {
+  await openExport({ settings: { decimalSeparator } });
+  await tap('export-csv');
+  expect(phone.shared[0].content.toString()).toContain(`Placed${delimiter}Removed`);
+});
+
+test('a preview cannot be overscrolled, and leaves the status bar alone', async () => {
+  await openExport();
+  const preview = screen.getByTestId('report-page-one', { includeHiddenElements: true });
+  expect(preview.props.autoManageStatusBarEnabled).toBe(false);
+  const modes = [];
+  for (let view = preview; view; view = view.parent)
+    if (view.type === 'RCTScrollView') modes.push(view.props.overScrollMode);
+  expect(modes).toEqual(['never']);
 });

@@ -10,16 +10,20 @@ const SPARE_ROOM = 24;
 export function planStyles(paper: Paper): Html {
   return html`body { font-size: 12px; }
 .plan { display: flex; flex-direction: column; min-height: ${contentSize(paper).height - SPARE_ROOM}px; }
-.figures { flex: 1 0 180px; max-height: 500px; display: flex; justify-content: center; margin-top: 8px; }
-figure { position: relative; width: 38%; text-align: center; font-weight: 700; }
+.top { flex: 1 0 auto; display: flex; min-height: 170px; max-height: 500px; margin: 10px 0 6px; }
+figure { position: relative; flex: none; width: 33%; text-align: center; font-weight: 700; }
 figure svg { position: absolute; left: 0; top: 16px; width: 100%; height: calc(100% - 16px); }
-.plan > p { margin-top: 3px; }
-.plan > .caption { margin-bottom: 6px; text-align: center; }
-.held svg { width: 1em; height: 1em; vertical-align: -.15em; }
-.many { font-size: 9.5px; }
+aside { flex: 1; min-width: 0; padding-left: 16px; }
+aside p { color: ${LIGHT.inkQuiet}; }
+.facts { margin-bottom: 3px; font-size: 9.5px; }
+.facts svg { width: 1em; height: 1em; vertical-align: -.15em; }
+aside .facts { margin-bottom: 12px; font-size: inherit; }
+aside span { display: block; margin-top: 3px; }
+.instruction { margin-top: 3px; font-size: 13px; }
 table { table-layout: fixed; margin: 8px 0 6px; }
 th { padding-bottom: 3px; font-size: 10px; }
 td { height: 30px; padding-right: 6px; line-height: 1.15; border-bottom: 1px solid ${LIGHT.landmark}; }
+.tight td { height: 26px; }
 td svg { display: block; width: 22px; height: 22px; }
 small { display: block; font-size: 10px; }
 .number { width: 4.5%; }
