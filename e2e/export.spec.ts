@@ -83,13 +83,17 @@ test('a report shared a while ago starts a range of its own', async ({ app, page
 
 test('a double tap makes one file', async ({ app, page }) => {
   await app.open(caseLog('four-even'), '/export');
-  let files = 0;
-  page.on('download', () => (files += 1));
-  await app.id('export-csv').scrollIntoViewIfNeeded();
-  const { x, y } = await app.id('export-csv').boundingBox();
-  await page.mouse.dblclick(x + 20, y + 20, { delay: 100 });
-  await app.download('export-image');
-  expect(files).toBe(2);
+  const files = [];
+  page.on('download', (file) => files.push(file.suggestedFilename().split('.').pop()));
+  await app.id('export-csv').evaluate(async (button) => {
+    button.click();
+    await new Promise((resolve) => setTimeout(resolve, 250));
+    button.click();
+  });
+  // Downloads arrive in order, so a second spreadsheet would come before the image.
+  await app.id('export-image').click();
+  await expect.poll(() => files).toContain('png');
+  expect(files).toEqual(['csv', 'png']);
 });
 
 test('a lump that is due a check can be checked before the report is made', async ({ app }) => {

@@ -6,11 +6,13 @@ import { withTimeLimit } from './timeLimit';
 // view-shot draws at the screen's density, which on a desktop gives a blurred image.
 const SCALE = 4;
 
-/** The CSS properties that the app sets. Copying all of the browser's hundreds would take most of the time. */
+/** The CSS properties that the app sets in the image. Copying the browser's hundreds would take most of the time. */
 function propertiesSetIn(image: HTMLElement): string[] {
-  const rules = document.querySelector<HTMLStyleElement>('#react-native-stylesheet')!.sheet!.cssRules;
-  const styled = [...rules, image, ...image.querySelectorAll('[style]')] as { style?: CSSStyleDeclaration }[];
-  return [...new Set(styled.flatMap(({ style }) => [...(style ?? [])]))];
+  const { cssRules } = document.querySelector<HTMLStyleElement>('#react-native-stylesheet')!.sheet!;
+  const elements = [image, ...image.querySelectorAll<HTMLElement>('*')];
+  const classes = new Set(elements.flatMap(({ classList }) => [...classList].map((name) => `.${name}`)));
+  const rules = ([...cssRules] as CSSStyleRule[]).filter(({ selectorText }) => classes.has(selectorText));
+  return [...new Set([...rules, ...elements].flatMap(({ style }) => [...style]))];
 }
 
 export async function capturePng(view: View): Promise<string> {
