@@ -21,6 +21,7 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="export" />
           <Stack.Screen name="report" />
+          <Stack.Screen name="coming-up" />
           <Stack.Screen name="skin" />
           <Stack.Screen name="mark" />
           <Stack.Screen name="pause" />

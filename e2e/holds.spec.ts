@@ -157,3 +157,12 @@ test('"Use this zone" is for the selected kind, and Undo brings back an extra zo
   await app.id('toast-undo').click();
   await expect(app.zone('forearm-left')).toBeVisible();
 });
+
+test('going back from a pause with a reason typed asks first', async ({ app }) => {
+  await app.open(logOf(), '/skin');
+  await app.id('pause-add').click();
+  await app.id('pause-note').fill('as the clinic said');
+  await app.button('Back').last().click();
+  await app.finish(app.button('Keep editing'));
+  await expect(app.id('pause-note')).toHaveValue('as the clinic said');
+});

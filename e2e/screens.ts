@@ -65,7 +65,7 @@ export async function tour(app, page, lookNow) {
   );
   await sheet('zone details', () => app.hold('abdomen-lower-left'));
   await sheet('new mark', () => app.hold('thigh-outer-right'), 'spot-upper', 'mark-add');
-  await sheet('mark', () => app.hold('abdomen-lower-left'), 'mark-row');
+  await sheet('check', () => app.hold('abdomen-lower-left'), 'mark-row');
   await sheet('removal', 'mark-removed', 'skin-lump');
   await app.id('view-back').click();
   await look('back');
@@ -108,6 +108,7 @@ export async function tour(app, page, lookNow) {
   await app.id('view-back').last().click();
   await look('picker');
   await app.id('pick-done').click();
+  await app.id('zone-rows').click();
   await look('zone settings');
   await sheet('zone setting', () => named(/^Back of left arm/).click());
   await sheet('restore', () => app.pickBackup(writeBackup(caseLog('child-none-ready'), NOW)));
@@ -117,7 +118,39 @@ export async function tour(app, page, lookNow) {
   await app.id('view-front').click();
   await look('rested spot');
   await restore(logOf([[pump, 'arm-left', 21]], { devices: [pump, sensor] }));
-  await sheet('long overdue', 'recommendation-log');
+  await look('question');
+  await sheet('question in quick log', 'recommendation-log');
+  await sheet('catch up', 'still-on-no', 'choose-arm-right', () => app.choose('Another time'), 'old-site');
+  await restore(caseLog('back-from-camp'));
+  await sheet(
+    'catch up with a plan',
+    () => app.choose(/^Pod/),
+    'still-on-no',
+    'choose-abdomen-lower-left',
+    'catch-up-spot',
+  );
+
+  await restore(caseLog('rest-not-followed'));
+  await app.id('recommendation-another').click();
+  await look('caution');
+  await app.id('open-coming-up').click();
+  await app.id('plan-28').click();
+  await look('coming up');
+  await app.button('Back').click();
+  await app.id('open-skin').click();
+  await look('skin');
+  const row = (index) => () => app.id('skin-row').nth(index).click();
+  await sheet('mark', row(0), 'mark-edit', 'mark-date');
+  await sheet('checks', row(0), 'checks-all');
+  await sheet('ended pause', row(1));
+  await app.id('pause-add').click();
+  await app.id('region-abdomen').click();
+  await look('pause');
+  await sheet('pause until', 'pause-until');
+  await app.button('Cancel').click();
+  await app.id('skin-add').click();
+  await look('zone for a mark');
+  await page.goto('/');
   await restore(caseLog('child-none-ready'));
   await look('no zone ready');
   await page.clock.setSystemTime(NOW - 30 * DAY);
@@ -136,7 +169,7 @@ export async function tour(app, page, lookNow) {
 
   for (const [name, key, value] of [
     ['damage', 'prefs.v1', '{'],
-    ['newer log', 'format.v1', '{"version":3}'],
+    ['newer log', 'format.v1', '{"version":4}'],
   ]) {
     await page.evaluate((pair) => localStorage.setItem(...pair), [key, value]);
     await page.reload();

@@ -24,7 +24,7 @@ import { spotFitsZone } from '@/lib/rules/logbook/zones';
 import { DeleteSheet } from './DeleteSheet';
 import { RunOnOffer, TakeBackOffer } from './ReopeningOffers';
 import { TroubleField } from './TroubleField';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useDraftGuard } from './useDraftGuard';
 
 const SITE_FIELDS = ['zoneId', 'spot', 'deviceTypeId', 'placedAt', 'removedAt'] as const;
 
@@ -32,7 +32,7 @@ export function PlacementForm({ draft, original }: { draft: EntryDraft; original
   const sheets = useSheets();
   const palette = usePalette();
   const form = useEntryForm(draft, { confirmation: () => 'Placement saved', onSaved: finish });
-  const leave = useLeaveGuard(draft, () => router.dismissTo('/history'));
+  const leave = useDraftGuard(draft, () => router.dismissTo('/history'));
   const { entry, site, outcome, errors, context } = form;
   const stored = entryOf(original);
   const hadSpot = original.spot !== null;

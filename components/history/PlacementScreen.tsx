@@ -10,7 +10,7 @@ import { useShowToast } from '@/components/ui/Toast';
 import { session } from '@/lib/state/store';
 
 import { PlacementForm } from './PlacementForm';
-import { draftLeftBehind } from './useLeaveGuard';
+import { draftLeftBehind } from './useDraftGuard';
 
 export function PlacementScreen({ id }: { id: string }): ReactElement {
   // Looked up once, so that the form does not turn into "not found" while it slides away after a delete.

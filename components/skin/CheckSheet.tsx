@@ -5,9 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Labelled } from '@/components/ui/Labelled';
 import { Options } from '@/components/ui/Options';
 import { Sheet } from '@/components/ui/Sheet';
-import { SheetButtons } from '@/components/ui/SheetButtons';
+import { BackButton, SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
-import { shielded } from '@/components/ui/TapShield';
 import { Hint, Text } from '@/components/ui/Text';
 import { fieldsToast, useShowToast } from '@/components/ui/Toast';
 import { useSaveOnce } from '@/components/ui/useSave';
@@ -56,18 +55,21 @@ export function CheckSheet({ markId, onDone }: CheckSheetProps): ReactElement {
   const [answer, setAnswer] = useState<Answer>();
   const [width, setWidth] = useState('');
   const [isAsked, setIsAsked] = useState(false);
-  const [corrects, setCorrects] = useState(false);
 
-  const leave = onDone ?? back;
-  if (isInFuture(group, now)) return <MarkSheet original={group.marks[0]} onDone={leave} />;
+  /** `stepsAbove` are those that were opened from this one. */
+  function leave(stepsAbove = 0): void {
+    for (let step = 0; step < stepsAbove; step += 1) back();
+    (onDone ?? back)();
+  }
+  if (isInFuture(group, now)) return <MarkSheet original={group.marks[0]} onDone={onDone} />;
 
   const noun = group.kind === 'other' ? 'mark' : markNoun(group.kind);
   const hasEnded = group.until <= toIso(now);
   const takesWidth = group.kind === 'lump' && (hasEnded ? answer === 'stillThere' : answer !== 'gone');
   const sizeMm = takesWidth ? widthFrom(width) : null;
 
-  async function finish(write: () => Promise<Undo>, done: string): Promise<void> {
-    if (await saveOnce(write, { message: `${done}: ${placeText(group)}`, undoable: true })) leave();
+  async function finish(write: () => Promise<Undo>, done: string, stepsAbove = 0): Promise<void> {
+    if (await saveOnce(write, { message: `${done}: ${placeText(group)}`, undoable: true })) leave(stepsAbove);
   }
 
   function save(): void {
@@ -79,33 +81,22 @@ export function CheckSheet({ markId, onDone }: CheckSheetProps): ReactElement {
     );
   }
 
-  function edit(mark: SkinMark): void {
-    const leaveBoth = (): void => {
-      leave();
-      back();
-    };
-    push(<MarkSheet original={mark} onDone={leaveBoth} />);
-  }
+  const edit = (mark: SkinMark, stepsAbove: number): void =>
+    push(<MarkSheet original={mark} onDone={() => leave(stepsAbove)} />);
 
-  if (corrects) {
-    const goBack = shielded(() => setCorrects(false));
-    return (
-      <Sheet
-        title={`Correct the ${noun}`}
-        subtitle={placeText(group)}
-        onBack={goBack}
-        footer={<Button label="Go back" look="outlined" onPress={goBack} />}
-      >
+  const correct = (): void =>
+    push(
+      <Sheet title={`Correct the ${noun}`} subtitle={placeText(group)} footer={<BackButton />}>
         <CourseRows
           group={group}
-          onEdit={edit}
-          onDelete={(check) => finish(() => actions.apply(deleteCheck, { markId, check }), 'Check deleted')}
+          onEdit={(mark) => edit(mark, 2)}
+          onDelete={(check) =>
+            finish(() => actions.apply(deleteCheck, { markId, check }), 'Check deleted', 1)
+          }
         />
-      </Sheet>
+      </Sheet>,
     );
-  }
 
-  const correct = shielded(() => setCorrects(true));
   const question = `How is the ${noun}?`;
   return (
     <Sheet
@@ -117,7 +108,7 @@ export function CheckSheet({ markId, onDone }: CheckSheetProps): ReactElement {
           look="plain"
           label="Edit"
           spoken={`Edit or delete the ${noun}`}
-          onPress={() => (group.marks.length > 1 ? correct() : edit(group.marks[0]))}
+          onPress={() => (group.marks.length > 1 ? correct() : edit(group.marks[0], 1))}
           testID="mark-edit"
         />
       }

@@ -9,6 +9,7 @@ import { SheetButtons } from '@/components/ui/SheetButtons';
 import { shielded } from '@/components/ui/TapShield';
 import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useSaveOnce } from '@/components/ui/useSave';
 import { PickerStage, type ZonePick } from '@/components/zones/PickerStage';
 import { devicesInUse } from '@/lib/rules/logbook/devices';
@@ -46,6 +47,8 @@ export function PauseScreen({ pauseId }: { pauseId?: string }): ReactElement {
   const [note, setNote] = useState(found?.note ?? '');
   const [view, setView] = useState(found ? ZONE_BY_ID[found.zoneIds[0]].view : logbook.prefs.defaultView);
   const [asksWhy, setAsksWhy] = useState(stacked || note !== '' || height >= ROOMY_HEIGHT);
+
+  const { finish } = useLeaveGuard(note !== (found?.note ?? ''), goBack);
 
   const [without, paused] = [[], zoneIds].map((ids) => availabilityIfPaused(logbook, ids, original, now));
   const offered = without
@@ -89,7 +92,7 @@ export function PauseScreen({ pauseId }: { pauseId?: string }): ReactElement {
     };
     const message = `${counted(zoneIds.length, 'zone')} paused${until ? ` until ${dayOf(Date.parse(until))}` : ''}`;
     if (await saveOnce(() => holdFor(() => actions.apply(savePause, request)), { message, undoable: true }))
-      goBack();
+      finish();
   }
 
   const fields = (
@@ -129,7 +132,7 @@ export function PauseScreen({ pauseId }: { pauseId?: string }): ReactElement {
         <>
           {!stacked && fields}
           <SheetButtons
-            onCancel={goBack}
+            onCancel={finish}
             label={
               original
                 ? 'Save'

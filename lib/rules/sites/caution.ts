@@ -4,8 +4,8 @@ import { placementInDoubt } from '@/lib/rules/logbook/doubt';
 import { firstStartingFrom } from '@/lib/rules/logbook/placements';
 import type { DeviceKind, DeviceType } from '@/lib/rules/logbook/records';
 import { type Place, touchesSpot } from '@/lib/rules/logbook/zones';
+import { lumpsLeftOpen } from '@/lib/rules/skin/holdList';
 import { groupMarks, type MarkGroup } from '@/lib/rules/skin/markGroups';
-import { goneAt } from '@/lib/rules/skin/marks';
 import { DAY, toIso } from '@/lib/rules/time/instants';
 
 import { presumedChanges } from './presumedChanges';
@@ -33,21 +33,12 @@ export function plannedUse(
   return change && { kind: 'planned', at: change.at };
 }
 
-function uncheckedLump({ skinMarks }: Logbook, place: Place, now: number): Caution | undefined {
-  const lumps = groupMarks(
-    skinMarks.filter(
-      (mark) =>
-        mark.kind === 'lump' &&
-        mark.zoneId === place.zoneId &&
-        (place.spot === null || touchesSpot(mark, place.spot)),
-    ),
+function uncheckedLump({ skinMarks }: Logbook, { zoneId, spot }: Place, now: number): Caution | undefined {
+  const here = skinMarks.filter(
+    (mark) => mark.zoneId === zoneId && (spot === null || touchesSpot(mark, spot)),
   );
-  const group = lumps.findLast(
-    (lump) =>
-      lump.until <= toIso(now) &&
-      lump.until > toIso(now - LUMP_MEMORY) &&
-      // One that was marked again and then found gone has gone.
-      !lumps.some((later) => later.spot === lump.spot && later.from >= lump.from && later.marks.some(goneAt)),
+  const group = lumpsLeftOpen(groupMarks(here), now).findLast(
+    ({ until }) => until > toIso(now - LUMP_MEMORY),
   );
   return group && { kind: 'lump', group };
 }
