@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { ZONE_BY_ID, ZONES } from '@/lib/rules/logbook/zones';
@@ -77,15 +77,15 @@ describe('the findings hide nothing, and say nothing untrue, about', () => {
 
   test('four zones a little short of rest, and a thigh where 3 of 3 sets failed', () => {
     const places = Array(3)
-      .fill([...ABDOMEN, 'thigh-front-left'])
+      .fill([...ABDOMEN, ...ABDOMEN, 'thigh-front-left'])
       .flat();
     const log = logOf(
       inTurn(places, (_, place) => (ABDOMEN.includes(place) ? {} : blocked)),
       { only: places },
     );
     expect(findingsFor(log)).toEqual([
-      'A Left front thigh: 3 of 3 sets here had a problem (blocked or leaking), against 0 of 12 elsewhere.',
-      '• 10 placements went into skin that had not finished resting: upper abdomen (both), lower abdomen (both), left front thigh.',
+      'A Left front thigh: 3 of 3 sets here had a problem (blocked or leaking), against 0 of 24 elsewhere.',
+      '• 20 placements went into skin that had not finished resting: abdomen upper-left (5), abdomen upper-right (5), abdomen lower-left (5), abdomen lower-right (5).',
     ]);
   });
 

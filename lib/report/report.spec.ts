@@ -22,7 +22,6 @@ import { pageOneHtml, reportHtml } from './document';
 import { dataFileName, reportFileName } from './fileNames';
 import { describeOptions, optionErrors, reportOptionsFrom } from './options';
 import { contentSize, screenPageHeight } from './paper';
-import { countNotes } from './report';
 import { svg } from './svg';
 
 const ARMS = ['arm-left', 'arm-right'];
@@ -426,13 +425,11 @@ describe('the options', () => {
   });
 
   test('say what is included', () => {
-    const count = countNotes(reportOf(caseLog('failing-sites')).summary);
     const blank = { ...optionsOf({}), name: ' ', reference: ' ', question: ' ' };
     expect([
-      describeOptions(blank, count),
       describeOptions(blank),
-      describeOptions({ name: 'A', reference: 'B', question: 'C', notes: false }, count),
-    ]).toEqual(['No name · 2 notes', 'No name · With notes', 'A · B · A question · No notes']);
+      describeOptions({ name: 'A', reference: 'B', question: 'C', notes: false }),
+    ]).toEqual(['No name · With notes', 'A · B · A question · No notes']);
   });
 
   test('name the one that is too long', () => {

@@ -58,8 +58,3 @@ export function buildReport(
     dayOf,
   };
 }
-
-export function countNotes({ wears, marks }: Summary): number {
-  return [...wears.map(({ placement }) => placement), ...marks].filter(({ note }) => note.trim() !== '')
-    .length;
-}

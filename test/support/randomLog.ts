@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CHANGES, MARK_KINDS, PROBLEMS } from '@/lib/rules/logbook/records';
 import { ZONES } from '@/lib/rules/logbook/zones';
