@@ -2,7 +2,7 @@ import { simulateLog } from '@/bench/simulate';
 import { ZONE_BY_ID, ZONES } from '@/lib/rules/logbook/zones';
 import { LIGHT } from '@/lib/theme';
 import { crowdedLog } from '@/test/support/crowdedLog';
-import { caseJson, caseLog, logOf, NOW, pump } from '@/test/support/logs';
+import { caseJson, caseLog, logOf, NOW, pump, sensor } from '@/test/support/logs';
 import { findingsIn, TABLES, timelineOf } from '@/test/support/reports';
 import { WORKED_OUT } from '@/test/support/workedOut';
 
@@ -182,7 +182,7 @@ test('a zone table that does not fit starts on page one, and runs on under its h
   app,
   context,
 }) => {
-  const placements = ZONES.map(({ id }, index) => [pump, id, 80 - 3 * index]);
+  const placements = ZONES.map(({ id }, index) => [index % 2 ? pump : sensor, id, 80 - 3 * index]);
   await app.open(logOf(placements, { only: ZONES.map(({ id }) => id) }), '/export');
   const { pages } = await printToPdf(context, await app.printedHtml());
   expect(pages[0]).toContain('Left upper chest 1');

@@ -47,7 +47,7 @@ function heatmaps({ summary, heatmap }: Report): Html {
       width: 22,
       height: 9,
       labels: [],
-      paths: [{ d: 'M.5 .5h21v8h-21z', fill, stroke: LIGHT.inkQuiet, strokeWidth: 0.6 }],
+      paths: [{ d: 'M1 1h20v7h-20z', fill, stroke: LIGHT.inkQuiet, strokeWidth: 0.6 }],
     });
   const steps = heatLegend(summary.highestCount, LIGHT).map(
     ({ fill, counts }) => html`<span>${swatch(fill)}${counts}</span>`,

@@ -11,7 +11,7 @@ import { contentSize } from './paper';
  */
 export function reportStyles(paper: Paper): Html {
   return html`.overview { min-height: ${contentSize(paper).height - 12}px; font-size: 10.5px; }
-.overview > * { position: relative; }
+.overview > *, .list { position: relative; }
 .question { margin-top: .4em; }
 .top { overflow: hidden; margin-top: .6em; }
 .picture { float: left; width: 41%; margin-right: 12px; }
