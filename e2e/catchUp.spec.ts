@@ -145,3 +145,14 @@ test('a plan is shared, followed for 12 days without the phone, and each device 
   await expect(app.id('findings')).toContainText('estimate');
   await expect(app.id('findings')).not.toContainText('past the plan');
 });
+
+test('on a small phone with every zone on, the presumed day and "Just now" are both in sight', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open(logOf([[pump, 'arm-left', 15]]));
+  await app.id('still-on-no').click();
+  for (const name of ['About Sun 3 Jan', 'Just now'])
+    await expect(page.getByRole('radio', { name })).toBeInViewport({ ratio: 1 });
+});

@@ -120,7 +120,8 @@ export async function tour(app, page, lookNow) {
   await restore(logOf([[pump, 'arm-left', 21]], { devices: [pump, sensor] }));
   await look('question');
   await sheet('question in quick log', 'recommendation-log');
-  await sheet('catch up', 'still-on-no', 'choose-arm-right', () => app.choose('Another time'), 'old-site');
+  await sheet('catch up', 'still-on-no', 'choose-arm-right', 'old-site');
+  await sheet('another time', 'still-on-no', () => app.choose('Another time'));
   await restore(caseLog('back-from-camp'));
   await sheet(
     'catch up with a plan',

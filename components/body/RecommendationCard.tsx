@@ -65,11 +65,25 @@ export function RecommendationCard(props: RecommendationCardProps): ReactElement
               testID="recommendation-log"
             />
           ) : (
-            <Button compact look="outlined" label={isHeld ? 'Open Skin' : 'Choose zones'} onPress={isHeld ? () => goTo('/skin') : chooseZones} />
+            <Button
+              compact
+              look="outlined"
+              label={isHeld ? 'Open Skin' : 'Choose zones'}
+              onPress={isHeld ? () => goTo('/skin') : chooseZones}
+            />
           )}
           {/* In large text it comes after the button, which must stay in sight. */}
           {stacked && reason}
-          {onAnother && <TextButton label="Somewhere else" onPress={onAnother} testID="recommendation-another" />}
+          {onAnother && (
+            <Button
+              compact
+              look="plain"
+              label="Somewhere else"
+              style={styles.another}
+              onPress={onAnother}
+              testID="recommendation-another"
+            />
+          )}
         </View>
       </View>
       {place && <CautionLine device={device} place={place} />}
@@ -89,8 +103,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   stack: { gap: space.sm },
   words: { flex: 1, paddingBottom: space.sm },
- reason: { marginTop: 2 },
- actions: { alignSelf: 'flex-start' },
- closed: { alignSelf: 'auto', paddingBottom: space.sm },
+  reason: { marginTop: 2 },
+  actions: { alignSelf: 'flex-start' },
+  closed: { alignSelf: 'auto', paddingBottom: space.sm },
+  another: { paddingHorizontal: 0 },
   button: { paddingHorizontal: 14 },
 });

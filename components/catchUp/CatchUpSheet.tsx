@@ -13,10 +13,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
 import { shielded } from '@/components/ui/TapShield';
-import { Hint, Text } from '@/components/ui/Text';
+import { Hint, Text, useStackedLayout } from '@/components/ui/Text';
 import { useSaveOnce } from '@/components/ui/useSave';
 import { lightTap } from '@/lib/platform/haptics';
-import { catchUp, catchUpFor, type CatchUpRequest, type Since, sinceError } from '@/lib/rules/entry/catchUp';
+import { catchUp, catchUpFor, type CatchUpRequest, type Since } from '@/lib/rules/entry/catchUp';
 import type { SiteAnswers } from '@/lib/rules/entry/tiedMarks';
 import { deviceById } from '@/lib/rules/logbook/devices';
 import type { Placement } from '@/lib/rules/logbook/records';
@@ -48,6 +48,7 @@ export function CatchUpSheet({ original, entryStart }: CatchUpSheetProps): React
   const { logbook, now, holdFor } = useFormView();
   const context = useWordingContext();
   const { push, back } = useSheets();
+  const stacked = useStackedLayout();
   const saveOnce = useSaveOnce();
   const [until] = useState(entryStart ?? Math.max(now, context.at));
   const [presumed] = useState(() => presumedChanges(logbook.prefs, original, until).at(-1)!.at);
@@ -58,12 +59,9 @@ export function CatchUpSheet({ original, entryStart }: CatchUpSheetProps): React
   const [answers, setAnswers] = useState<SiteAnswers>();
 
   const device = deviceById(logbook.deviceTypes, original.deviceTypeId);
-  const isWrong = !noneIsOn && sinceError(original, until, since.at) !== undefined;
+
   const request = { original, until, chosen, answers, newId, ...(!noneIsOn && { since, place }) };
-  const { rows, oldEnd, current } = catchUpFor(
-    logbook.prefs,
-    isWrong ? { ...request, since: { ...since, at: presumed } } : request,
-  );
+  const { rows, oldEnd, current } = catchUpFor(logbook.prefs, request);
   const sites = [...rows.map((row) => row.place), request.place].filter((site) => site !== undefined);
 
   const states = zoneStates(logbook, device, until);
@@ -97,7 +95,17 @@ export function CatchUpSheet({ original, entryStart }: CatchUpSheetProps): React
   const plan =
     [...rows, current].some((change) => change?.planned) &&
     `From the plan shared on ${shortDayWriter(context.locale, now)(Date.parse(sharedPlan!.sharedAt))}.`;
-  const hints = [plan, rows.length > 0 && 'Tap a day to say where that one went.'].filter(Boolean);
+  const hints = [plan, rows.length > 0 && 'Tap a row to say where that one went.'].filter(Boolean);
+  const sinceField = (
+    <SinceField
+      original={original}
+      presumed={presumed}
+      until={until}
+      offersNow={!entryStart}
+      since={since}
+      onChange={setSince}
+    />
+  );
   const none = (
     <Chip
       compact
@@ -117,12 +125,16 @@ export function CatchUpSheet({ original, entryStart }: CatchUpSheetProps): React
       aside={rows.length === 0 && none}
       holdsInput={() => Boolean(place || noneIsOn || answers) || Object.keys(chosen).length > 0}
       footer={
-        <SheetButtons
-          label={sites.length > 1 ? `Save ${sites.length} sites` : 'Save'}
-          disabled={isWrong || !(place || noneIsOn)}
-          onPress={save}
-          testID="catch-up-save"
-        />
+        <>
+          {/* Pinned, so that it is in sight however many zones there are. */}
+          {!noneIsOn && !stacked && sinceField}
+          <SheetButtons
+            label={sites.length > 1 ? `Save ${sites.length} sites` : 'Save'}
+            disabled={!place && !noneIsOn}
+            onPress={save}
+            testID="catch-up-save"
+          />
+        </>
       }
     >
       {rows.length > 0 && (
@@ -156,14 +168,7 @@ export function CatchUpSheet({ original, entryStart }: CatchUpSheetProps): React
               testID="catch-up-other"
             />
           )}
-          <SinceField
-            original={original}
-            presumed={presumed}
-            until={until}
-            offersNow={!entryStart}
-            since={since}
-            onChange={setSince}
-          />
+          {stacked && sinceField}
         </>
       )}
       <View>

@@ -3,14 +3,16 @@ import { View } from 'react-native';
 
 import { ZoneChoiceSheet } from '@/components/entry/ZoneChoiceSheet';
 import { TextButton } from '@/components/ui/Button';
-import { FoldedLine } from '@/components/ui/FoldedLine';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { themedStyles } from '@/components/ui/palette';
 import { useSheets } from '@/components/ui/SheetHost';
 import type { CatchUpRow } from '@/lib/rules/entry/catchUp';
-import type { Place } from '@/lib/rules/logbook/zones';
+import { type Place, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import type { PresumedChange } from '@/lib/rules/sites/presumedChanges';
 import { useApp } from '@/lib/state/store';
+import { size } from '@/lib/theme';
 import { dateText } from '@/lib/wording/dates';
-import { placeText } from '@/lib/wording/words';
+import { spotName } from '@/lib/wording/words';
 
 interface EarlierRowsProps {
   rows: CatchUpRow[];
@@ -27,6 +29,7 @@ export function placeIn(zoneId: string, change?: PresumedChange): Place {
 export function EarlierRows({ rows, onPlace }: EarlierRowsProps): ReactElement {
   const locale = useApp((state) => state.locale);
   const { push, back } = useSheets();
+  const styles = useStyles();
 
   function line(row: CatchUpRow): ReactElement {
     const day = dateText(row.at, locale, row.at);
@@ -44,12 +47,12 @@ export function EarlierRows({ rows, onPlace }: EarlierRowsProps): ReactElement {
         />,
       );
     return (
-      <FoldedLine
+      <LinkRow
         key={row.at}
-        icon="calendar-outline"
-        text={`About ${day}`}
-        action={row.place ? placeText(row.place) : 'Not known'}
-        onUnfold={choose}
+        title={row.place ? ZONE_BY_ID[row.place.zoneId].label : 'Not known'}
+        detail={`About ${day}${row.place?.spot ? ` · ${spotName(row.place.spot)}` : ''}`}
+        onPress={choose}
+        style={styles.row}
         testID="catch-up-row"
       />
     );
@@ -57,3 +60,7 @@ export function EarlierRows({ rows, onPlace }: EarlierRowsProps): ReactElement {
 
   return <View>{rows.map(line)}</View>;
 }
+
+const useStyles = themedStyles(({ divider }) => ({
+  row: { minHeight: size.compactControl + 4, borderRadius: 0, borderBottomWidth: 1, borderColor: divider },
+}));

@@ -31,7 +31,7 @@ export function FoldedLine({ icon, text, name, action, onUnfold, testID }: Folde
       <View style={[styles.words, !stacked && styles.level]}>
         <Text kind={action ? 'small' : 'body'}>{text}</Text>
         {action && (
-          <Text kind="small" bold tint="brand" style={[styles.action, !stacked && styles.actionBeside]}>
+          <Text kind="small" bold tint="brand" style={styles.action}>
             {action}
           </Text>
         )}
@@ -69,6 +69,5 @@ const useStyles = themedStyles(({ divider }) => ({
   },
   words: { flex: 1 },
   level: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
-  action: { flexShrink: 0, maxWidth: '100%' },
-  actionBeside: { maxWidth: '62%', textAlign: 'right' },
+  action: { flexShrink: 0 },
 }));

@@ -13,6 +13,7 @@ test('a forgotten change is mended by touch, at a time from the picker', async (
   await tap('choose-chest-left');
   await tap({ role: 'radio', name: 'Another time' });
   await pickTime('Placed at', daysAgo(2));
+  await tap('since-exact');
   await tap('catch-up-save');
   expect(storedPlacements()).toMatchObject([
     { removedAt: isoAgo(2), endEstimated: false },
