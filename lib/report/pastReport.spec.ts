@@ -75,7 +75,7 @@ test("November's PDF reads the same in January", async () => {
   expect(findingsIn(after).slice(0, 3)).toEqual([
     'A Abdomen lower-left: lump at the upper outer spot. Noted 14 Oct 2026, 20 mm; the same on 15 Nov. Used once since, on 1 Nov. 1 of 1 set here had a problem (high glucose), at the upper outer spot, against 0 of 8 elsewhere.',
     'B Back of right arm: rash, since 17 Nov. Not used since.',
-    '• Front thigh (both) paused since 14 Oct 2026: used once since, on 18 Nov.',
+    '• Front thighs paused since 14 Oct 2026: used once since, on 18 Nov.',
   ]);
 });
 

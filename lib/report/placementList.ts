@@ -1,3 +1,4 @@
+import { marksByPlacement } from '@/lib/rules/entry/tiedMarks';
 import { ZONES } from '@/lib/rules/logbook/zones';
 import type { OnHeldSkin } from '@/lib/rules/skin/holds';
 import type { Wear } from '@/lib/rules/stats/wears';
@@ -61,14 +62,16 @@ export function placementList(report: Report): Html {
     ]),
   );
 
-  const marksLeft = new Map<unknown, string[]>();
-  for (const { placementId, kind } of summary.marks)
-    marksLeft.set(placementId, [...(marksLeft.get(placementId) ?? []), markNoun(kind)]);
+  const marksLeft = marksByPlacement(summary.marks);
 
   function remarksOn({ placement: { id, problems }, onHeldSkin }: Wear): string {
     const left = marksLeft.get(id);
     if (!left && problems.length === 0) return HELD_REMARKS[onHeldSkin];
-    const remarks = [HELD_REMARKS[onHeldSkin], problemsText(problems), left && `Left: ${left.join(', ')}`];
+    const remarks = [
+      HELD_REMARKS[onHeldSkin],
+      problemsText(problems),
+      left && `Left: ${left.map(({ kind }) => markNoun(kind)).join(', ')}`,
+    ];
     return remarks.filter(Boolean).join('. ');
   }
 

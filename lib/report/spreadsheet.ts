@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { marksByPlacement } from '@/lib/rules/entry/tiedMarks';
 import type { SkinMark } from '@/lib/rules/logbook/records';
 import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import type { Wear } from '@/lib/rules/stats/wears';
@@ -47,9 +48,7 @@ export function spreadsheetCsv(
   { summary, options, locale: { calendar, decimalComma } }: Report,
   marks: SkinMark[],
 ): string {
-  const marksLeft = new Map<unknown, string[]>();
-  for (const mark of marks)
-    marksLeft.set(mark.placementId, [...(marksLeft.get(mark.placementId) ?? []), markPhrase(mark)]);
+  const marksLeft = marksByPlacement(marks);
 
   function localTime(instant: number): string {
     const wallTime = calendar.wallTime(instant);
@@ -77,7 +76,7 @@ export function spreadsheetCsv(
       restFrom === 'neverClosed' ? NEVER_CLOSED : rest,
       yesOrNo(rested),
       placement.problems.map((problem) => PROBLEM_NAMES[problem]).join('; '),
-      marksLeft.get(placement.id)?.join('; ') ?? '',
+      marksLeft.get(placement.id)?.map(markPhrase).join('; ') ?? '',
       ...(options.notes ? [placement.note] : []),
       yesOrNo(placement.startEstimated),
       wear.onHeldSkin,

@@ -5,15 +5,14 @@ import { presumedChanges } from '@/lib/rules/sites/presumedChanges';
 import { offerAfter, recommend } from '@/lib/rules/sites/recommendation';
 import { zoneStates } from '@/lib/rules/sites/status';
 import { summarize } from '@/lib/rules/stats/summary';
-import { tally } from '@/lib/rules/stats/wears';
 import { createCalendar, daysEndingOn } from '@/lib/rules/time/calendar';
-import { DAY, toIso } from '@/lib/rules/time/instants';
+import { toIso } from '@/lib/rules/time/instants';
 import { caseJson, caseLog } from '@/test/support/logs';
+import { statisticsOf } from '@/test/support/reports';
 
 const { cases, timeZone, now: nowText } = caseJson('expected');
 const now = Date.parse(nowText);
 const calendar = createCalendar(timeZone);
-const rounded = (value, digits) => Number(value.toFixed(digits));
 
 function placeIn({ state, spot }) {
   return {
@@ -73,26 +72,7 @@ describe.each(Object.entries(cases))('%s', (name, expected) => {
   });
 
   test.each([30, 90])('the last %i days', (days) => {
-    const { score, bestPossible, zones, wears } = summaryOf(days);
-    const { early, long, withProblem } = tally(wears);
-    const used = zones
-      .filter(({ placements }) => placements > 0)
-      .map(({ zone, placements, heatStep, averageRest }) => [
-        zone.id,
-        { count: placements, step: heatStep, averageRestDays: averageRest && rounded(averageRest / DAY, 3) },
-      ]);
-    expect({
-      placements: score.placements,
-      rested: score.rested,
-      enabledZones: score.enabledZones.size,
-      evenness: rounded(score.evenness, 6),
-      score: score.value,
-      bestPossibleScore: bestPossible,
-      early,
-      long,
-      withProblem,
-      zones: Object.fromEntries(used),
-    }).toEqual(expected[`last${days}Days`]);
+    expect(statisticsOf(summaryOf(days))).toEqual(expected[`last${days}Days`]);
   });
 
   test('weekly scores', () => {

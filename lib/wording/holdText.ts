@@ -39,7 +39,7 @@ export function timesText(count: number): string {
   return ['once', 'twice'][count - 1] ?? counted(count, 'time');
 }
 
-/** "Abdomen, front thigh (both) paused". A region is named in place of its zones when all of them are there. */
+/** "Abdomen, front thighs paused". A region is named in place of its zones when all of them are there. */
 export function pauseName({ zoneIds }: Pick<Pause, 'zoneIds'>): string {
   const zones = ZONES.filter(({ id }) => zoneIds.includes(id));
   const isWhole = (region: Zone['region']): boolean =>
@@ -47,6 +47,9 @@ export function pauseName({ zoneIds }: Pick<Pause, 'zoneIds'>): string {
   const regions = new Set(
     zones.filter(({ region }) => isWhole(region)).map(({ region }) => REGION_NAMES[region].toLowerCase()),
   );
-  const others = zoneList(zones.filter(({ region }) => !isWhole(region)));
+  const others = zoneList(
+    zones.filter(({ region }) => !isWhole(region)),
+    (pair) => pair.replace(/(arm|thigh|buttock|flank)$/, '$1s'),
+  );
   return `${capitalized([...regions, others].filter(Boolean).join(', '))} paused`;
 }

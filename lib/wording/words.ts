@@ -97,11 +97,11 @@ export function problemsText(problems: Problem[]): string {
 }
 
 /** "upper chest (both), left outer thigh" */
-export function zoneList(zones: Zone[]): string {
+export function zoneList(zones: Zone[], both = (pair: string): string => `${pair} (both)`): string {
   return zones
     .flatMap((zone) => {
       if (!zones.includes(oppositeZone(zone))) return [zone.label.toLowerCase()];
-      return zone.side === 'left' ? [`${zone.pair} (both)`] : [];
+      return zone.side === 'left' ? [both(zone.pair)] : [];
     })
     .join(', ');
 }

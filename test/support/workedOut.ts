@@ -4,7 +4,7 @@ export const WORKED_OUT = {
     findings: [
       'A Abdomen lower-left: lump at the upper outer spot. Noted 14 Oct, 20 mm; worse on 17 Dec, 25 mm. Used twice since, last on 8 Dec; 1 more in this zone has no spot. 2 of 5 sets here had a problem (high glucose), both at the upper outer spot, against 0 of 22 elsewhere.',
       'B Back of right arm: rash, 17 Nov to 1 Dec. Not used in that time.',
-      '• Front thigh (both) paused 14 Oct to 9 Dec: used once, on 18 Nov.',
+      '• Front thighs paused 14 Oct to 9 Dec: used once, on 18 Nov.',
       '• 1 placement came off early, at B.',
       '• 3 sets and 2 sensors are logged over a day past the plan, the longest set 5.8 d against 3, sensor 11.3 d against 10. The wearer confirmed 1; the rest may hide changes that were not logged.',
       '• No set is logged for 3 d from 17 Dec. 1 start is an estimate.',

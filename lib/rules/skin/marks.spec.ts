@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { daysAgo, isoAgo, logOf, NOW } from '@/test/support/logs';
 
-import { hasEnded, marksBetween, marksInForce, notedAnew, withMark } from './marks';
+import { hasEnded, marksInForce, notedAnew, withMark } from './marks';
 
 const markOf = (...mark) => logOf([], { marks: [['bruise', 'arm-left', ...mark]] }).skinMarks[0];
 
@@ -10,17 +10,6 @@ test('a mark is in force from when it is noted up to, but not including, its end
   const instants = [daysAgo(5) - 1, daysAgo(5), daysAgo(2) - 1, daysAgo(2)];
   expect(instants.map((at) => marksInForce([markOf(5, 2)], at).length)).toEqual([0, 1, 1, 0]);
   expect(instants.map((at) => hasEnded(markOf(5, 2), at))).toEqual([false, false, false, true]);
-});
-
-test.each([
-  [20, 10, false],
-  [20, 9, true],
-  [20, null, true],
-  [8, 7, true],
-  [7, 7, false],
-  [5, null, false],
-])('one from %i to %j days ago was in force between 10 and 5 days ago: %j', (noted, ended, expected) => {
-  expect(marksBetween([markOf(noted, ended)], isoAgo(10), isoAgo(5))).toHaveLength(Number(expected));
 });
 
 test('a new date takes the length with it, and stops at the first check', () => {

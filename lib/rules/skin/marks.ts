@@ -47,13 +47,6 @@ export function marksInForce(marks: SkinMark[], instant: number): SkinMark[] {
   return marks.filter((mark) => isInForce(mark, at));
 }
 
-/** Those in force at any time in `[from, to)`. */
-export function marksBetween(marks: SkinMark[], from: Iso, to: Iso): SkinMark[] {
-  return marks.filter(
-    (mark) => mark.notedAt < to && isInForce(mark, mark.notedAt > from ? mark.notedAt : from),
-  );
-}
-
 /** Whether the marks, all of this zone, leave no spot free. */
 export function closesZone(marks: SkinMark[], zone: Zone): boolean {
   return zone.spots.every(({ id }) => marks.some((mark) => touchesSpot(mark, id)));

@@ -1,8 +1,8 @@
 import type { Records } from '@/lib/rules/logbook/collections';
-import type { DeviceKind } from '@/lib/rules/logbook/records';
-import { firstIndexWhere } from '@/lib/rules/order';
+import type { DeviceKind, Pause } from '@/lib/rules/logbook/records';
+import { compareText, firstIndexWhere } from '@/lib/rules/order';
 import { availabilityAt, type ZoneAvailability } from '@/lib/rules/skin/availability';
-import { type Hold, onSkinHeldBy } from '@/lib/rules/skin/holds';
+import { type Hold, holdOfMark, holdOfPause, onSkinHeldBy } from '@/lib/rules/skin/holds';
 import type { Bounds } from '@/lib/rules/time/calendar';
 import { NO_END } from '@/lib/rules/time/instants';
 
@@ -22,7 +22,7 @@ export interface Score {
   value: number | null;
 }
 
-/** The time for which a mark or a pause holds whole zones. */
+/** The time for which a mark or a pause holds one whole zone. */
 export interface Closure {
   hold: Hold;
   start: number;
@@ -34,10 +34,23 @@ export type Scorer = (bounds: Bounds, closures: Closure[]) => Score;
 const MIN_PLACEMENTS = 2;
 const MIN_ZONES = 2;
 
+/** A zone's pauses that meet end to start are one, since changing a running pause's zones splits it. */
+function joinedPauses(pauses: Pause[]): Hold[] {
+  const joined: Hold[] = [];
+  const latest: Record<string, Hold | undefined> = {};
+  for (const hold of pauses.map(holdOfPause).sort((a, b) => compareText(a.from, b.from))) {
+    for (const zoneId of hold.zoneIds) {
+      const before = latest[zoneId];
+      if (before?.until === hold.from) before.until = hold.until;
+      else joined.push((latest[zoneId] = { ...hold, zoneIds: [zoneId] }));
+    }
+  }
+  return joined;
+}
+
 /** In order of their start. */
-export function closuresOf(holds: Hold[]): Closure[] {
-  return holds
-    .filter(({ spot }) => spot === null)
+export function closuresOf({ skinMarks, pauses }: Records): Closure[] {
+  return [...skinMarks.filter(({ spot }) => spot === null).map(holdOfMark), ...joinedPauses(pauses)]
     .map((hold) => ({
       hold,
       start: Date.parse(hold.from),
@@ -56,14 +69,13 @@ function withoutHeld(
   const half = (bounds[1] - bounds[0]) / 2;
   const held = closures
     .filter(({ start, end }) => Math.min(end, bounds[1]) - Math.max(start, bounds[0]) > half)
-    .flatMap(({ hold }) =>
-      hold.zoneIds.filter(
-        (zoneId) =>
-          !wears.some(
-            ({ placement }) => placement.zoneId === zoneId && onSkinHeldBy(hold, placement) === 'yes',
-          ),
-      ),
-    );
+    .filter(
+      ({ hold }) =>
+        !wears.some(
+          ({ placement }) => placement.zoneId === hold.zoneIds[0] && onSkinHeldBy(hold, placement) === 'yes',
+        ),
+    )
+    .flatMap(({ hold }) => hold.zoneIds);
   if (held.length === 0) return zones;
   const left = new Set(zones);
   for (const zoneId of held) left.delete(zoneId);

@@ -250,6 +250,16 @@ describe('a zone', () => {
     ]);
   });
 
+  test('whose pause was split by a change of its zones is left out as if it were one', () => {
+    const pauses = (second) => [
+      [['arm-left', 'arm-right'], 24, 12],
+      [['arm-left'], second],
+    ];
+    const standing = (second) =>
+      armIn(lastDays(logOf([[pump, 'chest-left', 5]], { pauses: pauses(second) }), 30)).standing;
+    expect([standing(12), standing(11)]).toEqual(['paused', 'on']);
+  });
+
   test('counts for a kind whose only placement ran into the range, and for no kind that was not worn', () => {
     const zones = { 'arm-left': { allowedKinds: ['sensor'] } };
     const standing = (removed) =>

@@ -14,7 +14,7 @@ import { DAY } from '@/lib/rules/time/instants';
 import { type WornSpans, wornSpans } from './gaps';
 import { marksIn, type MarkUse, pausesIn, type PauseUse } from './holdUse';
 import { bestPossible, type Closure, closuresOf, createScorer, type Score } from './score';
-import { holdsOf, sliceWears, type Wear, wearsBetween } from './wears';
+import { sliceWears, type Wear, wearsBetween } from './wears';
 import { summarizeZones, type ZoneSummary } from './zoneSummary';
 
 export interface ScoredWindow {
@@ -62,10 +62,10 @@ export function summarize(logbook: Records, range: DayRange, calendar: Calendar)
   const bounds = boundsOf(range, calendar);
   const [start, end] = bounds;
   const since = calendar.startOf(range.from - Math.max(daysIn(range), MONTH_WINDOW));
-  const holds = holdsOf(logbook);
-  const known = wearsBetween(logbook, holds, [since, end]);
+
+  const known = wearsBetween(logbook, [since, end]);
   const worn = wornSpans(logbook, known, since);
-  const closures = closuresOf(holds);
+  const closures = closuresOf(logbook);
   const scoreOf = createScorer(logbook, known, worn);
   const firstStart = Date.parse(logbook.placements[0]?.placedAt);
   const logStart = firstStart < end ? firstStart : null;

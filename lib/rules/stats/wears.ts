@@ -86,19 +86,19 @@ function judge(placement: Placement, device: DeviceType, zone: ZoneHistory): Wea
   };
 }
 
-/** Every mark and pause, in no order. */
-export function holdsOf({ skinMarks, pauses }: Records): Hold[] {
-  return [...skinMarks.map(holdOfMark), ...pauses.map(holdOfPause)];
-}
-
 /** The placements that were made or still on in the bounds. */
-export function wearsBetween({ deviceTypes, placements }: Records, allHolds: Hold[], bounds: Bounds): Wear[] {
+export function wearsBetween(
+  { deviceTypes, placements, skinMarks, pauses }: Records,
+  bounds: Bounds,
+): Wear[] {
   const devices = new Map(deviceTypes.map((device) => [device.id, device]));
   const zones = Object.fromEntries(
     ZONES.map(({ id }): [string, ZoneHistory] => [id, { bySpot: {}, holds: [] }]),
   );
   const [from, to] = bounds.map(toIso);
-  const holds = allHolds.filter(({ until }) => until > from).sort((a, b) => compareText(b.from, a.from));
+  const holds = [...skinMarks.map(holdOfMark), ...pauses.map(holdOfPause)]
+    .filter(({ until }) => until > from)
+    .sort((a, b) => compareText(b.from, a.from));
   const wears: Wear[] = [];
 
   placements.slice(0, firstStartingFrom(placements, to)).forEach((placement) => {
