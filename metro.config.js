@@ -16,7 +16,7 @@ config.transformer.getTransformOptions = async (...args) => {
   return { ...options, transform: { ...options.transform, inlineRequires: true } };
 };
 
-// By the package that imports them: native tabs, toolbars and ready-made animations, which weigh well over 1 MB.
+// By the package that imports them: controls and animations that the app never uses. They weigh well over 1 MB.
 const isUnused = (name, importer) =>
   Object.entries(unusedModules).some(
     ([owner, names]) =>
