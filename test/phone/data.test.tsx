@@ -1,8 +1,8 @@
 import storage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import * as summaries from '@/lib/rules/stats/summary';
 import { DAY } from '@/lib/rules/time/instants';
+import * as ranges from '@/lib/rules/time/ranges';
 import { session } from '@/lib/state/store';
 import { writeBackup } from '@/lib/storage/backup';
 import { caseLog, isoAgo, logOf, NOW, pump } from '@/test/support/logs';
@@ -118,7 +118,7 @@ test('unreadable data is shown as such, and can be shared raw', async () => {
 
 test.each(['/patterns', '/export'])('a crash while drawing %s shows a way back', async (url) => {
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const crash = jest.spyOn(summaries, 'summarize').mockImplementation(() => {
+  const crash = jest.spyOn(ranges, 'upToToday').mockImplementation(() => {
     throw new Error('It broke');
   });
   await openApp(caseLog('four-even'), { url });
