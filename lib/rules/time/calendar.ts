@@ -62,19 +62,22 @@ export function createCalendar(timeZone: string): Calendar {
     minute: 'numeric',
     second: 'numeric',
   });
-  const spanOffsets: Record<number, number> = {};
+  const knownOffsets: Record<Day, number> = {};
 
   function lookUpOffset(instant: number): number {
     const [month, date, year, hour, minute, second] = clock.format(instant).split(/\D+/).map(Number);
     return Date.UTC(year, month - 1, date, hour % 24, minute, second) - Math.floor(instant / 1000) * 1000;
   }
 
-  return calendarWith(timeZone, (instant) => {
-    const span = Math.floor(instant / STEADY_SPAN);
-    const atStart = (spanOffsets[span] ??= lookUpOffset(span * STEADY_SPAN));
-    const atEnd = (spanOffsets[span + 1] ??= lookUpOffset((span + 1) * STEADY_SPAN));
-    return atStart === atEnd ? atStart : lookUpOffset(instant);
-  });
+  /** Halves a span that holds a change of offset, so that the instants in it share their look-ups. */
+  function offsetWithin(span: number, instant: number): number {
+    const start = Math.floor(instant / span) * span;
+    const atStart = (knownOffsets[start / DAY] ??= lookUpOffset(start));
+    if (atStart === (knownOffsets[(start + span) / DAY] ??= lookUpOffset(start + span))) return atStart;
+    return span > DAY ? offsetWithin(span / 2, instant) : lookUpOffset(instant);
+  }
+
+  return calendarWith(timeZone, (instant) => offsetWithin(STEADY_SPAN, instant));
 }
 
 /** The same time on the clock on another day, also where the clocks have changed in between. */
