@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { MarkGlyph } from '@/components/figure/MarkGlyph';
 import { Button } from '@/components/ui/Button';
@@ -8,10 +8,8 @@ import { useApp } from '@/lib/state/store';
 import { counted } from '@/lib/wording/words';
 
 /** The ways to Skin and to Coming up. A diamond takes the place of Skin's icon when a lump is due a check. */
-export function BodyLinks(): ReactElement {
-  const skinMarks = useApp(({ logbook }) => logbook.skinMarks);
-  const latestSeen = useApp((state) => state.latestSeen);
-  const due = useMemo(() => lumpsDueACheck(skinMarks, latestSeen).length, [skinMarks, latestSeen]);
+export const BodyLinks = memo(function BodyLinks(): ReactElement {
+  const due = useApp(({ logbook, latestSeen }) => lumpsDueACheck(logbook.skinMarks, latestSeen).length);
   return (
     <>
       <Button
@@ -33,4 +31,4 @@ export function BodyLinks(): ReactElement {
       />
     </>
   );
-}
+});

@@ -1,21 +1,20 @@
-import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ButtonRow } from '@/components/ui/Button';
 import { column } from '@/components/ui/Screen';
-import { Segments } from '@/components/ui/Segments';
-import { Text, useStackedLayout, useTextScale } from '@/components/ui/Text';
+import { useStackedLayout, useTextScale } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { type Figure, FIGURE_HEIGHT, FIGURE_WIDTH } from '@/lib/drawing/figure';
-import { BODY_VIEWS, type BodyView } from '@/lib/rules/logbook/zones';
+import type { BodyView } from '@/lib/rules/logbook/zones';
 import { size, space } from '@/lib/theme';
-import { VIEW_NAMES } from '@/lib/wording/words';
+
+import { SideLabels, ViewSwitch } from './StageControls';
 
 interface StageProps {
   figure: Figure;
   view: BodyView;
-  /** The view that holds the recommended zone, which gets a star while it is out of sight. */
+
   starredView?: BodyView;
   /** In figure units, where the lowest target ends. What is below may be cropped. */
   targetsEnd: number;
@@ -75,41 +74,13 @@ export function Stage(props: StageProps): ReactElement {
   } = props;
   const window = useWindowDimensions();
   const stacked = useStackedLayout();
-  // A screen stays mounted under the next, and a handle must name one element.
-  const inFront = useIsFocused();
   // In larger text it would reach over the hand and the thigh.
   const legendFits = useTextScale() <= 1;
   const [height, setHeight] = useState(0);
 
   const width = Math.min(window.width, size.contentWidth) - 2 * space.lg;
-  const views = BODY_VIEWS.map((value) => {
-    const starred = value === starredView && value !== view;
-    return {
-      value,
-      label: VIEW_NAMES[value],
-      spoken: `${VIEW_NAMES[value]}${starred ? ', has the recommended zone' : ''}`,
-      icon: starred ? ('star' as const) : undefined,
-      testID: inFront ? `view-${value}` : undefined,
-    };
-  });
-  const viewSwitch = (
-    <Segments label="View" options={views} value={view} upright={!stacked} onChange={onChangeView} />
-  );
-  const sides = (withHandles: boolean): ReactElement => (
-    <View style={[styles.sides, !stacked && styles.atShoulders]}>
-      {(['left', 'right'] as const).map((edge, index) => (
-        <Text
-          key={edge}
-          bold
-          tint="inkQuiet"
-          style={{ textAlign: edge }}
-          testID={withHandles && inFront ? `side-at-${edge}` : undefined}
-        >
-          {`${figure.sides[index]}${stacked ? ' ' : '\n'}side`}
-        </Text>
-      ))}
-    </View>
-  );
+  const viewSwitch = <ViewSwitch view={view} starredView={starredView} onChange={onChangeView} />;
+  const sides = <SideLabels sides={figure.sides} hasHandles />;
 
   if (stacked) {
     return (
@@ -117,10 +88,10 @@ export function Stage(props: StageProps): ReactElement {
         {children}
         {besideHead && <ButtonRow>{besideHead}</ButtonRow>}
         {viewSwitch}
-        {sides(true)}
+        {sides}
         {renderFigure(Math.min(width / FIGURE_WIDTH, 4))}
         {/* Again, since the figure is taller than the screen. */}
-        {sides(false)}
+        <SideLabels sides={figure.sides} />
         {renderLegend?.(false)}
       </ScrollView>
     );
@@ -140,8 +111,8 @@ export function Stage(props: StageProps): ReactElement {
               {renderFigure(scale)}
             </View>
           )}
-          {besideHead && <View style={[styles.sides, styles.passesTouches]}>{besideHead}</View>}
-          {sides(true)}
+          {besideHead && <View style={styles.besideHead}>{besideHead}</View>}
+          {sides}
           {legendFits && <View style={styles.legend}>{renderLegend?.(true)}</View>}
         </Room>
         {!legendFits && renderLegend?.(false)}
@@ -159,8 +130,7 @@ const styles = StyleSheet.create({
   stacked: { gap: space.md, paddingBottom: space.lg },
   stage: { flexGrow: 1, overflow: 'hidden' },
   figure: { position: 'absolute', left: 0, right: 0 },
-  sides: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
-  atShoulders: { paddingTop: space.xs, pointerEvents: 'none' },
+  besideHead: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },
   controlsLayer: { position: 'absolute', left: 0, right: 0, bottom: space.md, pointerEvents: 'box-none' },
   controls: {
     flexDirection: 'row',
@@ -168,5 +138,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   legend: { position: 'absolute', left: 0, bottom: space.md, pointerEvents: 'none' },
-  passesTouches: { pointerEvents: 'box-none' },
 });

@@ -1,3 +1,4 @@
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, type StoreApi, useStore } from 'zustand';
@@ -10,7 +11,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 
 import { claimInput } from '@/lib/platform/modalInput';
 import { size, space } from '@/lib/theme';
@@ -44,6 +44,12 @@ export const StepOnShow = createContext<StoreApi<StepParts> | null>(null);
 
 const SLIDE = { duration: 220 };
 
+// These two alone follow the step, so that the library's sheet is not drawn again for it.
+
+function Dialog({ step, ...props }: ViewProps & { step: StoreApi<StepParts> }): ReactElement {
+  return <View role="dialog" aria-label={useStore(step, ({ title }) => title)} {...props} />;
+}
+
 function StepFooter({ step }: { step: StoreApi<StepParts> }): ReactNode {
   return useStore(step, ({ footer }) => footer);
 }
@@ -57,7 +63,7 @@ export function SheetFrame({ steps, isOpen, sheets }: SheetFrameProps): ReactEle
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
   const [footerHeight, setFooterHeight] = useState(size.control + space.sm + space.md + insets.bottom);
   const [step] = useState(() => createStore<StepParts>(() => ({ title: '', footer: null })));
-  const title = useStore(step, (parts) => parts.title);
+
   const back = (): void => (step.getState().onBack ?? sheets.back)();
 
   const onBackKey = useEffectEvent(back);
@@ -85,9 +91,8 @@ export function SheetFrame({ steps, isOpen, sheets }: SheetFrameProps): ReactEle
   };
 
   return (
-    <View
-      role="dialog"
-      aria-label={title}
+    <Dialog
+      step={step}
       aria-modal={isOpen}
       accessibilityViewIsModal={isOpen}
       onAccessibilityEscape={back}
@@ -126,7 +131,7 @@ export function SheetFrame({ steps, isOpen, sheets }: SheetFrameProps): ReactEle
           </BottomSheetScrollView>
         </BottomSheet>
       </SheetParts>
-    </View>
+    </Dialog>
   );
 }
 

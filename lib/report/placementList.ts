@@ -10,6 +10,7 @@ import { problemsText, restText, spotWords, wearText } from '@/lib/wording/words
 
 import { html, type Html, plain, userText } from './html';
 import { wearerLine } from './page';
+import { remembering } from './remembering';
 import type { Report } from './report';
 import { type Row, shortTables } from './shortTables';
 
@@ -21,16 +22,6 @@ const HELD_REMARKS: Record<OnHeldSkin, string> = {
   no: '',
 };
 const LETTERS_PER_REMARK_LINE = 20;
-
-/** Most cells recur: one placement's removal is the next one's start, and there are few zones and lengths. */
-function remembering<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
-  const made = new Map<Key, Value>();
-  return (key) => {
-    let value = made.get(key);
-    if (value === undefined) made.set(key, (value = make(key)));
-    return value;
-  };
-}
 
 const NOTHING = html``;
 

@@ -10,6 +10,7 @@ import { markPhrase } from '@/lib/wording/markText';
 import { daysRoundedDown, KIND_NAMES, PROBLEM_NAMES, SIDE_NAMES, spotWords } from '@/lib/wording/words';
 
 import { NEVER_CLOSED } from './placementList';
+import { remembering } from './remembering';
 import type { Report } from './report';
 
 const HEADINGS = [
@@ -50,10 +51,10 @@ export function spreadsheetCsv(
 ): string {
   const marksLeft = marksByPlacement(marks);
 
-  function localTime(instant: number): string {
+  const localTime = remembering((instant: number) => {
     const wallTime = calendar.wallTime(instant);
     return `${sortableDay(Math.floor(wallTime / DAY))} ${clockText(wallTime, false)}`;
-  }
+  });
 
   const decimal = (number: string): string => (decimalComma ? number.replace('.', ',') : number);
 
