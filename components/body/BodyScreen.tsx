@@ -88,6 +88,8 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
   }
 
   function showLogged({ zoneId, deviceTypeId }: Pick<Placement, 'zoneId' | 'deviceTypeId'>): void {
+    // The save has just drawn Body, and most often nothing is left to change.
+    if (deviceTypeId === device.id && ZONE_BY_ID[zoneId].view === view) return;
     onSelectDevice(deviceTypeId);
     setChosen({ view: ZONE_BY_ID[zoneId].view, forDevice: deviceTypeId });
   }

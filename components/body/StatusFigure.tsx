@@ -1,8 +1,8 @@
 import { Fragment, type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 
+import { QuickLogWarmUp } from '@/components/entry/QuickLogWarmUp';
 import { CueAt, FigureView } from '@/components/figure/FigureView';
 import { usePalette } from '@/components/ui/palette';
-import { SheetWarmUp } from '@/components/ui/SheetWarmUp';
 import { type Figure, zonePath } from '@/lib/drawing/figure';
 import { layOutMarks } from '@/lib/drawing/skinMarks';
 import type { DeviceKind } from '@/lib/rules/logbook/records';
@@ -77,7 +77,7 @@ export function StatusFigure({
           />
         </Fragment>
       ))}
-      <SheetWarmUp />
+      <QuickLogWarmUp />
     </FigureView>
   );
 }

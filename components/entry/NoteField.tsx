@@ -10,7 +10,7 @@ interface NoteFieldProps<Values> {
   label?: string;
   /** The field alone follows its note, so that a keystroke draws nothing else. */
   values: StoreApi<Values>;
-  testID: string;
+  testID?: string;
 }
 
 const COUNT_FROM = 400;
