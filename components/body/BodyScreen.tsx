@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { StillOnQuestion } from '@/components/catchUp/StillOnQuestion';
 import { QuickLogSheet } from '@/components/entry/QuickLogSheet';
@@ -58,6 +58,10 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
 
   // A save or another device starts the card again.
   const [passed, setPassed] = useState<{ zoneIds: string[]; logbook: Logbook; deviceId: string }>();
+  const showView = useCallback(
+    (next: BodyView) => setChosen({ view: next, forDevice: device.id }),
+    [device.id],
+  );
   const shortage = useShortage(device.kind);
   const future = useFutureRecords();
 
@@ -81,10 +85,7 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
 
   function showAnother(zoneIds: string[]): void {
     setPassed({ zoneIds, logbook, deviceId: device.id });
-    setChosen({
-      view: ZONE_BY_ID[placeOf(offerWithout(zoneIds).recommendation)!.zoneId].view,
-      forDevice: device.id,
-    });
+    showView(ZONE_BY_ID[placeOf(offerWithout(zoneIds).recommendation)!.zoneId].view);
   }
 
   function showLogged({ zoneId, deviceTypeId }: Pick<Placement, 'zoneId' | 'deviceTypeId'>): void {
@@ -107,7 +108,7 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
         view={view}
         starredView={starred && ZONE_BY_ID[starred.zoneId].view}
         targetsEnd={Math.max(...shown.map(({ zone: { target } }) => target.y + target.height))}
-        onChangeView={(next) => setChosen({ view: next, forDevice: device.id })}
+        onChangeView={showView}
         besideHead={<BodyLinks />}
         renderLegend={(upright) => (
           <StatusLegend

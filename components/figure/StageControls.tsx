@@ -16,7 +16,11 @@ interface ViewSwitchProps {
   onChange(view: BodyView): void;
 }
 
-export function ViewSwitch({ view, starredView, onChange }: ViewSwitchProps): ReactElement {
+export const ViewSwitch = memo(function ViewSwitch({
+  view,
+  starredView,
+  onChange,
+}: ViewSwitchProps): ReactElement {
   // A screen stays mounted under the next, and a handle must name one element.
   const inFront = useIsFocused();
   const options = BODY_VIEWS.map((value) => {
@@ -32,7 +36,7 @@ export function ViewSwitch({ view, starredView, onChange }: ViewSwitchProps): Re
   return (
     <Segments label="View" options={options} value={view} upright={!useStackedLayout()} onChange={onChange} />
   );
-}
+});
 
 export const SideLabels = memo(function SideLabels({
   sides,

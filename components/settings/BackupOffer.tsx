@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ExportFailure } from '@/components/export/ExportFailure';
 import { useExportJob } from '@/components/export/useExportJob';
 import { Button } from '@/components/ui/Button';
+import { useSheetIsOpen } from '@/components/ui/SheetHost';
 import { shielded } from '@/components/ui/TapShield';
-import { Hint, useStackedLayout } from '@/components/ui/Text';
+import { Hint } from '@/components/ui/Text';
+import { useToast } from '@/components/ui/Toast';
 import { useSave } from '@/components/ui/useSave';
 import { offersBackup } from '@/lib/rules/logbook/backups';
 import { toIso } from '@/lib/rules/time/instants';
@@ -13,15 +15,10 @@ import { actions, session, useApp } from '@/lib/state/store';
 
 import { useBackup, useLastExport } from './useBackup';
 
-/** One slim line, or nothing. */
-export function BackupOffer(): ReactElement | null {
+const OfferLine = memo(function OfferLine(): ReactElement {
   const { date, backupAt } = useLastExport();
-  const isOffered = useApp(({ logbook, now }) => offersBackup(logbook, backupAt, now));
   const job = useExportJob({ backup: useBackup() });
   const save = useSave();
-  const stacked = useStackedLayout();
-  if (!isOffered) return null;
-
   const putOff = shielded(() => save(() => actions.updatePrefs({ backupPutOffAt: toIso(session.clock()) })));
   const unconfirmed = date ? 'No known backup' : 'No backup yet';
   return (
@@ -50,6 +47,17 @@ export function BackupOffer(): ReactElement | null {
       <ExportFailure job={job} />
     </View>
   );
+});
+
+/** One slim line, or nothing. */
+export function BackupOffer(): ReactElement | null {
+  const { backupAt } = useLastExport();
+  const isOffered = useApp(({ logbook, now }) => offersBackup(logbook, backupAt, now));
+  // It does not arrive under a sheet or beside a toast, while a change is still being made.
+  const isBusy = [useSheetIsOpen(), useToast()].some(Boolean);
+  const [isShown, setShown] = useState(false);
+  if (isShown !== isOffered && !(isOffered && isBusy)) setShown(isOffered);
+  return isShown ? <OfferLine /> : null;
 }
 
 const styles = StyleSheet.create({

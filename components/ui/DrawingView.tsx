@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 
-import { type Drawing, viewBoxOf } from '@/lib/drawing/drawing';
+import { type Drawing, type DrawnPath, viewBoxOf } from '@/lib/drawing/drawing';
 import { typeface } from '@/lib/theme';
 
 interface DrawingViewProps {
@@ -10,6 +10,29 @@ interface DrawingViewProps {
   /** Without one the drawing is hidden from screen readers. */
   description?: string;
 }
+
+/** Most of a figure stays as it is when one zone changes. */
+const Line = memo(function Line({
+  d,
+  fill = 'none',
+  stroke,
+  strokeWidth,
+  dashes,
+  name,
+}: DrawnPath): ReactElement {
+  return (
+    <Path
+      testID={name}
+      d={d}
+      fill={fill}
+      stroke={stroke}
+      strokeWidth={strokeWidth}
+      strokeDasharray={dashes}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+});
 
 /** Fills the width that it is given. */
 export function DrawingView({ drawing, description }: DrawingViewProps): ReactElement {
@@ -20,18 +43,8 @@ export function DrawingView({ drawing, description }: DrawingViewProps): ReactEl
   return (
     <View {...access} style={{ width: '100%', aspectRatio: width / height }}>
       <Svg width="100%" height="100%" viewBox={viewBoxOf(drawing)}>
-        {paths.map(({ d, fill = 'none', stroke, strokeWidth, dashes, name }, index) => (
-          <Path
-            key={index}
-            testID={name}
-            d={d}
-            fill={fill}
-            stroke={stroke}
-            strokeWidth={strokeWidth}
-            strokeDasharray={dashes}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
+        {paths.map((path, index) => (
+          <Line key={index} {...path} />
         ))}
         {labels.map(({ text, x, y, size, color, anchor, bold }, index) => (
           <Text

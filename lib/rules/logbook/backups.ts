@@ -3,7 +3,7 @@ import { DAY, HOUR, type Iso } from '@/lib/rules/time/instants';
 import type { Logbook } from './collections';
 import { devicesInUse } from './devices';
 import { dueAt, openOfType } from './placements';
-import type { Prefs } from './records';
+import type { Placement, Prefs } from './records';
 
 const PLACEMENTS_WORTH_SAVING = 30;
 const PUT_OFF_FOR = 30 * DAY;
@@ -26,8 +26,9 @@ export function offersBackup(logbook: Logbook, lastBackup: Iso | undefined, now:
     const open = openOfType(placements, id);
     return open && dueAt(open) - now <= CHANGE_IS_NEAR;
   });
-  const since = lastBackup ?? '';
-  return (
-    !changeIsNear && placements.filter(({ createdAt }) => createdAt > since).length >= PLACEMENTS_WORTH_SAVING
-  );
+  // The newest are last, so a long log that is worth saving is not read through.
+  let added = 0;
+  const isEnough = ({ createdAt }: Placement): boolean =>
+    createdAt > (lastBackup ?? '') && (added += 1) >= PLACEMENTS_WORTH_SAVING;
+  return !changeIsNear && placements.findLast(isEnough) !== undefined;
 }
