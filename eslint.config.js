@@ -66,6 +66,14 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/^(Text|Hint)$/]) > JSXExpressionContainer > Literal',
+          message: 'A phone refuses text outside a Text, even a space.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...missingInHermes,

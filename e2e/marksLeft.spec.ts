@@ -1,4 +1,4 @@
-import { isoAgo, logOf, pump, sensor } from '@/test/support/logs';
+import { ABDOMEN, isoAgo, logOf, pump, sensor } from '@/test/support/logs';
 
 import { expect, test } from './app';
 
@@ -80,9 +80,11 @@ test('an old entry can be corrected to an archived device', async ({ app }) => {
   await expect.poll(() => app.stored()).toMatchObject([{ deviceTypeId: sensor.id }]);
 });
 
-test('a mark dated in the future is listed, and leads to its date', async ({ app }) => {
-  await app.open(logOf([], { marks: [['lump', 'arm-left', -365]] }));
-  await expect(app.id('future-notice')).toContainText('1 skin mark dated in the future');
+test('a mark and a pause dated in the future are listed, and lead to their sheets', async ({ app }) => {
+  await app.open(logOf([], { marks: [['lump', 'arm-left', -365]], pauses: [[ABDOMEN, -365]] }));
+  await expect(app.id('future-notice')).toContainText('1 skin mark and 1 pause dated in the future');
+  await app.button('Abdomen paused').click();
+  await app.finish(app.id('pause-delete'));
   await app.id('future-mark').click();
   await expect(app.id('mark-save')).toBeVisible();
 });

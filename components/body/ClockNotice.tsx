@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { MarkSheet } from '@/components/skin/MarkSheet';
+import { PauseSheet } from '@/components/skin/PauseSheet';
 import { Button, grow } from '@/components/ui/Button';
 import { goTo } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
@@ -8,11 +9,12 @@ import { useSheets } from '@/components/ui/SheetHost';
 import { shielded } from '@/components/ui/TapShield';
 import { useSave } from '@/components/ui/useSave';
 import { datedInFuture } from '@/lib/rules/logbook/placements';
-import type { Placement, SkinMark } from '@/lib/rules/logbook/records';
+import type { Pause, Placement, SkinMark } from '@/lib/rules/logbook/records';
 import { clockLooksWrong, latestAllowed, toIso } from '@/lib/rules/time/instants';
 import { actions, session, useApp } from '@/lib/state/store';
 import { momentText } from '@/lib/wording/dates';
-import { counted, MARK_NAMES, placeText } from '@/lib/wording/words';
+import { pauseName } from '@/lib/wording/holdText';
+import { counted, listed, MARK_NAMES, placeText } from '@/lib/wording/words';
 
 const reviewFutureEntries = (): void => goTo({ pathname: '/history', params: { only: 'future' } });
 
@@ -51,9 +53,15 @@ export function ClockQuestion(): ReactElement {
   );
 }
 
+interface FutureRecords {
+  placements: Placement[];
+  marks: SkinMark[];
+  pauses: Pause[];
+}
+
 /** What was recorded while the clock was ahead. By a clock that is known to be behind, true entries would seem so too. */
-export function useFutureRecords(): { placements: Placement[]; marks: SkinMark[] } | undefined {
-  const { placements, skinMarks } = useApp((state) => state.logbook);
+export function useFutureRecords(): FutureRecords | undefined {
+  const { placements, skinMarks, pauses } = useApp((state) => state.logbook);
   const limit = useApp(({ now, latestSeen }) => (clockLooksWrong(now, latestSeen) ? undefined : now));
   return useMemo(() => {
     if (limit === undefined) return undefined;
@@ -61,29 +69,37 @@ export function useFutureRecords(): { placements: Placement[]; marks: SkinMark[]
     const found = {
       placements: datedInFuture(placements, limit),
       marks: skinMarks.filter(({ notedAt }) => notedAt > latest),
+      pauses: pauses.filter(({ from }) => from > latest),
     };
-    return found.placements.length + found.marks.length > 0 ? found : undefined;
-  }, [placements, skinMarks, limit]);
+    return Object.values(found).some(({ length }) => length > 0) ? found : undefined;
+  }, [placements, skinMarks, pauses, limit]);
 }
 
-export function FutureNotice({
-  placements,
-  marks,
-}: NonNullable<ReturnType<typeof useFutureRecords>>): ReactElement {
-  const { open } = useSheets();
+export function FutureNotice({ placements, marks, pauses }: FutureRecords): ReactElement {
+  const { open, close } = useSheets();
   const counts = [
     placements.length > 0 && counted(placements.length, 'placement'),
     marks.length > 0 && counted(marks.length, 'skin mark'),
+    pauses.length > 0 && counted(pauses.length, 'pause'),
   ];
   return (
     <Notice
       icon="time-outline"
-      title={`${counts.filter(Boolean).join(' and ')} dated in the future`}
+      title={`${listed(counts.filter((count) => count !== false))} dated in the future`}
       testID="future-notice"
     >
       {placements.length > 0 && (
         <Button compact look="outlined" label="Correct or delete" onPress={reviewFutureEntries} />
       )}
+      {pauses.map((pause) => (
+        <Button
+          key={pause.id}
+          compact
+          look="outlined"
+          label={pauseName(pause)}
+          onPress={() => open(<PauseSheet pause={pause} onDone={close} />)}
+        />
+      ))}
       {marks.map((mark) => (
         <Button
           key={mark.id}

@@ -38,7 +38,6 @@ export function ReportOptionsSheet({ forPlan = false }: { forPlan?: boolean }): 
       />
       {!forPlan && (
         <>
-          {' '}
           <TextField
             label="Date of birth or record number (optional)"
             autoCorrect={false}
@@ -65,7 +64,7 @@ export function ReportOptionsSheet({ forPlan = false }: { forPlan?: boolean }): 
             onChange={(reportNotes) => choose({ reportNotes })}
           />
         </>
-      )}{' '}
+      )}
       <Options
         label="Paper size"
         compact

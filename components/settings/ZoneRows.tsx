@@ -1,8 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Focused } from '@/components/ui/Focused';
-import { FoldedLine } from '@/components/ui/FoldedLine';
+import { Foldable } from '@/components/ui/Foldable';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { useSheets } from '@/components/ui/SheetHost';
 import { Toggle } from '@/components/ui/Toggle';
@@ -28,19 +27,8 @@ export function ZoneRows(): ReactElement {
   const zones = useAvailability();
   const sheets = useSheets();
   const save = useSave();
-  const [unfolded, setUnfolded] = useState(false);
-  if (!unfolded) {
-    return (
-      <FoldedLine
-        icon="list-outline"
-        text="Switch and rest for each zone"
-        onUnfold={() => setUnfolded(true)}
-        testID="zone-rows"
-      />
-    );
-  }
   return (
-    <Focused>
+    <Foldable icon="list-outline" text="Switch and rest for each zone" testID="zone-rows">
       {settings
         .filter(({ zoneId }) => !ofZone(zones, zoneId).leftOut)
         .map((setting) => {
@@ -64,7 +52,7 @@ export function ZoneRows(): ReactElement {
             </View>
           );
         })}
-    </Focused>
+    </Foldable>
   );
 }
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { FoldedLine } from '@/components/ui/FoldedLine';
+import { Foldable } from '@/components/ui/Foldable';
 import { Labelled } from '@/components/ui/Labelled';
 import { MomentPicker } from '@/components/ui/MomentPicker';
 import { latestAllowed } from '@/lib/rules/time/instants';
@@ -20,20 +20,16 @@ interface MarkDateFieldProps {
 /** One line until it is tapped, or wrong. */
 export function MarkDateField({ value, now, error, isTied, onChange }: MarkDateFieldProps): ReactElement {
   const locale = useApp((state) => state.locale);
-  const [isOpen, setIsOpen] = useState(error !== undefined);
-  if (!isOpen && !error) {
-    return (
-      <FoldedLine
-        icon="calendar-outline"
-        text={`Noted ${momentText(value, locale, now)}`}
-        action="Change"
-        onUnfold={() => setIsOpen(true)}
-        testID="mark-date"
-      />
-    );
-  }
+  // Putting a wrong date right must not fold it away.
+  const [startedWrong] = useState(error !== undefined);
   return (
-    <>
+    <Foldable
+      icon="calendar-outline"
+      text={`Noted ${error ? '' : momentText(value, locale, now)}`}
+      action="Change"
+      open={startedWrong || error !== undefined}
+      testID="mark-date"
+    >
       <Labelled
         label="Noted"
         error={error}
@@ -44,6 +40,6 @@ export function MarkDateField({ value, now, error, isTied, onChange }: MarkDateF
       {value > latestAllowed(now) && (
         <Button compact look="outlined" label="Set it to now" onPress={() => onChange(now)} />
       )}
-    </>
+    </Foldable>
   );
 }
