@@ -2,12 +2,16 @@ const { execFileSync } = require('node:child_process');
 const { sep } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { version } = require('./package.json');
 const unusedModules = require('./unused-modules.json');
 
 // Here, so that every way of starting or building the app has its fonts.
 execFileSync(process.execPath, [require.resolve('./scripts/subset-fonts.mjs')], { stdio: 'inherit' });
 
 const config = getDefaultConfig(__dirname);
+
+// The web build holds the app's version in a cached module, which a new release would otherwise keep.
+config.cacheVersion = version;
 
 // A module then runs when it is first used, and not at launch because something imports it.
 const { getTransformOptions } = config.transformer;

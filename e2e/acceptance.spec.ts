@@ -128,7 +128,7 @@ test('10. PDF export', async ({ app, context }) => {
   await app.id('export-open').click();
   const { pages } = await printToPdf(context, await app.printedHtml());
   expect(pages[0]).toContain('73 of 100');
-  expect(pages[0]).toContain('Abdomen lower-left A 11 25% 5 d 25 Dec');
+  expect(pages[0]).toContain('Abdomen lower-left 11 25% 5 d 25 Dec');
 });
 
 test('11. Offline', async ({ app, context }) => {

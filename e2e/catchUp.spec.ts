@@ -77,6 +77,23 @@ test('from Quick Log, "No" leads through catching up and back, with the note kep
   ]);
 });
 
+test("when the card's site turns out to be the one just taken off, the next is one tap away", async ({
+  app,
+  page,
+}) => {
+  await app.open(caseLog('one-forgotten'));
+  await app.id('recommendation-log').click();
+  await app.id('still-on-no').click();
+  await page.getByRole('radio', { name: /most likely/ }).click();
+  await app.id('catch-up-save').click();
+  await app.id('log-warning').getByRole('button', { name: /^Use / }).click();
+  await expect(app.id('log-warning')).toHaveCount(0);
+  await app.finish(app.id('log-save'));
+  const [missed, latest] = (await app.stored()).slice(-2);
+  expect(missed).toMatchObject({ startEstimated: true, removedAt: latest.placedAt });
+  expect(latest.zoneId).not.toBe(missed.zoneId);
+});
+
 test('weeks away start as "Not known", and a day or a row can be given', async ({ app }) => {
   await app.open(caseLog('three-weeks-away'));
   await app.id('still-on-no').click();

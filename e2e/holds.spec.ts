@@ -41,7 +41,7 @@ test('Skin says where, since when, how it was last found and whether the skin wa
   await app.open(caseLog('rest-not-followed'), '/skin');
   await expect(app.id('skin-row')).toHaveText([
     /Lump, 25 mm.*Abdomen lower-left, upper outer.*Since 14 Oct · worse on 17 Dec.*Used twice since, perhaps once more/,
-    /Front thigh \(both\) paused.*14 Oct to 9 Dec.*Used once in that time/,
+    /Front thighs paused.*14 Oct to 9 Dec.*Used once in that time/,
     /Rash.*Back of right arm.*17 Nov to 1 Dec · not used in that time/,
     /Lump.*Right upper buttock.*not checked.*Check$/,
   ]);

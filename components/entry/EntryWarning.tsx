@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Button, grow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -16,9 +16,16 @@ interface EntryWarningProps {
   alternative?: string;
   /** Offered when a device is on the zone now, unless it would lose what has been entered. */
   onRemove?(occupant: Placement): void;
+  /** Offered in place of that. */
+  action?: ReactNode;
 }
 
-export function EntryWarning({ form, alternative = '', onRemove }: EntryWarningProps): ReactElement | null {
+export function EntryWarning({
+  form,
+  alternative = '',
+  onRemove,
+  action,
+}: EntryWarningProps): ReactElement | null {
   const { concern, outcome, site, context, logbook } = form;
   const holdsInput = useHoldsInput(form.draft);
   if (!concern) return null;
@@ -34,7 +41,8 @@ export function EntryWarning({ form, alternative = '', onRemove }: EntryWarningP
       detail={`${detail} ${alternative}`.trim()}
       testID="log-warning"
     >
-      {occupant && onRemove && !holdsInput && (
+      {action}
+      {!action && occupant && onRemove && !holdsInput && (
         <Button
           compact
           look="outlined"

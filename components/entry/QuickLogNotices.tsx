@@ -4,6 +4,7 @@ import { Button, grow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useSheets } from '@/components/ui/SheetHost';
 import { outcomeOf, timeCorrection } from '@/lib/rules/entry/saving';
+import type { Zone } from '@/lib/rules/logbook/zones';
 import { plannedUse } from '@/lib/rules/sites/caution';
 import { recommend } from '@/lib/rules/sites/recommendation';
 import { zoneStates } from '@/lib/rules/sites/status';
@@ -20,17 +21,23 @@ export function isWarned({ concern, outcome }: EntryForm): boolean {
   return concern !== undefined || timeCorrection(outcome, '') !== undefined;
 }
 
-function readyInstead({ logbook, device, entry, context }: EntryForm): string {
-  if (entry.placedAt < context.at) return '';
+function readyInstead({ logbook, device, entry, context }: EntryForm): Zone | undefined {
+  if (entry.placedAt < context.at) return undefined;
   const at = Math.max(session.store.getState().latestSeen, context.at);
   const next = recommend(zoneStates(logbook, device, at), logbook, device, at);
-  return next.kind === 'ready' && next.state.zone.id !== entry.zoneId
-    ? `${next.state.zone.label} is ready now.`
-    : '';
+  return next.kind === 'ready' && next.state.zone.id !== entry.zoneId ? next.state.zone : undefined;
 }
 
-export function QuickLogNotices({ form }: { form: EntryForm }): ReactElement {
-  const { logbook, outcome, context, draft, device, entry, choices } = form;
+interface QuickLogNoticesProps {
+  form: EntryForm;
+  onChooseZone(zoneId: string): void;
+}
+
+export function QuickLogNotices({ form, onChooseZone }: QuickLogNoticesProps): ReactElement {
+  const { logbook, outcome, context, draft, device, entry, choices, concern } = form;
+  const ready = concern && readyInstead(form);
+  // Catching up can show that the card's site was the one just taken off.
+  const wasCaughtUp = concern?.kind === 'occupied' && concern.occupant.startEstimated;
   const sheets = useSheets();
   const correction = timeCorrection(outcome, '');
   const planned =
@@ -58,11 +65,22 @@ export function QuickLogNotices({ form }: { form: EntryForm }): ReactElement {
           testID="log-planned"
         />
       )}
-      {form.concern && (
+      {concern && (
         <EntryWarning
           form={form}
-          alternative={readyInstead(form)}
+          alternative={ready && `${ready.label} is ready now.`}
           onRemove={(occupant) => sheets.open(<RemovalSheet placement={occupant} />)}
+          action={
+            ready &&
+            wasCaughtUp && (
+              <Button
+                compact
+                label={`Use ${ready.label}`}
+                style={grow.minor}
+                onPress={() => onChooseZone(ready.id)}
+              />
+            )
+          }
         />
       )}
     </>

@@ -59,15 +59,17 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
   const { site, device, logbook, context } = form;
   const { zone } = site;
 
+  function chooseZone(zoneId: string): void {
+    if (zoneId !== zone.id) form.update(withSuggestedSpot({ zoneId, spot: null }, device.id));
+  }
+
   function changeZone(): void {
     const states = zoneStates(logbook, device, context.at);
     push(
       <ZoneChoiceSheet
         zoneId={zone.id}
         describe={(zoneId) => STATUS_NAMES[ofZone(states, zoneId).status]}
-        onChoose={(zoneId) =>
-          zoneId !== zone.id && form.update(withSuggestedSpot({ zoneId, spot: null }, device.id))
-        }
+        onChoose={chooseZone}
       />,
     );
   }
@@ -95,7 +97,7 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
           testID="log-skin"
         />
       </View>
-      <QuickLogNotices form={form} />
+      <QuickLogNotices form={form} onChooseZone={chooseZone} />
       {showsSpots && <SpotField form={form} />}
       <QuickLogLines form={form} withSpot={!showsSpots} />
       <NoteField label="Note on the new site (optional)" values={draft.values} testID="log-note" />

@@ -30,9 +30,9 @@ function Rehearsal(): ReactElement {
   return (
     <>
       <Foldable icon="time-outline" text="">
-        {null}
+        <View />
       </Foldable>
-      <NoteField values={draft.values} />
+      <NoteField label="" values={draft.values} />
       <SheetButtons label="" onPress={() => {}} />
     </>
   );

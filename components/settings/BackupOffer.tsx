@@ -6,7 +6,7 @@ import { useExportJob } from '@/components/export/useExportJob';
 import { Button } from '@/components/ui/Button';
 import { useSheetIsOpen } from '@/components/ui/SheetHost';
 import { shielded } from '@/components/ui/TapShield';
-import { Hint } from '@/components/ui/Text';
+import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { useSave } from '@/components/ui/useSave';
 import { offersBackup } from '@/lib/rules/logbook/backups';
@@ -19,6 +19,7 @@ const OfferLine = memo(function OfferLine(): ReactElement {
   const { date, backupAt } = useLastExport();
   const job = useExportJob({ backup: useBackup() });
   const save = useSave();
+  const stacked = useStackedLayout();
   const putOff = shielded(() => save(() => actions.updatePrefs({ backupPutOffAt: toIso(session.clock()) })));
   const unconfirmed = date ? 'No known backup' : 'No backup yet';
   return (
