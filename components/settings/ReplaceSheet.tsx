@@ -24,7 +24,7 @@ export function ReplaceSheet({
   current: { phase, logbook, locale },
   onReplace,
 }: ReplaceSheetProps): ReactElement {
-  const prepareBackup = useBackup();
+  const backupFile = useBackup();
   const lacking = Object.entries(missingFrom(backup, logbook)).filter(([, count]) => count > 0);
   const missing = lacking.map(([name, count]) => countedRecords(name as ListName, count));
   const isOne = lacking.length === 1 && lacking[0][1] === 1;
@@ -44,11 +44,7 @@ export function ReplaceSheet({
       <Text>{`The backup holds ${describeLogbook(backup, locale.calendar)}.`}</Text>
       <Text>{`It replaces all that is here now: ${here}, with the settings. This can't be undone.`}</Text>
       {phase === 'ready' && (
-        <DataExportButton
-          label="Export this log first"
-          prepare={prepareBackup}
-          testID="backup-export-first"
-        />
+        <DataExportButton label="Export this log first" prepare={backupFile} testID="backup-export-first" />
       )}
     </Sheet>
   );

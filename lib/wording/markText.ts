@@ -10,7 +10,7 @@ export function markNoun(kind: MarkKind): string {
   return kind === 'other' ? 'other mark' : MARK_NAMES[kind].toLowerCase();
 }
 
-export function markPlace({ spot }: MarkDetails): string {
+function markPlace({ spot }: MarkDetails): string {
   return spot === null ? 'on the whole zone' : `at the ${spotName(spot)}`;
 }
 

@@ -34,7 +34,7 @@ export function isRested({ kind }: Recommendation): boolean {
 }
 
 /** The spot that the card, and Quick Log, name in a zone. */
-export function namedSpot({ marks, suggestedSpot }: ZoneState, trackSpots: boolean): SpotState | undefined {
+function namedSpot({ marks, suggestedSpot }: ZoneState, trackSpots: boolean): SpotState | undefined {
   return trackSpots || marks.length > 0 ? suggestedSpot : undefined;
 }
 
