@@ -44,13 +44,49 @@ const importRules = LAYERS.map((layer, depth) => ({
   },
 }));
 
-const missingInHermes = [
-  { property: 'toSorted' },
-  { property: 'groupBy' },
-  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale', 'Segmenter'].map(
-    (property) => ({ object: 'Intl', property }),
+const lacking = (builtIn) => ({ ...builtIn, message: 'Hermes lacks this.' });
+
+const globalsNotInHermes = [
+  'AsyncDisposableStack',
+  'Atomics',
+  'DisposableStack',
+  'FinalizationRegistry',
+  'Float16Array',
+  'Iterator',
+  'SharedArrayBuffer',
+  'Temporal',
+  'WebAssembly',
+].map((name) => lacking({ name }));
+
+const propertiesNotInHermes = [
+  ...['toSorted', 'groupBy', 'getOrInsert', 'getOrInsertComputed', 'toBase64', 'toHex', 'toArray'].map(
+    (property) => ({ property }),
   ),
-].map((builtIn) => ({ ...builtIn, message: 'Hermes lacks this.' }));
+  ...Object.entries({
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+    JSON: ['rawJSON', 'isRawJSON'],
+    Math: ['f16round', 'sumPrecise'],
+    RegExp: ['escape'],
+    Uint8Array: ['fromBase64', 'fromHex'],
+  }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+].map(lacking);
+
+// As in `map.values().filter(…)`. The `lib` in tsconfig.json refuses the same on an iterator held in a variable.
+const iteratorHelper = {
+  selector:
+    "MemberExpression[property.name!='next'] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!='Object']",
+  message: 'Hermes lacks iterator helpers. Spread the iterator into an array first.',
+};
 
 const localDateParts = ['FullYear', 'Month', 'Date', 'Day', 'Hours', 'Minutes']
   .flatMap((part) => [`get${part}`, `set${part}`])
@@ -66,8 +102,10 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      'no-restricted-globals': ['error', ...globalsNotInHermes],
       'no-restricted-syntax': [
         'error',
+        iteratorHelper,
         {
           selector:
             ':matches(JSXFragment, JSXElement[openingElement.name.name!=/^(Text|Hint)$/]) > JSXExpressionContainer > Literal',
@@ -76,7 +114,7 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
-        ...missingInHermes,
+        ...propertiesNotInHermes,
         ...localDateParts,
         { property: 'localeCompare', message: 'Hermes builds a collator on every call. Compare with <.' },
       ],
