@@ -10,6 +10,8 @@ import type { HtmlViewProps } from './htmlViewProps';
 // An address outside the list would be handed to the system's browser, so all are let in and then refused.
 const EVERY_ORIGIN = ['*'];
 const isTheDocument = ({ url }: { url: string }): boolean => url === 'about:blank';
+// iOS warns whenever it is given another array.
+const NO_DETECTORS: ['none'] = ['none'];
 
 /** Shows the report with no script, storage or navigation. */
 export function HtmlView({ html, width, interactive = false }: HtmlViewProps): ReactElement {
@@ -43,7 +45,7 @@ export function HtmlView({ html, width, interactive = false }: HtmlViewProps): R
         javaScriptEnabled={false}
         domStorageEnabled={false}
         cacheEnabled={false}
-        dataDetectorTypes={['none']}
+        dataDetectorTypes={NO_DETECTORS}
         // On iOS it would keep putting back the status bar's style from when it was made.
         autoManageStatusBarEnabled={false}
         textZoom={100}
