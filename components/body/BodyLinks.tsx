@@ -9,7 +9,7 @@ import { counted } from '@/lib/wording/words';
 
 /** The ways to Skin and to Coming up. A diamond takes the place of Skin's icon when a lump is due a check. */
 export const BodyLinks = memo(function BodyLinks(): ReactElement {
-  const due = useApp(({ logbook, latestSeen }) => lumpsDueACheck(logbook.skinMarks, latestSeen).length);
+  const due = useApp(({ logbook, now }) => lumpsDueACheck(logbook.skinMarks, now).length);
   return (
     <>
       <Button

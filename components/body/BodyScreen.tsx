@@ -1,4 +1,4 @@
-import { type ReactElement, startTransition, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { StillOnQuestion } from '@/components/catchUp/StillOnQuestion';
 import { QuickLogSheet } from '@/components/entry/QuickLogSheet';
@@ -48,7 +48,7 @@ function onlyViewFor(device: DeviceType, states: ZoneState[]): BodyView | undefi
 function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
   const logbook = useApp((state) => state.logbook);
   const asksAboutClock = useApp(
-    ({ now, latestSeen, clockIsWrong }) => !clockIsWrong && clockLooksWrong(now, latestSeen),
+    ({ clock, now, clockIsWrong }) => !clockIsWrong && clockLooksWrong(clock, now),
   );
   const context = useWordingContext();
   const sheets = useSheets();
@@ -92,8 +92,7 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
     // The save has just drawn Body, and most often nothing is left to change.
     if (deviceTypeId === device.id && ZONE_BY_ID[zoneId].view === view) return;
     onSelectDevice(deviceTypeId);
-    // Turning the figure takes longer than the save, so the toast does not wait for it.
-    startTransition(() => setChosen({ view: ZONE_BY_ID[zoneId].view, forDevice: deviceTypeId }));
+    setChosen({ view: ZONE_BY_ID[zoneId].view, forDevice: deviceTypeId });
   }
 
   const remove = (placement: Placement): void => sheets.open(<RemovalSheet placement={placement} />);

@@ -13,18 +13,18 @@ import type { Pause, Placement, SkinMark } from '@/lib/rules/logbook/records';
 import { clockLooksWrong, latestAllowed, toIso } from '@/lib/rules/time/instants';
 import { actions, session, useApp } from '@/lib/state/store';
 import { momentText } from '@/lib/wording/dates';
-import { pauseName } from '@/lib/wording/holdText';
+import { pauseName } from '@/lib/wording/skinText';
 import { counted, listed, MARK_NAMES, placeText } from '@/lib/wording/words';
 
 const reviewFutureEntries = (): void => goTo({ pathname: '/history', params: { only: 'future' } });
 
 /** Asks about a clock that has gone back, and then leads to what was logged while it was ahead. */
 export function ClockQuestion(): ReactElement {
-  const { logbook, now, latestSeen, locale } = useApp((state) => state);
+  const { logbook, clock, now, locale } = useApp((state) => state);
   const save = useSave();
 
   async function trustClock(): Promise<void> {
-    if ((await save(session.trustClock)) && datedInFuture(logbook.placements, now).length > 0)
+    if ((await save(session.trustClock)) && datedInFuture(logbook.placements, clock).length > 0)
       reviewFutureEntries();
   }
 
@@ -32,7 +32,7 @@ export function ClockQuestion(): ReactElement {
     <Notice
       icon="time-outline"
       title="Is the clock right?"
-      detail={`It says ${momentText(now, locale, latestSeen)}, but the app has already seen ${momentText(latestSeen, locale, now)}.`}
+      detail={`It says ${momentText(clock, locale, now)}, but the app has already seen ${momentText(now, locale, clock)}.`}
       testID="clock-notice"
     >
       <Button
@@ -62,7 +62,7 @@ interface FutureRecords {
 /** What was recorded while the clock was ahead. By a clock that is known to be behind, true entries would seem so too. */
 export function useFutureRecords(): FutureRecords | undefined {
   const { placements, skinMarks, pauses } = useApp((state) => state.logbook);
-  const limit = useApp(({ now, latestSeen }) => (clockLooksWrong(now, latestSeen) ? undefined : now));
+  const limit = useApp(({ clock, now }) => (clockLooksWrong(clock, now) ? undefined : clock));
   return useMemo(() => {
     if (limit === undefined) return undefined;
     const latest = toIso(latestAllowed(limit));

@@ -1,6 +1,5 @@
 import { Fragment, type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 
-import { QuickLogWarmUp } from '@/components/entry/QuickLogWarmUp';
 import { CueAt, FigureView } from '@/components/figure/FigureView';
 import { usePalette } from '@/components/ui/palette';
 import { type Figure, zonePath } from '@/lib/drawing/figure';
@@ -77,7 +76,6 @@ export function StatusFigure({
           />
         </Fragment>
       ))}
-      <QuickLogWarmUp />
     </FigureView>
   );
 }

@@ -8,8 +8,7 @@ import { HOUR } from '@/lib/rules/time/instants';
 import { session, useApp } from '@/lib/state/store';
 
 function likelyDeviceId(): string | undefined {
-  const { logbook, latestSeen } = session.store.getState();
-  return likelyDevice(logbook, Math.max(latestSeen, session.clock()))?.id;
+  return likelyDevice(session.store.getState().logbook, session.now())?.id;
 }
 
 /** Starts on the device most likely to be changed, and then follows the user. */

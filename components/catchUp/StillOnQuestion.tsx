@@ -75,7 +75,7 @@ export function StillOnQuestion({
   placement,
   children,
 }: Pick<QuestionProps, 'placement' | 'children'>): ReactElement {
-  const at = useApp((state) => state.latestSeen);
+  const at = useApp((state) => state.now);
   const { open } = useSheets();
   const save = useSave();
   const [isFocused, isCovered] = [useIsFocused(), useSheetIsOpen()];
@@ -85,7 +85,7 @@ export function StillOnQuestion({
       placement={placement}
       lead={`${afterDaysText(placement, at)}, is it still on`}
       hasHandles={isFocused && !isCovered}
-      onYes={() => save(() => actions.apply(confirmStillOn, { original: placement, at }), confirmation)}
+      onYes={() => save(() => actions.apply(confirmStillOn, placement), confirmation)}
       onNo={() => open(<CatchUpSheet original={placement} />)}
     >
       {children}

@@ -41,7 +41,7 @@ export function ComingUpScreen(): ReactElement {
   const sheets = useSheets();
   const save = useSave();
   const logbook = useApp((state) => state.logbook);
-  const now = useApp((state) => state.latestSeen);
+  const now = useApp((state) => state.now);
   const locale = useApp((state) => state.locale);
   const options = useReportOptions();
   const isTextLarge = useTextScale() > 1.5;

@@ -23,7 +23,7 @@ export function isWarned({ concern, outcome }: EntryForm): boolean {
 
 function readyInstead({ logbook, device, entry, context }: EntryForm): Zone | undefined {
   if (entry.placedAt < context.at) return undefined;
-  const at = Math.max(session.store.getState().latestSeen, context.at);
+  const at = session.now();
   const next = recommend(zoneStates(logbook, device, at), logbook, device, at);
   return next.kind === 'ready' && next.state.zone.id !== entry.zoneId ? next.state.zone : undefined;
 }
@@ -52,7 +52,11 @@ export function QuickLogNotices({ form, onChooseZone }: QuickLogNoticesProps): R
       {correction && (
         <Notice
           icon="time-outline"
-          {...explainCorrection(correction.original!, outcomeOf(logbook, correction, context.at), context)}
+          {...explainCorrection(
+            correction.original!,
+            outcomeOf(logbook, correction, context.at, session.now()),
+            context,
+          )}
           testID="log-correction"
         >
           <Button compact label="Correct its time" style={grow.minor} onPress={correct} />

@@ -15,7 +15,7 @@ import { zoneStates } from '@/lib/rules/sites/status';
 import { ofZone } from '@/lib/rules/skin/availability';
 import { newId, session } from '@/lib/state/store';
 import { space } from '@/lib/theme';
-import { STATUS_NAMES } from '@/lib/wording/statusText';
+import { statusName } from '@/lib/wording/statusText';
 import { placeText, SIDE_NAMES } from '@/lib/wording/words';
 
 import { entryDraftOf } from './entryDraft';
@@ -34,9 +34,9 @@ interface QuickLogSheetProps {
 
 /** With Track spots on, a zone comes with its suggested spot. */
 function withSuggestedSpot({ zoneId, spot }: Place, deviceTypeId: string): Place {
-  const { logbook, latestSeen } = session.store.getState();
+  const { logbook, now } = session.store.getState();
   if (spot !== null || !logbook.prefs.trackSpots) return { zoneId, spot };
-  const states = zoneStates(logbook, deviceById(logbook.deviceTypes, deviceTypeId), latestSeen);
+  const states = zoneStates(logbook, deviceById(logbook.deviceTypes, deviceTypeId), now);
   return { zoneId, spot: ofZone(states, zoneId).suggestedSpot?.id ?? null };
 }
 
@@ -56,7 +56,7 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
       onLogged(entry);
     },
   });
-  const { site, device, logbook, context } = form;
+  const { site, device, logbook } = form;
   const { zone } = site;
 
   function chooseZone(zoneId: string): void {
@@ -64,11 +64,11 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
   }
 
   function changeZone(): void {
-    const states = zoneStates(logbook, device, context.at);
+    const states = zoneStates(logbook, device, session.now());
     push(
       <ZoneChoiceSheet
         zoneId={zone.id}
-        describe={(zoneId) => STATUS_NAMES[ofZone(states, zoneId).status]}
+        describe={(zoneId) => statusName(ofZone(states, zoneId))}
         onChoose={chooseZone}
       />,
     );

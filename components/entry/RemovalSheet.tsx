@@ -28,9 +28,9 @@ interface RemovalSheetProps {
 export function RemovalSheet({ placement, archiving }: RemovalSheetProps): ReactElement {
   const { close } = useSheets();
   const [draft] = useState(() => {
-    const now = session.clock();
-    const likely = likelyEnd(placement, now);
-    const isNow = likely.endEstimated ? !archiving : likely.removedAt === now;
+    const clock = session.clock();
+    const likely = likelyEnd(placement, clock);
+    const isNow = likely.endEstimated ? !archiving : likely.removedAt === clock;
     return editDraft(placement, isNow ? { removedAt: 'Now', endEstimated: false } : likely);
   });
   const form = useEntryForm(draft, {

@@ -7,7 +7,7 @@ import { marksLeftBy, REMOVAL_MARKS, type SiteAnswers } from '@/lib/rules/entry/
 import { deviceById } from '@/lib/rules/logbook/devices';
 import { problemsOffered } from '@/lib/rules/logbook/placements';
 import type { DeviceKind, MarkKind, Placement, Problem } from '@/lib/rules/logbook/records';
-import { newId } from '@/lib/state/store';
+import { newId, session } from '@/lib/state/store';
 import { space } from '@/lib/theme';
 import { explainMarksLeft } from '@/lib/wording/entryText';
 import type { WordingContext } from '@/lib/wording/statusText';
@@ -81,7 +81,7 @@ interface SiteQuestionsProps {
 /** What was wrong with a site that is coming off. The answers go to that placement and its skin. */
 export function SiteQuestions({ site, answers: given, context, onAnswer }: SiteQuestionsProps): ReactElement {
   const answers = answersAbout(site, given);
-  const marksLeft = site.removedAt === null ? [] : marksLeftBy(site, answers, context.at);
+  const marksLeft = site.removedAt === null ? [] : marksLeftBy(site, answers, context.at, session.now());
   return (
     <>
       <ProblemChips

@@ -5,7 +5,7 @@ import { Hint, Text } from '@/components/ui/Text';
 import type { SkinMark } from '@/lib/rules/logbook/records';
 import type { ZoneState } from '@/lib/rules/sites/status';
 import { shortDayWriter } from '@/lib/wording/dates';
-import { marksSentence } from '@/lib/wording/markText';
+import { marksSentence } from '@/lib/wording/skinText';
 import { explainSpot, type WordingContext } from '@/lib/wording/statusText';
 
 import type { EntryForm } from './useEntryForm';

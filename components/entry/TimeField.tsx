@@ -53,16 +53,18 @@ function quickChoices({
   entry,
   context,
 }: EntryForm): [string, Partial<EntryFields>][] {
-  const { at: now, locale } = context;
+  const { at: clock, locale } = context;
   const recent = Object.keys(QUICK_TIMES) as (keyof typeof QUICK_TIMES)[];
   if (original) {
-    const due = likelyEnd(original, now);
+    const due = likelyEnd(original, clock);
     const choices = recent.map((removedAt): [string, Partial<EntryFields>] => [removedAt, { removedAt }]);
     return due.endEstimated ? [...choices, ['When due', due]] : choices;
   }
   const lastStart =
     Date.parse(latestOfType(logbook.placements, entry.deviceTypeId)?.placedAt ?? '') || -Infinity;
-  const days = DAYS_BACK.map((back) => sameTimeOn(locale.calendar.dayOf(now) - back, now, locale.calendar));
+  const days = DAYS_BACK.map((back) =>
+    sameTimeOn(locale.calendar.dayOf(clock) - back, clock, locale.calendar),
+  );
   return [...recent, ...days.filter((at) => at > lastStart)].map((placedAt) => [
     typeof placedAt === 'number' ? dateText(placedAt, locale, placedAt) : placedAt,
     { placedAt, startEstimated: typeof placedAt === 'number' || placedAt === 'Yesterday' },

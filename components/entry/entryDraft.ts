@@ -4,6 +4,7 @@ import { type Entry, entryOf } from '@/lib/rules/entry/entry';
 import type { EntryRequest } from '@/lib/rules/entry/saving';
 import type { Placement } from '@/lib/rules/logbook/records';
 import type { Calendar } from '@/lib/rules/time/calendar';
+import type { Clock } from '@/lib/rules/time/instants';
 
 import { instantOf, type When } from './when';
 
@@ -68,11 +69,11 @@ export function updated(
 export function requestAt(
   original: Placement | undefined,
   { fields, choices, note }: DraftValues,
-  now: number,
+  clock: Clock,
   calendar: Calendar,
 ): EntryRequest {
-  const placedAt = instantOf(fields.placedAt, now, calendar);
-  const removedAt = fields.removedAt === null ? null : instantOf(fields.removedAt, now, calendar);
+  const placedAt = instantOf(fields.placedAt, clock, calendar);
+  const removedAt = fields.removedAt === null ? null : instantOf(fields.removedAt, clock, calendar);
   return { ...choices, original, entry: { ...fields, placedAt, removedAt, note } };
 }
 

@@ -13,6 +13,7 @@ import { firstError } from '@/lib/rules/logbook/fields';
 import type { DeviceType } from '@/lib/rules/logbook/records';
 import { type Concern, concernWith, siteBefore } from '@/lib/rules/sites/concern';
 import type { ZoneState } from '@/lib/rules/sites/status';
+import type { Clock } from '@/lib/rules/time/instants';
 import type { Undo } from '@/lib/state/session';
 import { actions, session, useApp } from '@/lib/state/store';
 import { useFormView } from '@/lib/state/useFormView';
@@ -47,8 +48,7 @@ export interface EntryForm extends Judgement {
   fields: EntryFields;
   choices: EntryChoices;
   logbook: Logbook;
-  /** At the clock. */
-  context: WordingContext;
+  context: WordingContext<Clock>;
   holdsInput(): boolean;
   update(patch: Partial<EntryFields>): void;
   choose(patch: EntryChoices): void;
@@ -66,23 +66,24 @@ interface Ending {
 
 function judge(logbook: Logbook, request: EntryRequest, context: WordingContext): Judgement {
   const { entry, original } = request;
-  const { at: now, locale } = context;
-  const errors = entryErrors(entry, now);
+  const { at: clock, locale } = context;
+  const errors = entryErrors(entry, clock);
   const timesAreWhole = !errors.placedAt && !errors.removedAt;
   const { placedAt, removedAt } = original
     ? entryOf(original)
-    : { placedAt: errors.placedAt ? now : entry.placedAt, removedAt: null };
+    : { placedAt: errors.placedAt ? clock : entry.placedAt, removedAt: null };
   const outcome = outcomeOf(
     logbook,
     timesAreWhole ? request : { ...request, entry: { ...entry, placedAt, removedAt } },
-    now,
+    clock,
+    session.now(),
   );
 
   errors.removedAt ??= archivedError(logbook, outcome, original);
   if (!original && entry.removedAt !== null && outcome.stopsForNext) {
-    errors.removedAt ??= `It must end by ${momentText(Date.parse(outcome.next!.placedAt), locale, now)}, when the next was placed`;
+    errors.removedAt ??= `It must end by ${momentText(Date.parse(outcome.next!.placedAt), locale, clock)}, when the next was placed`;
   }
-  const site = siteBefore(outcome, now);
+  const site = siteBefore(outcome, clock);
   const concern = errors.placedAt ? undefined : concernWith(outcome, site);
   return {
     entry,
@@ -101,19 +102,19 @@ export function useEntryForm(
   const { original, values } = draft;
   const saveOnce = useSaveOnce();
   const showToast = useShowToast();
-  const { logbook, now, holdFor } = useFormView();
+  const { logbook, clock, holdFor } = useFormView();
   const locale = useApp((state) => state.locale);
   const fields = useStore(values, (state) => state.fields);
   const choices = useStore(values, (state) => state.choices);
   const sheets = useSheets();
 
   const context = useMemo(
-    () => ({ at: now, locale, deviceTypes: logbook.deviceTypes }),
-    [now, locale, logbook],
+    () => ({ at: clock, locale, deviceTypes: logbook.deviceTypes }),
+    [clock, locale, logbook],
   );
   const judgement = useMemo(
-    () => judge(logbook, requestAt(original, { fields, choices, note: '' }, now, locale.calendar), context),
-    [logbook, original, fields, choices, now, locale, context],
+    () => judge(logbook, requestAt(original, { fields, choices, note: '' }, clock, locale.calendar), context),
+    [logbook, original, fields, choices, clock, locale, context],
   );
 
   async function commit(request: EntryRequest, message: string): Promise<void> {

@@ -11,8 +11,8 @@ import { counted, placeText } from '@/lib/wording/words';
 export function LumpReminder(): ReactElement | null {
   const sheets = useSheets();
   const skinMarks = useApp(({ logbook }) => logbook.skinMarks);
-  const latestSeen = useApp((state) => state.latestSeen);
-  const due = useMemo(() => lumpsDueACheck(skinMarks, latestSeen), [skinMarks, latestSeen]);
+  const now = useApp((state) => state.now);
+  const due = useMemo(() => lumpsDueACheck(skinMarks, now), [skinMarks, now]);
   if (due.length === 0) return null;
   return (
     <LinkRow

@@ -23,13 +23,16 @@ interface DeleteSheetProps {
 
 export function DeleteSheet({ placement, onDeleted }: DeleteSheetProps): ReactElement {
   // As the log was when it opened, so that the sheet does not change while it slides away.
-  const [{ logbook, locale, now }] = useState(() => ({ ...session.store.getState(), now: session.clock() }));
+  const [{ logbook, locale, clock }] = useState(() => ({
+    ...session.store.getState(),
+    clock: session.clock(),
+  }));
   const saveOnce = useSaveOnce();
-  const offer = runOnOffer(logbook, placement, undefined, now);
+  const offer = runOnOffer(logbook, placement, undefined, clock);
   const marks = marksTiedTo(logbook.skinMarks, placement.id).filter(canTakeBack);
   const [choices, setChoices] = useState<EntryChoices>({ runOn: offer?.likely });
   const [withMarks, setWithMarks] = useState(false);
-  const context = { at: now, locale, deviceTypes: logbook.deviceTypes };
+  const context = { at: clock, locale, deviceTypes: logbook.deviceTypes };
   const asked = { choices, onChoose: (patch: EntryChoices): void => setChoices({ ...choices, ...patch }) };
 
   async function remove(): Promise<void> {

@@ -26,7 +26,7 @@ export const HistoryRow = memo(function HistoryRow({
 }: HistoryRowProps): ReactElement {
   const { id, zoneId, deviceTypeId, spot, problems } = placement;
   const device = useApp((state) => state.logbook.deviceTypes.find((type) => type.id === deviceTypeId));
-  const when = useApp(({ locale, now }) => capitalized(startText(placement, { locale, at: now })));
+  const when = useApp(({ locale, clock }) => capitalized(startText(placement, { locale, at: clock })));
   const stacked = useStackedLayout();
   const zone = ZONE_BY_ID[zoneId];
   const where = `${SIDE_NAMES[zone.side]} side${spot ? `, ${spotName(spot)}` : ''}`;

@@ -25,14 +25,14 @@ import { HistoryRow } from './HistoryRow';
 function History(): ReactElement {
   const { placements, deviceTypes, skinMarks } = useApp((state) => state.logbook);
   const calendar = useApp((state) => state.locale.calendar);
-  const now = useApp((state) => state.now);
+  const clock = useApp((state) => state.clock);
   const wantsFuture = useLocalSearchParams<{ only?: string }>().only === 'future';
   const sheets = useSheets();
   const stacked = useStackedLayout();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<Filters>({});
 
-  const future = wantsFuture ? datedInFuture(placements, now).reverse() : [];
+  const future = wantsFuture ? datedInFuture(placements, clock).reverse() : [];
   const matches = useMemo(
     () => findPlacements({ placements, deviceTypes, skinMarks }, query, filters, calendar),
     [placements, deviceTypes, skinMarks, query, filters, calendar],

@@ -36,7 +36,7 @@ export function TakeBackOffer({
   return (
     <Toggle
       label={`Take back: ${troublesText(reopening.problems, reopening.marks).toLowerCase()}`}
-      hint="That was said about its coming off."
+      hint="You noted this when it came off, and it is going back on."
       on={!choices.keepAnswers}
       onChange={(on) => onChoose({ keepAnswers: !on })}
     />

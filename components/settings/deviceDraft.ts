@@ -1,9 +1,9 @@
 import { type DeviceDetails, freeName, STARTING_DETAILS } from '@/lib/rules/logbook/devices';
-import type { DeviceKind, Plan } from '@/lib/rules/logbook/records';
+import type { DeviceKind, Lengths } from '@/lib/rules/logbook/records';
 import { wholeNumberFrom } from '@/lib/wording/digits';
 
 /** A device type as its form holds it, with the numbers as typed. */
-export type DeviceDraft = Omit<DeviceDetails, keyof Plan> & Record<keyof Plan, string>;
+export type DeviceDraft = Omit<DeviceDetails, keyof Lengths> & Record<keyof Lengths, string>;
 
 export function deviceDraftOf({
   name,

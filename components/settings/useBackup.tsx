@@ -25,7 +25,7 @@ function SavedQuestion({ at }: { at: Iso }): ReactElement {
       title="Did you save the backup?"
       footer={<SheetButtons label="Yes" cancelLabel="No" onPress={confirm} testID="backup-saved" />}
     >
-      <Text>The app can&apos;t tell. Say yes if the file is now somewhere other than this phone.</Text>
+      <Text>The app can&apos;t tell. Say yes if the file is clock somewhere other than this phone.</Text>
     </Sheet>
   );
 }
@@ -34,13 +34,13 @@ function SavedQuestion({ at }: { at: Iso }): ReactElement {
 export function useBackup(): () => Promise<Delivery> {
   const { push } = useSheets();
   return async () => {
-    const now = session.clock();
-    const deliver = await prepareBackupFile(now);
+    const clock = session.clock();
+    const deliver = await prepareBackupFile(clock);
     return async () => {
       await deliver();
-      if (!DELIVERY_SAVES) return push(<SavedQuestion at={toIso(now)} />);
+      if (!DELIVERY_SAVES) return push(<SavedQuestion at={toIso(clock)} />);
       // The download has worked even if storage is too full to remember it.
-      await actions.apply(backedUp, toIso(now)).catch(() => {});
+      await actions.apply(backedUp, toIso(clock)).catch(() => {});
     };
   };
 }

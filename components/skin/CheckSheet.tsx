@@ -5,25 +5,33 @@ import { Button } from '@/components/ui/Button';
 import { Labelled } from '@/components/ui/Labelled';
 import { Options } from '@/components/ui/Options';
 import { Sheet } from '@/components/ui/Sheet';
-import { BackButton, SheetButtons } from '@/components/ui/SheetButtons';
+import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
 import { Hint, Text } from '@/components/ui/Text';
 import { fieldsToast, useShowToast } from '@/components/ui/Toast';
 import { useSaveOnce } from '@/components/ui/useSave';
 import type { SkinMark } from '@/lib/rules/logbook/records';
 import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import { type Answer, answersFor, deleteCheck, saveCheck } from '@/lib/rules/skin/checks';
+import {
+  type Answer,
+  answersFor,
+  checkDate,
+  checkDateError,
+  endAfterCheck,
+  saveCheck,
+} from '@/lib/rules/skin/checks';
 import { isInFuture } from '@/lib/rules/skin/holds';
-import { groupOf } from '@/lib/rules/skin/markGroups';
-import { widthError } from '@/lib/rules/skin/marks';
-import { NO_END, toIso } from '@/lib/rules/time/instants';
+import { courseOf, groupOf } from '@/lib/rules/skin/markGroups';
+import { lengthStart, widthError } from '@/lib/rules/skin/marks';
+import { keepKnownInstant } from '@/lib/rules/time/instants';
 import type { Undo } from '@/lib/state/session';
 import { actions, newId, session } from '@/lib/state/store';
-import { markNoun } from '@/lib/wording/markText';
-import { spotTitle } from '@/lib/wording/skinText';
+import { useFormView } from '@/lib/state/useFormView';
+import { avoidedAfterCheck, markNoun, spotTitle } from '@/lib/wording/skinText';
 import { capitalized, placeText } from '@/lib/wording/words';
 
-import { CourseLines, CourseRows } from './Course';
+import { CourseLines, CourseSheet } from './Course';
+import { DateField } from './DateField';
 import { MarkSheet } from './MarkSheet';
 import { useDayWriter } from './useDayWriter';
 import { WidthField, widthFrom } from './WidthField';
@@ -49,52 +57,59 @@ export function CheckSheet({ markId, onDone }: CheckSheetProps): ReactElement {
   const saveOnce = useSaveOnce();
   const showToast = useShowToast();
   const dayOf = useDayWriter();
-  // As it was found, since the sheet is still in sight for a moment after its mark has changed or gone.
-  const [group] = useState(() => groupOf(session.store.getState().logbook.skinMarks, markId)!);
-  const [now] = useState(session.clock);
-  const [answer, setAnswer] = useState<Answer>();
+  const { logbook, clock, now, holdFor } = useFormView();
+  const [opened] = useState(() => groupOf(logbook.skinMarks, markId)!);
+  const markIds = opened.marks.map(({ id }) => id);
+  // The sheet is still in sight for a moment after its mark is deleted.
+  const group = groupOf(logbook.skinMarks, ...markIds) ?? opened;
+  const [chosen, setChosen] = useState<Answer>();
   const [width, setWidth] = useState('');
+  const [at, setAt] = useState<number>();
   const [isAsked, setIsAsked] = useState(false);
-
-  /** `stepsAbove` are those that were opened from this one. */
-  function leave(stepsAbove = 0): void {
-    for (let step = 0; step < stepsAbove; step += 1) back();
-    (onDone ?? back)();
-  }
-  if (isInFuture(group, now)) return <MarkSheet original={group.marks[0]} onDone={onDone} />;
+  const holdsInput = chosen !== undefined || width !== '' || at !== undefined;
+  const leave = onDone ?? back;
+  if (isInFuture(opened, now)) return <MarkSheet original={opened.marks[0]} onDone={onDone} />;
 
   const noun = group.kind === 'other' ? 'mark' : markNoun(group.kind);
-  const hasEnded = group.until <= toIso(now);
-  const takesWidth = group.kind === 'lump' && (hasEnded ? answer === 'stillThere' : answer !== 'gone');
+  const date = at ?? checkDate(group, clock, now);
+  const dateFault = checkDateError(group, date, now);
+  const from = dateFault ? now : lengthStart(date, clock, now);
+  const answers = answersFor(group, from);
+  const answer = answers.find((each) => each === chosen);
+  const takesWidth = group.kind === 'lump' && (answer ? answer !== 'gone' : !answers.includes('stillThere'));
   const sizeMm = takesWidth ? widthFrom(width) : null;
 
-  async function finish(write: () => Promise<Undo>, done: string, stepsAbove = 0): Promise<void> {
-    if (await saveOnce(write, { message: `${done}: ${placeText(group)}`, undoable: true })) leave(stepsAbove);
+  async function check(): Promise<void> {
+    setIsAsked(true);
+    if (!answer || dateFault || widthError(sizeMm)) return showToast(fieldsToast());
+    const write = (): Promise<Undo> =>
+      holdFor(() =>
+        actions.apply(saveCheck, { markId: group.marks[0].id, answer, sizeMm, at, renewalId: newId() }),
+      );
+    const done = answer === 'stillThere' ? 'marked again' : answer === 'gone' ? 'gone' : 'checked';
+    if (
+      await saveOnce(write, { message: `${capitalized(noun)} ${done}: ${placeText(group)}`, undoable: true })
+    )
+      leave();
   }
 
-  function save(): void {
-    setIsAsked(true);
-    if (!answer || widthError(sizeMm)) return showToast(fieldsToast());
-    void finish(
-      () => actions.apply(saveCheck, { markId, answer, sizeMm, renewalId: newId() }),
-      `${capitalized(noun)} ${answer === 'stillThere' ? 'marked again' : answer === 'gone' ? 'gone' : 'checked'}`,
-    );
+  /** A check that was begun is still there after a correction. `stepsAbove` were opened from this one. */
+  function corrected(stepsAbove: number): void {
+    for (let step = 0; step < stepsAbove; step += 1) back();
+    if (!holdsInput || !groupOf(session.store.getState().logbook.skinMarks, ...markIds)) leave();
   }
 
   const edit = (mark: SkinMark, stepsAbove: number): void =>
-    push(<MarkSheet original={mark} onDone={() => leave(stepsAbove)} />);
+    push(<MarkSheet original={mark} onDone={() => corrected(stepsAbove)} />);
 
   const correct = (): void =>
     push(
-      <Sheet title={`Correct the ${noun}`} subtitle={placeText(group)} footer={<BackButton />}>
-        <CourseRows
-          group={group}
-          onEdit={(mark) => edit(mark, 2)}
-          onDelete={(check) =>
-            finish(() => actions.apply(deleteCheck, { markId, check }), 'Check deleted', 1)
-          }
-        />
-      </Sheet>,
+      <CourseSheet
+        title={`Correct the ${noun}`}
+        group={group}
+        onEdit={(mark) => edit(mark, 2)}
+        onDeleted={() => corrected(1)}
+      />,
     );
 
   const question = `How is the ${noun}?`;
@@ -112,8 +127,8 @@ export function CheckSheet({ markId, onDone }: CheckSheetProps): ReactElement {
           testID="mark-edit"
         />
       }
-      holdsInput={() => answer !== undefined || width !== ''}
-      footer={<SheetButtons label="Save" onPress={save} testID="check-save" />}
+      holdsInput={() => holdsInput}
+      footer={<SheetButtons label="Save" onPress={check} testID="check-save" />}
     >
       <MarkCloseUp place={group}>
         <Text bold>{spotTitle(group.spot)}</Text>
@@ -122,26 +137,39 @@ export function CheckSheet({ markId, onDone }: CheckSheetProps): ReactElement {
       {group.marks.map(({ id, note }) => note !== '' && <Hint key={id}>{note}</Hint>)}
       <Labelled
         error={isAsked && !answer ? 'Choose how it is' : undefined}
-        hint={
-          group.until === NO_END
-            ? undefined
-            : `${hasEnded ? 'Was avoided' : 'Avoided'} until ${dayOf(Date.parse(group.until))}.`
-        }
+        hint={avoidedAfterCheck(group, endAfterCheck(group.until, answer, from), now, dayOf)}
       >
         <Options<Answer | undefined>
           label={question}
           hideLabel
           compact
-          options={answersFor(group, now).map((value) => ({
+          options={answers.map((value) => ({
             value,
             label: ANSWER_NAMES[value],
             testID: `check-${value}`,
           }))}
           value={answer}
-          onChange={setAnswer}
+          onChange={setChosen}
         />
       </Labelled>
       {takesWidth && <WidthField text={width} onChange={setWidth} />}
+      <DateField
+        label="Checked"
+        value={date}
+        clock={clock}
+        error={dateFault}
+        onChange={(picked) =>
+          setAt(
+            keepKnownInstant(
+              picked,
+              courseOf(group)
+                .map((each) => Date.parse(each.at))
+                .reverse(),
+            ),
+          )
+        }
+        testID="check-date"
+      />
     </Sheet>
   );
 }

@@ -19,7 +19,7 @@ import {
   spanText,
   spotTitle,
 } from '@/lib/wording/skinText';
-import { capitalized, linesOf, placeText } from '@/lib/wording/words';
+import { capitalized, linesOf, placeText, spotWords } from '@/lib/wording/words';
 
 import { CheckSheet } from './CheckSheet';
 import { PauseSheet } from './PauseSheet';
@@ -46,7 +46,7 @@ export function HoldRow({ item, inZone, onDone }: HoldRowProps): ReactElement {
   const useText = heldUseText(use, hold.until <= toIso(now));
   const [title, where] = pause
     ? pauseHeading(pause)
-    : [markTitle(group), inZone ? spotTitle(group.spot) : placeText(group).replace(/ spot$/, '')];
+    : [markTitle(group), inZone ? spotTitle(group.spot) : placeText(group, spotWords)];
   const facts = [
     spanText(hold, now, dayOf),
     ...(isInFuture(hold, now) ? [] : [group && latestText(group, dayOf), !wasUsed && useText]),

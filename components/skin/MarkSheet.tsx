@@ -32,11 +32,10 @@ import type { Undo } from '@/lib/state/session';
 import { actions, newId, session } from '@/lib/state/store';
 import { useFormView } from '@/lib/state/useFormView';
 import { useWordingContext } from '@/lib/state/useWordingContext';
-import { markNoun } from '@/lib/wording/markText';
-import { avoidanceText, spotTitle } from '@/lib/wording/skinText';
+import { avoidanceText, markNoun, spotTitle } from '@/lib/wording/skinText';
 import { capitalized, MARK_NAMES, placeText } from '@/lib/wording/words';
 
-import { MarkDateField } from './MarkDateField';
+import { DateField } from './DateField';
 import { useDayWriter } from './useDayWriter';
 import { WidthField, widthFrom } from './WidthField';
 
@@ -68,7 +67,7 @@ const LENGTHS = [
 ];
 
 export function MarkSheet({ original, place, onDone }: MarkSheetProps): ReactElement {
-  const { logbook, now, holdFor } = useFormView();
+  const { logbook, clock, now, holdFor } = useFormView();
   const context = useWordingContext();
   const dayOf = useDayWriter();
   const { push, back } = useSheets();
@@ -88,7 +87,7 @@ export function MarkSheet({ original, place, onDone }: MarkSheetProps): ReactEle
   const sizeMm = kind === 'lump' ? widthFrom(width) : null;
   const firstNoted = original && Date.parse(original.notedAt);
   const notedAt = choices.notedAt ?? firstNoted;
-  const dateFault = dateError(notedAt ?? now, original, now);
+  const dateFault = dateError(notedAt ?? clock, original, now);
   const [startsWithDate] = useState(dateFault !== undefined);
 
   const requestAt = (at: number): MarkRequest => ({
@@ -136,13 +135,22 @@ export function MarkSheet({ original, place, onDone }: MarkSheetProps): ReactEle
     return ofZone(zoneStates(logbook, device, context.at), zoneId);
   }, [logbook, context.at, zoneId]);
 
+  const outcome = dateFault ? undefined : marksFrom(requestAt(clock), clock, now);
+  const isNewKind = outcome?.length === 2 && kind !== first.kind;
+
   const dateField = (
-    <MarkDateField
-      value={notedAt ?? now}
-      now={now}
+    <DateField
+      label="Noted"
+      value={notedAt ?? clock}
+      clock={clock}
       error={dateFault}
-      isTied={Boolean(original?.placementId)}
-      onChange={(picked) => choose({ notedAt: keepKnownInstant(picked, [firstNoted ?? now]) })}
+      hint={
+        original?.placementId
+          ? 'With another date or zone, it no longer belongs to the site that left it.'
+          : undefined
+      }
+      testID="mark-date"
+      onChange={(picked) => choose({ notedAt: keepKnownInstant(picked, [firstNoted ?? clock]) })}
     />
   );
 
@@ -188,7 +196,7 @@ export function MarkSheet({ original, place, onDone }: MarkSheetProps): ReactEle
         value={kind}
         onChange={(chosen) => choose({ kind: chosen })}
       />
-      <Labelled hint={dateFault ? undefined : avoidanceText(marksFrom(requestAt(now), now), now, dayOf)}>
+      <Labelled hint={outcome && avoidanceText(outcome, now, dayOf)}>
         <Options<number | null | undefined>
           label="Avoid it for"
           compact
@@ -197,7 +205,13 @@ export function MarkSheet({ original, place, onDone }: MarkSheetProps): ReactEle
           onChange={(chosen) => choose({ days: chosen })}
         />
       </Labelled>
-      {kind === 'lump' && <WidthField text={width} onChange={(text) => choose({ width: text })} />}
+      {kind === 'lump' && (
+        <WidthField
+          text={width}
+          isFirst={original && !isNewKind}
+          onChange={(text) => choose({ width: text })}
+        />
+      )}
       {!startsWithDate && dateField}
       <NoteField values={values} testID="mark-note" />
     </Sheet>

@@ -9,7 +9,7 @@ import type { Zone } from '@/lib/rules/logbook/zones';
 import { ofZone } from '@/lib/rules/skin/availability';
 import { useApp } from '@/lib/state/store';
 import { useAvailability } from '@/lib/state/useAvailability';
-import { markPhrase } from '@/lib/wording/markText';
+import { markPhrase } from '@/lib/wording/skinText';
 
 import { MarkSheet } from './MarkSheet';
 

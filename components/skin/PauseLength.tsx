@@ -10,14 +10,14 @@ import { useSheets } from '@/components/ui/SheetHost';
 import type { Pause } from '@/lib/rules/logbook/records';
 import { avoidEnd } from '@/lib/rules/skin/marks';
 import { untilError } from '@/lib/rules/skin/pauses';
-import { toIso } from '@/lib/rules/time/instants';
+import { type Now, toIso } from '@/lib/rules/time/instants';
 import { useApp } from '@/lib/state/store';
 import { useFormView } from '@/lib/state/useFormView';
 
 /** So many days from the moment of saving, or an end. */
 export type Length = number | Pause['until'];
 
-export function endOfLength(length: Length, now: number): Pause['until'] {
+export function endOfLength(length: Length, now: Now): Pause['until'] {
   return typeof length === 'number' ? avoidEnd(now, length) : length;
 }
 

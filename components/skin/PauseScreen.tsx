@@ -17,12 +17,13 @@ import { fieldError, note as noteSchema } from '@/lib/rules/logbook/fields';
 import { DEVICE_KINDS } from '@/lib/rules/logbook/records';
 import { type Zone, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { capacityFor, fallsShort } from '@/lib/rules/sites/capacity';
-import { ofZone } from '@/lib/rules/skin/availability';
-import { availabilityIfPaused, pauseHasEnded, savePause } from '@/lib/rules/skin/pauses';
+import { availabilityAt, ofZone } from '@/lib/rules/skin/availability';
+import { ifPaused, pauseHasEnded, reopenings, savePause } from '@/lib/rules/skin/pauses';
 import { actions, newId, session, useApp } from '@/lib/state/store';
 import { useFormView } from '@/lib/state/useFormView';
 import { space } from '@/lib/theme';
-import { zonesLeftText } from '@/lib/wording/skinText';
+import { backOnText } from '@/lib/wording/skinText';
+import { zonesLeftText } from '@/lib/wording/statusText';
 import { counted } from '@/lib/wording/words';
 
 import { endOfLength, type Length, PauseLength } from './PauseLength';
@@ -50,7 +51,11 @@ export function PauseScreen({ pauseId }: { pauseId?: string }): ReactElement {
 
   const { finish } = useLeaveGuard(note !== (found?.note ?? ''), goBack);
 
-  const [without, paused] = [[], zoneIds].map((ids) => availabilityIfPaused(logbook, ids, original, now));
+  const until = endOfLength(length, now);
+  const [unpaused, drafted] = [[], zoneIds].map((ids) =>
+    ifPaused(logbook, { zoneIds: ids, until, original }, now),
+  );
+  const [without, paused] = [unpaused, drafted].map((log) => availabilityAt(log, now));
   const offered = without
     .filter(({ zone, leftOut }) => !leftOut || found?.zoneIds.includes(zone.id))
     .map(({ zone }) => zone);
@@ -78,8 +83,7 @@ export function PauseScreen({ pauseId }: { pauseId?: string }): ReactElement {
       isShort: capacity.available === 0 || fallsShort(capacity, logbook.prefs.trackSpots),
     };
   });
-  const until = endOfLength(length, now);
-  const back = until ? `Back on ${dayOf(Date.parse(until))}.` : 'Paused until you end it.';
+  const back = backOnText(until, reopenings(drafted, zoneIds, now), dayOf);
 
   async function save(): Promise<void> {
     const request = {
@@ -87,10 +91,10 @@ export function PauseScreen({ pauseId }: { pauseId?: string }): ReactElement {
       original,
       calendar,
       zoneIds,
-      until: endOfLength(length, session.clock()),
+      until: endOfLength(length, session.now()),
       note,
     };
-    const message = `${counted(zoneIds.length, 'zone')} paused${until ? ` until ${dayOf(Date.parse(until))}` : ''}`;
+    const message = `${counted(zoneIds.length, 'zone')} paused${until ? `. ${back}` : ''}`;
     if (await saveOnce(() => holdFor(() => actions.apply(savePause, request)), { message, undoable: true }))
       finish();
   }

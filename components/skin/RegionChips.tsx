@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { shielded } from '@/components/ui/TapShield';
 import type { BodyView, Zone } from '@/lib/rules/logbook/zones';
-import { REGION_NAMES } from '@/lib/wording/holdText';
+import { REGION_NAMES } from '@/lib/wording/words';
 
 interface RegionChipsProps {
   offered: Zone[];

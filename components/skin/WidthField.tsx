@@ -9,15 +9,23 @@ export function widthFrom(text: string): number | null {
   return text.trim() === '' ? null : wholeNumberFrom(text);
 }
 
-export function WidthField({ text, onChange }: { text: string; onChange(text: string): void }): ReactElement {
+interface WidthFieldProps {
+  text: string;
+  /** It corrects the first measurement, which must not be taken for a new one. */
+  isFirst?: boolean;
+  onChange(text: string): void;
+}
+
+export function WidthField({ text, isFirst, onChange }: WidthFieldProps): ReactElement {
+  const unit = text === '' ? undefined : 'Width in mm';
   return (
     <TextField
-      label="Width in mm (optional)"
-      hideLabel
+      label={isFirst ? 'Width in mm when first noted' : 'Width in mm (optional)'}
+      hideLabel={!isFirst}
       inputMode="numeric"
       value={text}
       onChangeText={onChange}
-      hint={text === '' ? undefined : 'Width in mm'}
+      hint={isFirst ? 'If it has grown or shrunk since, go back and save a check.' : unit}
       error={widthError(widthFrom(text))}
       testID="mark-width"
     />

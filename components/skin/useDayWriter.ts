@@ -1,6 +1,5 @@
 import { useWordingContext } from '@/lib/state/useWordingContext';
-import { shortDayWriter } from '@/lib/wording/dates';
-import type { DayWriter } from '@/lib/wording/markText';
+import { type DayWriter, shortDayWriter } from '@/lib/wording/dates';
 
 export function useDayWriter(): DayWriter {
   const { locale, at } = useWordingContext();

@@ -17,7 +17,7 @@ import { Touch } from './Touch';
 /** Android has one dialog for the date and another for the time. */
 export function MomentPicker({ label, mode, value, onChange }: MomentPickerProps): ReactElement {
   const locale = useApp((state) => state.locale);
-  const now = useApp((state) => state.now);
+  const clock = useApp((state) => state.clock);
   const palette = usePalette();
   const showToast = useShowToast();
 
@@ -43,7 +43,7 @@ export function MomentPicker({ label, mode, value, onChange }: MomentPickerProps
 
   return (
     <View style={styles.row}>
-      {button('date', dateText(value, locale, now))}
+      {button('date', dateText(value, locale, clock))}
       {mode === 'datetime' && button('time', timeText(value, locale))}
     </View>
   );

@@ -43,6 +43,14 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
   const [view, setView] = useState<BodyView>('front');
   const isOn = (zoneId: string): boolean => ofZone(zones, zoneId).kinds.includes(kind);
   function pickOf({ id, extra }: Zone): ZonePick {
+    const { closure, marks } = ofZone(zones, id);
+    if (isOn(id) && closure)
+      return {
+        checked: true,
+        look: 'disabled',
+        detail: closure,
+        ...(closure === 'paused' ? { icon: 'pause' } : { marks }),
+      };
     if (isOn(id)) return { checked: true, look: 'ready', icon: 'checkmark' };
     return extra ? { checked: false, icon: 'add' } : { checked: false, look: 'disabled' };
   }
@@ -61,7 +69,9 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
       style={styles.verdict}
       testID="pick-verdict"
     >
-      {explainCapacity(capacity, rests.length > 0 ? spreadText(rests) : undefined, prefs.trackSpots)}
+      {capacity.available === 0 && ZONES.some(({ id }) => isOn(id))
+        ? 'Every chosen zone is paused or marked for now.'
+        : explainCapacity(capacity, rests.length > 0 ? spreadText(rests) : undefined, prefs.trackSpots)}
     </Hint>
   );
 

@@ -5,7 +5,7 @@ import type { Summary } from '@/lib/rules/stats/summary';
 import type { LetteredZone } from '@/lib/rules/stats/zoneFindings';
 import { HEAT_STEPS, wasWorn, type ZoneSummary } from '@/lib/rules/stats/zoneSummary';
 import type { Palette } from '@/lib/theme';
-import { markPhrase } from '@/lib/wording/markText';
+import { markPhrase } from '@/lib/wording/skinText';
 import { VIEW_NAMES } from '@/lib/wording/words';
 
 import {

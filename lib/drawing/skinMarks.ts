@@ -1,6 +1,6 @@
 import type { SkinMark } from '@/lib/rules/logbook/records';
 import type { Point } from '@/lib/rules/logbook/zones';
-import { closesZone } from '@/lib/rules/skin/marks';
+import { closesZone } from '@/lib/rules/skin/heldSkin';
 import type { Palette } from '@/lib/theme';
 
 import { type DrawnPath, round } from './drawing';

@@ -1,7 +1,7 @@
-import { compareText } from '@/lib/rules/order';
+import { joined } from '@/lib/rules/skin/heldSkin';
 import type { ZoneSummary } from '@/lib/rules/stats/zoneSummary';
 import { boundsOf, type Calendar, type Day, type DayRange, daysIn } from '@/lib/rules/time/calendar';
-import { DAY } from '@/lib/rules/time/instants';
+import { DAY, type Now } from '@/lib/rules/time/instants';
 import { LIGHT } from '@/lib/theme';
 import { dayText, monthText, yearOf } from '@/lib/wording/dates';
 
@@ -87,7 +87,7 @@ export interface Timeline {
   strip(usage: ZoneSummary): Drawing;
 }
 
-export function createTimeline(range: DayRange, calendar: Calendar, now: number): Timeline {
+export function createTimeline(range: DayRange, calendar: Calendar, now: Now): Timeline {
   const [start, end] = boundsOf(range, calendar);
   const scale = (10 * (WIDTH - INSET - END_INSET)) / (end - start);
   const xOf = (instant: number): number =>
@@ -117,19 +117,9 @@ export function createTimeline(range: DayRange, calendar: Calendar, now: number)
       })),
   };
 
-  function strip({ carriedOver, wears, marks, pauses }: ZoneSummary): Drawing {
+  function strip({ carriedOver, wears, held }: ZoneSummary): Drawing {
     const layers: Layers = { held: '', sets: '', sensors: '', unrested: '', problems: '' };
-    // Where holds overlap they are hatched once.
-    let hatchedTo = 0;
-    for (const { from, until, inForce } of [...marks, ...pauses].sort((a, b) =>
-      compareText(a.from, b.from),
-    )) {
-      const left = Math.max(xOf(Date.parse(from)), hatchedTo);
-      const right = xOf(inForce ? now : Math.min(Date.parse(until), now));
-      if (right < left) continue;
-      layers.held += hatching(left, right);
-      hatchedTo = right;
-    }
+    for (const [from, to] of joined(held)) layers.held += hatching(xOf(from), xOf(Math.min(to, now)));
     carriedOver.concat(wears).forEach((wear) => {
       const x = xOf(wear.start);
       // A hair short of its end, so that back-to-back placements can be counted.

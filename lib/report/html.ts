@@ -11,18 +11,11 @@ function toMarkup(part: Part): string {
   if (typeof part === 'string') return escape(part);
   if (typeof part === 'number') return String(part);
   if (!part) return '';
-  if (!Array.isArray(part)) return part.markup;
-  let markup = '';
-  for (let index = 0; index < part.length; index += 1) markup += part[index].markup;
-  return markup;
+  return Array.isArray(part) ? part.map(toMarkup).join('') : part.markup;
 }
 
 export function html(literals: TemplateStringsArray, ...parts: Part[]): Html {
-  let markup = literals[0];
-  // Most parts are markup already, and without a JIT a call for each would cost more than the joining.
-  for (let index = 0; index < parts.length; index += 1)
-    markup += ((parts[index] as Html | undefined)?.markup ?? toMarkup(parts[index])) + literals[index + 1];
-  return { markup };
+  return { markup: String.raw({ raw: literals }, ...parts.map(toMarkup)) };
 }
 
 export function plain(text: string): Html {

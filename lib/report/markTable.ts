@@ -2,10 +2,9 @@ import { ZONES } from '@/lib/rules/logbook/zones';
 import { compareText } from '@/lib/rules/order';
 import { courseOf } from '@/lib/rules/skin/markGroups';
 import type { HoldUse, MarkUse, PauseUse } from '@/lib/rules/stats/holdUse';
-import { dayText } from '@/lib/wording/dates';
+import { dayText, type DayWriter } from '@/lib/wording/dates';
 import { holdEndDay } from '@/lib/wording/heldSkinText';
-import { sightingText, timesText } from '@/lib/wording/holdText';
-import type { DayWriter } from '@/lib/wording/markText';
+import { sightingText, timesText } from '@/lib/wording/skinText';
 import { capitalized, MARK_NAMES, placeText, zoneList } from '@/lib/wording/words';
 
 import { type Html, html } from './html';

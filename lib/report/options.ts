@@ -2,6 +2,7 @@ import { fieldError, reportLine, reportQuestion } from '@/lib/rules/logbook/fiel
 import { withoutOldQuestion } from '@/lib/rules/logbook/question';
 import type { Paper, Prefs } from '@/lib/rules/logbook/records';
 import type { Summary } from '@/lib/rules/stats/summary';
+import type { Clock } from '@/lib/rules/time/instants';
 import { counted } from '@/lib/wording/words';
 
 import { paperFor } from './paper';
@@ -17,11 +18,11 @@ export interface ReportOptions {
 
 export type OptionErrors = Partial<Record<'name' | 'reference' | 'question', string>>;
 
-export function reportOptionsFrom(prefs: Prefs, region: string | null, now: number): ReportOptions {
+export function reportOptionsFrom(prefs: Prefs, region: string | null, clock: Clock): ReportOptions {
   return {
     name: prefs.reportName ?? '',
     reference: prefs.reportReference ?? '',
-    question: withoutOldQuestion(prefs, now).reportQuestion?.text ?? '',
+    question: withoutOldQuestion(prefs, clock).reportQuestion?.text ?? '',
     notes: prefs.reportNotes ?? true,
     paper: prefs.reportPaper ?? paperFor(region),
   };

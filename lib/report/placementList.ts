@@ -4,8 +4,8 @@ import type { OnHeldSkin } from '@/lib/rules/skin/holds';
 import type { Wear } from '@/lib/rules/stats/wears';
 import { DAY } from '@/lib/rules/time/instants';
 import { clockText, dayText, rangeText } from '@/lib/wording/dates';
-import { markNoun } from '@/lib/wording/markText';
 import { printedWear } from '@/lib/wording/scoreText';
+import { markNoun } from '@/lib/wording/skinText';
 import { problemsText, restText, spotWords, wearText } from '@/lib/wording/words';
 
 import { html, type Html, plain, userText } from './html';

@@ -4,9 +4,9 @@ import type { Records } from '@/lib/rules/logbook/collections';
 import { type DeviceUse, deviceUses } from '@/lib/rules/stats/deviceUse';
 import { type Findings, findingsOf } from '@/lib/rules/stats/findings';
 import type { Summary } from '@/lib/rules/stats/summary';
-import { type Locale, rangeDayWriter } from '@/lib/wording/dates';
+import type { Now } from '@/lib/rules/time/instants';
+import { type DayWriter, type Locale, rangeDayWriter } from '@/lib/wording/dates';
 import { describeFindings, type FindingText } from '@/lib/wording/findingsText';
-import type { DayWriter } from '@/lib/wording/markText';
 import { linesOf } from '@/lib/wording/words';
 
 import type { ReportOptions } from './options';
@@ -22,7 +22,7 @@ export interface Report {
   /** "log began 12 Dec", for a log younger than the range. */
   beginning?: string;
   locale: Locale;
-  now: number;
+  now: Now;
   dayOf: DayWriter;
 }
 
@@ -33,7 +33,7 @@ export function buildReport(
   summary: Summary,
   options: ReportOptions,
   locale: Locale,
-  now: number,
+  now: Now,
   findings = findingsOf(summary, now),
 ): Report {
   const { range, logStart } = summary;

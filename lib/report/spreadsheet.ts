@@ -6,7 +6,7 @@ import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import type { Wear } from '@/lib/rules/stats/wears';
 import { DAY, HOUR } from '@/lib/rules/time/instants';
 import { clockText, sortableDay } from '@/lib/wording/dates';
-import { markPhrase } from '@/lib/wording/markText';
+import { markPhrase } from '@/lib/wording/skinText';
 import { daysRoundedDown, KIND_NAMES, PROBLEM_NAMES, SIDE_NAMES, spotWords } from '@/lib/wording/words';
 
 import { NEVER_CLOSED } from './placementList';

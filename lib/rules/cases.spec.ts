@@ -65,7 +65,7 @@ test.each(Object.entries(caseJson('expected-plans').cases))(
 
 describe.each(Object.entries(cases))('%s', (name, expected) => {
   const log = caseLog(name);
-  const summaryOf = (days) => summarize(log, daysEndingOn(calendar.dayOf(now), days), calendar);
+  const summaryOf = (days) => summarize(log, daysEndingOn(calendar.dayOf(now), days), calendar, now);
 
   test('statuses and recommendations', () => {
     expect(forEachDevice(log, (device) => cardFor(log, device))).toEqual(expected.devices);

@@ -13,7 +13,7 @@ import {
 import { type DeviceKind, type Prefs, prefsSchema, type ZoneSetting } from '@/lib/rules/logbook/records';
 import { withZonesChosen } from '@/lib/rules/logbook/zoneSettings';
 import { Refusal } from '@/lib/rules/refusal';
-import { toIso } from '@/lib/rules/time/instants';
+import { type Clock, type Now, toIso } from '@/lib/rules/time/instants';
 
 import type { Edit, Session, Undo } from './session';
 
@@ -24,7 +24,7 @@ export interface FirstChoices {
   prefs: Partial<Prefs>;
 }
 
-type Rule<Request> = (logbook: Logbook, request: Request, now: number) => Partial<Logbook>;
+type Rule<Request> = (logbook: Logbook, request: Request, clock: Clock, now: Now) => Partial<Logbook>;
 
 /** All that the user can do to the log. Each rejects if it stored nothing. */
 export interface Actions {
@@ -49,10 +49,15 @@ export interface Actions {
 export function createActions({ change, replace, store }: Session, newId: () => string): Actions {
   const adding =
     (devices: DeviceDetails[]): Edit =>
-    ({ deviceTypes }, now) => ({
+    ({ deviceTypes }, clock) => ({
       deviceTypes: devices
         // A millisecond apart, so that they keep the order in which they were entered.
-        .map((device, index) => ({ id: newId(), ...device, archived: false, createdAt: toIso(now + index) }))
+        .map((device, index) => ({
+          id: newId(),
+          ...device,
+          archived: false,
+          createdAt: toIso(clock + index),
+        }))
         .reduce(withDevice, deviceTypes),
     });
 
@@ -60,11 +65,11 @@ export function createActions({ change, replace, store }: Session, newId: () => 
     change(({ prefs }) => ({ prefs: { ...prefs, ...patch } }));
 
   return {
-    apply: (rule, request) => change((logbook, now) => rule(logbook, request, now)),
+    apply: (rule, request) => change((logbook, clock, now) => rule(logbook, request, clock, now)),
 
     setUp: ({ devices, zoneSettings, prefs }) =>
-      change((logbook, now) => ({
-        ...adding(devices)(logbook, now),
+      change((logbook, ...times) => ({
+        ...adding(devices)(logbook, ...times),
         zoneSettings,
         prefs: { ...logbook.prefs, ...prefs, onboarded: true },
       })),
@@ -72,13 +77,15 @@ export function createActions({ change, replace, store }: Session, newId: () => 
     addDevice: (details) => change(adding([details])),
 
     editDevice: (edit, removal) =>
-      change((logbook, now) => editDevice(removal ? saveEntry(logbook, removal, now) : logbook, edit, now)),
+      change((logbook, clock, now) =>
+        editDevice(removal ? saveEntry(logbook, removal, clock, now) : logbook, edit, clock),
+      ),
 
     deleteOrArchiveDevice: (id) => change((logbook) => ({ deviceTypes: deleteOrArchiveDevice(logbook, id) })),
 
-    saveEntry: (request) => change((logbook, now) => saveEntry(logbook, request, now)),
+    saveEntry: (request) => change((logbook, clock, now) => saveEntry(logbook, request, clock, now)),
 
-    deletePlacement: (request) => change((logbook, now) => deletePlacement(logbook, request, now)),
+    deletePlacement: (request) => change((logbook, clock) => deletePlacement(logbook, request, clock)),
 
     updateZone: (zoneId, patch) =>
       change(({ zoneSettings }) => ({

@@ -115,7 +115,7 @@ function expectSound({ placements, skinMarks }) {
 const PAST = { from: TODAY - 40, to: TODAY - 4 };
 
 function pastSummary(log) {
-  const { score, bestPossible, wears, zones } = summarize(log, PAST, newYork);
+  const { score, bestPossible, wears, zones } = summarize(log, PAST, newYork, NOW);
   return {
     score,
     bestPossible,

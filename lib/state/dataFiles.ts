@@ -6,7 +6,7 @@ import { withPickedFile } from '@/lib/platform/pickFile';
 import { dataFileName } from '@/lib/report/fileNames';
 import { backedUp } from '@/lib/rules/logbook/backups';
 import type { Logbook } from '@/lib/rules/logbook/collections';
-import { toIso } from '@/lib/rules/time/instants';
+import { type Clock, toIso } from '@/lib/rules/time/instants';
 import { readBackup, writeBackup } from '@/lib/storage/backup';
 import { salvage, type Salvage } from '@/lib/storage/salvage';
 
@@ -22,8 +22,8 @@ function prepareJson(kind: 'backup' | 'raw-data', content: string): Promise<Deli
 export const DELIVERY_SAVES = Platform.OS === 'web';
 
 /** The file counts itself as a backup, since it can only be restored if it was saved. */
-export function prepareBackupFile(now: number): Promise<Delivery> {
-  return prepareJson('backup', writeBackup(backedUp(session.store.getState().logbook, toIso(now)), now));
+export function prepareBackupFile(clock: Clock): Promise<Delivery> {
+  return prepareJson('backup', writeBackup(backedUp(session.store.getState().logbook, toIso(clock)), clock));
 }
 
 export async function prepareRawDataFile(): Promise<Delivery> {

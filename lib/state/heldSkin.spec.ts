@@ -94,7 +94,7 @@ function namesHeldSkin(log, now) {
 }
 
 function past(log, instants, now) {
-  const { score, bestPossible } = summarize(log, daysEndingOn(newYork.dayOf(now) - 1, 30), newYork);
+  const { score, bestPossible } = summarize(log, daysEndingOn(newYork.dayOf(now) - 1, 30), newYork, now);
   const held = instants.map((at) =>
     availabilityAt(log, at).map(({ marks, pause }) => [marks.map(({ id }) => id), Boolean(pause)]),
   );

@@ -272,13 +272,12 @@ test.each([
 });
 
 describe('the clock', () => {
-  const status = ({ logbook, latestSeen }) =>
-    ofZone(zoneStates(logbook, pump, latestSeen), 'arm-left').status;
+  const status = ({ logbook, now }) => ofZone(zoneStates(logbook, pump, now), 'arm-left').status;
 
   test('set back, undoes no rest, even after a restart', async () => {
     const app = await launchWith(logOf([[pump, 'arm-left', 17, 14]]));
     const state = (await relaunch(app, () => NOW - 5 * HOUR)).state();
-    expect([status(state), state.now]).toEqual(['ready', NOW - 5 * HOUR]);
+    expect([status(state), state.clock]).toEqual(['ready', NOW - 5 * HOUR]);
   });
 
   test.each([
@@ -286,10 +285,10 @@ describe('the clock', () => {
     ['an erase', ({ session, actions }) => session.replace(null).then(() => actions.addDevice(details))],
   ])('once a year ahead, is forgotten by %s', async (_, replace) => {
     const app = await relaunch(await launchWith(logOf(), () => NOW + 365 * DAY));
-    expect(app.state().latestSeen).toBe(NOW + 365 * DAY);
+    expect(app.state().now).toBe(NOW + 365 * DAY);
     await replace(app);
     await app.idle();
-    expect([app.state().latestSeen, (await relaunch(app)).state().latestSeen]).toEqual([NOW, NOW]);
+    expect([app.state().now, (await relaunch(app)).state().now]).toEqual([NOW, NOW]);
   });
 
   test('once ahead, puts off no backup and keeps no question or plan in the future after "yes"', async () => {
@@ -313,18 +312,15 @@ describe('the clock', () => {
     const ahead = await launchWith(logOf([[pump, 'arm-left', 5, 2]]), () => NOW + 365 * DAY);
     await ahead.actions.saveEntry({ entry: entryAt(-365, { place: 'arm-right' }) });
     const app = await relaunch(ahead);
-    expect([status(app.state()), clockLooksWrong(NOW, app.state().latestSeen)]).toEqual(['ready', true]);
+    expect([status(app.state()), clockLooksWrong(NOW, app.state().now)]).toEqual(['ready', true]);
 
     app.storage.failWrites();
     await expect(app.session.trustClock()).rejects.toThrow('The write failed');
-    expect([app.state().latestSeen, (await relaunch(app)).state().latestSeen]).toEqual([
-      NOW + 365 * DAY,
-      NOW + 365 * DAY,
-    ]);
+    expect([app.state().now, (await relaunch(app)).state().now]).toEqual([NOW + 365 * DAY, NOW + 365 * DAY]);
 
     await app.session.trustClock();
     const state = (await relaunch(app)).state();
-    expect([status(state), state.latestSeen]).toEqual(['resting', NOW]);
+    expect([status(state), state.now]).toEqual(['resting', NOW]);
     expect(datedInFuture(state.logbook.placements, NOW).map(({ id }) => id)).toEqual(['new']);
   });
 });

@@ -5,6 +5,7 @@ import { EMPTY_LOGBOOK, limitPassed, LIST_NAMES, type Logbook } from '@/lib/rule
 import { withEarlierZonesKept } from '@/lib/rules/logbook/earlierZones';
 import { withoutOldQuestion } from '@/lib/rules/logbook/question';
 import { reasonFor, Refusal } from '@/lib/rules/refusal';
+import type { Clock, Now } from '@/lib/rules/time/instants';
 import { NewerFormat } from '@/lib/storage/format';
 import type { Repository } from '@/lib/storage/repository';
 import type { Locale } from '@/lib/wording/dates';
@@ -20,7 +21,7 @@ export interface Surroundings {
 /** Takes a change back, unless something else has changed the log since. */
 export type Undo = () => Promise<void>;
 
-export type Edit = (logbook: Logbook, now: number) => Partial<Logbook>;
+export type Edit = (logbook: Logbook, clock: Clock, now: Now) => Partial<Logbook>;
 
 /** Keeps the store and storage in step: one write at a time, and the store changes only after it succeeds. */
 export interface Session {
@@ -29,8 +30,9 @@ export interface Session {
   change(edit: Edit): Promise<Undo>;
   /** Null erases everything. */
   replace(logbook: Logbook | null): Promise<void>;
-  /** The time this instant, where the store's `now` can be up to a minute old. */
-  clock(): number;
+  /** The two times this instant, where the store's can be up to a minute old. */
+  clock(): Clock;
+  now(): Now;
   /** Reads the clock and the phone's settings again. */
   tick(): void;
   /** Forgets any later time seen before. */
@@ -60,12 +62,14 @@ export function createSession({ repository, clock, readLocale }: Surroundings): 
     logbook: EMPTY_LOGBOOK,
     replacements: 0,
     chosenPrefs: {},
+    clock: clock(),
     now: clock(),
-    latestSeen: clock(),
     clockIsWrong: false,
     locale: readLocale(),
   }));
   const { getState, setState } = store;
+
+  const nowAt = (time: Clock): Now => Math.max(time, getState().now);
 
   let queue: Promise<unknown> = Promise.resolve();
   function enqueue<T>(task: () => Promise<T>): Promise<T> {
@@ -77,17 +81,22 @@ export function createSession({ repository, clock, readLocale }: Surroundings): 
     return result;
   }
 
-  function setWithClock(state: Partial<Snapshot>, seenBefore = getState().latestSeen): void {
-    const now = clock();
-    setState({ ...state, now, latestSeen: Math.max(now, seenBefore), locale: readLocale(getState().locale) });
+  function setWithClock(state: Partial<Snapshot>, seenBefore = getState().now): void {
+    const time = clock();
+    setState({
+      ...state,
+      clock: time,
+      now: Math.max(time, seenBefore),
+      locale: readLocale(getState().locale),
+    });
     // The user asked for nothing here, and the next tick tries again.
-    enqueue(() => repository.saveLatestSeen(getState().latestSeen)).catch(() => {});
+    enqueue(() => repository.saveLatestSeen(getState().now)).catch(() => {});
     enqueue(deleteOldQuestion).catch(() => {});
   }
 
   async function deleteOldQuestion(): Promise<void> {
-    const { logbook, now } = getState();
-    const prefs = withoutOldQuestion(logbook.prefs, now);
+    const { logbook } = getState();
+    const prefs = withoutOldQuestion(logbook.prefs, getState().clock);
     if (prefs !== logbook.prefs) await write(() => ({ ...logbook, prefs }));
   }
 
@@ -112,7 +121,7 @@ export function createSession({ repository, clock, readLocale }: Surroundings): 
       }
     });
 
-  async function write(edit: (before: Logbook, now: number) => Logbook): Promise<Undo> {
+  async function write(edit: (before: Logbook, clock: Clock) => Logbook): Promise<Undo> {
     const before = getState().logbook;
     const after = edit(before, clock());
     const limit = limitPassed(after, before);
@@ -124,10 +133,9 @@ export function createSession({ repository, clock, readLocale }: Surroundings): 
 
   const change = (edit: Edit): Promise<Undo> =>
     enqueue(() =>
-      write((before, now) => {
-        const { latestSeen, locale } = getState();
-        const after = { ...before, ...edit(before, now) };
-        return withEarlierZonesKept(before, after, Math.max(now, latestSeen), locale.calendar);
+      write((before, time) => {
+        const after = { ...before, ...edit(before, time, nowAt(time)) };
+        return withEarlierZonesKept(before, after, nowAt(time), getState().locale.calendar);
       }),
     );
 
@@ -151,6 +159,7 @@ export function createSession({ repository, clock, readLocale }: Surroundings): 
     replace,
     trustClock,
     clock,
+    now: () => nowAt(clock()),
     tick: () => setWithClock({}),
     readRaw: () => enqueue(repository.readRaw),
   };

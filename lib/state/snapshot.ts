@@ -1,6 +1,7 @@
 import type { Logbook } from '@/lib/rules/logbook/collections';
 import type { Prefs } from '@/lib/rules/logbook/records';
 import type { Day } from '@/lib/rules/time/calendar';
+import type { Clock, Now } from '@/lib/rules/time/instants';
 import type { Locale } from '@/lib/wording/dates';
 
 /** All that the screens draw from. */
@@ -18,17 +19,16 @@ export interface Snapshot {
   replacements: number;
   /** The range and report options as they stand on screen, which hold even if they are wrong or can't be stored. */
   chosenPrefs: Partial<Prefs>;
-  /** The clock, as of the last tick or action. */
-  now: number;
-  /** The later of the clock and any time seen before. Statuses use it, so a clock set back undoes no rest. */
-  latestSeen: number;
+  /** Both as of the last tick or action. */
+  clock: Clock;
+  now: Now;
   /** The user has said since launch that the clock is wrong. */
   clockIsWrong: boolean;
   locale: Locale;
 }
 
-export function todayOf({ locale, now }: Snapshot): Day {
-  return locale.calendar.dayOf(now);
+export function todayOf({ locale, clock }: Snapshot): Day {
+  return locale.calendar.dayOf(clock);
 }
 
 export function prefOf<Key extends keyof Prefs>({ logbook, chosenPrefs }: Snapshot, key: Key): Prefs[Key] {

@@ -7,6 +7,6 @@ import { useApp } from './store';
 /** Every zone as it may be used now. */
 export function useAvailability(): ZoneAvailability[] {
   const logbook = useApp((state) => state.logbook);
-  const latestSeen = useApp((state) => state.latestSeen);
-  return useMemo(() => availabilityAt(logbook, latestSeen), [logbook, latestSeen]);
+  const now = useApp((state) => state.now);
+  return useMemo(() => availabilityAt(logbook, now), [logbook, now]);
 }

@@ -5,13 +5,13 @@ import { type ReportOptions, reportOptionsFrom } from '@/lib/report/options';
 import { buildReport, type Report } from '@/lib/report/report';
 
 import { useApp } from './store';
-import { useFindings, useMinute, useRecords, useSummary } from './useSummary';
+import { useFindings, useReportTime, useRecords, useSummary } from './useSummary';
 
 /** As they stand on screen, even if remembering them failed: notes switched off stay out. */
 export function useReportOptions(): ReportOptions {
   return useApp(
-    useShallow(({ logbook, chosenPrefs, locale, now }) =>
-      reportOptionsFrom({ ...logbook.prefs, ...chosenPrefs }, locale.region, now),
+    useShallow(({ logbook, chosenPrefs, locale, clock }) =>
+      reportOptionsFrom({ ...logbook.prefs, ...chosenPrefs }, locale.region, clock),
     ),
   );
 }
@@ -21,7 +21,7 @@ export function useReport(options: ReportOptions): Report | undefined {
   const records = useRecords();
   const summary = useSummary();
   const locale = useApp((state) => state.locale);
-  const now = useMinute();
+  const now = useReportTime();
   const findings = useFindings(summary);
   return useMemo(
     () => summary && buildReport(records, summary, options, locale, now, findings),

@@ -5,7 +5,7 @@ import { forEachList, type Records } from '@/lib/rules/logbook/collections';
 import { firstError } from '@/lib/rules/logbook/fields';
 import { type Findings, findingsOf } from '@/lib/rules/stats/findings';
 import { summarize, type Summary } from '@/lib/rules/stats/summary';
-import { MINUTE } from '@/lib/rules/time/instants';
+import { MINUTE, type Now } from '@/lib/rules/time/instants';
 import {
   DEFAULT_PRESET,
   lastVisitDay,
@@ -16,7 +16,7 @@ import {
 } from '@/lib/rules/time/ranges';
 
 import { prefOf, todayOf } from './snapshot';
-import { useApp } from './store';
+import { session, useApp } from './store';
 
 /** Shared by Patterns and Export. */
 export function useRangeChoice(): RangeChoice & { error?: string } {
@@ -45,6 +45,7 @@ function sharing<Args extends unknown[], Result>(work: (...args: Args) => Result
 }
 
 const sharedSummary = sharing(summarize);
+const nowFor = sharing((_records: Records, _minute: number) => session.store.getState().now);
 const sharedFindings = sharing(findingsOf);
 
 /** Nothing while the dates are wrong, so that nothing acts on other dates than the fields show. */
@@ -53,15 +54,19 @@ export function useSummary(): Summary | undefined {
   const calendar = useApp((state) => state.locale.calendar);
   const { dates, error } = useRangeChoice();
   const range = upToToday(dates, useApp(todayOf));
-  return error ? undefined : sharedSummary(records, range, calendar);
+  const now = useReportTime();
+  return error ? undefined : sharedSummary(records, range, calendar, now);
 }
 
-/** To the minute, so that remembering an option, which reads the clock, works nothing out again. */
-export function useMinute(): number {
-  return useApp((state) => state.now - (state.now % MINUTE));
+/** Read again only when the log or the minute changes, so that remembering an option works nothing out again. */
+export function useReportTime(): Now {
+  return nowFor(
+    useRecords(),
+    useApp(({ now }) => Math.floor(now / MINUTE)),
+  );
 }
 
 export function useFindings(summary: Summary | undefined): Findings | undefined {
-  const now = useMinute();
+  const now = useReportTime();
   return summary && sharedFindings(summary, now);
 }

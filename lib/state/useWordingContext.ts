@@ -1,14 +1,14 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import type { Now } from '@/lib/rules/time/instants';
 import type { WordingContext } from '@/lib/wording/statusText';
 
 import { useApp } from './store';
 
-/** For statuses, which go by the latest time seen. */
-export function useWordingContext(): WordingContext {
+export function useWordingContext(): WordingContext<Now> {
   return useApp(
-    useShallow(({ latestSeen, locale, logbook }) => ({
-      at: latestSeen,
+    useShallow(({ now, locale, logbook }) => ({
+      at: now,
       locale,
       deviceTypes: logbook.deviceTypes,
     })),

@@ -388,7 +388,9 @@ test('a mutated backup is restored whole or refused', async () => {
         expect(result.placements).toHaveLength(JSON.parse(bytes).placements.length);
         expect(await read(writeBackup(result, NOW))).toEqual(result);
         expect(zoneStates(result, result.deviceTypes[0], NOW)).toHaveLength(26);
-        expect(summarize(result, daysEndingOn(TODAY, 90), newYork).zones.length).toBeGreaterThanOrEqual(16);
+        expect(summarize(result, daysEndingOn(TODAY, 90), newYork, NOW).zones.length).toBeGreaterThanOrEqual(
+          16,
+        );
       },
     ),
     { seed: 7, numRuns: 600 },

@@ -11,7 +11,7 @@ import {
 import { withoutOldQuestion } from '@/lib/rules/logbook/question';
 import { ZONES } from '@/lib/rules/logbook/zones';
 import { Refusal } from '@/lib/rules/refusal';
-import { toIso } from '@/lib/rules/time/instants';
+import { type Clock, toIso } from '@/lib/rules/time/instants';
 
 import { FORMAT_VERSION } from './format';
 import { BETWEEN_RECORDS } from './pages';
@@ -33,13 +33,13 @@ export const MAX_BACKUP_BYTES = MAX_MEGABYTES * 2 ** 20;
 const MAX_VALUES = 1_000_000;
 
 /** With one record on each line. */
-export function writeBackup(logbook: Logbook, now: number): string {
+export function writeBackup(logbook: Logbook, clock: Clock): string {
   const backup = {
     format: FORMAT,
     version: FORMAT_VERSION,
-    exportedAt: toIso(now),
+    exportedAt: toIso(clock),
     ...logbook,
-    prefs: withoutOldQuestion(logbook.prefs, now),
+    prefs: withoutOldQuestion(logbook.prefs, clock),
     zones: ZONES,
   };
   return JSON.stringify(backup).replace(BETWEEN_RECORDS, ',\n');

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { simulateLog } from '@/bench/simulate';
 import { COLLECTIONS, LIST_NAMES } from '@/lib/rules/logbook/collections';
 import { prefsSchema } from '@/lib/rules/logbook/records';
-import { marksInForce } from '@/lib/rules/skin/marks';
+import { availabilityAt } from '@/lib/rules/skin/availability';
 import { summarize } from '@/lib/rules/stats/summary';
 import { daysEndingOn } from '@/lib/rules/time/calendar';
 import { firstFormatValues } from '@/test/support/firstFormat';
@@ -21,7 +21,7 @@ const storeOf = (release) => createMemoryStore(Object.entries(JSON.parse(fixture
 const asBackup = (log, version) =>
   readBackup(fileOf(JSON.stringify({ ...JSON.parse(writeBackup(log, NOW)), version })));
 const scores = (log) =>
-  [30, 90, 365].map((days) => summarize(log, daysEndingOn(TODAY, days), newYork).score.value);
+  [30, 90, 365].map((days) => summarize(log, daysEndingOn(TODAY, days), newYork, NOW).score.value);
 
 describe.each([
   ['1.0.0', 261, [63, 75, 75]],
@@ -39,10 +39,10 @@ describe.each([
   } = JSON.parse(fixture(`${release}-backup`));
 
   test('opens and restores whole, with the scores that it gave', async () => {
-    const { logbook, latestSeen } = (await launch(storeOf(release), () => 0)).state();
+    const { logbook, now } = (await launch(storeOf(release), () => 0)).state();
     expect(logbook).toMatchObject({ deviceTypes, placements, prefs, skinMarks, pauses, earlierZones });
     expect(logbook.zoneSettings.slice(0, zoneSettings.length)).toEqual(zoneSettings);
-    expect([placements.length, latestSeen, scores(logbook)]).toEqual([count, NOW, released]);
+    expect([placements.length, now, scores(logbook)]).toEqual([count, NOW, released]);
     expect(await readBackup(fileOf(fixture(`${release}-backup`)))).toEqual(logbook);
   });
 });
@@ -165,7 +165,9 @@ describe("the lines that 1.0.0's chips wrote", () => {
       ['Lump', ''].map((note) => fromFirstFormat(logOf(rows(note), { only: ABDOMEN }))),
     );
     expect(lumpy.skinMarks).toHaveLength(5);
-    expect(marksInForce(lumpy.skinMarks, NOW)).toMatchObject([{ kind: 'lump', placementId: 'p76' }]);
+    expect(availabilityAt(lumpy, NOW).flatMap(({ marks }) => marks)).toMatchObject([
+      { kind: 'lump', placementId: 'p76' },
+    ]);
     expect(scores(lumpy).slice(1)).toEqual(scores(plain).slice(1));
   });
 

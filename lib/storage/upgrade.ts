@@ -1,8 +1,8 @@
-import { withStillOnInside } from '@/lib/rules/entry/ends';
 import { COLLECTIONS, type Logbook, type ParsedLogbook } from '@/lib/rules/logbook/collections';
 import { deviceById, withDistinctNames } from '@/lib/rules/logbook/devices';
+import { withStillOnInside } from '@/lib/rules/logbook/placements';
 import type { Placement, Problem, SkinMark } from '@/lib/rules/logbook/records';
-import { completeSettings, todaysPlan } from '@/lib/rules/logbook/zoneSettings';
+import { completeSettings, todaysLengths } from '@/lib/rules/logbook/zoneSettings';
 import { compareCreation } from '@/lib/rules/order';
 
 import { withInnerListsInOrder } from './inOrder';
@@ -85,17 +85,17 @@ function withClearingAsCheck(mark: SkinMark): SkinMark {
  */
 export function upgrade(records: ParsedLogbook, version: number): Logbook {
   const zoneSettings = completeSettings(records.zoneSettings);
-  const withPlan = (placement: ParsedLogbook['placements'][number]): Placement => {
+  const withLengths = (placement: ParsedLogbook['placements'][number]): Placement => {
     const { wearDays, restDays, deviceTypeId, zoneId } = placement;
     if (wearDays && restDays) return placement as Placement;
-    const plan = todaysPlan(zoneSettings, deviceById(records.deviceTypes, deviceTypeId), zoneId);
-    return { ...placement, wearDays: wearDays ?? plan.wearDays, restDays: restDays ?? plan.restDays };
+    const today = todaysLengths(zoneSettings, deviceById(records.deviceTypes, deviceTypeId), zoneId);
+    return { ...placement, wearDays: wearDays ?? today.wearDays, restDays: restDays ?? today.restDays };
   };
   const logbook = {
     ...withInnerListsInOrder(records),
     zoneSettings,
     deviceTypes: withDistinctNames(records.deviceTypes),
-    placements: records.placements.map((placement) => withSoundStillOn(withPlan(placement))),
+    placements: records.placements.map((placement) => withSoundStillOn(withLengths(placement))),
   };
   if (version === 1) return withNoteLinesAsData(logbook);
   return version === 2 ? { ...logbook, skinMarks: logbook.skinMarks.map(withClearingAsCheck) } : logbook;

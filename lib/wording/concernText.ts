@@ -6,7 +6,7 @@ import type { ZoneState } from '@/lib/rules/sites/status';
 
 import { dateText, shortDayWriter } from './dates';
 import { startText } from './entryText';
-import { marksSentence } from './markText';
+import { marksSentence } from './skinText';
 import { barText, type Explanation, readyWhen, restLeft, type WordingContext } from './statusText';
 import { capitalized, counted, deviceInSentence, KIND_NOUNS } from './words';
 

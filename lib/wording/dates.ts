@@ -34,11 +34,14 @@ export function monthText(day: Day): string {
   return `${MONTHS[new Date(day * DAY).getUTCMonth()]} ${yearOf(day)}`;
 }
 
+export function weekdayText(day: Day): string {
+  return enUS.localize.day(new Date(day * DAY).getUTCDay() as Weekday, SHORT);
+}
+
 /** "Wed 6 Jan", with the year unless it is this one. */
 export function dateText(instant: number, { calendar }: Locale, now: number): string {
   const day = calendar.dayOf(instant);
-  const weekday = enUS.localize.day(new Date(day * DAY).getUTCDay() as Weekday, SHORT);
-  return `${weekday} ${dayText(day, yearOf(day) !== yearOf(calendar.dayOf(now)))}`;
+  return `${weekdayText(day)} ${dayText(day, yearOf(day) !== yearOf(calendar.dayOf(now)))}`;
 }
 
 const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
@@ -73,21 +76,26 @@ export function nearTimeText(instant: number, locale: Locale, from: number, lead
   return `${day}${lead}${timeText(instant, locale)}`;
 }
 
+/** Writes an instant's day. */
+export type DayWriter = (instant: number) => string;
+
 // In a longer span the same month can come twice.
 const LONGEST_SPAN_WITHOUT_YEARS = 330;
 
 /** Writes "30 Dec", with the year unless the range settles it. */
-export function rangeDayWriter(range: DayRange, { calendar }: Locale): (instant: number) => string {
+export function rangeDayWriter(range: DayRange, { calendar }: Locale): DayWriter {
   return (instant) => {
     const day = calendar.dayOf(instant);
     return dayText(day, day < range.from || day > range.to || daysIn(range) > LONGEST_SPAN_WITHOUT_YEARS);
   };
 }
 
-/** Writes "30 Dec", with the year unless it is within some months of today. */
-export function shortDayWriter(locale: Locale, now: number): (instant: number) => string {
+/** Writes "30 Dec", with the year unless it is within some months of today. An end within a day has its time. */
+export function shortDayWriter(locale: Locale, now: number): DayWriter {
   const today = locale.calendar.dayOf(now);
-  return rangeDayWriter({ from: today - 200, to: today + 100 }, locale);
+  const dayOf = rangeDayWriter({ from: today - 200, to: today + 100 }, locale);
+  return (instant) =>
+    instant > now && instant < now + DAY ? `${dayOf(instant)}, ${timeText(instant, locale)}` : dayOf(instant);
 }
 
 /** "9 Oct 2026 – 6 Jan 2027" */

@@ -7,7 +7,7 @@ import type { MarkDetails } from '@/lib/rules/skin/marks';
 import { DAY } from '@/lib/rules/time/instants';
 
 import { momentText, shortDayWriter } from './dates';
-import { avoidedUntil, markNoun, markPhrase } from './markText';
+import { avoidedUntil, markNoun, markPhrase } from './skinText';
 import type { Explanation, WordingContext } from './statusText';
 import {
   capitalized,

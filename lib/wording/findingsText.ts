@@ -4,8 +4,8 @@ import type { Gap } from '@/lib/rules/stats/gaps';
 import { sumOf } from '@/lib/rules/stats/sumOf';
 import { FAILURES_FROM, type Reason, REASONS } from '@/lib/rules/stats/zoneFindings';
 
+import type { DayWriter } from './dates';
 import { morePausesText, pauseUseText, type Telling } from './heldSkinText';
-import type { DayWriter } from './markText';
 import { printedWear } from './scoreText';
 import { counted, KIND_NOUNS, wearText, zoneList } from './words';
 import { letteredText, moreZonesText, problemRatesText } from './zoneFindingText';

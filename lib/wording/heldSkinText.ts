@@ -3,8 +3,8 @@ import type { HoldUse, MarkUse, PauseUse } from '@/lib/rules/stats/holdUse';
 import { isLumpInForce } from '@/lib/rules/stats/zoneFindings';
 import { NO_END } from '@/lib/rules/time/instants';
 
-import { pauseName, sightingText, timesText } from './holdText';
-import { type DayWriter, markNoun } from './markText';
+import type { DayWriter } from './dates';
+import { markNoun, pauseName, sightingText, timesText } from './skinText';
 import { capitalized, counted, spotName } from './words';
 
 /** The report's words for marks and pauses. Text between stars is strong. */

@@ -2,10 +2,10 @@ import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import type { ComingUp, Step } from '@/lib/rules/sites/comingUp';
 import { holdOfPause } from '@/lib/rules/skin/holds';
 import { groupMarks } from '@/lib/rules/skin/markGroups';
-import { type Iso, NO_END } from '@/lib/rules/time/instants';
+import { type Iso, NO_END, type Now } from '@/lib/rules/time/instants';
 
 import { dateText, type Locale, shortDayWriter } from './dates';
-import { markNoun } from './markText';
+import { markNoun } from './skinText';
 import { capitalized, placeText, zoneList } from './words';
 
 export const NO_PLACE = 'No zone is available';
@@ -14,7 +14,7 @@ export function stepZone({ place }: Step): string {
   return place ? ZONE_BY_ID[place.zoneId].label : NO_PLACE;
 }
 
-export function stepDay({ at, spare }: Step, locale: Locale, now: number): string {
+export function stepDay({ at, spare }: Step, locale: Locale, now: Now): string {
   return spare ? 'If needed' : dateText(at, locale, now);
 }
 

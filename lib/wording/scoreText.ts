@@ -6,7 +6,7 @@ import type { ZoneSummary } from '@/lib/rules/stats/zoneSummary';
 import { daysIn } from '@/lib/rules/time/calendar';
 import { DAY } from '@/lib/rules/time/instants';
 
-import type { DayWriter } from './markText';
+import type { DayWriter } from './dates';
 import { counted, daysRoundedDown, KIND_NOUNS, NO_VALUE, percent, spreadText } from './words';
 
 /** The score in words, the same on Patterns, the image and the PDF. */

@@ -1,13 +1,91 @@
-import type { DeviceKind, Pause } from '@/lib/rules/logbook/records';
-import type { Capacity } from '@/lib/rules/sites/capacity';
+import type { MarkKind, Pause } from '@/lib/rules/logbook/records';
+import { type Zone, ZONES } from '@/lib/rules/logbook/zones';
 import { type Hold, isInFuture, type UseWhileHeld } from '@/lib/rules/skin/holds';
 import { courseOf, isCheck, type MarkGroup, type Sighting } from '@/lib/rules/skin/markGroups';
 import { hasEnded, type MarkDetails, markEnd } from '@/lib/rules/skin/marks';
-import { NO_END, toIso } from '@/lib/rules/time/instants';
+import { type Iso, NO_END, type Now, toIso } from '@/lib/rules/time/instants';
 
-import { pauseName, sightingText, timesText, widthText } from './holdText';
-import { avoidedUntil, type DayWriter, markNoun } from './markText';
-import { capitalized, counted, KIND_NOUNS, spotName } from './words';
+import type { DayWriter } from './dates';
+import { capitalized, counted, MARK_NAMES, pairName, REGION_NAMES, spotName, zoneList } from './words';
+
+/** The words for marks and pauses, on every screen and page. */
+
+export function markNoun(kind: MarkKind): string {
+  return kind === 'other' ? 'other mark' : MARK_NAMES[kind].toLowerCase();
+}
+
+function markPlace({ spot }: MarkDetails): string {
+  return spot === null ? 'on the whole zone' : `at the ${spotName(spot)}`;
+}
+
+/** "lump at the upper outer spot" */
+export function markPhrase(mark: MarkDetails): string {
+  return `${markNoun(mark.kind)} ${markPlace(mark)}`;
+}
+
+/** "until 20 Jan" */
+export function avoidedUntil({ avoidUntil }: MarkDetails, dayOf: DayWriter): string {
+  return avoidUntil === null ? 'until it has gone' : `until ${dayOf(Date.parse(avoidUntil))}`;
+}
+
+/** "Lump at the upper outer spot since 30 Dec." */
+export function marksSentence(marks: MarkDetails[], dayOf: DayWriter): string {
+  return marks
+    .map((mark) => `${capitalized(markPhrase(mark))} since ${dayOf(Date.parse(mark.notedAt))}.`)
+    .join(' ');
+}
+
+const SIGHTING_WORDS: Record<Sighting['what'], string> = {
+  noted: 'noted',
+  again: 'again',
+  better: 'better on',
+  same: 'the same on',
+  worse: 'worse on',
+  gone: 'gone on',
+};
+
+/** ", 20 mm", to follow other words. */
+export function widthText(sizeMm: number | null): string {
+  return sizeMm === null ? '' : `, ${sizeMm}\u00a0mm`;
+}
+
+/** "noted 14 Oct, 20 mm" or "worse on 17 Dec" */
+export function sightingText({ at, what, sizeMm }: Sighting, dayOf: DayWriter): string {
+  return `${SIGHTING_WORDS[what]} ${dayOf(Date.parse(at))}${widthText(sizeMm)}`;
+}
+
+/** "once", "twice" or "3 times" */
+export function timesText(count: number): string {
+  return ['once', 'twice'][count - 1] ?? counted(count, 'time');
+}
+
+/** "Abdomen, front thighs". A region is named in place of its zones when all of them are there. */
+export function areaName(zoneIds: string[]): string {
+  const zones = ZONES.filter(({ id }) => zoneIds.includes(id));
+  const isWhole = (region: Zone['region']): boolean =>
+    ZONES.every((zone) => zone.region !== region || zones.includes(zone));
+  const regions = new Set(
+    zones.filter(({ region }) => isWhole(region)).map(({ region }) => REGION_NAMES[region].toLowerCase()),
+  );
+  const others = zoneList(
+    zones.filter(({ region }) => !isWhole(region)),
+    pairName,
+  );
+  return capitalized([...regions, others].filter(Boolean).join(', '));
+}
+
+export function pauseName({ zoneIds }: Pick<Pause, 'zoneIds'>): string {
+  return `${areaName(zoneIds)} paused`;
+}
+
+/** What the pause form promises. `reopenings` are when its zones open again, which other holds can put off. */
+export function backOnText(until: Pause['until'], reopenings: number[], dayOf: DayWriter): string {
+  if (until === null) return 'Paused until you end it.';
+  const first = Math.min(...reopenings);
+  if (first === Infinity) return `Still marked or paused after ${dayOf(Date.parse(until))}.`;
+  const later = reopenings.filter((end) => end > first).length;
+  return `Back on ${dayOf(first)}${later > 0 ? ` (${counted(later, 'zone')} later)` : ''}.`;
+}
 
 /** "Upper outer spot" or "Whole zone" */
 export function spotTitle(spot: string | null): string {
@@ -17,18 +95,34 @@ export function spotTitle(spot: string | null): string {
 /** "3 Dec: worse, 25 mm" */
 export function courseLine({ at, what, sizeMm }: Sighting, dayOf: DayWriter): string {
   const words = what === 'same' ? 'the same' : what === 'again' ? 'noted again' : what;
-  return `${dayOf(Date.parse(at))}: ${words}${widthText(sizeMm).replace(' mm', '\u00a0mm')}`;
+  return `${dayOf(Date.parse(at))}: ${words}${widthText(sizeMm)}`;
 }
 
 /** What saving the mark sheet will do. Nothing where the chosen length says it all. */
 export function avoidanceText(
   [mark, renewal]: MarkDetails[],
-  now: number,
+  now: Now,
   dayOf: DayWriter,
 ): string | undefined {
   if (!hasEnded(mark, now)) return mark.avoidUntil ? `Avoided ${avoidedUntil(mark, dayOf)}.` : undefined;
-  const ended = `It ended on ${dayOf(Date.parse(markEnd(mark)))}.`;
-  return renewal ? `${ended} A new mark starts now, avoided ${avoidedUntil(renewal, dayOf)}.` : ended;
+  const ended = `ended on ${dayOf(Date.parse(markEnd(mark)))}`;
+  if (!renewal) return `It ${ended}.`;
+  const avoided = `avoided ${avoidedUntil(renewal, dayOf)}`;
+  return renewal.kind === mark.kind
+    ? `It ${ended}. A new mark starts now, ${avoided}.`
+    : `The ${markNoun(mark.kind)} ${ended}, and stays in the log. This adds a new mark, ${avoided}.`;
+}
+
+/** The check sheet's line. `laterEnd` is where the chosen answer moves the end to. */
+export function avoidedAfterCheck(
+  { until }: MarkGroup,
+  laterEnd: Iso | undefined,
+  now: Now,
+  dayOf: DayWriter,
+): string | undefined {
+  if (laterEnd) return `Saving this keeps it marked until ${dayOf(Date.parse(laterEnd))}.`;
+  if (until === NO_END) return undefined;
+  return `${until <= toIso(now) ? 'Was avoided' : 'Avoided'} until ${dayOf(Date.parse(until))}.`;
 }
 
 /** "Lump, 25 mm", with the latest width that was given. */
@@ -43,12 +137,12 @@ const LONGEST_TITLE = 32;
 export function pauseHeading(pause: Pause): [title: string, zones?: string] {
   const name = pauseName(pause);
   return name.length > LONGEST_TITLE
-    ? [`${counted(pause.zoneIds.length, 'zone')} paused`, name.replace(/ paused$/, '')]
+    ? [`${counted(pause.zoneIds.length, 'zone')} paused`, areaName(pause.zoneIds)]
     : [name];
 }
 
 /** "Since 14 Oct", "Since 14 Oct, until 3 Mar" or "17 Nov to 1 Dec" */
-export function spanText(hold: Hold, now: number, dayOf: DayWriter): string {
+export function spanText(hold: Hold, now: Now, dayOf: DayWriter): string {
   const { from, until } = hold;
   const start = dayOf(Date.parse(from));
   if (isInFuture(hold, now)) return `Dated ${start}, in the future`;
@@ -75,16 +169,4 @@ export function heldUseText({ used, maybe }: UseWhileHeld, hasEnded: boolean): s
   if (used.length > 0)
     return `used ${timesText(used.length)} ${when}${perhaps ? `, perhaps ${perhaps} more` : ''}`;
   return perhaps ? `perhaps used ${perhaps} ${when}, with no spot logged` : `not used ${when}`;
-}
-
-/** "Enough zones are left: 12 for sets, 2 for sensors." With too few for a kind, it speaks of that one alone. */
-export function zonesLeftText(kinds: (Capacity & { kind: DeviceKind; isShort: boolean })[]): string {
-  const short = kinds.filter(({ isShort }) => isShort);
-  const counts = (short.length > 0 ? short : kinds).map(
-    ({ kind, available, needed, isShort }) =>
-      `${available || 'none'} for ${KIND_NOUNS[kind]}s${isShort && available > 0 ? ` (about ${needed} needed)` : ''}`,
-  );
-  return counts.length > 0
-    ? `${short.length > 0 ? 'Too few' : 'Enough'} zones are left: ${counts.join(', ')}.`
-    : '';
 }

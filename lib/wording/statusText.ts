@@ -6,8 +6,16 @@ import type { Recommendation } from '@/lib/rules/sites/recommendation';
 import type { SkinState, SpotState, ZoneState, ZoneStatus } from '@/lib/rules/sites/status';
 import { DAY, HOUR } from '@/lib/rules/time/instants';
 
-import { calendarDaysTo, dateText, type Locale, nearTimeText, shortDayWriter } from './dates';
-import { markNoun, markPhrase } from './markText';
+import {
+  calendarDaysTo,
+  dateText,
+  dayText,
+  type Locale,
+  nearTimeText,
+  shortDayWriter,
+  weekdayText,
+} from './dates';
+import { markNoun, markPhrase } from './skinText';
 import { capitalized, counted, deviceInSentence, KIND_NOUNS, restText, spotName } from './words';
 
 export const STATUS_NAMES: Record<ZoneStatus, string> = {
@@ -17,10 +25,14 @@ export const STATUS_NAMES: Record<ZoneStatus, string> = {
   disabled: 'Off',
 };
 
+export function statusName({ status, bar }: ZoneState): string {
+  return bar === 'paused' || bar === 'marked' ? capitalized(bar) : STATUS_NAMES[status];
+}
+
 /** What statuses are worded against. */
-export interface WordingContext {
+export interface WordingContext<Time = number> {
   /** The instant for which the statuses hold. */
-  at: number;
+  at: Time;
   locale: Locale;
   deviceTypes: DeviceType[];
 }
@@ -37,8 +49,8 @@ export function dueText(open: Placement | undefined, { at, locale }: WordingCont
   const about = open.startEstimated ? 'about ' : '';
   if (at - due >= DAY) return capitalized(`${about}${restText(at - due)} overdue`);
   if (due - at < DAY) return `${due < at ? 'Was due' : 'Due'} ${about}${nearTimeText(due, locale, at)}`;
-  const [weekday, ...date] = dateText(due, locale, due).split(' ');
-  return `Due ${about}${calendarDaysTo(due, locale, at) < 7 ? weekday : date.join(' ')}`;
+  const day = locale.calendar.dayOf(due);
+  return `Due ${about}${calendarDaysTo(due, locale, at) < 7 ? weekdayText(day) : dayText(day, false)}`;
 }
 
 /** "at 3:10 pm" within a day, and otherwise "on Fri 15 Jan". */
@@ -162,4 +174,16 @@ export function explainCapacity(
   return trackSpots && spotsSuffice
     ? `${zones}: each spot can rest ${rest}.`
     : `${zones}: resting ${rest} needs about ${needed}.`;
+}
+
+/** "Enough zones are left: 12 for sets, 2 for sensors." With too few for a kind, it speaks of that one alone. */
+export function zonesLeftText(kinds: (Capacity & { kind: DeviceKind; isShort: boolean })[]): string {
+  const short = kinds.filter(({ isShort }) => isShort);
+  const counts = (short.length > 0 ? short : kinds).map(
+    ({ kind, available, needed, isShort }) =>
+      `${available || 'none'} for ${KIND_NOUNS[kind]}s${isShort && available > 0 ? ` (about ${needed} needed)` : ''}`,
+  );
+  return counts.length > 0
+    ? `${short.length > 0 ? 'Too few' : 'Enough'} zones are left: ${counts.join(', ')}.`
+    : '';
 }

@@ -116,9 +116,9 @@ test('a pair of zones is named once', () => {
 });
 
 test('the sheet says how an old entry ends, and when it cuts an estimate short', () => {
-  const first = outcomeOf(logOf([[pump, 'chest-left', 0]]), { entry: entryAt(21) }, NOW);
+  const first = outcomeOf(logOf([[pump, 'chest-left', 0]]), { entry: entryAt(21) }, NOW, NOW);
   expect(explainEnd(first, context)).toBe('This one ends about Sat 19 Dec 2026, 12:00 pm, when it was due');
-  const { handover } = outcomeOf(first.logbook, { entry: entryAt(19, { id: 'next' }) }, NOW);
+  const { handover } = outcomeOf(first.logbook, { entry: entryAt(19, { id: 'next' }) }, NOW, NOW);
   expect(explainHandover(handover)).toBe('Ends Back of left arm earlier than was estimated');
 });
 

@@ -14,6 +14,16 @@ export const SIDE_NAMES: Record<Zone['side'], string> = { left: 'Left', right: '
 
 export const VIEW_NAMES: Record<Zone['view'], string> = { front: 'Front', back: 'Back' };
 
+export const REGION_NAMES: Record<Zone['region'], string> = {
+  abdomen: 'Abdomen',
+  thigh: 'Thighs',
+  arm: 'Arms',
+  buttock: 'Buttocks',
+  lowerBack: 'Lower back',
+  chest: 'Chest',
+  calf: 'Calves',
+};
+
 export const PROBLEM_NAMES: Record<Problem, string> = {
   highGlucose: 'High glucose',
   blocked: 'Blocked or leaking',
@@ -86,14 +96,21 @@ export function spotName(spot: string): string {
 }
 
 /** "Abdomen lower-left, upper outer spot" */
-export function placeText({ zoneId, spot }: Place): string {
+export function placeText({ zoneId, spot }: Place, nameOf = spotName): string {
   const { label } = ZONE_BY_ID[zoneId];
-  return spot === null ? label : `${label}, ${spotName(spot)}`;
+  return spot === null ? label : `${label}, ${nameOf(spot)}`;
 }
 
 /** "High glucose, painful" */
 export function problemsText(problems: Problem[]): string {
   return capitalized(problems.map((problem) => PROBLEM_NAMES[problem].toLowerCase()).join(', '));
+}
+
+const ONE_ACROSS_THE_BODY = ['upper chest', 'upper abdomen', 'lower abdomen', 'lower back'];
+
+/** "front thighs" or "lower back" */
+export function pairName(pair: string): string {
+  return ONE_ACROSS_THE_BODY.includes(pair) ? pair : pair === 'calf' ? 'calves' : `${pair}s`;
 }
 
 /** "upper chest (both), left outer thigh" */

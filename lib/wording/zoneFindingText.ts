@@ -7,7 +7,7 @@ import {
 } from '@/lib/rules/stats/zoneFindings';
 
 import { briefMarksText, capitalizedRun, markUseText, type Telling, usageWords } from './heldSkinText';
-import { markNoun } from './markText';
+import { markNoun } from './skinText';
 import { counted, KIND_NOUNS, PROBLEM_NAMES, spotName, zoneList } from './words';
 
 /** The report's words for the zones that are worth a look. Text between stars is strong. */

@@ -22,11 +22,11 @@ export const marksOf = ({ skinMarks }) =>
     placementId,
   ]);
 
-export const add = (log, entry, choices) => saveEntry(log, { entry, ...choices }, NOW);
+export const add = (log, entry, choices) => saveEntry(log, { entry, ...choices }, NOW, NOW);
 
 export function editOf(log, id, patch, choices) {
   const original = log.placements.find((placement) => placement.id === id);
   return { original, entry: { ...entryOf(original), ...patch }, ...choices };
 }
 
-export const edit = (log, id, patch, choices) => saveEntry(log, editOf(log, id, patch, choices), NOW);
+export const edit = (log, id, patch, choices) => saveEntry(log, editOf(log, id, patch, choices), NOW, NOW);

@@ -70,7 +70,12 @@ export function logOf(
       removedAt: removed === null ? null : daysAgo(removed),
       ...(typeof fields === 'string' ? { note: fields } : fields),
     };
-    log = saveEntry(log, { entry }, Math.max(NOW, entry.removedAt ?? entry.placedAt));
+    log = saveEntry(
+      log,
+      { entry },
+      Math.max(NOW, entry.removedAt ?? entry.placedAt),
+      Math.max(NOW, entry.removedAt ?? entry.placedAt),
+    );
   });
   const skinMarks = marks.reduce(
     (all, [kind, place, noted, ended = null, fields], index) =>

@@ -12,7 +12,7 @@ import { locale, newYork, NOW, TODAY } from './logs';
 
 export function reportOf(log, { range = daysEndingOn(TODAY, 90), now = NOW, ...options } = {}) {
   const all = { ...reportOptionsFrom(log.prefs, null, now), ...options };
-  return buildReport(log, summarize(log, range, newYork), all, locale, now);
+  return buildReport(log, summarize(log, range, newYork, now), all, locale, now);
 }
 
 export const pageOf = (log, options) => reportHtml(reportOf(log, options), 'stylesheet');

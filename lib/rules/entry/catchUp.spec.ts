@@ -34,7 +34,7 @@ function requestFor(log, fields) {
 
 /** "zone start–end" in days ago, with "~" before each estimate. */
 const caughtUp = (log, fields) =>
-  catchUp(log, requestFor(log, fields), NOW).placements.map(
+  catchUp(log, requestFor(log, fields), NOW, NOW).placements.map(
     ({ zoneId, placedAt, removedAt, startEstimated, endEstimated }) =>
       `${zoneId} ${startEstimated ? '~' : ''}${ago(placedAt)}–${endEstimated ? '~' : ''}${ago(removedAt) ?? 'on'}`,
   );
@@ -220,7 +220,7 @@ describe('catching up', () => {
 
 test('setting an estimated start takes the end before it along, unasked', () => {
   const log = wearing(6);
-  const caught = catchUp(log, requestFor(log, { since: about(3), place: at('arm-left') }), NOW);
+  const caught = catchUp(log, requestFor(log, { since: about(3), place: at('arm-left') }), NOW, NOW);
   const set = (days) => spans(edit(caught, 'c1', { placedAt: daysAgo(days), startEstimated: false }))[0];
   expect([set(4), set(2)]).toEqual([
     ['p0', 6, 4],

@@ -3,7 +3,7 @@ import type { Placement, Prefs } from '@/lib/rules/logbook/records';
 import type { Place } from '@/lib/rules/logbook/zones';
 import { Refusal, refuseStale } from '@/lib/rules/refusal';
 import { type PresumedChange, presumedChanges } from '@/lib/rules/sites/presumedChanges';
-import { DAY, toIso } from '@/lib/rules/time/instants';
+import { type Clock, DAY, type Now, toIso } from '@/lib/rules/time/instants';
 
 import { type Entry, entryOf, newEntry } from './entry';
 import { withRevisions } from './revisions';
@@ -86,7 +86,7 @@ export function catchUpFor(
 }
 
 /** Ends the placement in doubt, and adds the sites that followed it. */
-export function catchUp(logbook: Logbook, request: CatchUpRequest, clock: number): Logbook {
+export function catchUp(logbook: Logbook, request: CatchUpRequest, clock: Clock, now: Now): Logbook {
   const { original, until, since, place, answers, newId } = request;
   const problem = since && (place ? sinceError(original, until, since.at) : 'Choose a zone');
   if (problem) throw new Refusal(problem);
@@ -107,19 +107,11 @@ export function catchUp(logbook: Logbook, request: CatchUpRequest, clock: number
     ...(since && place ? [{ entry: starting(place, since) }] : []),
   ];
   // `until` goes by the latest time seen, which is ahead of a clock that has gone back.
-  return requests.reduce((log, each) => saveEntry(log, each, Math.max(clock, until)), logbook);
+  return requests.reduce((log, each) => saveEntry(log, each, Math.max(clock, until), now), logbook);
 }
 
-/** "Yes, still on". `at` is the time that statuses go by. */
-export function confirmStillOn(
-  logbook: Logbook,
-  { original, at }: { original: Placement; at: number },
-  now: number,
-): Logbook {
+/** "Yes, still on" */
+export function confirmStillOn(logbook: Logbook, original: Placement, clock: Clock, now: Now): Logbook {
   refuseStale(logbook.placements, original);
-  return withRevisions(
-    logbook,
-    [{ before: original, after: { ...original, stillOnAt: toIso(Math.max(at, now)) } }],
-    now,
-  );
+  return withRevisions(logbook, [{ before: original, after: { ...original, stillOnAt: toIso(now) } }], clock);
 }

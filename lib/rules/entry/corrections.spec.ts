@@ -20,7 +20,7 @@ const answering = (kinds, problems = [], placementId = 'p0') => ({
 });
 const removed = (place, daysBack, kinds, now = NOW) => {
   const log = logOf([[pump, place, 10]], { only: ['arm-left', 'arm-right'] });
-  return saveEntry(log, editOf(log, 'p0', { removedAt: daysAgo(daysBack) }, answering(kinds)), now);
+  return saveEntry(log, editOf(log, 'p0', { removedAt: daysAgo(daysBack) }, answering(kinds)), now, now);
 };
 const withCheck = (log, days) => ({
   ...log,
@@ -198,7 +198,7 @@ test.each([
   [1.51, false],
 ])('a second entry in the same zone, %d days before, is offered as a correction: %s', (days, offered) => {
   const log = logOf([[pump, 'arm-left', 0]]);
-  expect(timeCorrection(outcomeOf(log, { entry: entryAt(days) }, NOW), '') !== undefined).toBe(offered);
+  expect(timeCorrection(outcomeOf(log, { entry: entryAt(days) }, NOW, NOW), '') !== undefined).toBe(offered);
 });
 
 describe('the time at which it was still on', () => {

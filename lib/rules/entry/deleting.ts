@@ -1,6 +1,7 @@
 import type { Logbook } from '@/lib/rules/logbook/collections';
 import type { Placement } from '@/lib/rules/logbook/records';
 import { refuseStale } from '@/lib/rules/refusal';
+import type { Clock } from '@/lib/rules/time/instants';
 
 import { withRevisions } from './revisions';
 import { runOnOffer } from './runOn';
@@ -16,10 +17,10 @@ export interface DeleteRequest extends Pick<EntryRequest, 'runOn' | 'keepAnswers
 export function deletePlacement(
   logbook: Logbook,
   { original, runOn, keepAnswers, withMarks = false }: DeleteRequest,
-  now: number,
+  clock: Clock,
 ): Logbook {
   refuseStale(logbook.placements, original);
-  const offer = runOn ? runOnOffer(logbook, original, undefined, now) : undefined;
+  const offer = runOn ? runOnOffer(logbook, original, undefined, clock) : undefined;
   const rest = {
     ...logbook,
     placements: logbook.placements.filter(({ id }) => id !== original.id),
@@ -27,8 +28,8 @@ export function deletePlacement(
       logbook.skinMarks,
       marksTiedTo(logbook.skinMarks, original.id),
       withMarks,
-      now,
+      clock,
     ),
   };
-  return withRevisions(rest, offer ? [offer] : [], now, keepAnswers);
+  return withRevisions(rest, offer ? [offer] : [], clock, keepAnswers);
 }

@@ -1,7 +1,7 @@
 import { isInDoubt } from '@/lib/rules/logbook/doubt';
 import { dueAt, endOf, expectedEnd, outlastsTwoWears } from '@/lib/rules/logbook/placements';
 import type { Placement } from '@/lib/rules/logbook/records';
-import { toIso } from '@/lib/rules/time/instants';
+import { type Clock, toIso } from '@/lib/rules/time/instants';
 
 import type { Revision } from './revisions';
 
@@ -29,7 +29,7 @@ export function withEstimateFollowing(
   before: Placement,
   after: Placement,
   next: Placement | undefined,
-  now: number,
+  clock: Clock,
 ): Placement {
   const { removedAt, placedAt } = after;
   if (
@@ -42,18 +42,8 @@ export function withEstimateFollowing(
   const spare = expectedEnd(before) - Date.parse(removedAt);
   const wasFromDue = spare === 0 || (spare > 0 && !(next?.startEstimated && next.placedAt === removedAt));
   if (!wasFromDue && removedAt >= placedAt) return after;
-  const end = Math.min(expectedEnd(after), now, next ? Date.parse(next.placedAt) : Infinity);
+  const end = Math.min(expectedEnd(after), clock, next ? Date.parse(next.placedAt) : Infinity);
   return { ...after, removedAt: toIso(Math.max(end, Date.parse(placedAt))) };
-}
-
-/** A placement cannot have been on before its start or after its end. */
-export function withStillOnInside(placement: Placement): Placement {
-  const { stillOnAt, placedAt, removedAt } = placement;
-  if (stillOnAt === null) return placement;
-  return {
-    ...placement,
-    stillOnAt: stillOnAt < placedAt ? null : stillOnAt > endOf(placement) ? removedAt : stillOnAt,
-  };
 }
 
 /** What saving an entry does to the placement before it. */

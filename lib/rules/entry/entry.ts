@@ -1,14 +1,14 @@
 import * as fields from '@/lib/rules/logbook/fields';
 import { expectedEnd } from '@/lib/rules/logbook/placements';
-import type { Placement, Plan } from '@/lib/rules/logbook/records';
+import type { Placement, Lengths } from '@/lib/rules/logbook/records';
 import type { Place } from '@/lib/rules/logbook/zones';
-import { EARLIEST_INSTANT, latestAllowed } from '@/lib/rules/time/instants';
+import { type Clock, EARLIEST_INSTANT, latestAllowed } from '@/lib/rules/time/instants';
 
 /**
- * A placement while a form holds it: its times are numbers, NaN when half typed, and it has no plan or
+ * A placement while a form holds it: its times are numbers, NaN when half typed, and it has no lengths or
  * stamps, which saving gives it.
  */
-export type Entry = Omit<Placement, 'placedAt' | 'removedAt' | 'createdAt' | 'updatedAt' | keyof Plan> & {
+export type Entry = Omit<Placement, 'placedAt' | 'removedAt' | 'createdAt' | 'updatedAt' | keyof Lengths> & {
   placedAt: number;
   removedAt: number | null;
 };
@@ -40,25 +40,25 @@ export function entryOf(placement: Placement): Entry {
   };
 }
 
-function timeError(instant: number, now: number): string | undefined {
+function timeError(instant: number, clock: Clock): string | undefined {
   if (!(instant >= EARLIEST_INSTANT)) return 'Enter a full date and time';
-  return instant > latestAllowed(now) ? 'This time is more than 5 minutes in the future' : undefined;
+  return instant > latestAllowed(clock) ? 'This time is more than 5 minutes in the future' : undefined;
 }
 
-export function entryErrors({ placedAt, removedAt, endEstimated, note }: Entry, now: number): EntryErrors {
+export function entryErrors({ placedAt, removedAt, endEstimated, note }: Entry, clock: Clock): EntryErrors {
   const removalError = (end: number): string | undefined =>
-    timeError(end, now) ?? (end < placedAt ? "Removal can't be earlier than placement" : undefined);
+    timeError(end, clock) ?? (end < placedAt ? "Removal can't be earlier than placement" : undefined);
   return {
-    placedAt: timeError(placedAt, now),
+    placedAt: timeError(placedAt, clock),
     removedAt: removedAt === null || endEstimated ? undefined : removalError(removedAt),
     note: fields.fieldError('Note', fields.note, note),
   };
 }
 
 /** When a device that was never marked removed most likely came off: when it was due, or else now. */
-export function likelyEnd(placement: Placement, now: number): { removedAt: number; endEstimated: boolean } {
+export function likelyEnd(placement: Placement, clock: Clock): { removedAt: number; endEstimated: boolean } {
   const due = expectedEnd(placement);
-  return due < now
+  return due < clock
     ? { removedAt: due, endEstimated: true }
-    : { removedAt: Math.max(now, Date.parse(placement.placedAt)), endEstimated: false };
+    : { removedAt: Math.max(clock, Date.parse(placement.placedAt)), endEstimated: false };
 }

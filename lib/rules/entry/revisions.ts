@@ -1,10 +1,9 @@
 import type { Logbook } from '@/lib/rules/logbook/collections';
-import { withPlacements } from '@/lib/rules/logbook/placements';
+import { withPlacements, withStillOnInside } from '@/lib/rules/logbook/placements';
 import type { Placement, Problem, SkinMark } from '@/lib/rules/logbook/records';
 import { withMark } from '@/lib/rules/skin/marks';
-import { toIso } from '@/lib/rules/time/instants';
+import { type Clock, toIso } from '@/lib/rules/time/instants';
 
-import { withStillOnInside } from './ends';
 import { canTakeBack, following, marksByPlacement, marksTiedTo, withMarksParted } from './tiedMarks';
 
 /** One placement as it was and as it will be. A new one has no `before`. */
@@ -34,7 +33,7 @@ export function reopeningIn(revisions: Revision[], skinMarks: SkinMark[]): Reope
 export function withRevisions(
   logbook: Logbook,
   revisions: Revision[],
-  now: number,
+  clock: Clock,
   keepAnswers = false,
 ): Logbook {
   let { skinMarks } = logbook;
@@ -42,14 +41,14 @@ export function withRevisions(
   const revised = revisions.map((revision) => {
     const { before, after } = revision;
     for (const mark of (before && tied.get(before.id)) ?? []) {
-      const followed = following(mark, before!, after, now);
-      if (followed !== mark) skinMarks = withMark(skinMarks, followed, now);
+      const followed = following(mark, before!, after, clock);
+      if (followed !== mark) skinMarks = withMark(skinMarks, followed, clock);
     }
     if (!reopens(revision)) return after;
-    skinMarks = withMarksParted(skinMarks, marksTiedTo(skinMarks, after.id), !keepAnswers, now);
+    skinMarks = withMarksParted(skinMarks, marksTiedTo(skinMarks, after.id), !keepAnswers, clock);
     return keepAnswers || before!.problems.length === 0 ? after : { ...after, problems: [] };
   });
-  const updatedAt = toIso(now);
+  const updatedAt = toIso(clock);
   const stamped = revised.map((placement) => ({ ...withStillOnInside(placement), updatedAt }));
   return { ...logbook, skinMarks, placements: withPlacements(logbook.placements, stamped) };
 }

@@ -2,6 +2,7 @@ import type { Logbook } from '@/lib/rules/logbook/collections';
 import { deviceById } from '@/lib/rules/logbook/devices';
 import { outlastsTwoWears } from '@/lib/rules/logbook/placements';
 import type { Placement } from '@/lib/rules/logbook/records';
+import type { Clock } from '@/lib/rules/time/instants';
 
 import { endAtStartOf } from './ends';
 import type { Revision } from './revisions';
@@ -17,7 +18,7 @@ export function runOnOffer(
   { placements, deviceTypes }: Logbook,
   original: Placement,
   edited: Placement | undefined,
-  now: number,
+  clock: Clock,
 ): RunOn | undefined {
   const ofType = placements.filter(({ deviceTypeId }) => deviceTypeId === original.deviceTypeId);
   const index = ofType.findIndex(({ id }) => id === original.id);
@@ -35,6 +36,6 @@ export function runOnOffer(
   return {
     before: previous,
     after: { ...previous, ...end },
-    likely: !outlastsTwoWears(previous, end.removedAt === null ? now : Date.parse(end.removedAt)),
+    likely: !outlastsTwoWears(previous, end.removedAt === null ? clock : Date.parse(end.removedAt)),
   };
 }

@@ -107,7 +107,7 @@ describe('an end that the app fills in', () => {
   });
 
   test('is the new start for an open placement, however long it has been on', () => {
-    const inDoubt = (log) => outcomeOf(log, { entry: entryAt(0) }, NOW).handover.inDoubt;
+    const inDoubt = (log) => outcomeOf(log, { entry: entryAt(0) }, NOW, NOW).handover.inDoubt;
     expect([inDoubt(sets(4)), inDoubt(sets(4.01))]).toEqual([false, true]);
     expect(spans(add(sets(21), entryAt(0)))[0]).toEqual(['p0', 21, 0]);
   });
@@ -157,16 +157,21 @@ describe('an edit', () => {
   });
 
   test('keeps createdAt and moves updatedAt', () => {
-    const [, saved] = saveEntry(log, editOf(log, 'p1', { note: ' sore \n' }), NOW + MINUTE).placements;
+    const [, saved] = saveEntry(
+      log,
+      editOf(log, 'p1', { note: ' sore \n' }),
+      NOW + MINUTE,
+      NOW + MINUTE,
+    ).placements;
     expect(saved).toEqual({ ...log.placements[1], note: 'sore', updatedAt: '2027-01-06T17:01:00.000Z' });
   });
 
   test('from a form that is out of date is refused', () => {
     const stale = editOf(log, 'p1', { note: 'mine' });
-    const changed = saveEntry(log, editOf(log, 'p1', { note: 'theirs' }), NOW + 1);
-    expect(() => saveEntry(changed, stale, NOW)).toThrow('changed elsewhere');
+    const changed = saveEntry(log, editOf(log, 'p1', { note: 'theirs' }), NOW + 1, NOW + 1);
+    expect(() => saveEntry(changed, stale, NOW, NOW)).toThrow('changed elsewhere');
     expect(() => deletePlacement(changed, stale, NOW)).toThrow('changed elsewhere');
-    expect(() => saveEntry(deletePlacement(log, stale, NOW), stale, NOW)).toThrow('deleted elsewhere');
+    expect(() => saveEntry(deletePlacement(log, stale, NOW), stale, NOW, NOW)).toThrow('deleted elsewhere');
   });
 
   test('puts no archived device on, and leaves one that is on alone', () => {
@@ -246,7 +251,7 @@ describe('the placement before a corrected one', () => {
   test('is left as it is where the offer starts off, or the entry moves earlier', () => {
     expect(spans(edit(sets(9, 6), 'p1', { deviceTypeId: sensor.id }))[0]).toEqual(['p0', 9, 6]);
     expect(
-      outcomeOf(sets(9, 6), editOf(sets(9, 6), 'p1', { placedAt: daysAgo(7) }), NOW).runOn,
+      outcomeOf(sets(9, 6), editOf(sets(9, 6), 'p1', { placedAt: daysAgo(7) }), NOW, NOW).runOn,
     ).toBeUndefined();
   });
 });
@@ -256,10 +261,10 @@ describe('a second entry for one set', () => {
     [pump, 'chest-left', 3],
     [pump, 'arm-left/upper', 0, null, 'first'],
   ]);
-  const offer = (entry, note = '') => timeCorrection(outcomeOf(log, { entry }, NOW), note);
+  const offer = (entry, note = '') => timeCorrection(outcomeOf(log, { entry }, NOW, NOW), note);
 
   test('corrects the time of the first, and keeps both notes and the spot', () => {
-    const corrected = saveEntry(log, { ...offer(entryAt(0.5), ' second '), mayTrim: true }, NOW);
+    const corrected = saveEntry(log, { ...offer(entryAt(0.5), ' second '), mayTrim: true }, NOW, NOW);
     expect(spans(corrected)).toEqual([
       ['p0', 3, 0.5],
       ['p1', 0.5, null],

@@ -8,11 +8,11 @@ import { withZonesChosen } from '@/lib/rules/logbook/zoneSettings';
 import { Refusal, refuseStale } from '@/lib/rules/refusal';
 import { availabilityAt, ofZone } from '@/lib/rules/skin/availability';
 import { withMark } from '@/lib/rules/skin/marks';
-import { DAY, latestAllowed, toIso } from '@/lib/rules/time/instants';
+import { type Clock, DAY, latestAllowed, type Now, toIso } from '@/lib/rules/time/instants';
 
 import { endBefore, type Handover, handoverTo, withEstimateFollowing } from './ends';
 import { type Entry, entryErrors, entryOf } from './entry';
-import { planFor } from './plans';
+import { lengthsFor } from './lengths';
 import { type Reopening, reopeningIn, type Revision, withRevisions } from './revisions';
 import { type RunOn, runOnOffer } from './runOn';
 import { marksLeftBy, marksTiedTo, type SiteAnswers, withMarksParted } from './tiedMarks';
@@ -58,36 +58,37 @@ export interface Outcome {
 function placementFrom(
   logbook: Logbook,
   { entry, original, removalPicked }: EntryRequest,
-  now: number,
+  clock: Clock,
 ): Placement {
   const removedAt = entry.removedAt === null ? null : toIso(entry.removedAt);
   const endEstimated = entry.endEstimated && removedAt !== null;
   // One that is in the future was given while the clock was ahead.
-  const stillOnAt = entry.stillOnAt && entry.stillOnAt <= toIso(latestAllowed(now)) ? entry.stillOnAt : null;
+  const stillOnAt =
+    entry.stillOnAt && entry.stillOnAt <= toIso(latestAllowed(clock)) ? entry.stillOnAt : null;
   return {
     ...entry,
-    ...planFor(logbook, entry, original),
+    ...lengthsFor(logbook, entry, original),
     placedAt: toIso(entry.placedAt),
     removedAt,
     endEstimated,
     stillOnAt: removalPicked && removedAt !== null && !endEstimated ? removedAt : stillOnAt,
     note: entry.note.trim(),
-    createdAt: original?.createdAt ?? toIso(now),
-    updatedAt: toIso(now),
+    createdAt: original?.createdAt ?? toIso(clock),
+    updatedAt: toIso(clock),
   };
 }
 
 /** The entry's times must be whole. */
-export function outcomeOf(logbook: Logbook, request: EntryRequest, now: number): Outcome {
+export function outcomeOf(logbook: Logbook, request: EntryRequest, clock: Clock, now: Now): Outcome {
   const { entry, original, answers, dropMarks = [], wasStillOn } = request;
-  const asked = placementFrom(logbook, request, now);
+  const asked = placementFrom(logbook, request, clock);
 
-  const runOn = original && runOnOffer(logbook, original, asked, now);
+  const runOn = original && runOnOffer(logbook, original, asked, clock);
   const ranOn = runOn && (request.runOn ?? runOn.likely) ? [runOn] : [];
   const others = ranOn.length > 0 ? withPlacements(logbook.placements, [ranOn[0].after]) : logbook.placements;
 
   const { previous, next } = neighboursOf(others, asked);
-  const wanted = original ? withEstimateFollowing(original, asked, next, now) : asked;
+  const wanted = original ? withEstimateFollowing(original, asked, next, clock) : asked;
   const stopsForNext = next !== undefined && next.placedAt < endOf(wanted);
   const saved = stopsForNext ? { ...wanted, ...endBefore(wanted, next) } : wanted;
   const handover = previous && handoverTo(saved, previous, { isNew: !original, wasStillOn });
@@ -96,7 +97,7 @@ export function outcomeOf(logbook: Logbook, request: EntryRequest, now: number):
   const cameOff = revisions.find(
     ({ after }) => after.id === answers?.placementId && after.removedAt !== null,
   );
-  const marksLeft = cameOff ? marksLeftBy(cameOff.after, answers!, now) : [];
+  const marksLeft = cameOff ? marksLeftBy(cameOff.after, answers!, clock, now) : [];
   const answered = (revision: Revision): Revision =>
     revision === cameOff
       ? { ...revision, after: { ...revision.after, problems: answers!.problems ?? revision.after.problems } }
@@ -104,17 +105,17 @@ export function outcomeOf(logbook: Logbook, request: EntryRequest, now: number):
 
   const tied = original ? marksTiedTo(logbook.skinMarks, original.id) : [];
   const dropped = tied.filter(({ kind }) => dropMarks.includes(kind));
-  const kept = withMarksParted(logbook.skinMarks, dropped, true, now);
+  const kept = withMarksParted(logbook.skinMarks, dropped, true, clock);
   const revised = withRevisions(
     { ...logbook, skinMarks: kept },
     revisions.map(answered),
-    now,
+    clock,
     request.keepAnswers,
   );
 
   const { kind } = deviceById(logbook.deviceTypes, entry.deviceTypeId);
   const addsZone =
-    entry.zoneId !== original?.zoneId && ofZone(availabilityAt(logbook, now), entry.zoneId).leftOut;
+    entry.zoneId !== original?.zoneId && ofZone(availabilityAt(logbook, clock), entry.zoneId).leftOut;
 
   return {
     logbook: {
@@ -122,7 +123,7 @@ export function outcomeOf(logbook: Logbook, request: EntryRequest, now: number):
       zoneSettings: addsZone
         ? withZonesChosen(logbook.zoneSettings, kind, { [entry.zoneId]: true })
         : logbook.zoneSettings,
-      skinMarks: marksLeft.reduce((all, mark) => withMark(all, mark, now), revised.skinMarks),
+      skinMarks: marksLeft.reduce((all, mark) => withMark(all, mark, clock), revised.skinMarks),
     },
     saved,
     handover,
@@ -153,14 +154,14 @@ export function archivedError(
     : undefined;
 }
 
-export function saveEntry(logbook: Logbook, request: EntryRequest, now: number): Logbook {
+export function saveEntry(logbook: Logbook, request: EntryRequest, clock: Clock, now: Now): Logbook {
   const { entry, original } = request;
   if (original) refuseStale(logbook.placements, original);
-  const problem = firstError(entryErrors(entry, now));
+  const problem = firstError(entryErrors(entry, clock));
   if (problem) throw new Refusal(problem);
   if (!spotFitsZone(entry)) throw new Refusal('That spot is not in this zone');
 
-  const outcome = outcomeOf(logbook, request, now);
+  const outcome = outcomeOf(logbook, request, clock, now);
   const archived = archivedError(logbook, outcome, original);
   if (archived) throw new Refusal(archived);
   if (outcome.needsConsent && !request.mayTrim) throw new Refusal('This overlaps another placement');

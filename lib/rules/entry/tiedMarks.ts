@@ -1,7 +1,14 @@
 import type { MarkKind, Placement, Problem, SkinMark } from '@/lib/rules/logbook/records';
-import { samePlace } from '@/lib/rules/logbook/zones';
-import { avoidEnd, type MarkDetails, notedAnew, STARTING_AVOID_DAYS, withMark } from '@/lib/rules/skin/marks';
-import { toIso } from '@/lib/rules/time/instants';
+import { samePlace, spotFitsZone } from '@/lib/rules/logbook/zones';
+import {
+  avoidEnd,
+  lengthStart,
+  type MarkDetails,
+  notedAnew,
+  STARTING_AVOID_DAYS,
+  withMark,
+} from '@/lib/rules/skin/marks';
+import { type Clock, type Now, toIso } from '@/lib/rules/time/instants';
 
 /** The marks that can be given when a device comes off. */
 export const REMOVAL_MARKS = ['lump', 'bruise', 'rash'] as const satisfies MarkKind[];
@@ -19,10 +26,11 @@ export interface SiteAnswers {
 export function marksLeftBy(
   placement: Placement,
   { marks, wholeZone }: SiteAnswers,
-  now: number,
+  clock: Clock,
+  now: Now,
 ): MarkDetails[] {
   const removal = Date.parse(placement.removedAt!);
-  const noted = placement.endEstimated ? Math.max(now, removal) : removal;
+  const noted = placement.endEstimated ? Math.max(clock, removal) : removal;
   return marks.map(({ id, kind }) => ({
     id,
     zoneId: placement.zoneId,
@@ -30,7 +38,7 @@ export function marksLeftBy(
     kind,
     notedAt: toIso(noted),
     sizeMm: null,
-    avoidUntil: avoidEnd(noted, STARTING_AVOID_DAYS[kind]),
+    avoidUntil: avoidEnd(lengthStart(noted, clock, now), STARTING_AVOID_DAYS[kind]),
     note: '',
     checks: [],
     placementId: placement.id,
@@ -49,9 +57,9 @@ export function marksByPlacement(marks: SkinMark[]): Map<unknown, SkinMark[]> {
   return tied;
 }
 
-/** A mark that has been checked was really there, so no correction of its placement deletes it. */
-export function canTakeBack({ checks }: SkinMark): boolean {
-  return checks.length === 0;
+/** A mark that has been checked or measured was really there, so no correction of its placement deletes it. */
+export function canTakeBack({ checks, sizeMm }: SkinMark): boolean {
+  return checks.length === 0 && sizeMm === null;
 }
 
 function untied({ placementId: _, ...mark }: SkinMark): MarkDetails {
@@ -63,28 +71,30 @@ export function withMarksParted(
   marks: SkinMark[],
   parting: SkinMark[],
   takeBack: boolean,
-  now: number,
+  clock: Clock,
 ): SkinMark[] {
   return parting.reduce(
     (all, mark) =>
       takeBack && canTakeBack(mark)
         ? all.filter(({ id }) => id !== mark.id)
-        : withMark(all, untied(mark), now),
+        : withMark(all, untied(mark), clock),
     marks,
   );
 }
 
-/** Where and when a mark stands once its placement is corrected. One on a whole zone is never narrowed. */
-export function following(mark: SkinMark, before: Placement, after: Placement, now: number): MarkDetails {
+/** Where and when a mark stands once its placement is corrected. A whole zone, or a spot of its own, is kept. */
+export function following(mark: SkinMark, before: Placement, after: Placement, clock: Clock): MarkDetails {
+  const { zoneId } = after;
+  const keepsSpot = mark.spot === null || (mark.spot !== before.spot && spotFitsZone({ ...mark, zoneId }));
   const moved = samePlace(before, after)
     ? mark
-    : { ...mark, zoneId: after.zoneId, spot: mark.spot && after.spot };
+    : { ...mark, zoneId, spot: keepsSpot ? mark.spot : after.spot };
   const { placedAt, removedAt, endEstimated } = after;
   const endChanged = removedAt !== before.removedAt || endEstimated !== before.endEstimated;
   if (removedAt === null || before.removedAt === null || (!endChanged && mark.notedAt >= placedAt))
     return moved;
 
-  const answered = Math.min(Date.parse(before.endEstimated ? mark.notedAt : mark.createdAt), now);
+  const answered = Math.min(Date.parse(before.endEstimated ? mark.notedAt : mark.createdAt), clock);
   const dated = notedAnew(moved, endEstimated ? toIso(Math.max(answered, Date.parse(placedAt))) : removedAt);
   // Its first check holds it back. If that is before the start, this placement did not leave it.
   return dated.notedAt < placedAt ? untied({ ...mark, ...moved }) : dated;

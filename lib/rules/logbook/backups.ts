@@ -1,4 +1,4 @@
-import { DAY, HOUR, type Iso } from '@/lib/rules/time/instants';
+import { DAY, HOUR, type Iso, type Now } from '@/lib/rules/time/instants';
 
 import type { Logbook } from './collections';
 import { devicesInUse } from './devices';
@@ -19,7 +19,7 @@ export function lastBackupAt(prefs: Prefs, deliverySaves: boolean): Iso | undefi
 }
 
 /** Never while a change is near or overdue, so that the offer is not in its way. */
-export function offersBackup(logbook: Logbook, lastBackup: Iso | undefined, now: number): boolean {
+export function offersBackup(logbook: Logbook, lastBackup: Iso | undefined, now: Now): boolean {
   const { deviceTypes, placements, prefs } = logbook;
   if (prefs.backupPutOffAt && now < Date.parse(prefs.backupPutOffAt) + PUT_OFF_FOR) return false;
   const changeIsNear = devicesInUse(deviceTypes).some(({ id }) => {

@@ -1,10 +1,10 @@
-import { type Iso, toIso } from '@/lib/rules/time/instants';
+import { type Clock, type Iso, toIso } from '@/lib/rules/time/instants';
 
 import type { Logbook } from './collections';
 
 /** What the app stamped while the clock was ahead has happened by now. The user's own entries are theirs to correct. */
-export function withClockSetRight(logbook: Logbook, now: number): Logbook {
-  const at = toIso(now);
+export function withClockSetRight(logbook: Logbook, clock: Clock): Logbook {
+  const at = toIso(clock);
   const byNow = (stamp: Iso): Iso => (stamp > at ? at : stamp);
   const { earlierZones, prefs } = logbook;
   const { lastExportAt, backupPutOffAt, reportQuestion, sharedPlan } = prefs;

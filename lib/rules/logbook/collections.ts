@@ -62,7 +62,7 @@ export type ListName = keyof typeof COLLECTIONS;
 
 export const LIST_NAMES = Object.keys(COLLECTIONS) as ListName[];
 
-/** As it is read, when a placement may still lack its plan. */
+/** As it is read, when a placement may still lack its lengths. */
 export type ParsedLogbook = {
   [Name in ListName]: v.InferOutput<(typeof COLLECTIONS)[Name]['schema']>[];
 } & { prefs: Prefs };

@@ -53,7 +53,7 @@ describe("a device's new plan", () => {
     const steady = logOf(
       Array.from({ length: 29 }, (_, index) => [pump, zones[index % (index < 20 ? 6 : 4)], 87 - 3 * index]),
     );
-    const scoreOf = (each) => summarize(each, daysEndingOn(TODAY, 90), newYork).score;
+    const scoreOf = (each) => summarize(each, daysEndingOn(TODAY, 90), newYork, NOW).score;
     expect(scoreOf(change({ restDays }, {}, steady))).toEqual(scoreOf(steady));
     expect(scoreOf(change({ restDays }, { correctEarlier: true }, steady)).rested).not.toBe(
       scoreOf(steady).rested,

@@ -13,7 +13,7 @@ export type DeviceErrors = Partial<Record<keyof DeviceDetails, string>>;
 export interface DeviceEdit {
   id: string;
   patch: Partial<DeviceDetails & Pick<DeviceType, 'archived'>>;
-  /** Gives all of the device's placements today's plan. */
+  /** Gives all of the device's placements today's lengths. */
   correctEarlier?: boolean;
 }
 

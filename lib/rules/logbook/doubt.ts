@@ -1,4 +1,4 @@
-import { DAY } from '@/lib/rules/time/instants';
+import { DAY, type Now } from '@/lib/rules/time/instants';
 
 import { dueAt, openOfType } from './placements';
 import type { Placement } from './records';
@@ -17,7 +17,7 @@ export function isInDoubt(placement: Watched, instant: number): boolean {
 export function placementInDoubt(
   placements: Placement[],
   deviceTypeId: string,
-  now: number,
+  now: Now,
 ): Placement | undefined {
   const open = openOfType(placements, deviceTypeId);
   return open && isInDoubt(open, now) ? open : undefined;

@@ -1,5 +1,5 @@
 import type { Calendar } from '@/lib/rules/time/calendar';
-import { type Iso, toIso } from '@/lib/rules/time/instants';
+import { type Iso, type Now, toIso } from '@/lib/rules/time/instants';
 
 import { COLLECTIONS, type Logbook, type Records } from './collections';
 import type { DeviceKind, EarlierZones } from './records';
@@ -15,12 +15,7 @@ function zonesOn({ zoneSettings }: Records): Omit<EarlierZones, 'until'> {
  * The day's first change to which zones are on stores what held until then, so that it rewrites no past range.
  * The day of set-up stores nothing, so that set-up applies to back-dated entries.
  */
-export function withEarlierZonesKept(
-  before: Logbook,
-  after: Logbook,
-  now: number,
-  calendar: Calendar,
-): Logbook {
+export function withEarlierZonesKept(before: Logbook, after: Logbook, now: Now, calendar: Calendar): Logbook {
   if (before.zoneSettings === after.zoneSettings || before.deviceTypes.length === 0) return after;
   const held = zonesOn(before);
   const isToday = (at: Iso): boolean => calendar.dayOf(Date.parse(at)) === calendar.dayOf(now);

@@ -1,5 +1,5 @@
 import { compareCreation, compareText, firstIndexWhere } from '@/lib/rules/order';
-import { DAY, type Iso, latestAllowed, NO_END, toIso } from '@/lib/rules/time/instants';
+import { type Clock, DAY, type Iso, latestAllowed, NO_END, toIso } from '@/lib/rules/time/instants';
 
 import { type DeviceKind, type Placement, type Problem, PROBLEMS } from './records';
 
@@ -70,6 +70,16 @@ export function expectedEnd(placement: Pick<Placement, 'placedAt' | 'wearDays' |
   return Math.max(dueAt(placement), Date.parse(placement.stillOnAt ?? placement.placedAt));
 }
 
+/** A placement cannot have been on before its start or after its end. */
+export function withStillOnInside(placement: Placement): Placement {
+  const { stillOnAt, placedAt, removedAt } = placement;
+  if (stillOnAt === null) return placement;
+  return {
+    ...placement,
+    stillOnAt: stillOnAt < placedAt ? null : stillOnAt > endOf(placement) ? removedAt : stillOnAt,
+  };
+}
+
 export function isOverdue(open: Placement, instant: number): boolean {
   return instant > dueAt(open);
 }
@@ -94,8 +104,8 @@ export function problemsOffered(kind: DeviceKind, recorded: Problem[]): Problem[
 }
 
 /** Entries made while the clock was ahead. */
-export function datedInFuture(placements: Placement[], now: number): Placement[] {
-  const limit = toIso(latestAllowed(now));
+export function datedInFuture(placements: Placement[], clock: Clock): Placement[] {
+  const limit = toIso(latestAllowed(clock));
   return placements.filter(
     ({ placedAt, stillOnAt, removedAt }) => (removedAt ?? stillOnAt ?? placedAt) > limit,
   );

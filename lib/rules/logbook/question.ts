@@ -1,4 +1,4 @@
-import { DAY } from '@/lib/rules/time/instants';
+import { type Clock, DAY } from '@/lib/rules/time/instants';
 
 import type { Prefs } from './records';
 
@@ -6,7 +6,7 @@ import type { Prefs } from './records';
 const QUESTION_LIFE = 7 * DAY;
 
 /** The same object while there is nothing to delete. */
-export function withoutOldQuestion(prefs: Prefs, now: number): Prefs {
+export function withoutOldQuestion(prefs: Prefs, clock: Clock): Prefs {
   const { reportQuestion, ...others } = prefs;
-  return reportQuestion && now - Date.parse(reportQuestion.typedAt) >= QUESTION_LIFE ? others : prefs;
+  return reportQuestion && clock - Date.parse(reportQuestion.typedAt) >= QUESTION_LIFE ? others : prefs;
 }

@@ -66,7 +66,7 @@ export const placementSchema = field.record({
   endEstimated: v.optional(field.flag, false),
   /** The latest time at which the user said that it was on. */
   stillOnAt: v.nullish(field.instant, null),
-  // Data without a plan gets today's as it is read.
+  // Data without lengths gets today's as it is read.
   wearDays: v.optional(field.wearDays),
   restDays: v.optional(field.restDays),
   problems: v.optional(field.list(field.oneOf(PROBLEMS)), []),
@@ -76,13 +76,13 @@ export const placementSchema = field.record({
 });
 
 /** The lengths that held when a placement was saved, and by which it is judged ever after. */
-export type Plan = Pick<DeviceType, 'wearDays' | 'restDays'>;
+export type Lengths = Pick<DeviceType, 'wearDays' | 'restDays'>;
 
 /**
  * One device on one site, as the log stores it. An `Entry` is a placement while a form holds it, and a
  * `Wear` is one judged against those before it. Neither of those is stored.
  */
-export type Placement = v.InferOutput<typeof placementSchema> & Plan;
+export type Placement = v.InferOutput<typeof placementSchema> & Lengths;
 
 const checkSchema = field.record({ at: field.instant, change: field.oneOf(CHANGES), sizeMm });
 export type Check = v.InferOutput<typeof checkSchema>;

@@ -1,4 +1,4 @@
-import { DEVICE_KINDS, type DeviceKind, type DeviceType, type Plan, type ZoneSetting } from './records';
+import { DEVICE_KINDS, type DeviceKind, type DeviceType, type Lengths, type ZoneSetting } from './records';
 import { ZONES } from './zones';
 
 export function settingOf(settings: ZoneSetting[], zoneId: string): ZoneSetting {
@@ -23,11 +23,11 @@ export function kindsOn({ enabled, allowedKinds }: ZoneSetting): DeviceKind[] {
 }
 
 /** `zone` is its setting, or what is known of it at some time. */
-export function restDaysFor(zone: Pick<ZoneSetting, 'restDaysOverride'>, device: Plan): number {
+export function restDaysFor(zone: Pick<ZoneSetting, 'restDaysOverride'>, device: Lengths): number {
   return zone.restDaysOverride ?? device.restDays;
 }
 
-export function todaysPlan(settings: ZoneSetting[], device: DeviceType, zoneId: string): Plan {
+export function todaysLengths(settings: ZoneSetting[], device: DeviceType, zoneId: string): Lengths {
   return { wearDays: device.wearDays, restDays: restDaysFor(settingOf(settings, zoneId), device) };
 }
 

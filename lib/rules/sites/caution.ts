@@ -6,7 +6,7 @@ import type { DeviceKind, DeviceType } from '@/lib/rules/logbook/records';
 import { type Place, touchesSpot } from '@/lib/rules/logbook/zones';
 import { lumpsLeftOpen } from '@/lib/rules/skin/holdList';
 import { groupMarks, type MarkGroup } from '@/lib/rules/skin/markGroups';
-import { DAY, toIso } from '@/lib/rules/time/instants';
+import { DAY, type Now, toIso } from '@/lib/rules/time/instants';
 
 import { presumedChanges } from './presumedChanges';
 
@@ -25,7 +25,7 @@ export function plannedUse(
   { placements, prefs }: Logbook,
   device: DeviceType,
   zoneId: string,
-  now: number,
+  now: Now,
 ): Caution | undefined {
   const doubtful = placementInDoubt(placements, device.id, now);
   const change =
@@ -33,7 +33,7 @@ export function plannedUse(
   return change && { kind: 'planned', at: change.at };
 }
 
-function uncheckedLump({ skinMarks }: Logbook, { zoneId, spot }: Place, now: number): Caution | undefined {
+function uncheckedLump({ skinMarks }: Logbook, { zoneId, spot }: Place, now: Now): Caution | undefined {
   const here = skinMarks.filter(
     (mark) => mark.zoneId === zoneId && (spot === null || touchesSpot(mark, spot)),
   );
@@ -47,7 +47,7 @@ function repeatedProblems(
   { placements, deviceTypes }: Logbook,
   kind: DeviceKind,
   zoneId: string,
-  now: number,
+  now: Now,
 ): Caution | undefined {
   const latest = placements
     .slice(firstStartingFrom(placements, toIso(now - PROBLEM_MEMORY)))
@@ -64,7 +64,7 @@ export function cautionAbout(
   logbook: Logbook,
   device: DeviceType,
   place: Place,
-  now: number,
+  now: Now,
 ): Caution | undefined {
   return (
     plannedUse(logbook, device, place.zoneId, now) ??

@@ -88,7 +88,7 @@ test.each([1, 2, 3, 4])('seed %i: following the card through the whole log gives
   for (const { device, at, place, rested, number } of comingUp(log, 28, NOW).steps) {
     const card = recommend(zoneStates(log, device, at), log, device, at);
     expect([place, rested]).toEqual([placeOf(card), isRested(card)]);
-    log = saveEntry(log, { entry: newEntry(`new ${number}`, device.id, place, at) }, at);
+    log = saveEntry(log, { entry: newEntry(`new ${number}`, device.id, place, at) }, at, at);
   }
 });
 

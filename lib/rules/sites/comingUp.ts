@@ -4,7 +4,7 @@ import type { DeviceType, Placement, SharedPlan } from '@/lib/rules/logbook/reco
 import { type Place, ZONES } from '@/lib/rules/logbook/zones';
 import { availabilityAt, type ZoneAvailability } from '@/lib/rules/skin/availability';
 import { markEnd } from '@/lib/rules/skin/marks';
-import { DAY, type Iso, NO_END, toIso } from '@/lib/rules/time/instants';
+import { DAY, type Iso, NO_END, type Now, toIso } from '@/lib/rules/time/instants';
 
 import { isRested, placeOf, recommend } from './recommendation';
 import { RECENT_SPAN, zoneStates } from './status';
@@ -32,7 +32,7 @@ export interface Step extends Change {
 
 /** The next sites of every device that is on. */
 export interface ComingUp {
-  now: number;
+  now: Now;
   days: number;
   worn: Worn[];
   /** The devices that are not on. */
@@ -42,7 +42,7 @@ export interface ComingUp {
   zones: ZoneAvailability[];
 }
 
-function changesOf({ device, placement }: Worn, now: number, end: number): Change[] {
+function changesOf({ device, placement }: Worn, now: Now, end: number): Change[] {
   const changes: Change[] = [];
   for (let at = Math.max(dueAt(placement), now); !changes.at(-1)?.spare; at += device.wearDays * DAY)
     changes.push({ device, at, spare: at >= end });
@@ -50,7 +50,7 @@ function changesOf({ device, placement }: Worn, now: number, end: number): Chang
 }
 
 /** The log without what can no longer sway the card, so that each step is as quick in the tenth year as in the first. */
-function whatStillCounts(logbook: Logbook, now: number): Logbook {
+function whatStillCounts(logbook: Logbook, now: Now): Logbook {
   const [at, recentFrom] = [toIso(now), toIso(now - RECENT_SPAN)];
   const lastEnds = Object.fromEntries(ZONES.map(({ id }): [string, Record<string, Iso>] => [id, {}]));
   const placements = logbook.placements.toReversed().filter(({ zoneId, spot, placedAt, removedAt }) => {
@@ -72,7 +72,7 @@ function whatStillCounts(logbook: Logbook, now: number): Logbook {
 }
 
 /** Each change goes where the card would send it at its time, with the earlier ones in the log. */
-export function comingUp(logbook: Logbook, days: number, now: number): ComingUp {
+export function comingUp(logbook: Logbook, days: number, now: Now): ComingUp {
   const log = whatStillCounts(logbook, now);
   const worn: Worn[] = [];
   const leftOut: DeviceType[] = [];

@@ -8,7 +8,7 @@ import { context, daysAgo, entryAt, isoAgo, logOf, NOW, pump, sensor } from '@/t
 import { concernWith, siteBefore } from './concern';
 
 function warning(log, request) {
-  const outcome = outcomeOf(log, request, NOW);
+  const outcome = outcomeOf(log, request, NOW, NOW);
   const site = siteBefore(outcome, NOW);
   const concern = concernWith(outcome, site);
   return (

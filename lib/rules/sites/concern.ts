@@ -4,6 +4,7 @@ import { endOf } from '@/lib/rules/logbook/placements';
 import type { Placement, SkinMark } from '@/lib/rules/logbook/records';
 import { touchesSpot } from '@/lib/rules/logbook/zones';
 import { availabilityAt, ofZone } from '@/lib/rules/skin/availability';
+import type { Clock } from '@/lib/rules/time/instants';
 
 import { noteEnd } from './rest';
 import { unusedZone, type ZoneState, zoneState } from './status';
@@ -16,7 +17,7 @@ export type Concern =
   | { kind: 'resting'; readyAt: number; bySpot: boolean };
 
 /** The entry's zone as it stood at the entry's start, without the entry, and by the entry's own rest length. */
-export function siteBefore({ logbook, saved, handover }: Outcome, now: number): ZoneState {
+export function siteBefore({ logbook, saved, handover }: Outcome, clock: Clock): ZoneState {
   const { id, zoneId, placedAt, restDays } = saved;
   const use = unusedZone();
   for (const other of logbook.placements) {
@@ -29,7 +30,7 @@ export function siteBefore({ logbook, saved, handover }: Outcome, now: number): 
   }
   const start = Date.parse(placedAt);
   const skinMarks = logbook.skinMarks.filter(({ placementId }) => placementId !== id);
-  const availability = ofZone(availabilityAt({ ...logbook, skinMarks }, start, now), zoneId);
+  const availability = ofZone(availabilityAt({ ...logbook, skinMarks }, start, clock), zoneId);
   const { kind } = deviceById(logbook.deviceTypes, saved.deviceTypeId);
   return zoneState(availability, use, { kind, restDays }, start);
 }

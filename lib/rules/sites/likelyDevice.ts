@@ -2,13 +2,13 @@ import type { Records } from '@/lib/rules/logbook/collections';
 import { deviceById, devicesInUse } from '@/lib/rules/logbook/devices';
 import { dueAt, endOf, latestOfType } from '@/lib/rules/logbook/placements';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
-import { DAY, HOUR } from '@/lib/rules/time/instants';
+import { DAY, HOUR, type Now } from '@/lib/rules/time/instants';
 
 const DUE_SOON = 12 * HOUR;
 const RECENTLY_OFF = 14 * DAY;
 
 /** The device that the user most likely opened the app for. */
-export function likelyDevice({ deviceTypes, placements }: Records, at: number): DeviceType | undefined {
+export function likelyDevice({ deviceTypes, placements }: Records, at: Now): DeviceType | undefined {
   const devices = devicesInUse(deviceTypes).map((device) => ({
     device,
     latest: latestOfType(placements, device.id),

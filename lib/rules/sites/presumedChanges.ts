@@ -1,7 +1,7 @@
 import { expectedEnd } from '@/lib/rules/logbook/placements';
 import type { Placement, Prefs, SharedPlan } from '@/lib/rules/logbook/records';
 import type { Place } from '@/lib/rules/logbook/zones';
-import { DAY, toIso } from '@/lib/rules/time/instants';
+import { DAY, type Now, toIso } from '@/lib/rules/time/instants';
 
 /** A change that was due and was not logged. */
 export interface PresumedChange {
@@ -14,7 +14,7 @@ export interface PresumedChange {
 function stepsToCome(
   plan: SharedPlan | undefined,
   placement: Placement,
-  now: number,
+  now: Now,
 ): [SharedPlan['steps'], number] {
   const own = plan?.steps.filter(({ deviceTypeId }) => deviceTypeId === placement.deviceTypeId) ?? [];
   if (!plan || own.length === 0 || plan.sharedAt >= toIso(now)) return [[], -Infinity];
@@ -28,7 +28,7 @@ function stepsToCome(
 }
 
 /** For a placement that is in doubt at `now`, oldest first. There is at least one. */
-export function presumedChanges({ sharedPlan }: Prefs, placement: Placement, now: number): PresumedChange[] {
+export function presumedChanges({ sharedPlan }: Prefs, placement: Placement, now: Now): PresumedChange[] {
   const [steps, notBefore] = stepsToCome(sharedPlan, placement, now);
   const changes: PresumedChange[] = [];
   for (let at = Math.max(expectedEnd(placement), notBefore); ; at += placement.wearDays * DAY) {

@@ -4,7 +4,7 @@ import { latestOfType } from '@/lib/rules/logbook/placements';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { type Place, type Zone, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { compareText } from '@/lib/rules/order';
-import { DAY } from '@/lib/rules/time/instants';
+import { DAY, type Now } from '@/lib/rules/time/instants';
 
 import type { SpotState, ZoneState, ZoneStatus } from './status';
 
@@ -72,7 +72,7 @@ export function recommend(
   states: ZoneState[],
   logbook: Logbook,
   device: DeviceType,
-  at: number,
+  at: Now,
   passedOver: string[] = [],
 ): Recommendation {
   const last = latestOfType(logbook.placements, device.id) ?? logbook.placements.at(-1);
@@ -120,7 +120,7 @@ export interface Offer {
   another?: string[];
 }
 
-export function offerAfter(passedOver: string[], ...args: [ZoneState[], Logbook, DeviceType, number]): Offer {
+export function offerAfter(passedOver: string[], ...args: [ZoneState[], Logbook, DeviceType, Now]): Offer {
   const recommendation = recommend(...args, passedOver);
   if (!isRested(recommendation)) return passedOver.length > 0 ? offerAfter([], ...args) : { recommendation };
   const further = [...passedOver, placeOf(recommendation)!.zoneId];

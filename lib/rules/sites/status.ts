@@ -4,7 +4,7 @@ import { type Place, touchesSpot, ZONES } from '@/lib/rules/logbook/zones';
 import { restDaysFor } from '@/lib/rules/logbook/zoneSettings';
 import { compareText } from '@/lib/rules/order';
 import { availabilityAt, type Bar, barTo, type ZoneAvailability } from '@/lib/rules/skin/availability';
-import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
+import { DAY, type Iso, type Now, toIso } from '@/lib/rules/time/instants';
 
 import { lastEndOn, noteEnd, restedAt, restsFrom, type ZoneEnds } from './rest';
 
@@ -47,7 +47,7 @@ export const RECENT_SPAN = 90 * DAY;
 
 export const unusedZone = (): ZoneUse => ({ ends: { bySpot: {} }, occupants: [], recentCount: 0 });
 
-function usesByZone(placements: Placement[], at: number): Record<string, ZoneUse> {
+function usesByZone(placements: Placement[], at: Now): Record<string, ZoneUse> {
   const uses: Record<string, ZoneUse> = {};
   for (const { id } of ZONES) uses[id] = unusedZone();
   const recentFrom = toIso(at - RECENT_SPAN);
@@ -67,7 +67,7 @@ export function zoneState(
   availability: ZoneAvailability,
   { ends, occupants, latest, recentCount }: ZoneUse,
   { kind, restDays }: Pick<DeviceType, 'kind' | 'restDays'>,
-  at: number,
+  at: Now,
 ): ZoneState {
   const { zone, marks } = availability;
   const bar = barTo(availability, kind);
@@ -99,7 +99,7 @@ export function zoneState(
  * Every zone's state for one device type at the instant `at`. Tissue rests alike from any device, so all
  * placements count.
  */
-export function zoneStates(logbook: Records, device: DeviceType, at: number): ZoneState[] {
+export function zoneStates(logbook: Records, device: DeviceType, at: Now): ZoneState[] {
   const uses = usesByZone(logbook.placements, at);
   return availabilityAt(logbook, at).map((each) =>
     zoneState(each, uses[each.zone.id], { kind: device.kind, restDays: restDaysFor(each, device) }, at),

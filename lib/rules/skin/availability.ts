@@ -3,10 +3,9 @@ import { DEVICE_KINDS, type DeviceKind, type Pause, type SkinMark } from '@/lib/
 import { type Zone, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { kindsOn } from '@/lib/rules/logbook/zoneSettings';
 import { compareText } from '@/lib/rules/order';
-import { NO_END, toIso } from '@/lib/rules/time/instants';
+import { type Clock, NO_END, type Now, toIso } from '@/lib/rules/time/instants';
 
-import { holdOfPause, holdsAt } from './holds';
-import { closesZone, marksInForce } from './marks';
+import { type Closure, heldAt, heldSkinSince } from './heldSkin';
 
 /** All that decides whether a zone may be used at one time. */
 export interface ZoneAvailability {
@@ -20,10 +19,11 @@ export interface ZoneAvailability {
   marks: SkinMark[];
   /** Of those in force, the one that ends last. */
   pause?: Pause;
+  closure?: Closure;
 }
 
-/** Why a zone may not be used. `marked` is by marks that leave no spot free. */
-export type Bar = 'off' | 'otherKind' | 'paused' | 'marked';
+/** Why a zone may not be used. */
+export type Bar = 'off' | 'otherKind' | Closure;
 
 export type AvailabilityRecords = Pick<Records, 'zoneSettings' | 'earlierZones' | 'skinMarks' | 'pauses'>;
 
@@ -31,36 +31,34 @@ export type AvailabilityRecords = Pick<Records, 'zoneSettings' | 'earlierZones' 
 export function availabilityAt(
   records: AvailabilityRecords,
   instant: number,
-  now = instant,
+  now: Clock | Now = instant,
 ): ZoneAvailability[] {
   const at = toIso(instant);
   const earlier = instant < now ? records.earlierZones.find(({ until }) => until > at) : undefined;
-  const marks = marksInForce(records.skinMarks, instant);
-  const pauses = records.pauses
-    .filter((pause) => holdsAt(holdOfPause(pause), at))
-    .sort((a, b) => compareText(b.until ?? NO_END, a.until ?? NO_END));
+  const held = heldSkinSince(records, instant);
 
   // The settings are in the figure's order too.
   return records.zoneSettings.map((setting) => {
     const { zoneId, restDaysOverride } = setting;
     const zone = ZONE_BY_ID[zoneId];
     const kinds = earlier ? DEVICE_KINDS.filter((kind) => earlier[kind].includes(zoneId)) : kindsOn(setting);
+    const stretch = heldAt(held, zoneId, instant);
     return {
       zone,
       kinds,
       leftOut: zone.extra && kinds.length === 0,
       restDaysOverride,
-      marks: marks.filter((mark) => mark.zoneId === zoneId),
-      pause: pauses.find(({ zoneIds }) => zoneIds.includes(zoneId)),
+      marks: stretch?.marks ?? [],
+      pause: stretch?.pauses.sort((a, b) => compareText(b.until ?? NO_END, a.until ?? NO_END))[0],
+      closure: stretch?.closure,
     };
   });
 }
 
 /** The one answer to whether the zone may be used for the kind: nothing if it may. */
-export function barTo({ zone, kinds, marks, pause }: ZoneAvailability, kind: DeviceKind): Bar | undefined {
+export function barTo({ kinds, closure }: ZoneAvailability, kind: DeviceKind): Bar | undefined {
   if (!kinds.includes(kind)) return kinds.length === 0 ? 'off' : 'otherKind';
-  if (pause) return 'paused';
-  return marks.length > 0 && closesZone(marks, zone) ? 'marked' : undefined;
+  return closure;
 }
 
 export function ofZone<T extends { zone: Zone }>(zones: T[], zoneId: string): T {

@@ -1,6 +1,6 @@
 import type { Pause, SkinMark } from '@/lib/rules/logbook/records';
 import { compareText } from '@/lib/rules/order';
-import { toIso } from '@/lib/rules/time/instants';
+import { type Now, toIso } from '@/lib/rules/time/instants';
 
 import { type Hold, holdOfPause } from './holds';
 import { groupMarks, lumpsDueACheck, type MarkGroup, wasFoundGone } from './markGroups';
@@ -18,13 +18,13 @@ export interface HoldList {
 }
 
 /** The lumps that ran out, and have been neither found gone nor marked again since. */
-export function lumpsLeftOpen(groups: MarkGroup[], now: number): MarkGroup[] {
+export function lumpsLeftOpen(groups: MarkGroup[], now: Now): MarkGroup[] {
   const lumps = groups.filter(({ kind }) => kind === 'lump');
   const latest = new Map(lumps.map((group) => [`${group.zoneId} ${group.spot}`, group]));
   return [...latest.values()].filter((group) => group.until <= toIso(now) && !wasFoundGone(group));
 }
 
-export function listHolds(marks: SkinMark[], pauses: Pause[], now: number): HoldList {
+export function listHolds(marks: SkinMark[], pauses: Pause[], now: Now): HoldList {
   const groups = groupMarks(marks);
   const toCheck = new Set(
     [...lumpsDueACheck(marks, now), ...lumpsLeftOpen(groups, now)].map((group) => group.marks[0]),

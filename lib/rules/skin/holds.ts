@@ -1,7 +1,7 @@
 import { firstStartingFrom } from '@/lib/rules/logbook/placements';
 import type { Pause, Placement } from '@/lib/rules/logbook/records';
 import { touchesSpot } from '@/lib/rules/logbook/zones';
-import { type Iso, latestAllowed, NO_END } from '@/lib/rules/time/instants';
+import { type Iso, latestAllowed, NO_END, type Now } from '@/lib/rules/time/instants';
 
 import { type MarkDetails, markEnd } from './marks';
 
@@ -34,7 +34,7 @@ export function holdsAt({ from, until }: Hold, at: Iso): boolean {
 }
 
 /** As when it was made under a clock that ran ahead. */
-export function isInFuture({ from }: Hold, now: number): boolean {
+export function isInFuture({ from }: Hold, now: Now): boolean {
   return Date.parse(from) > latestAllowed(now);
 }
 

@@ -1,6 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import { ago, isoAgo, logOf, NOW } from '@/test/support/logs';
+import { deletePlacement } from '@/lib/rules/entry/deleting';
+import { edit as editEntry, marksOf } from '@/test/support/edits';
+import { ago, isoAgo, logOf, NOW, pump } from '@/test/support/logs';
 
 import { answersFor, deleteCheck, saveCheck } from './checks';
 import { listHolds } from './holdList';
@@ -20,14 +22,15 @@ describe('editing a mark', () => {
     const details = { ...original, ...patch };
     const days = chosenDays === undefined ? startingLength(details.kind, original, NOW) : chosenDays;
     const length = days === undefined ? undefined : { days, renewalId: 'renewal' };
-    return saveMark(log, { details, original, length }, NOW).skinMarks;
+    return saveMark(log, { details, original, length }, NOW, NOW).skinMarks;
   }
   const tied = ['rash', 'arm-left/upper', 5, -9, { placementId: 'p0' }];
 
   test.each([
     [{ note: 'itchy' }, 'p0'],
     [{ kind: 'lump' }, 'p0'],
-    [{ spot: null }, undefined],
+    [{ spot: null }, 'p0'],
+    [{ spot: 'lower' }, undefined],
     [{ zoneId: 'arm-right' }, undefined],
     [{ notedAt: isoAgo(6) }, undefined],
   ])('after %j it is tied to %s', (patch, placementId) => {
@@ -61,7 +64,7 @@ describe('editing a mark', () => {
       { kind: 'lump' },
       undefined,
       [
-        ['lump', 20, 6],
+        ['rash', 20, 6],
         ['lump', 0, null],
       ],
     ],
@@ -103,7 +106,7 @@ describe('checks', () => {
   const twice = withMarks(['lump', 'arm-left', 50], ['lump', 'arm-left', 35], ['lump', 'arm-right', 29]);
   const check = (log, answer, sizeMm = null) => ({
     ...log,
-    ...saveCheck(log, { markId: 'm0', answer, sizeMm, renewalId: 'renewal' }, NOW),
+    ...saveCheck(log, { markId: 'm0', answer, sizeMm, renewalId: 'renewal' }, NOW, NOW),
   });
   const checksOf = ({ skinMarks }) => skinMarks.map(({ checks }) => checks);
 
@@ -147,5 +150,44 @@ describe('checks', () => {
   test('a wrong width and a deleted mark are refused', () => {
     expect(() => check(twice, 'same', NaN)).toThrow('Width must be');
     expect(() => check(withMarks(), 'same')).toThrow('deleted elsewhere');
+  });
+});
+
+test('an ended bruise that is made a lump stays, and the new lump has the width', () => {
+  const log = withMarks(['bruise', 'arm-left', 30, 16]);
+  const [original] = log.skinMarks;
+  const details = { ...original, kind: 'lump', sizeMm: 25 };
+  expect(
+    saveMark(log, { details, original, length: { days: null, renewalId: 'new' } }, NOW, NOW).skinMarks,
+  ).toMatchObject([original, { kind: 'lump', sizeMm: 25, notedAt: isoAgo(0), avoidUntil: null }]);
+});
+
+describe('a lump that an entry left', () => {
+  const log = logOf(
+    [
+      [pump, 'arm-left', 6],
+      [pump, 'chest-left', 3],
+    ],
+    { marks: [['lump', 'arm-left', 3, null, { placementId: 'p0', sizeMm: 20 }]] },
+  );
+
+  test('stays with it when narrowed to a spot, and keeps that spot through a correction', () => {
+    const [original] = log.skinMarks;
+    const narrowed = {
+      ...log,
+      ...saveMark(log, { details: { ...original, spot: 'upper' }, original }, NOW, NOW),
+    };
+    expect(marksOf(narrowed)).toEqual([['lump', 'arm-left/upper', 3, null, 'p0']]);
+    expect(marksOf(editEntry(narrowed, 'p0', { zoneId: 'arm-right' }))).toEqual([
+      ['lump', 'arm-right/upper', 3, null, 'p0'],
+    ]);
+  });
+
+  test('is kept, once measured, when the entry goes back on', () => {
+    const after = deletePlacement(log, { original: log.placements[1], runOn: true }, NOW);
+    expect([after.placements[0].removedAt, after.skinMarks.map(({ sizeMm }) => sizeMm)]).toEqual([
+      null,
+      [20],
+    ]);
   });
 });

@@ -1,14 +1,15 @@
 import type { Logbook } from '@/lib/rules/logbook/collections';
 import type { MarkKind, SkinMark } from '@/lib/rules/logbook/records';
-import { samePlace } from '@/lib/rules/logbook/zones';
+import { touchesSpot } from '@/lib/rules/logbook/zones';
 import { Refusal, refuseStale } from '@/lib/rules/refusal';
-import { latestAllowed, toIso } from '@/lib/rules/time/instants';
+import { type Clock, type Iso, latestAllowed, type Now, toIso } from '@/lib/rules/time/instants';
 
 import {
   avoidEnd,
   firstCheckAt,
   goneAt,
   hasEnded,
+  lengthStart,
   type MarkDetails,
   notedAnew,
   renewed,
@@ -29,7 +30,7 @@ export interface MarkRequest {
 export function startingLength(
   kind: MarkKind,
   original: SkinMark | undefined,
-  now: number,
+  now: Now,
 ): number | null | undefined {
   const days = STARTING_AVOID_DAYS[kind];
   if (!original) return days;
@@ -41,34 +42,59 @@ export function startingLength(
 export function dateError(
   notedAt: number,
   mark: Pick<MarkDetails, 'checks'> | undefined,
-  now: number,
+  now: Now,
 ): string | undefined {
   if (Number.isNaN(notedAt)) return 'Enter a full date and time';
   if (notedAt > latestAllowed(now)) return "A mark can't be noted in the future";
   if (mark && toIso(notedAt) > firstCheckAt(mark)) return "A mark can't be noted after its first check";
 }
 
-/** The mark as it will be stored, followed by its renewal if it has ended and is given a length. */
-export function marksFrom({ details, original, length }: MarkRequest, now: number): MarkDetails[] {
-  const noted = Date.parse(details.notedAt);
-  if (!original) return [length ? { ...details, avoidUntil: avoidEnd(noted, length.days) } : details];
-
-  const mark = notedAnew({ ...details, notedAt: original.notedAt }, details.notedAt);
-  if (!samePlace(mark, original) || mark.notedAt !== original.notedAt) delete mark.placementId;
-  if (!length) return [mark];
-  return hasEnded(mark, now)
-    ? [mark, renewed(mark, length.renewalId, length.days, now)]
-    : [{ ...mark, avoidUntil: avoidEnd(Math.max(now, noted), length.days) }];
+/** Narrowing a mark to a spot, or widening it to its zone, says no more than that it was found there. */
+function staysTied(mark: MarkDetails, original: SkinMark): boolean {
+  return (
+    mark.notedAt === original.notedAt &&
+    mark.zoneId === original.zoneId &&
+    (touchesSpot(mark, original.spot) || original.spot === null)
+  );
 }
 
-export function saveMark({ skinMarks }: Logbook, request: MarkRequest, now: number): Partial<Logbook> {
+/** The mark as it will be stored, followed by its renewal if it has ended and is given a length. */
+export function marksFrom({ details, original, length }: MarkRequest, clock: Clock, now: Now): MarkDetails[] {
+  const datedAt = (notedAt: Iso, days: number | null): Pick<MarkDetails, 'notedAt' | 'avoidUntil'> => ({
+    notedAt,
+    avoidUntil: avoidEnd(lengthStart(Date.parse(notedAt), clock, now), days),
+  });
+  if (!original) return [{ ...details, ...(length && datedAt(details.notedAt, length.days)) }];
+
+  const mark = notedAnew({ ...details, notedAt: original.notedAt }, details.notedAt);
+  if (!staysTied(mark, original)) delete mark.placementId;
+  if (!length) return [mark];
+
+  const renewal = (notedAt: Iso, sizeMm: number | null): MarkDetails =>
+    renewed(details, { id: length.renewalId, sizeMm, ...datedAt(notedAt, length.days) });
+  // A lump where a bruise has ended is a new thing, and all that the form holds is about it.
+  if (details.kind !== original.kind && hasEnded(original, now)) {
+    const notedAt = details.notedAt === original.notedAt ? toIso(clock) : details.notedAt;
+    return [original, renewal(notedAt, details.sizeMm)];
+  }
+  return hasEnded(mark, now)
+    ? [mark, renewal(toIso(clock), null)]
+    : [{ ...mark, avoidUntil: avoidEnd(Math.max(now, Date.parse(details.notedAt)), length.days) }];
+}
+
+export function saveMark(
+  { skinMarks }: Logbook,
+  request: MarkRequest,
+  clock: Clock,
+  now: Now,
+): Partial<Logbook> {
   const { details, original } = request;
   if (original) refuseStale(skinMarks, original);
   const problem = dateError(Date.parse(details.notedAt), details, now);
   if (problem) throw new Refusal(problem);
   return {
-    skinMarks: marksFrom(request, now).reduce<SkinMark[]>(
-      (marks, mark) => withMark(marks, mark, now),
+    skinMarks: marksFrom(request, clock, now).reduce<SkinMark[]>(
+      (marks, mark) => withMark(marks, mark, clock),
       skinMarks,
     ),
   };

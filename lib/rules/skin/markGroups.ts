@@ -1,7 +1,7 @@
 import type { Change, MarkKind, SkinMark } from '@/lib/rules/logbook/records';
 import type { Place } from '@/lib/rules/logbook/zones';
 import { compareText } from '@/lib/rules/order';
-import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
+import { DAY, type Iso, type Now, toIso } from '@/lib/rules/time/instants';
 
 import { type Hold, holdOfMark, holdsAt } from './holds';
 import { goneAt, markEnd } from './marks';
@@ -42,8 +42,9 @@ export function groupMarks(marks: SkinMark[]): MarkGroup[] {
   return groups;
 }
 
-export function groupOf(marks: SkinMark[], markId: string): MarkGroup | undefined {
-  return groupMarks(marks).find((group) => group.marks.some(({ id }) => id === markId));
+/** The first group that holds one of those marks. */
+export function groupOf(marks: SkinMark[], ...markIds: string[]): MarkGroup | undefined {
+  return groupMarks(marks).find((group) => group.marks.some(({ id }) => markIds.includes(id)));
 }
 
 /** Whether a check has found it gone since it was last noted. */
@@ -66,7 +67,7 @@ export function courseOf({ marks }: MarkGroup): Sighting[] {
 }
 
 /** The lumps in force that have been neither noted nor checked for 30 days. */
-export function lumpsDueACheck(marks: SkinMark[], now: number): MarkGroup[] {
+export function lumpsDueACheck(marks: SkinMark[], now: Now): MarkGroup[] {
   const [at, since] = [toIso(now), toIso(now - CHECK_INTERVAL)];
   return groupMarks(marks.filter(({ kind }) => kind === 'lump')).filter(
     (group) => holdsAt(group, at) && courseOf(group).at(-1)!.at <= since,

@@ -2,13 +2,19 @@ import { expect, test } from 'vitest';
 
 import { daysAgo, isoAgo, logOf, NOW } from '@/test/support/logs';
 
-import { hasEnded, marksInForce, notedAnew, withMark } from './marks';
+import { availabilityAt } from './availability';
+import { hasEnded, notedAnew, withMark } from './marks';
 
 const markOf = (...mark) => logOf([], { marks: [['bruise', 'arm-left', ...mark]] }).skinMarks[0];
 
 test('a mark is in force from when it is noted up to, but not including, its end', () => {
   const instants = [daysAgo(5) - 1, daysAgo(5), daysAgo(2) - 1, daysAgo(2)];
-  expect(instants.map((at) => marksInForce([markOf(5, 2)], at).length)).toEqual([0, 1, 1, 0]);
+  expect(
+    instants.map(
+      (at) =>
+        availabilityAt({ ...logOf(), skinMarks: [markOf(5, 2)] }, at).flatMap(({ marks }) => marks).length,
+    ),
+  ).toEqual([0, 1, 1, 0]);
   expect(instants.map((at) => hasEnded(markOf(5, 2), at))).toEqual([false, false, false, true]);
 });
 

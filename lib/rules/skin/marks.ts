@@ -1,9 +1,9 @@
 import * as fields from '@/lib/rules/logbook/fields';
 import type { MarkKind, SkinMark } from '@/lib/rules/logbook/records';
-import { spotFitsZone, touchesSpot, type Zone } from '@/lib/rules/logbook/zones';
+import { spotFitsZone } from '@/lib/rules/logbook/zones';
 import { compareCreation } from '@/lib/rules/order';
 import { Refusal } from '@/lib/rules/refusal';
-import { DAY, type Iso, NO_END, toIso } from '@/lib/rules/time/instants';
+import { type Clock, DAY, type Iso, NO_END, type Now, toIso } from '@/lib/rules/time/instants';
 
 /** How many days a new mark is avoided unless the user chooses; null is until it has gone. */
 export const STARTING_AVOID_DAYS: Record<MarkKind, number | null> = {
@@ -34,22 +34,13 @@ export function avoidEnd(start: number, days: number | null): Iso | null {
   return days === null ? null : toIso(start + days * DAY);
 }
 
-function isInForce(mark: MarkDetails, at: Iso): boolean {
-  return mark.notedAt <= at && at < markEnd(mark);
+/** Where a length starts for what was dated by a clock that is behind, so that it holds whichever time proves right. */
+export function lengthStart(dated: number, clock: Clock, now: Now): number {
+  return Math.max(dated, Math.min(dated + now - clock, now));
 }
 
 export function hasEnded(mark: MarkDetails, instant: number): boolean {
   return markEnd(mark) <= toIso(instant);
-}
-
-export function marksInForce(marks: SkinMark[], instant: number): SkinMark[] {
-  const at = toIso(instant);
-  return marks.filter((mark) => isInForce(mark, at));
-}
-
-/** Whether the marks, all of this zone, leave no spot free. */
-export function closesZone(marks: SkinMark[], zone: Zone): boolean {
-  return zone.spots.every(({ id }) => marks.some((mark) => touchesSpot(mark, id)));
 }
 
 export function widthError(sizeMm: number | null): string | undefined {
@@ -57,12 +48,12 @@ export function widthError(sizeMm: number | null): string | undefined {
 }
 
 /** Adds a mark, or replaces the one with its id. */
-export function withMark(marks: SkinMark[], details: MarkDetails, now: number): SkinMark[] {
+export function withMark(marks: SkinMark[], details: MarkDetails, clock: Clock): SkinMark[] {
   const problem = fields.fieldError('Note', fields.note, details.note) ?? widthError(details.sizeMm);
   if (problem) throw new Refusal(problem);
   if (!spotFitsZone(details)) throw new Refusal('That spot is not in this zone');
   if (markEnd(details) < details.notedAt) throw new Refusal("A mark can't end before it was noted");
-  const updatedAt = toIso(now);
+  const updatedAt = toIso(clock);
   const createdAt = marks.find(({ id }) => id === details.id)?.createdAt ?? updatedAt;
   const mark = { ...details, note: details.note.trim(), createdAt, updatedAt };
   return [...marks.filter(({ id }) => id !== mark.id), mark].sort(compareCreation);
@@ -79,22 +70,10 @@ export function notedAnew<Mark extends MarkDetails>(mark: Mark, wanted: Iso): Ma
   return { ...mark, notedAt, avoidUntil: mark.avoidUntil && toIso(Date.parse(mark.avoidUntil) + shift) };
 }
 
-/** A new mark from now on the same skin, so that the time since the old one ended stays free. */
+/** A new mark on the same skin, so that the time since the old one ended stays free. */
 export function renewed(
   { zoneId, spot, kind, note }: MarkDetails,
-  id: string,
-  days: number | null,
-  now: number,
+  anew: Pick<MarkDetails, 'id' | 'notedAt' | 'avoidUntil' | 'sizeMm'>,
 ): MarkDetails {
-  return {
-    id,
-    zoneId,
-    spot,
-    kind,
-    note,
-    notedAt: toIso(now),
-    avoidUntil: avoidEnd(now, days),
-    sizeMm: null,
-    checks: [],
-  };
+  return { zoneId, spot, kind, note, checks: [], ...anew };
 }

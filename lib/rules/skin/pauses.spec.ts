@@ -10,7 +10,7 @@ const spans = ({ pauses }) => pauses.map(({ zoneIds, from, until }) => [zoneIds,
 function change(pause, patch, placements = []) {
   const log = logOf(placements, { pauses: [[...pause, { createdAt: isoAgo(400) }]] });
   const [original] = log.pauses;
-  return savePause(log, { ...original, id: 'new', original, calendar: newYork, ...patch }, NOW);
+  return savePause(log, { ...original, id: 'new', original, calendar: newYork, ...patch }, NOW, NOW);
 }
 
 test.each([
@@ -76,7 +76,7 @@ test('ending a pause ends it now, and never lengthens one that has ended', () =>
     ],
   });
   const ends = log.pauses.map((pause, index) =>
-    ago({ ...log, ...endPause(log, pause, NOW) }.pauses[index].until),
+    ago({ ...log, ...endPause(log, pause, NOW, NOW) }.pauses[index].until),
   );
   expect(ends).toEqual([0, 5]);
 });

@@ -6,10 +6,10 @@ import { ZONES } from '@/lib/rules/logbook/zones';
 import { compareCreation } from '@/lib/rules/order';
 import { Refusal, refuseStale } from '@/lib/rules/refusal';
 import type { Calendar } from '@/lib/rules/time/calendar';
-import { toIso } from '@/lib/rules/time/instants';
+import { type Clock, type Iso, type Now, toIso } from '@/lib/rules/time/instants';
 
-import { availabilityAt, type ZoneAvailability } from './availability';
-import { holdOfPause } from './holds';
+import { heldSkinSince, joined } from './heldSkin';
+import { holdOfPause, holdsAt } from './holds';
 
 export interface PauseRequest extends Pick<Pause, 'zoneIds' | 'until' | 'note'> {
   /** For the pause that starts now, if one does. */
@@ -19,27 +19,32 @@ export interface PauseRequest extends Pick<Pause, 'zoneIds' | 'until' | 'note'> 
   calendar: Calendar;
 }
 
-export function pauseHasEnded(pause: Pause, now: number): boolean {
+export function pauseHasEnded(pause: Pause, now: Now): boolean {
   return holdOfPause(pause).until <= toIso(now);
 }
 
-export function untilError(until: number, now: number): string | undefined {
+export function untilError(until: number, now: Now): string | undefined {
   if (Number.isNaN(until)) return 'Enter a full date';
   return until <= now ? 'Choose a day after today' : undefined;
 }
 
-function withPauses(pauses: Pause[], changed: Pause[], now: number): Partial<Logbook> {
+function withPauses(pauses: Pause[], changed: Pause[], clock: Clock): Partial<Logbook> {
   const kept = pauses.filter((pause) => !changed.some(({ id }) => id === pause.id));
   return {
-    pauses: [...kept, ...changed.map((pause) => ({ ...pause, updatedAt: toIso(now) }))].sort(compareCreation),
+    pauses: [...kept, ...changed.map((pause) => ({ ...pause, updatedAt: toIso(clock) }))].sort(
+      compareCreation,
+    ),
   };
 }
+
+const changeDate = (pause: Pause, clock: Clock): Iso => toIso(Math.max(clock, Date.parse(pause.from)));
 
 /** Starts a pause, or changes one from now on. What was held before now stays as it was. */
 export function savePause(
   { pauses, placements }: Logbook,
   { id, original, calendar, until, ...request }: PauseRequest,
-  now: number,
+  clock: Clock,
+  now: Now,
 ): Partial<Logbook> {
   if (original) refuseStale(pauses, original);
   const zoneIds = ZONES.map((zone) => zone.id).filter((zoneId) => request.zoneIds.includes(zoneId));
@@ -50,11 +55,12 @@ export function savePause(
   });
   if (problem) throw new Refusal(problem);
 
-  const [from, note] = [toIso(now), request.note.trim()];
+  const running = original && holdsAt(holdOfPause(original), toIso(now)) ? original : undefined;
+  const [from, note] = [running ? changeDate(running, clock) : toIso(clock), request.note.trim()];
   const fresh = { id, zoneIds, from, until, note, createdAt: from, updatedAt: from };
-  const saved = (...changed: Pause[]): Partial<Logbook> => withPauses(pauses, changed, now);
+  const saved = (...changed: Pause[]): Partial<Logbook> => withPauses(pauses, changed, clock);
   if (!original || pauseHasEnded(original, now)) return saved(fresh);
-  if (original.from > from) return saved({ ...fresh, id: original.id });
+  if (!running) return saved({ ...fresh, id: original.id });
 
   // Nothing goes by a pause yet on its first day, until the next placement.
   const hasNoPast =
@@ -67,27 +73,29 @@ export function savePause(
   return saved({ ...original, until, note }, ...(added.length > 0 ? [{ ...fresh, zoneIds: added }] : []));
 }
 
-export function endPause({ pauses }: Logbook, original: Pause, now: number): Partial<Logbook> {
+export function endPause({ pauses }: Logbook, original: Pause, clock: Clock, now: Now): Partial<Logbook> {
   refuseStale(pauses, original);
   if (pauseHasEnded(original, now)) return {};
-  return withPauses(pauses, [{ ...original, until: toIso(Math.max(now, Date.parse(original.from))) }], now);
+  return withPauses(pauses, [{ ...original, until: changeDate(original, clock) }], clock);
 }
 
 export function deletePause({ pauses }: Logbook, id: string): Partial<Logbook> {
   return { pauses: pauses.filter((pause) => pause.id !== id) };
 }
 
-/** Every zone as it would be now with these paused, in place of those of `original`. */
-export function availabilityIfPaused(
+/** The log with these zones paused from now, in place of those of `original`. */
+export function ifPaused(
   logbook: Logbook,
-  zoneIds: string[],
-  original: Pause | undefined,
-  now: number,
-): ZoneAvailability[] {
+  { zoneIds, until, original }: Pick<PauseRequest, 'zoneIds' | 'until' | 'original'>,
+  now: Now,
+): Logbook {
   const from = toIso(now);
-  const draft = { id: '', zoneIds, from, until: null, note: '', createdAt: from, updatedAt: from };
-  return availabilityAt(
-    { ...logbook, pauses: [...logbook.pauses.filter(({ id }) => id !== original?.id), draft] },
-    now,
-  );
+  const draft = { id: '', zoneIds, from, until, note: '', createdAt: from, updatedAt: from };
+  return { ...logbook, pauses: [...logbook.pauses.filter(({ id }) => id !== original?.id), draft] };
+}
+
+/** When each of the zones, all closed now, opens again, by all of its pauses and marks. */
+export function reopenings(logbook: Logbook, zoneIds: string[], now: Now): number[] {
+  const held = heldSkinSince(logbook, now);
+  return zoneIds.map((id) => joined(held[id].filter(({ closure }) => closure))[0]?.[1] ?? now);
 }

@@ -14,7 +14,7 @@ describe.each(Object.entries(cases))('%s', (name, expected) => {
     ['last90Days', daysEndingOn(TODAY, 90)],
     ['november2026', NOVEMBER],
   ])('%s', (key, range) => {
-    const summary = summarize(caseLog(name), range, newYork);
+    const summary = summarize(caseLog(name), range, newYork, NOW);
     const { longConfirmed } = findingsOf(summary, NOW);
     expect({ ...statisticsOf(summary), longConfirmed }).toEqual(expected[key]);
   });

@@ -1,5 +1,6 @@
 import type { Records } from '@/lib/rules/logbook/collections';
-import type { DeviceType, Placement, Plan } from '@/lib/rules/logbook/records';
+import type { DeviceType, Placement, Lengths } from '@/lib/rules/logbook/records';
+import type { Now } from '@/lib/rules/time/instants';
 
 import type { Summary } from './summary';
 import { hasEstimate, type Tally, tally, type Wear } from './wears';
@@ -7,7 +8,7 @@ import { hasEstimate, type Tally, tally, type Wear } from './wears';
 export interface DeviceUse extends Tally {
   device: DeviceType;
   /** Those of its placements in the range, or else of the one that ran into it, or else today's. */
-  plans: Plan[];
+  plans: Lengths[];
   medianWear: number | null;
   /** At the range's end, or now if that is sooner. */
   on?: Placement;
@@ -21,7 +22,7 @@ function medianWearOf(wears: Wear[]): number | null {
 }
 
 /** The devices worn in the range, the most used first. Until the range has ended, also the others in use. */
-export function deviceUses({ deviceTypes }: Records, summary: Summary, now: number): DeviceUse[] {
+export function deviceUses({ deviceTypes }: Records, summary: Summary, now: Now): DeviceUse[] {
   const rangeEnd = summary.bounds[1];
   const isOwn = (device: DeviceType) => (wear: Wear) => wear.device === device;
   return deviceTypes

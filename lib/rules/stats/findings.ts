@@ -1,5 +1,6 @@
 import { isInDoubt, wearIsConfirmed } from '@/lib/rules/logbook/doubt';
 import type { Zone } from '@/lib/rules/logbook/zones';
+import type { Now } from '@/lib/rules/time/instants';
 
 import { type Gap, gapsIn } from './gaps';
 import type { MarkUse, PauseUse } from './holdUse';
@@ -69,7 +70,7 @@ function countsOf(zones: ZoneSummary[], countOf: (usage: ZoneSummary) => number)
     .sort((a, b) => b.count - a.count);
 }
 
-export function findingsOf(summary: Summary, now: number): Findings {
+export function findingsOf(summary: Summary, now: Now): Findings {
   const { wears, carriedOver, zones, bounds } = summary;
   const asOf = Math.min(now, bounds[1]);
   const ranked = rankZones(zones);

@@ -3,7 +3,7 @@ import { endOf } from '@/lib/rules/logbook/placements';
 import { DEVICE_KINDS, type DeviceKind } from '@/lib/rules/logbook/records';
 import { firstIndexWhere } from '@/lib/rules/order';
 import type { Bounds } from '@/lib/rules/time/calendar';
-import { DAY, toIso } from '@/lib/rules/time/instants';
+import { DAY, type Now, toIso } from '@/lib/rules/time/instants';
 
 import type { Wear } from './wears';
 
@@ -44,7 +44,7 @@ export function kindsWorn(spans: WornSpans, [start, end]: Bounds): DeviceKind[] 
 }
 
 /** The longest first. Each is judged as it stood at the end of the bounds, so that nothing later makes a gap. */
-export function gapsIn(spans: WornSpans, bounds: Bounds, now: number): Gap[] {
+export function gapsIn(spans: WornSpans, bounds: Bounds, now: Now): Gap[] {
   const until = Math.min(bounds[1], now);
   return kindsWorn(spans, bounds)
     .flatMap((kind) =>

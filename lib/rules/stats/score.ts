@@ -1,10 +1,10 @@
 import type { Records } from '@/lib/rules/logbook/collections';
-import type { DeviceKind, Pause } from '@/lib/rules/logbook/records';
-import { compareText, firstIndexWhere } from '@/lib/rules/order';
+import type { DeviceKind } from '@/lib/rules/logbook/records';
+import { firstIndexWhere } from '@/lib/rules/order';
 import { availabilityAt, type ZoneAvailability } from '@/lib/rules/skin/availability';
-import { type Hold, holdOfMark, holdOfPause, onSkinHeldBy } from '@/lib/rules/skin/holds';
+import { type Stretch, timeWithin } from '@/lib/rules/skin/heldSkin';
 import type { Bounds } from '@/lib/rules/time/calendar';
-import { NO_END } from '@/lib/rules/time/instants';
+import { type Now } from '@/lib/rules/time/instants';
 
 import { kindsWorn, type WornSpans } from './gaps';
 import { sliceWears, type Wear } from './wears';
@@ -22,63 +22,30 @@ export interface Score {
   value: number | null;
 }
 
-/** The time for which a mark or a pause holds one whole zone. */
-export interface Closure {
-  hold: Hold;
-  start: number;
-  end: number;
-}
-
-export type Scorer = (bounds: Bounds, closures: Closure[]) => Score;
+/** `closed` holds every stretch of the bounds in which a zone was closed. */
+export type Scorer = (bounds: Bounds, closed: Stretch[]) => Score;
 
 const MIN_PLACEMENTS = 2;
 const MIN_ZONES = 2;
 
-/** A zone's pauses that meet end to start are one, since changing a running pause's zones splits it. */
-function joinedPauses(pauses: Pause[]): Hold[] {
-  const joined: Hold[] = [];
-  const latest: Record<string, Hold | undefined> = {};
-  for (const hold of pauses.map(holdOfPause).sort((a, b) => compareText(a.from, b.from))) {
-    for (const zoneId of hold.zoneIds) {
-      const before = latest[zoneId];
-      if (before?.until === hold.from) before.until = hold.until;
-      else joined.push((latest[zoneId] = { ...hold, zoneIds: [zoneId] }));
-    }
-  }
-  return joined;
-}
-
-/** In order of their start. */
-export function closuresOf({ skinMarks, pauses }: Records): Closure[] {
-  return [...skinMarks.filter(({ spot }) => spot === null).map(holdOfMark), ...joinedPauses(pauses)]
-    .map((hold) => ({
-      hold,
-      start: Date.parse(hold.from),
-      end: hold.until === NO_END ? Infinity : Date.parse(hold.until),
-    }))
-    .sort((a, b) => a.start - b.start);
-}
-
-/** Leaves out the zones that one closure held for most of the bounds, and that were kept off meanwhile. */
-function withoutHeld(
+/** Leaves out the zones that were closed for most of the bounds, and were kept off meanwhile. */
+function withoutClosed(
   zones: ReadonlySet<string>,
   wears: Wear[],
   bounds: Bounds,
-  closures: Closure[],
+  closed: Stretch[],
 ): ReadonlySet<string> {
-  const half = (bounds[1] - bounds[0]) / 2;
-  const held = closures
-    .filter(({ start, end }) => Math.min(end, bounds[1]) - Math.max(start, bounds[0]) > half)
-    .filter(
-      ({ hold }) =>
-        !wears.some(
-          ({ placement }) => placement.zoneId === hold.zoneIds[0] && onSkinHeldBy(hold, placement) === 'yes',
-        ),
-    )
-    .flatMap(({ hold }) => hold.zoneIds);
-  if (held.length === 0) return zones;
+  const closedFor: Record<string, number> = {};
+  for (const stretch of closed)
+    closedFor[stretch.zoneId] = (closedFor[stretch.zoneId] ?? 0) + timeWithin([stretch], bounds);
+  const keptOff = Object.keys(closedFor).filter(
+    (zoneId) =>
+      closedFor[zoneId] > (bounds[1] - bounds[0]) / 2 &&
+      !wears.some(({ inClosedZone, placement }) => inClosedZone && placement.zoneId === zoneId),
+  );
+  if (keptOff.length === 0) return zones;
   const left = new Set(zones);
-  for (const zoneId of held) left.delete(zoneId);
+  for (const zoneId of keptOff) left.delete(zoneId);
   return left.size < MIN_ZONES ? zones : left;
 }
 
@@ -104,7 +71,7 @@ export function zonesAtEnd(logbook: Records, end: number): ZoneAvailability[] {
 }
 
 /** Gives a function that scores any stretch of the wears. */
-export function createScorer(logbook: Records, known: Wear[], spans: WornSpans): Scorer {
+export function createScorer(logbook: Records, known: Wear[], spans: WornSpans, now: Now): Scorer {
   // A trend scores hundreds of stretches, and the zones seldom change.
   const changes = logbook.earlierZones.map(({ until }) => Date.parse(until));
   const zonesByEra: Record<string, Set<string> | undefined> = {};
@@ -118,10 +85,10 @@ export function createScorer(logbook: Records, known: Wear[], spans: WornSpans):
     ));
   }
 
-  return (bounds, closures) => {
+  return (bounds, closed) => {
     const wears = sliceWears(known, bounds);
     const zonesOn = zonesOnIn(bounds);
-    const enabledZones = withoutHeld(zonesOn, wears, bounds, closures);
+    const enabledZones = withoutClosed(zonesOn, wears, [bounds[0], Math.min(bounds[1], now)], closed);
     const counts: Record<string, number> = {};
     let rested = 0;
     wears.forEach((wear) => {

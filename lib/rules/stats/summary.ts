@@ -1,7 +1,7 @@
 import type { Records } from '@/lib/rules/logbook/collections';
 import type { Pause, SkinMark } from '@/lib/rules/logbook/records';
+import { heldSkinSince, type Stretch } from '@/lib/rules/skin/heldSkin';
 import {
-  type Bounds,
   boundsOf,
   type Calendar,
   type Day,
@@ -9,13 +9,13 @@ import {
   daysEndingOn,
   daysIn,
 } from '@/lib/rules/time/calendar';
-import { DAY } from '@/lib/rules/time/instants';
+import { DAY, type Now } from '@/lib/rules/time/instants';
 
 import { type WornSpans, wornSpans } from './gaps';
-import { marksIn, type MarkUse, pausesIn, type PauseUse } from './holdUse';
-import { bestPossible, type Closure, closuresOf, createScorer, type Score } from './score';
-import { sliceWears, type Wear, wearsBetween } from './wears';
-import { summarizeZones, type ZoneSummary } from './zoneSummary';
+import { marksIn, pausesIn } from './holdUse';
+import { bestPossible, createScorer, type Score } from './score';
+import { sliceWears, wearsBetween } from './wears';
+import { type RangeFacts, summarizeZones, type ZoneSummary } from './zoneSummary';
 
 export interface ScoredWindow {
   /** Its last day. */
@@ -25,21 +25,14 @@ export interface ScoredWindow {
 }
 
 /** All that Patterns, the image and the PDF say about a range. */
-export interface Summary {
+export interface Summary extends RangeFacts {
   range: DayRange;
-  bounds: Bounds;
   /** When the log's first placement began, if it had by the range's end. */
   logStart: number | null;
-  wears: Wear[];
-  /** Began before the range and ran into it. They are drawn, and not counted. */
-  carriedOver: Wear[];
   worn: WornSpans;
-  markUses: MarkUse[];
-  pauseUses: PauseUse[];
-  /** The records behind those two. */
+  /** The records behind `markUses` and `pauseUses`. */
   marks: SkinMark[];
   pauses: Pause[];
-  score: Score;
   /** How many would be rested if spots were ignored. */
   restedByZone: number;
   bestPossible: number;
@@ -58,24 +51,30 @@ export const MONTH_WINDOW = 30;
 /** How late into the period before the log may begin, for the two to be compared. */
 const LATEST_COMPARABLE_START = 7 * DAY;
 
-export function summarize(logbook: Records, range: DayRange, calendar: Calendar): Summary {
+export function summarize(logbook: Records, range: DayRange, calendar: Calendar, now: Now): Summary {
   const bounds = boundsOf(range, calendar);
   const [start, end] = bounds;
   const since = calendar.startOf(range.from - Math.max(daysIn(range), MONTH_WINDOW));
 
-  const known = wearsBetween(logbook, [since, end]);
+  const asOf = Math.min(now, end);
+  const held = heldSkinSince(logbook, since);
+  const known = wearsBetween(logbook, [since, end], held);
   const worn = wornSpans(logbook, known, since);
-  const closures = closuresOf(logbook);
-  const scoreOf = createScorer(logbook, known, worn);
+  const closures = Object.values(held)
+    .flat()
+    .filter(({ closure }) => closure)
+    .sort((a, b) => a.start - b.start);
+  const scoreOf = createScorer(logbook, known, worn, now);
   const firstStart = Date.parse(logbook.placements[0]?.placedAt);
   const logStart = firstStart < end ? firstStart : null;
 
   const facts = {
     bounds,
+    asOf,
     wears: sliceWears(known, bounds),
     carriedOver: sliceWears(known, [-Infinity, start]).filter((wear) => (wear.end ?? Infinity) > start),
-    markUses: marksIn(logbook, bounds),
-    pauseUses: pausesIn(logbook, bounds),
+    markUses: marksIn(logbook, bounds, now),
+    pauseUses: pausesIn(logbook, bounds, now),
     score: scoreOf(bounds, closures),
   };
 
@@ -86,7 +85,7 @@ export function summarize(logbook: Records, range: DayRange, calendar: Calendar)
     const step = WEEK_WINDOW * Math.max(1, Math.ceil(daysIn(range) / WEEK_WINDOW / most));
     const count = Math.ceil(daysIn(range) / step);
     // Each closure is taken up when it starts and dropped when it ends, so that a long log stays linear.
-    let open: Closure[] = [];
+    let open: Stretch[] = [];
     let next = 0;
     return Array.from({ length: count }, (_, index) => {
       const day = range.to - (count - 1 - index) * step;
@@ -99,7 +98,7 @@ export function summarize(logbook: Records, range: DayRange, calendar: Calendar)
 
   return {
     ...facts,
-    ...summarizeZones(logbook, facts),
+    ...summarizeZones(logbook, facts, held),
     range,
     logStart,
     worn,

@@ -1,18 +1,18 @@
 import type { Records } from '@/lib/rules/logbook/collections';
 import { wearIsConfirmed } from '@/lib/rules/logbook/doubt';
-import { dueAt, firstStartingFrom, isEarly } from '@/lib/rules/logbook/placements';
+import { expectedEnd, firstStartingFrom, isEarly } from '@/lib/rules/logbook/placements';
 import type { DeviceKind, DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { ZONES } from '@/lib/rules/logbook/zones';
-import { compareText, firstIndexWhere } from '@/lib/rules/order';
+import { firstIndexWhere } from '@/lib/rules/order';
 import { type LastEnd, lastEndOn, noteEnd, restedAt, restsFrom, type ZoneEnds } from '@/lib/rules/sites/rest';
-import { type Hold, holdOfMark, holdOfPause, type OnHeldSkin, onSkinHeldBy } from '@/lib/rules/skin/holds';
+import { type HeldSkin, skinUnder, type SkinUnder } from '@/lib/rules/skin/heldSkin';
 import type { Bounds } from '@/lib/rules/time/calendar';
 import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
 
 type Length = 'early' | 'long' | 'overlong';
 
-/** A placement, judged by its own plan against all that came before it. */
-export interface Wear {
+/** A placement, judged by its own lengths against all that came before it. */
+export interface Wear extends SkinUnder {
   placement: Placement;
   device: DeviceType;
   start: number;
@@ -25,16 +25,13 @@ export interface Wear {
   restFrom: 'removal' | 'estimate' | 'neverClosed';
   rested: boolean;
   restedByZone: boolean;
-  onHeldSkin: OnHeldSkin;
-  /** Past twice its plan and unconfirmed it is `overlong`, and likely to hide a change that was not logged. */
+  /** Past twice its wear and unconfirmed it is `overlong`, and likely to hide a change that was not logged. */
   length?: Length;
 }
 
 interface ZoneHistory extends ZoneEnds {
   /** When the first of its open placements was due. */
   openDue?: Iso;
-  /** Its marks and pauses that had begun, and not ended, when it was last used. */
-  holds: Hold[];
 }
 
 function restSince(last: LastEnd | undefined, start: number): number | null {
@@ -56,17 +53,11 @@ function lengthOf(placement: Placement, worn: number): Length | undefined {
   return length === 'overlong' && wearIsConfirmed(placement) ? 'long' : length;
 }
 
-function heldSkinUnder(placement: Placement, zone: ZoneHistory): OnHeldSkin {
-  if (zone.holds.length === 0) return 'no';
-  zone.holds = zone.holds.filter(({ until }) => until > placement.placedAt);
-  const answers = zone.holds.map((hold) => onSkinHeldBy(hold, placement));
-  return answers.includes('yes') ? 'yes' : answers.includes('maybe') ? 'maybe' : 'no';
-}
-
-function judge(placement: Placement, device: DeviceType, zone: ZoneHistory): Wear {
+function judge(placement: Placement, device: DeviceType, zone: ZoneHistory, held: HeldSkin): Wear {
   const { placedAt, removedAt, spot, restDays } = placement;
   const start = Date.parse(placedAt);
   const end = removedAt === null ? null : Date.parse(removedAt);
+  const { onHeldSkin, inClosedZone } = skinUnder(held, placement, start);
   const own = lastEndOn(zone, spot);
   const zoneRest = restSince(zone.any, start);
   const restedByZone = start >= restedAt(zone.any, restDays);
@@ -81,39 +72,28 @@ function judge(placement: Placement, device: DeviceType, zone: ZoneHistory): Wea
       zone.openDue && zone.openDue < placedAt ? 'neverClosed' : own?.estimated ? 'estimate' : 'removal',
     rested: restedByZone || start >= restedAt(own, restDays),
     restedByZone,
-    onHeldSkin: heldSkinUnder(placement, zone),
+    onHeldSkin,
+    inClosedZone,
     length: end === null ? undefined : lengthOf(placement, end - start),
   };
 }
 
 /** The placements that were made or still on in the bounds. */
-export function wearsBetween(
-  { deviceTypes, placements, skinMarks, pauses }: Records,
-  bounds: Bounds,
-): Wear[] {
+export function wearsBetween({ deviceTypes, placements }: Records, bounds: Bounds, held: HeldSkin): Wear[] {
   const devices = new Map(deviceTypes.map((device) => [device.id, device]));
-  const zones = Object.fromEntries(
-    ZONES.map(({ id }): [string, ZoneHistory] => [id, { bySpot: {}, holds: [] }]),
-  );
+  const zones = Object.fromEntries(ZONES.map(({ id }): [string, ZoneHistory] => [id, { bySpot: {} }]));
   const [from, to] = bounds.map(toIso);
-  const holds = [...skinMarks.map(holdOfMark), ...pauses.map(holdOfPause)]
-    .filter(({ until }) => until > from)
-    .sort((a, b) => compareText(b.from, a.from));
   const wears: Wear[] = [];
 
   placements.slice(0, firstStartingFrom(placements, to)).forEach((placement) => {
-    const { placedAt, removedAt } = placement;
-    while (holds.length > 0 && holds[holds.length - 1].from <= placedAt) {
-      const hold = holds.pop()!;
-      for (const zoneId of hold.zoneIds) zones[zoneId].holds.push(hold);
-    }
+    const { removedAt } = placement;
     const zone = zones[placement.zoneId];
     const isInBounds = removedAt === null || removedAt >= from;
-    const wear = isInBounds ? judge(placement, devices.get(placement.deviceTypeId)!, zone) : undefined;
+    const wear = isInBounds ? judge(placement, devices.get(placement.deviceTypeId)!, zone, held) : undefined;
     if (wear) wears.push(wear);
 
-    // One never closed ends when due, so a forgotten sensor does not count against its zone for ever.
-    const end = removedAt ?? toIso(dueAt(placement));
+    // A sensor that was forgotten, and never closed, must not count against its zone for ever.
+    const end = removedAt ?? toIso(expectedEnd(placement));
     if (removedAt === null && !(zone.openDue && zone.openDue < end)) zone.openDue = end;
     noteEnd(zone, placement, end, wear?.end);
   });

@@ -2,12 +2,26 @@ import type { Records } from '@/lib/rules/logbook/collections';
 import { firstStartingFrom } from '@/lib/rules/logbook/placements';
 import { type Zone, ZONES } from '@/lib/rules/logbook/zones';
 import type { Bar } from '@/lib/rules/skin/availability';
+import { type Closure, type HeldSkin, type Stretch, timeWithin } from '@/lib/rules/skin/heldSkin';
+import type { Bounds } from '@/lib/rules/time/calendar';
 import { type Iso, toIso } from '@/lib/rules/time/instants';
 
 import type { MarkUse, PauseUse } from './holdUse';
-import { zonesAtEnd } from './score';
-import type { Summary } from './summary';
+import { type Score, zonesAtEnd } from './score';
 import { ofKind, type Tally, tally, type Wear } from './wears';
+
+/** What is known of a range before it is split by zone. */
+export interface RangeFacts {
+  bounds: Bounds;
+  /** The range's end, or now if that is sooner. */
+  asOf: number;
+  wears: Wear[];
+  /** Began before the range and ran into it. They are drawn, and not counted. */
+  carriedOver: Wear[];
+  markUses: MarkUse[];
+  pauseUses: PauseUse[];
+  score: Score;
+}
 
 export interface ZoneSummary extends Tally {
   zone: Zone;
@@ -21,6 +35,8 @@ export interface ZoneSummary extends Tally {
   carriedOver: Wear[];
   marks: MarkUse[];
   pauses: PauseUse[];
+  /** Its stretches of marks and pauses in the range. */
+  held: Stretch[];
   share: number;
   /** 0 for an unused zone, else 1 to 5. */
   heatStep: number;
@@ -50,9 +66,10 @@ export function hasFacts(usage: ZoneSummary): boolean {
 
 export function summarizeZones(
   logbook: Records,
-  facts: Pick<Summary, 'bounds' | 'wears' | 'carriedOver' | 'markUses' | 'pauseUses' | 'score'>,
-): Pick<Summary, 'zones' | 'highestCount'> {
-  const { bounds, wears, carriedOver, markUses, pauseUses, score } = facts;
+  facts: RangeFacts,
+  heldSkin: HeldSkin,
+): { zones: ZoneSummary[]; highestCount: number } {
+  const { bounds, asOf, wears, carriedOver, markUses, pauseUses, score } = facts;
   const byZone = Object.fromEntries(ZONES.map(({ id }): [string, Wear[]] => [id, []]));
   wears.forEach((wear) => byZone[wear.placement.zoneId].push(wear));
   const earlier = logbook.placements.slice(0, firstStartingFrom(logbook.placements, toIso(bounds[0])));
@@ -64,10 +81,18 @@ export function summarizeZones(
     const own = byZone[zone.id];
     const marks = markUses.filter(({ zoneId }) => zoneId === zone.id);
     const lastUse = own.at(-1)?.placement.placedAt ?? lastBefore[zone.id];
+    const held = heldSkin[zone.id].filter(
+      ({ start, end }) => end > bounds[0] && start <= asOf && start < bounds[1],
+    );
+    const timeClosed = (by: Closure): number =>
+      timeWithin(
+        held.filter(({ closure }) => closure === by),
+        [bounds[0], asOf],
+      );
     function standing(): ZoneSummary['standing'] {
       if (score.enabledZones.has(zone.id)) return 'on';
       if (!score.zonesOn.has(zone.id)) return kinds.length === 0 ? 'off' : 'otherKind';
-      return marks.some(({ spot }) => spot === null) ? 'marked' : 'paused';
+      return timeClosed('marked') > timeClosed('paused') ? 'marked' : 'paused';
     }
     const usage: ZoneSummary = {
       ...tally(own),
@@ -79,6 +104,7 @@ export function summarizeZones(
       carriedOver: carriedOver.filter(({ placement }) => placement.zoneId === zone.id),
       marks,
       pauses: pauseUses.filter(({ zoneIds }) => zoneIds.includes(zone.id)),
+      held,
       share: own.length / Math.max(wears.length, 1),
       heatStep: heatStep(own.length, highestCount),
       averageRest: averageRestOf(own),
@@ -90,7 +116,7 @@ export function summarizeZones(
 }
 
 /** Most used first; equal counts keep the figure's order. */
-export function zonesByUse({ zones }: Summary): ZoneSummary[] {
+export function zonesByUse({ zones }: { zones: ZoneSummary[] }): ZoneSummary[] {
   const isIdle = (usage: ZoneSummary): number => Number(!wasWorn(usage)) + Number(usage.standing !== 'on');
   return [...zones].sort((a, b) => b.placements - a.placements || isIdle(a) - isIdle(b));
 }

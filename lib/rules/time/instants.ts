@@ -3,6 +3,15 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 /** An instant as `toISOString` writes it, so that comparing the text compares the times. */
 export type Iso = string;
 
+/** What the phone's clock says. Entries, marks and pauses are dated by it. */
+export type Clock = number & { readonly time?: 'clock' };
+
+/**
+ * The later of the clock and any time seen before. Statuses and all that is in force go by it, so a clock set back
+ * undoes no rest. Any instant may stand for either time, but neither for the other.
+ */
+export type Now = number & { readonly time?: 'now' };
+
 export const MINUTE = millisecondsInMinute;
 export const HOUR = millisecondsInHour;
 export const DAY = millisecondsInDay;
@@ -18,12 +27,12 @@ export function toIso(instant: number): Iso {
 }
 
 /** The latest time that an entry may carry. */
-export function latestAllowed(now: number): number {
-  return now + 5 * MINUTE;
+export function latestAllowed(time: Clock | Now): number {
+  return time + 5 * MINUTE;
 }
 
-export function clockLooksWrong(now: number, latestSeen: number): boolean {
-  return latestSeen - now > 15 * MINUTE;
+export function clockLooksWrong(clock: Clock, now: Now): boolean {
+  return now - clock > 15 * MINUTE;
 }
 
 /**

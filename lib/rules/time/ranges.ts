@@ -1,5 +1,5 @@
 import { type Calendar, type Day, type DayRange, daysEndingOn } from './calendar';
-import { type Iso, toIso } from './instants';
+import { type Iso, type Now, toIso } from './instants';
 
 export const RANGE_PRESETS = ['since', '30', '90', 'custom'] as const;
 export type RangePreset = (typeof RANGE_PRESETS)[number];
@@ -33,7 +33,7 @@ export function lastVisitDay(pdfTimes: Iso[], today: Day, calendar: Calendar): D
 }
 
 /** Adds a PDF made now, and drops those on which no range can start any more. */
-export function withPdfMade(pdfTimes: Iso[], now: number, calendar: Calendar): Iso[] {
+export function withPdfMade(pdfTimes: Iso[], now: Now, calendar: Calendar): Iso[] {
   const today = calendar.dayOf(now);
   const earliest = lastVisitDay(pdfTimes, today, calendar) ?? -Infinity;
   const stillUseful = (made: Iso): boolean => {

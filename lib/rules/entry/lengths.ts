@@ -1,20 +1,20 @@
 import type { Logbook } from '@/lib/rules/logbook/collections';
 import { deviceById } from '@/lib/rules/logbook/devices';
 import { firstStartingFrom, latestOfType } from '@/lib/rules/logbook/placements';
-import type { Placement, Plan } from '@/lib/rules/logbook/records';
+import type { Placement, Lengths } from '@/lib/rules/logbook/records';
 import type { Place } from '@/lib/rules/logbook/zones';
-import { settingOf, todaysPlan } from '@/lib/rules/logbook/zoneSettings';
+import { settingOf, todaysLengths } from '@/lib/rules/logbook/zoneSettings';
 import { toIso } from '@/lib/rules/time/instants';
 
 import type { Entry } from './entry';
 
 /** The wear and rest by which an entry is judged. A correction to the past takes none of today's that it need not. */
-export function planFor(
+export function lengthsFor(
   { deviceTypes, zoneSettings, placements }: Logbook,
   entry: Entry,
   original?: Placement,
-): Plan {
-  const today = todaysPlan(zoneSettings, deviceById(deviceTypes, entry.deviceTypeId), entry.zoneId);
+): Lengths {
+  const today = todaysLengths(zoneSettings, deviceById(deviceTypes, entry.deviceTypeId), entry.zoneId);
   const hasOwnRest = ({ zoneId }: Place): boolean =>
     settingOf(zoneSettings, zoneId).restDaysOverride !== null;
 
