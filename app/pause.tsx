@@ -4,6 +4,6 @@ import type { ReactElement } from 'react';
 import { PauseScreen } from '@/components/skin/PauseScreen';
 
 export default function PauseRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id?: string }>();
-  return <PauseScreen key={id} pauseId={id} />;
+  const { id, zones } = useLocalSearchParams<{ id?: string; zones?: string }>();
+  return <PauseScreen key={id ?? zones} pauseId={id} startWith={zones?.toString().split(',')} />;
 }

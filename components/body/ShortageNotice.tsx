@@ -11,7 +11,7 @@ import { useSave } from '@/components/ui/useSave';
 import { openZonePicker } from '@/components/zones/ZonesLink';
 import { devicesInUse } from '@/lib/rules/logbook/devices';
 import type { DeviceKind } from '@/lib/rules/logbook/records';
-import { type Capacity, capacityFor, fallsShort } from '@/lib/rules/sites/capacity';
+import { type Capacity, capacityFor, fallsShort, suffices } from '@/lib/rules/sites/capacity';
 import { actions, useApp } from '@/lib/state/store';
 import { useAvailability } from '@/lib/state/useAvailability';
 import { corner, size, space } from '@/lib/theme';
@@ -31,7 +31,7 @@ export function ShortageNotice({ kind, capacity }: { kind: DeviceKind; capacity:
   const styles = useStyles();
   const stacked = useStackedLayout();
   const save = useSave();
-  const text = explainShortage(capacity, kind);
+  const text = explainShortage(capacity.zones, kind);
   return (
     <View style={[styles.notice, !stacked && styles.row]}>
       <Touch
@@ -47,7 +47,7 @@ export function ShortageNotice({ kind, capacity }: { kind: DeviceKind; capacity:
         </Hint>
         <Icon name="chevron-forward" tint="caution" points={16} />
       </Touch>
-      {capacity.spotsSuffice && (
+      {suffices(capacity.spots) && (
         <Button
           compact
           look="outlined"

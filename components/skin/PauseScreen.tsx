@@ -12,11 +12,10 @@ import { TextField } from '@/components/ui/TextField';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useSaveOnce } from '@/components/ui/useSave';
 import { PickerStage, type ZonePick } from '@/components/zones/PickerStage';
-import { devicesInUse } from '@/lib/rules/logbook/devices';
 import { fieldError, note as noteSchema } from '@/lib/rules/logbook/fields';
 import { DEVICE_KINDS } from '@/lib/rules/logbook/records';
-import { type Zone, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import { capacityFor, fallsShort } from '@/lib/rules/sites/capacity';
+import { type Zone, ZONE_BY_ID, ZONES } from '@/lib/rules/logbook/zones';
+import { capacityFor, demandsOf, fallsShort } from '@/lib/rules/sites/capacity';
 import { availabilityAt, ofZone } from '@/lib/rules/skin/availability';
 import { ifPaused, pauseHasEnded, reopenings, savePause } from '@/lib/rules/skin/pauses';
 import { actions, newId, session, useApp } from '@/lib/state/store';
@@ -33,8 +32,14 @@ import { useDayWriter } from './useDayWriter';
 /** Below this height the figure needs the room of the field for why, which folds away. */
 const ROOMY_HEIGHT = 740;
 
+interface PauseScreenProps {
+  pauseId?: string;
+  /** The zones that a new pause starts with. They come from a link, so any may be unknown. */
+  startWith?: string[];
+}
+
 /** Starts a pause, or changes the one with `pauseId`. One that has ended is only a pattern for a new one. */
-export function PauseScreen({ pauseId }: { pauseId?: string }): ReactElement {
+export function PauseScreen({ pauseId, startWith = [] }: PauseScreenProps): ReactElement {
   const { logbook, now, holdFor } = useFormView();
   const { calendar } = useApp((state) => state.locale);
   const dayOf = useDayWriter();
@@ -43,10 +48,12 @@ export function PauseScreen({ pauseId }: { pauseId?: string }): ReactElement {
   const { height } = useWindowDimensions();
   const [found] = useState(() => logbook.pauses.find(({ id }) => id === pauseId));
   const [original] = useState(() => (found && !pauseHasEnded(found, now) ? found : undefined));
-  const [zoneIds, setZoneIds] = useState(found?.zoneIds ?? []);
+  const [zoneIds, setZoneIds] = useState(
+    found?.zoneIds ?? ZONES.map(({ id }) => id).filter((id) => startWith.includes(id)),
+  );
   const [length, setLength] = useState<Length>(original ? original.until : 30);
   const [note, setNote] = useState(found?.note ?? '');
-  const [view, setView] = useState(found ? ZONE_BY_ID[found.zoneIds[0]].view : logbook.prefs.defaultView);
+  const [view, setView] = useState(ZONE_BY_ID[zoneIds[0]]?.view ?? logbook.prefs.defaultView);
   const [asksWhy, setAsksWhy] = useState(stacked || note !== '' || height >= ROOMY_HEIGHT);
 
   const { finish } = useLeaveGuard(note !== (found?.note ?? ''), goBack);
@@ -70,7 +77,7 @@ export function PauseScreen({ pauseId }: { pauseId?: string }): ReactElement {
       : { checked: false, detail: 'turned off' };
   }
 
-  const devices = devicesInUse(logbook.deviceTypes);
+  const devices = demandsOf(logbook);
   const left = DEVICE_KINDS.filter(
     (kind) =>
       devices.some((device) => device.kind === kind) &&
@@ -79,8 +86,8 @@ export function PauseScreen({ pauseId }: { pauseId?: string }): ReactElement {
     const capacity = capacityFor(kind, devices, paused);
     return {
       kind,
-      ...capacity,
-      isShort: capacity.available === 0 || fallsShort(capacity, logbook.prefs.trackSpots),
+      ...capacity.zones,
+      isShort: capacity.zones.available === 0 || fallsShort(capacity, logbook.prefs.trackSpots),
     };
   });
   const back = backOnText(until, reopenings(drafted, zoneIds, now), dayOf);

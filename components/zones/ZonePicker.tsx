@@ -10,7 +10,7 @@ import type { DeviceDetails } from '@/lib/rules/logbook/devices';
 import type { DeviceKind, Prefs } from '@/lib/rules/logbook/records';
 import { type BodyView, type Zone, ZONES } from '@/lib/rules/logbook/zones';
 import { restDaysFor } from '@/lib/rules/logbook/zoneSettings';
-import { capacityFor, fallsShort } from '@/lib/rules/sites/capacity';
+import { capacityFor, fallsShort, suffices } from '@/lib/rules/sites/capacity';
 import { ofZone, type ZoneAvailability } from '@/lib/rules/skin/availability';
 import { explainCapacity } from '@/lib/wording/statusText';
 import { spreadText } from '@/lib/wording/words';
@@ -69,7 +69,7 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
       style={styles.verdict}
       testID="pick-verdict"
     >
-      {capacity.available === 0 && ZONES.some(({ id }) => isOn(id))
+      {capacity.zones.available === 0 && ZONES.some(({ id }) => isOn(id))
         ? 'Every chosen zone is paused or marked for now.'
         : explainCapacity(capacity, rests.length > 0 ? spreadText(rests) : undefined, prefs.trackSpots)}
     </Hint>
@@ -85,7 +85,7 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
         <>
           {!stacked && verdict}
           <ButtonRow>
-            {isShort && capacity.spotsSuffice && (
+            {isShort && suffices(capacity.spots) && (
               <Button
                 look="outlined"
                 compact={stacked}

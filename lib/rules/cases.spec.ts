@@ -1,9 +1,11 @@
 import { describe, expect, test } from 'vitest';
 
 import { placementInDoubt } from '@/lib/rules/logbook/doubt';
+import { capacityFor, demandsOf } from '@/lib/rules/sites/capacity';
 import { presumedChanges } from '@/lib/rules/sites/presumedChanges';
 import { offerAfter, recommend } from '@/lib/rules/sites/recommendation';
 import { zoneStates } from '@/lib/rules/sites/status';
+import { availabilityAt } from '@/lib/rules/skin/availability';
 import { summarize } from '@/lib/rules/stats/summary';
 import { createCalendar, daysEndingOn } from '@/lib/rules/time/calendar';
 import { toIso } from '@/lib/rules/time/instants';
@@ -60,6 +62,19 @@ test.each(Object.entries(caseJson('expected-plans').cases))(
       };
     });
     expect(found).toEqual(devices);
+  },
+);
+
+test.each(Object.entries(caseJson('expected-findings').cases))(
+  '%s: the card, and how many places each kind needs',
+  (name, { recommendation, capacity }) => {
+    const log = caseLog(name);
+    const capacities = log.deviceTypes.map(({ kind }) => [
+      kind,
+      capacityFor(kind, demandsOf(log), availabilityAt(log, now)),
+    ]);
+    expect(Object.fromEntries(capacities)).toEqual(capacity);
+    expect(forEachDevice(log, (device) => cardFor(log, device).recommendation)).toEqual(recommendation);
   },
 );
 

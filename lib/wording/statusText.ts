@@ -1,7 +1,7 @@
 import { deviceById } from '@/lib/rules/logbook/devices';
 import { dueAt, isOverdue } from '@/lib/rules/logbook/placements';
 import type { DeviceKind, DeviceType, Placement } from '@/lib/rules/logbook/records';
-import type { Capacity } from '@/lib/rules/sites/capacity';
+import { type Capacity, type PlaceCount, suffices } from '@/lib/rules/sites/capacity';
 import type { Recommendation } from '@/lib/rules/sites/recommendation';
 import type { SkinState, SpotState, ZoneState, ZoneStatus } from '@/lib/rules/sites/status';
 import { DAY, HOUR } from '@/lib/rules/time/instants';
@@ -13,6 +13,7 @@ import {
   type Locale,
   nearTimeText,
   shortDayWriter,
+  timeText,
   weekdayText,
 } from './dates';
 import { markNoun, markPhrase } from './skinText';
@@ -51,6 +52,17 @@ export function dueText(open: Placement | undefined, { at, locale }: WordingCont
   if (due - at < DAY) return `${due < at ? 'Was due' : 'Due'} ${about}${nearTimeText(due, locale, at)}`;
   const day = locale.calendar.dayOf(due);
   return `Due ${about}${calendarDaysTo(due, locale, at) < 7 ? weekdayText(day) : dayText(day, false)}`;
+}
+
+/** How long it has been on: "since 3:10 pm" in its first hour, then "for 2 d 21 h" or "for about 3 d". */
+export function timeOnText({ placedAt, startEstimated }: Placement, { at, locale }: WordingContext): string {
+  const start = Date.parse(placedAt);
+  const about = startEstimated ? 'about ' : '';
+  const hours = Math.floor((at - start) / HOUR);
+  if (hours < 1) return `since ${about}${timeText(start, locale)}`;
+  if (hours < 24) return `for ${about}${hours} h`;
+  if (startEstimated || hours % 24 === 0) return `for ${about}${Math.round(hours / 24)} d`;
+  return `for ${Math.floor(hours / 24)} d ${hours % 24} h`;
 }
 
 /** "at 3:10 pm" within a day, and otherwise "on Fri 15 Jan". */
@@ -133,6 +145,11 @@ const NO_ZONE_CAUSES = {
   occupied: 'Every zone that is on has a device on it.',
 };
 
+function waitText({ status, readyAt }: SkinState, saysOnlyWhen: boolean, context: WordingContext): string {
+  if (status === 'active') return 'in use now, and no other zone is free';
+  return `${saysOnlyWhen ? 'ready' : 'frees up first,'} ${readyWhen(readyAt, context)}`;
+}
+
 export function explainRecommendation(recommendation: Recommendation, context: WordingContext): Explanation {
   if (recommendation.kind === 'none') {
     return { title: 'No zone is available', detail: NO_ZONE_CAUSES[recommendation.cause] };
@@ -148,15 +165,15 @@ export function explainRecommendation(recommendation: Recommendation, context: W
         ]
       : recommendation.kind === 'restedSpot'
         ? [rest]
-        : [`${spot ? 'zone ' : ''}frees up first, ${readyWhen(state.readyAt, context)}`];
+        : [waitText(spot ?? state, recommendation.inTime || spot !== undefined, context)];
   return {
     title: state.zone.label,
     detail: capitalized([spot && spotName(spot.id), ...reasons].filter(Boolean).join(', ')),
   };
 }
 
-export function explainShortage({ needed, available }: Capacity, kind: DeviceKind): string {
-  return `The chosen rest needs about ${needed} zones, and ${available} ${available === 1 ? 'allows' : 'allow'} ${KIND_NOUNS[kind]}s.`;
+export function explainShortage({ needed, available }: PlaceCount, kind: DeviceKind): string {
+  return `${capitalized(KIND_NOUNS[kind])}s need about ${needed} zones for the skin to rest, and have ${available}.`;
 }
 
 /** The picker's line. There are no `restDays` without a device of the kind. */
@@ -165,19 +182,19 @@ export function explainCapacity(
   restDays: string | undefined,
   trackSpots: boolean,
 ): string {
-  const { needed, available, spotsSuffice } = capacity;
+  const { needed, available } = capacity.zones;
   const zones = counted(available, 'zone');
   if (available === 0) return 'No zone is chosen.';
   if (restDays === undefined) return `${zones}.`;
   const rest = `${restDays} ${restDays === '1' ? 'day' : 'days'}`;
   if (needed <= available) return `${zones}: each can rest ${rest}.`;
-  return trackSpots && spotsSuffice
+  return trackSpots && suffices(capacity.spots)
     ? `${zones}: each spot can rest ${rest}.`
     : `${zones}: resting ${rest} needs about ${needed}.`;
 }
 
 /** "Enough zones are left: 12 for sets, 2 for sensors." With too few for a kind, it speaks of that one alone. */
-export function zonesLeftText(kinds: (Capacity & { kind: DeviceKind; isShort: boolean })[]): string {
+export function zonesLeftText(kinds: (PlaceCount & { kind: DeviceKind; isShort: boolean })[]): string {
   const short = kinds.filter(({ isShort }) => isShort);
   const counts = (short.length > 0 ? short : kinds).map(
     ({ kind, available, needed, isShort }) =>

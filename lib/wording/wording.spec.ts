@@ -85,7 +85,7 @@ test.each([
     true,
     'Lower spot, rested 31 d',
   ],
-  [[[pump, 'arm-left', 9, 5]], true, 'Upper spot, zone frees up first, on Fri 15 Jan'],
+  [[[pump, 'arm-left', 9, 5]], true, 'Upper spot, ready on Fri 15 Jan'],
 ])('the reason %#', (placements, trackSpots, detail) => {
   const log = logOf(placements, { only: ['arm-left'], prefs: { trackSpots } });
   expect(explainRecommendation(recommend(zoneStates(log, pump, NOW), log, pump, NOW), context)).toEqual({

@@ -1,5 +1,5 @@
 import { compareCreation, compareText, firstIndexWhere } from '@/lib/rules/order';
-import { type Clock, DAY, type Iso, latestAllowed, NO_END, toIso } from '@/lib/rules/time/instants';
+import { type Clock, DAY, HOUR, type Iso, latestAllowed, NO_END, toIso } from '@/lib/rules/time/instants';
 
 import { type DeviceKind, type Placement, type Problem, PROBLEMS } from './records';
 
@@ -82,6 +82,11 @@ export function withStillOnInside(placement: Placement): Placement {
 
 export function isOverdue(open: Placement, instant: number): boolean {
   return instant > dueAt(open);
+}
+
+/** Overdue, or due within 12 hours. */
+export function isDueSoon(open: Placement, instant: number): boolean {
+  return dueAt(open) - instant <= 12 * HOUR;
 }
 
 /** Past twice its wear, a change that was never logged is likelier than one device staying on. */

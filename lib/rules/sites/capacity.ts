@@ -1,48 +1,70 @@
-import type { DeviceDetails } from '@/lib/rules/logbook/devices';
-import type { DeviceKind } from '@/lib/rules/logbook/records';
+import type { Records } from '@/lib/rules/logbook/collections';
+import { devicesInUse } from '@/lib/rules/logbook/devices';
+import { openOfType } from '@/lib/rules/logbook/placements';
+import type { DeviceKind, Lengths } from '@/lib/rules/logbook/records';
 import { touchesSpot } from '@/lib/rules/logbook/zones';
 import { restDaysFor } from '@/lib/rules/logbook/zoneSettings';
 import { barTo, type ZoneAvailability } from '@/lib/rules/skin/availability';
 
-export interface Capacity {
-  /** About how many of the zones that allow the kind it takes to give every device its rest. */
-  needed: number;
-  /** The zones that allow the kind and are neither paused nor closed by marks. */
-  available: number;
-  /** Counting unmarked spots in place of zones. */
-  spotsSuffice: boolean;
+/** A device, as far as it calls for skin. */
+export interface Demand extends Lengths {
+  kind: DeviceKind;
+  isOn?: boolean;
 }
 
-/** Whether the zones that are on can give one kind its rest, alone and beside the other kind. */
-export function capacityFor(kind: DeviceKind, devices: DeviceDetails[], zones: ZoneAvailability[]): Capacity {
-  const freeSpots = ({ zone, marks }: ZoneAvailability): number =>
-    zone.spots.filter(({ id }) => !marks.some((mark) => touchesSpot(mark, id))).length;
+export interface PlaceCount {
+  /** About how many places it takes to give every device its rest. */
+  needed: number;
+  /** The places that allow the kind and are neither paused nor marked. */
+  available: number;
+}
+
+export type Capacity = Record<'zones' | 'spots', PlaceCount>;
+
+/** Changes come a little early. */
+const SHARE_WORN = 0.9;
+
+export function demandsOf({ deviceTypes, placements }: Records): Demand[] {
+  return devicesInUse(deviceTypes).map((device) => ({
+    ...device,
+    isOn: openOfType(placements, device.id) !== undefined,
+  }));
+}
+
+const freeSpots = ({ zone, marks }: ZoneAvailability): number =>
+  zone.spots.filter(({ id }) => !marks.some((mark) => touchesSpot(mark, id))).length;
+
+/** Whether the zones that are on can give one kind its rest, beside the other kind. */
+export function capacityFor(kind: DeviceKind, devices: Demand[], zones: ZoneAvailability[]): Capacity {
   const otherKind = kind === 'sensor' ? 'infusion' : 'sensor';
   const [own, others] = ([kind, otherKind] as const).map((each) =>
     zones.filter((zone) => !barTo(zone, each)),
   );
 
-  function count(placesIn: (zone: ZoneAvailability) => number): Pick<Capacity, 'needed' | 'available'> {
+  function count(placesIn: (zone: ZoneAvailability) => number): PlaceCount {
     const total = (zones: ZoneAvailability[], share: (zone: ZoneAvailability) => number = () => 1): number =>
       zones.reduce((sum, zone) => sum + placesIn(zone) * share(zone), 0);
-    // Each device needs 1 + rest/wear places, averaged over zones whose rests differ by how often each can be used.
-    const demand = (of: DeviceKind, zones: ZoneAvailability[]): number =>
-      devices
-        .filter((device) => device.kind === of && zones.length > 0)
-        .map((device) =>
-          total(zones, (zone) => device.wearDays / (device.wearDays + restDaysFor(zone, device))),
-        )
-        .reduce((sum, inUse) => sum + total(zones) / inUse, 0);
-    // The other kind takes shared places only once its own are full, and no more than it may use.
-    const othersAlone = total(others.filter((zone) => !own.includes(zone)));
-    const spillover = Math.max(0, Math.min(demand(otherKind, others), total(others)) - othersAlone);
-    return { needed: Math.max(0, Math.ceil(demand(kind, own) + spillover - 1e-9)), available: total(own) };
+
+    function need(of: DeviceKind, zones: ZoneAvailability[]): number {
+      // 1 + rest/worn, averaged over zones whose rests differ by how often each can be used.
+      const placesFor = (device: Demand): number =>
+        total(zones) /
+        total(zones, (zone) => 1 / (1 + restDaysFor(zone, device) / (SHARE_WORN * device.wearDays)));
+      const ofKind = devices.filter((device) => device.kind === of && zones.length > 0);
+      const ofThoseOn = ofKind.reduce((sum, device) => sum + (device.isOn ? placesFor(device) : 0), 0);
+      return ofThoseOn || Math.max(0, ...ofKind.map(placesFor));
+    }
+
+    const shared = total(own.filter((zone) => others.includes(zone)));
+    const takenByOthers = shared && shared * Math.min(need(otherKind, others) / total(others), 1);
+    return { needed: Math.max(0, Math.ceil(need(kind, own) + takenByOthers - 1e-9)), available: total(own) };
   }
 
-  const bySpot = count(freeSpots);
-  return { ...count(() => 1), spotsSuffice: bySpot.needed <= bySpot.available };
+  return { zones: count(() => 1), spots: count(freeSpots) };
 }
 
-export function fallsShort({ needed, available, spotsSuffice }: Capacity, trackSpots: boolean): boolean {
-  return needed > available && !(trackSpots && spotsSuffice);
+export const suffices = ({ needed, available }: PlaceCount): boolean => needed <= available;
+
+export function fallsShort({ zones, spots }: Capacity, trackSpots: boolean): boolean {
+  return !suffices(zones) && !(trackSpots && suffices(spots));
 }

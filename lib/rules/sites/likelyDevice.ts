@@ -1,39 +1,32 @@
 import type { Records } from '@/lib/rules/logbook/collections';
 import { deviceById, devicesInUse } from '@/lib/rules/logbook/devices';
-import { dueAt, endOf, latestOfType } from '@/lib/rules/logbook/placements';
+import { dueAt, endOf, firstStartingFrom, isDueSoon, latestOfType } from '@/lib/rules/logbook/placements';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
-import { DAY, HOUR, type Now } from '@/lib/rules/time/instants';
+import { DAY, type Now } from '@/lib/rules/time/instants';
 
-const DUE_SOON = 12 * HOUR;
 const RECENTLY_OFF = 14 * DAY;
 
+/** Whether it came off for good, as far as the log tells: another of its kind followed it, and outlasted it. */
+export function wasReplaced({ deviceTypes, placements }: Records, { id, kind }: DeviceType): boolean {
+  const last = latestOfType(placements, id);
+  if (!last?.removedAt) return false;
+  return placements
+    .slice(firstStartingFrom(placements, last.placedAt))
+    .some((other) => endOf(other) > endOf(last) && deviceById(deviceTypes, other.deviceTypeId).kind === kind);
+}
+
 /** The device that the user most likely opened the app for. */
-export function likelyDevice({ deviceTypes, placements }: Records, at: Now): DeviceType | undefined {
-  const devices = devicesInUse(deviceTypes).map((device) => ({
-    device,
-    latest: latestOfType(placements, device.id),
-  }));
-
-  const wasReplaced = ({ kind }: DeviceType, off: Placement): boolean =>
-    placements.some(
-      (other) =>
-        other.placedAt >= off.placedAt &&
-        endOf(other) > endOf(off) &&
-        deviceById(deviceTypes, other.deviceTypeId).kind === kind,
-    );
-
+export function likelyDevice(records: Records, at: Now): DeviceType | undefined {
   /** The lowest wins, by its first number and then its second. */
-  function rank({ device, latest }: (typeof devices)[number]): [number, number] {
+  function rank(device: DeviceType): [number, number] {
+    const latest = latestOfType(records.placements, device.id);
     if (!latest) return [2, 0];
-    if (latest.removedAt === null) {
-      const untilDue = dueAt(latest) - at;
-      return [untilDue <= DUE_SOON ? 0 : 3, Math.abs(untilDue)];
-    }
+    if (latest.removedAt === null) return [isDueSoon(latest, at) ? 0 : 3, Math.abs(dueAt(latest) - at)];
     const timeOff = at - Date.parse(latest.removedAt);
-    return timeOff <= RECENTLY_OFF && !wasReplaced(device, latest) ? [1, timeOff] : [4, 0];
+    return timeOff <= RECENTLY_OFF && !wasReplaced(records, device) ? [1, timeOff] : [4, 0];
   }
 
-  return devices
-    .map((each) => ({ device: each.device, rank: rank(each) }))
+  return devicesInUse(records.deviceTypes)
+    .map((device) => ({ device, rank: rank(device) }))
     .sort(({ rank: a }, { rank: b }) => a[0] - b[0] || a[1] - b[1])[0]?.device;
 }

@@ -1,6 +1,6 @@
 import type { Logbook } from '@/lib/rules/logbook/collections';
 import { deviceById } from '@/lib/rules/logbook/devices';
-import { latestOfType } from '@/lib/rules/logbook/placements';
+import { dueAt, latestOfType } from '@/lib/rules/logbook/placements';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { type Place, type Zone, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { compareText } from '@/lib/rules/order';
@@ -16,8 +16,10 @@ interface Site {
 
 export type Recommendation =
   | (Site & { kind: 'ready'; leastUsed: boolean; bySensorSide: boolean })
-  /** The zone is resting, or only this device is on it. With `restedSpot`, its named spot is rested. */
-  | (Site & { kind: 'restedSpot' | 'waiting' })
+  /** The zone is resting, or only this device is on it, but its named spot is rested. */
+  | (Site & { kind: 'restedSpot' })
+  /** Not rested. With `inTime`, it will be when the device is due. */
+  | (Site & { kind: 'waiting'; inTime: boolean })
   | { kind: 'none'; cause: 'off' | 'paused' | 'marked' | 'pausedOrMarked' | 'occupied' };
 
 const MAX_REST_RATIO = 3;
@@ -33,9 +35,14 @@ export function isRested({ kind }: Recommendation): boolean {
   return kind === 'ready' || kind === 'restedSpot';
 }
 
-/** The spot that the card, and Quick Log, name in a zone. */
-function namedSpot({ marks, suggestedSpot }: ZoneState, trackSpots: boolean): SpotState | undefined {
-  return trackSpots || marks.length > 0 ? suggestedSpot : undefined;
+export function isRestedWhenDue(card: Recommendation): boolean {
+  return isRested(card) || (card.kind === 'waiting' && card.inTime);
+}
+
+/** The spot that the card names in a zone. None is suggested where the device may be on any. */
+function namedSpot({ marks, spots, suggestedSpot }: ZoneState, trackSpots: boolean): SpotState | undefined {
+  if (!trackSpots && marks.length === 0) return undefined;
+  return suggestedSpot ?? spots.find((spot) => spot.marks.length === 0);
 }
 
 function pickBest(states: ZoneState[], merit: (state: ZoneState) => number, last?: Placement): ZoneState {
@@ -75,7 +82,8 @@ export function recommend(
   at: Now,
   passedOver: string[] = [],
 ): Recommendation {
-  const last = latestOfType(logbook.placements, device.id) ?? logbook.placements.at(-1);
+  const latest = latestOfType(logbook.placements, device.id);
+  const last = latest ?? logbook.placements.at(-1);
   const siteAt = (state: ZoneState): Site => ({ state, spot: namedSpot(state, logbook.prefs.trackSpots) });
   const having = (wanted: ZoneStatus): ZoneState[] =>
     states.filter(({ status, zone }) => status === wanted && !passedOver.includes(zone.id));
@@ -104,13 +112,17 @@ export function recommend(
     occupants.every(({ deviceTypeId }) => deviceTypeId === device.id),
   );
   const hasRestedSpot = (state: ZoneState): boolean => siteAt(state).spot?.status === 'ready';
-  const candidates = [resting.filter(hasRestedSpot), own.filter(hasRestedSpot), resting].find(
+  const candidates = [resting.filter(hasRestedSpot), own.filter(hasRestedSpot), resting, own].find(
     ({ length }) => length > 0,
   );
   if (!candidates) return noZone(states, device);
   // A zone from which nothing has come off has no time of its own.
   const best = pickBest(candidates, ({ readyAt }) => -Math.max(readyAt, at), last);
-  return { kind: hasRestedSpot(best) ? 'restedSpot' : 'waiting', ...siteAt(best) };
+  const site = siteAt(best);
+  if (hasRestedSpot(best)) return { kind: 'restedSpot', ...site };
+  const { status, readyAt } = site.spot ?? best;
+  const inTime = status === 'resting' && latest?.removedAt === null && readyAt <= dueAt(latest);
+  return { kind: 'waiting', ...site, inTime };
 }
 
 /** What the card shows once some zones have been passed over. */

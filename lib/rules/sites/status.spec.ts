@@ -4,7 +4,6 @@ import { availabilityAt, ofZone } from '@/lib/rules/skin/availability';
 import { DAY, HOUR } from '@/lib/rules/time/instants';
 import { daysAgo, logOf, newYork, NOW, pump, sensor } from '@/test/support/logs';
 
-import { capacityFor, fallsShort } from './capacity';
 import { likelyDevice } from './likelyDevice';
 import { zoneStates } from './status';
 
@@ -118,67 +117,6 @@ describe('a spot', () => {
   ])('that is suggested is %s', (_, placements, marks, spot) => {
     expect(armOf(logOf(placements, { marks })).suggestedSpot?.id).toBe(spot);
   });
-});
-
-describe('shortage of zones', () => {
-  const six = ['arm', 'buttock', 'thigh-front'].flatMap((area) => [`${area}-left`, `${area}-right`]);
-  const capacityOf = (options, kind = 'infusion') => {
-    const log = logOf([], { only: six, ...options });
-    return capacityFor(kind, log.deviceTypes, availabilityAt(log, NOW));
-  };
-  const kinds = (kindsAt) =>
-    Object.fromEntries(six.map((id, index) => [id, { allowedKinds: kindsAt(index) }]));
-
-  test('devices that share zones add up', () => {
-    expect(capacityOf({ devices: [pump] })).toEqual({ needed: 6, available: 6, spotsSuffice: true });
-    expect(capacityOf()).toEqual({ needed: 9, available: 6, spotsSuffice: true });
-  });
-
-  test("a device with zones of its own is not short because another's are", () => {
-    const zones = kinds((index) => [index < 3 ? 'sensor' : 'infusion']);
-    expect([capacityOf({ zones }, 'sensor'), capacityOf({ zones })]).toMatchObject([
-      { needed: 3, available: 3 },
-      { needed: 6, available: 3 },
-    ]);
-  });
-
-  test('it counts the zones that allow the kind, and what the other kind takes of those', () => {
-    const zones = kinds((index) =>
-      index < 1 ? ['sensor'] : index < 4 ? ['infusion', 'sensor'] : ['infusion'],
-    );
-    expect(capacityOf({ zones })).toMatchObject({ needed: 8, available: 5 });
-    expect(capacityOf({ zones }, 'sensor')).toMatchObject({ needed: 6, available: 4 });
-    expect(capacityOf({ zones: kinds(() => ['sensor']) })).toMatchObject({ needed: 0, available: 0 });
-  });
-
-  test('rest overrides count', () => {
-    const zones = Object.fromEntries(six.map((id) => [id, { restDaysOverride: 7 }]));
-    expect(capacityOf({ zones }).needed).toBe(6);
-  });
-
-  test('closed zones and marked spots are not counted', () => {
-    const arms = (...places) =>
-      capacityOf({
-        devices: [pump],
-        only: six.slice(0, 2),
-        marks: places.map((place) => ['lump', place, 1]),
-      });
-    expect(arms('chest-left')).toEqual({ needed: 6, available: 2, spotsSuffice: true });
-    expect(arms('arm-left/upper')).toEqual({ needed: 6, available: 2, spotsSuffice: false });
-    expect(arms('arm-left').available).toBe(1);
-  });
-
-  test.each([
-    [6, true, false, false],
-    [7, true, false, true],
-    [7, true, true, false],
-    [7, false, true, true],
-  ])(
-    'needing %i of 6, with spots enough %j and tracked %j, the notice shows: %j',
-    (needed, spotsSuffice, tracked, shows) => {
-      expect(fallsShort({ needed, available: 6, spotsSuffice }, tracked)).toBe(shows);
-    },
-  );
 });
 
 describe('Body opens on', () => {
