@@ -25,7 +25,7 @@ function SavedQuestion({ at }: { at: Iso }): ReactElement {
       title="Did you save the backup?"
       footer={<SheetButtons label="Yes" cancelLabel="No" onPress={confirm} testID="backup-saved" />}
     >
-      <Text>The app can&apos;t tell. Say yes if the file is clock somewhere other than this phone.</Text>
+      <Text>The app can&apos;t tell. Say yes if the file is now somewhere other than this phone.</Text>
     </Sheet>
   );
 }

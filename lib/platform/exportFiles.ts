@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { AppState } from 'react-native';
 
 import { Refusal } from '@/lib/rules/refusal';
 
@@ -30,12 +31,21 @@ export function exportFile(name: string): File {
   return new File(folder, name);
 }
 
+/** Someone who leaves the app through the share sheet may not come back before the app is ended. */
+function closedOrLeft(sheet: Promise<void>): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const leaving = AppState.addEventListener('change', (status) => status === 'background' && resolve());
+    sheet.then(resolve, reject).finally(() => leaving.remove());
+  });
+}
+
 export async function shareFile(file: File, mimeType: string): Promise<Delivery> {
   if (!(await isAvailableAsync())) throw new Refusal("Sharing isn't available on this phone.");
-  return async () => {
+  return async (onTaken) => {
     openShares += 1;
     try {
-      await shareAsync(file.uri, { mimeType });
+      const sheet = shareAsync(file.uri, { mimeType });
+      await Promise.all([sheet, closedOrLeft(sheet).then(onTaken)]);
     } catch (error) {
       const isBusy = Object(error).code === 'ERR_SHARING_IN_PROGRESS';
       throw isBusy ? new Refusal('The last share is still open. Finish or close it first.') : error;

@@ -20,5 +20,8 @@ export async function prepareFile({ name, mimeType, content, encoding }: FileCon
     new Blob([encoding === 'base64' ? fromBase64(content) : content], { type: mimeType }),
   );
   holdExport(() => URL.revokeObjectURL(url));
-  return async () => Object.assign(document.createElement('a'), { href: url, download: name }).click();
+  return async (onTaken) => {
+    Object.assign(document.createElement('a'), { href: url, download: name }).click();
+    onTaken?.();
+  };
 }

@@ -32,9 +32,9 @@ export async function prepareSharedPdf(printable: Printable): Promise<Delivery> 
 /** Android's dialog reads the file after the call has returned, so it stays where it was made until the next launch. */
 export async function preparePrintedPdf(printable: Printable): Promise<Delivery> {
   const uri = await makePdf(printable);
-  return () =>
-    printAsync({ uri }).catch((error: { code?: string }) => {
-      // iOS reports a cancelled print dialog as a failure.
+  return (onTaken) =>
+    printAsync({ uri }).then(onTaken, (error: { code?: string }) => {
+      // iOS reports a cancelled print dialog as a failure. Android answers as soon as its dialog opens.
       if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
     });
 }

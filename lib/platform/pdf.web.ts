@@ -19,12 +19,13 @@ export async function preparePrintedPdf(printable: Printable): Promise<Delivery>
   document.body.append(frame);
   await withTimeLimit(loaded);
 
-  return async () => {
+  return async (onTaken) => {
     // Chrome names the saved PDF after the top page, not the frame.
     const { title } = document;
     document.title = frame.contentDocument!.title;
     try {
       frame.contentWindow!.print();
+      onTaken?.();
     } finally {
       document.title = title;
     }

@@ -19,18 +19,19 @@ export const phone = {
   pending: new Map(),
 };
 
-/** Resolves when the system's sheet closes. Android refuses a second call until then. */
-async function present(name, busyCode) {
-  if (Platform.OS === 'android' && phone.pending.has(name))
-    throw Object.assign(new Error('Another request is being processed'), { code: busyCode });
-  if (phone.keepsOpen) await new Promise((close) => phone.pending.set(name, close));
-}
+const coded = (code, message) => Object.assign(new Error(message), { code });
 
-export function closeSystemSheets() {
+/** Resolves when the system's sheet closes, with whether the user went through with it. */
+const present = async (name) => !phone.keepsOpen || new Promise((close) => phone.pending.set(name, close));
+
+function endSystemSheets(completed) {
   phone.keepsOpen = false;
-  phone.pending.forEach((close) => close());
+  phone.pending.forEach((close) => close(completed));
   phone.pending.clear();
 }
+
+export const closeSystemSheets = () => endSystemSheets(true);
+export const cancelSystemSheets = () => endSystemSheets(false);
 
 const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
 const folderOf = (uri) => uri.slice(0, uri.lastIndexOf('/'));
@@ -95,7 +96,12 @@ export const crypto = {
 };
 
 export const print = {
-  printAsync: jest.fn(() => present('print', 'ERR_UNEXPECTED')),
+  printAsync: jest.fn(async () => {
+    // Android answers as soon as its dialog opens, and never says what came of it.
+    if (Platform.OS === 'android') return;
+    if (phone.pending.has('print')) throw new Error('Another print request is already in progress');
+    if (!(await present('print'))) throw coded('ERR_PRINT_INCOMPLETE', 'Printing did not complete');
+  }),
   printToFileAsync: jest.fn(async ({ html }) => {
     const uri = `${CACHE}/Print/${crypto.randomUUID()}.pdf`;
     putFile(uri, `%PDF ${html}`);
@@ -107,8 +113,10 @@ export const sharing = {
   isAvailableAsync: jest.fn(async () => true),
   shareAsync: jest.fn(async (uri, { mimeType }) => {
     if (!uri.startsWith(`${CACHE}/`)) throw new Error('Not allowed to read the file');
+    if (Platform.OS === 'android' && phone.pending.has('share'))
+      throw coded('ERR_SHARING_IN_PROGRESS', 'Another request is being processed');
     // The receiver reads the file once it has been chosen.
-    await present('share', 'ERR_SHARING_IN_PROGRESS');
+    await present('share');
     phone.shared.push({ name: uri.split('/').pop(), mimeType, content: phone.files.get(uri) });
   }),
 };
