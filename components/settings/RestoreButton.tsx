@@ -12,7 +12,10 @@ import { counted } from '@/lib/wording/words';
 
 import { ReplaceSheet } from './ReplaceSheet';
 
-export function RestoreButton(): ReactElement {
+const AS_BUTTON = { look: 'outlined', icon: 'folder-open-outline' } as const;
+const AS_LINK = { look: 'plain', compact: true, style: { paddingHorizontal: 0 } } as const;
+
+export function RestoreButton({ asLink }: { asLink?: boolean }): ReactElement {
   const sheets = useSheets();
   const showToast = useShowToast();
   const [busy, setBusy] = useState(false);
@@ -43,8 +46,7 @@ export function RestoreButton(): ReactElement {
   return (
     <>
       <Button
-        look="outlined"
-        icon="folder-open-outline"
+        {...(asLink ? AS_LINK : AS_BUTTON)}
         label="Restore from backup"
         busy={busy}
         onPress={() => attempt(pick, "The file couldn't be opened.")}
