@@ -3,7 +3,10 @@ import { compareText } from '@/lib/rules/order';
 import { type Now, toIso } from '@/lib/rules/time/instants';
 
 import { type Hold, holdOfPause } from './holds';
-import { groupMarks, lumpsDueACheck, type MarkGroup, wasFoundGone } from './markGroups';
+import { lumpsToCheck } from './lumps';
+import { groupMarks, type MarkGroup } from './markGroups';
+
+export { lumpsLeftOpen } from './lumps';
 
 /** A group of marks, or a pause, as the user's lists show it. */
 export type Listed = { id: string; hold: Hold } & (
@@ -17,18 +20,9 @@ export interface HoldList {
   earlier: Listed[];
 }
 
-/** The lumps that ran out, and have been neither found gone nor marked again since. */
-export function lumpsLeftOpen(groups: MarkGroup[], now: Now): MarkGroup[] {
-  const lumps = groups.filter(({ kind }) => kind === 'lump');
-  const latest = new Map(lumps.map((group) => [`${group.zoneId} ${group.spot}`, group]));
-  return [...latest.values()].filter((group) => group.until <= toIso(now) && !wasFoundGone(group));
-}
-
 export function listHolds(marks: SkinMark[], pauses: Pause[], now: Now): HoldList {
   const groups = groupMarks(marks);
-  const toCheck = new Set(
-    [...lumpsDueACheck(marks, now), ...lumpsLeftOpen(groups, now)].map((group) => group.marks[0]),
-  );
+  const toCheck = new Set(lumpsToCheck(marks, now).map((group) => group.marks[0]));
   const all: Listed[] = [
     ...groups.map((group) => ({
       id: group.marks[0].id,
