@@ -5,10 +5,10 @@ import { Card, Section } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { goTo } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
-import type { Findings } from '@/lib/rules/stats/findings';
+import { type Findings, findingsOf } from '@/lib/rules/stats/findings';
 import type { Summary } from '@/lib/rules/stats/summary';
 import { useApp } from '@/lib/state/store';
-import { useFindings, useSummary } from '@/lib/state/useSummary';
+import { useSummary } from '@/lib/state/useSummary';
 import { rangeDayWriter } from '@/lib/wording/dates';
 import { describeFindings } from '@/lib/wording/findingsText';
 
@@ -72,7 +72,7 @@ function Patterns({ summary, findings }: PatternsProps): ReactElement {
 
 export function PatternsScreen(): ReactElement {
   const summary = useSummary();
-  const findings = useFindings(summary);
+  const findings = summary && findingsOf(summary, summary.asOf);
   return (
     <Screen
       title="Patterns"

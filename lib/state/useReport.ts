@@ -5,7 +5,7 @@ import { type ReportOptions, reportOptionsFrom } from '@/lib/report/options';
 import { buildReport, type Report } from '@/lib/report/report';
 
 import { useApp } from './store';
-import { useFindings, useReportTime, useRecords, useSummary } from './useSummary';
+import { useReportTime, useRecords, useSummary } from './useSummary';
 
 /** As they stand on screen, even if remembering them failed: notes switched off stay out. */
 export function useReportOptions(): ReportOptions {
@@ -22,9 +22,8 @@ export function useReport(options: ReportOptions): Report | undefined {
   const summary = useSummary();
   const locale = useApp((state) => state.locale);
   const now = useReportTime();
-  const findings = useFindings(summary);
   return useMemo(
-    () => summary && buildReport(records, summary, options, locale, now, findings),
-    [records, summary, options, locale, now, findings],
+    () => summary && buildReport(records, summary, options, locale, now),
+    [records, summary, options, locale, now],
   );
 }
