@@ -3,8 +3,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { contentSize } from '@/lib/report/paper';
 import { planPrintable } from '@/lib/report/plan/planPage';
 import { ZONE_BY_ID, ZONES } from '@/lib/rules/logbook/zones';
-import { comingUp } from '@/lib/rules/sites/comingUp';
-import { ABDOMEN, caseJson, caseLog, locale, logOf, NOW, pump, sensor } from '@/test/support/logs';
+import { forecastOf } from '@/lib/rules/sites/forecast';
+import { ABDOMEN, caseJson, caseLog, locale, logOf, newYork, NOW, pump, sensor } from '@/test/support/logs';
 
 import { expect, printToPdf, test } from './app';
 
@@ -137,9 +137,9 @@ for (const paper of ['a4', 'letter'])
       [26, 2],
       [26, 6],
     ]) {
-      const plan = comingUp(busyLog(marks, devices), 14, NOW);
-      expect(plan.steps).toHaveLength(12);
-      const { html } = planPrintable(plan, { name: 'Wolfeschlegelstein '.repeat(3), paper }, locale);
+      const forecast = forecastOf(busyLog(marks, devices), 14, NOW, newYork);
+      expect(forecast.steps).toHaveLength(12);
+      const { html } = planPrintable(forecast, { name: 'Wolfeschlegelstein '.repeat(3), paper }, locale);
       const { page, pages } = await printToPdf(context, html('stylesheet'));
       expect(pages).toHaveLength(1);
 
@@ -152,10 +152,15 @@ for (const paper of ['a4', 'letter'])
 
 test('a longer plan goes on to a second page, with its headings and every step', async ({ context }) => {
   const daily = { ...pump, wearDays: 1 };
-  const plan = comingUp(logOf([[daily, ABDOMEN[0], 0.5]], { devices: [daily], only: ABDOMEN }), 28, NOW);
+  const forecast = forecastOf(
+    logOf([[daily, ABDOMEN[0], 0.5]], { devices: [daily], only: ABDOMEN }),
+    28,
+    NOW,
+    newYork,
+  );
   const { pages } = await printToPdf(
     context,
-    planPrintable(plan, { name: '', paper: 'letter' }, locale).html('stylesheet'),
+    planPrintable(forecast, { name: '', paper: 'letter' }, locale).html('stylesheet'),
   );
   expect(
     pages.map((text) => [text.includes('Due Device Where'), text.match(/Pump set Abdomen/g).length]),

@@ -3,64 +3,112 @@ import { View } from 'react-native';
 
 import { ZoneChoiceSheet } from '@/components/entry/ZoneChoiceSheet';
 import { TextButton } from '@/components/ui/Button';
-import { LinkRow } from '@/components/ui/LinkRow';
+import { Icon } from '@/components/ui/Icon';
 import { themedStyles } from '@/components/ui/palette';
 import { useSheets } from '@/components/ui/SheetHost';
-import type { CatchUpRow } from '@/lib/rules/entry/catchUp';
-import { type Place, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import type { PresumedChange } from '@/lib/rules/sites/presumedChanges';
-import { useApp } from '@/lib/state/store';
-import { size } from '@/lib/theme';
-import { dateText } from '@/lib/wording/dates';
-import { spotName } from '@/lib/wording/words';
+import { shielded } from '@/components/ui/TapShield';
+import { Hint, Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import type { Account, MissedRow } from '@/lib/rules/entry/missedSites';
+import { newId, useApp } from '@/lib/state/store';
+import { size, space } from '@/lib/theme';
+import { heldRowText } from '@/lib/wording/catchUpText';
+import { dateText, shortDayWriter } from '@/lib/wording/dates';
+import type { Explanation } from '@/lib/wording/statusText';
+import { placeText } from '@/lib/wording/words';
 
 interface EarlierRowsProps {
-  rows: CatchUpRow[];
-  /** Null is not known. */
-  onPlace(row: CatchUpRow, place: Place | null): void;
-}
-
-/** Tapping the plan's zone takes its spot too. */
-export function placeIn(zoneId: string, change?: PresumedChange): Place {
-  return change?.planned?.zoneId === zoneId ? change.planned : { zoneId, spot: null };
+  rows: MissedRow[];
+  account: Account;
+  warningFor(key: string): Explanation | undefined;
+  onChange(patch: Partial<Account>): void;
 }
 
 /** The changes before the last, each with the place that will be stored for it. */
-export function EarlierRows({ rows, onPlace }: EarlierRowsProps): ReactElement {
+export function EarlierRows({ rows, account, warningFor, onChange }: EarlierRowsProps): ReactElement {
+  const { chosen, added = [], until } = account;
   const locale = useApp((state) => state.locale);
+  const plan = useApp((state) => state.logbook.prefs.sharedPlan);
   const { push, back } = useSheets();
   const styles = useStyles();
 
-  function line(row: CatchUpRow): ReactElement {
-    const day = dateText(row.at, locale, row.at);
-    function forget(): void {
-      onPlace(row, null);
+  function ask({ key, place, planned }: MissedRow, day: string): void {
+    const canRemove = !place && added.includes(key);
+    function clear(): void {
+      onChange(
+        canRemove
+          ? { added: added.filter((other) => other !== key) }
+          : { chosen: { ...chosen, [key]: null } },
+      );
       back();
     }
-    const choose = (): void =>
-      push(
-        <ZoneChoiceSheet
-          title={`About ${day}`}
-          aside={<TextButton label="Not known" onPress={forget} />}
-          zoneId={row.place?.zoneId}
-          onChoose={(zoneId) => onPlace(row, placeIn(zoneId, row))}
-        />,
-      );
-    return (
-      <LinkRow
-        key={row.at}
-        title={row.place ? ZONE_BY_ID[row.place.zoneId].label : 'Not known'}
-        detail={`About ${day}${row.place?.spot ? ` · ${spotName(row.place.spot)}` : ''}`}
-        onPress={choose}
-        style={styles.row}
-        testID="catch-up-row"
-      />
+    push(
+      <ZoneChoiceSheet
+        title={day}
+        aside={<TextButton label={canRemove ? 'Remove' : 'Not known'} onPress={clear} />}
+        zoneId={place?.zoneId}
+        onChoose={(zoneId) =>
+          onChange({
+            chosen: { ...chosen, [key]: zoneId === planned?.zoneId ? planned : { zoneId, spot: null } },
+          })
+        }
+      />,
     );
   }
 
-  return <View>{rows.map(line)}</View>;
+  function line(row: MissedRow): ReactElement {
+    const day = `About ${dateText(row.at, locale, row.at)}`;
+    const remark = heldRowText(row) ?? warningFor(row.key)?.title;
+    return (
+      <Touch
+        key={row.key}
+        role="button"
+        onPress={() => ask(row, day)}
+        style={styles.row}
+        testID="catch-up-row"
+      >
+        <View style={styles.words}>
+          <Hint>{day}</Hint>
+          {row.place ? <Text bold>{placeText(row.place)}</Text> : <Text tint="inkQuiet">Not known</Text>}
+          {remark !== undefined && <Hint tint={row.place ? 'caution' : 'inkQuiet'}>{remark}</Hint>}
+        </View>
+        <Icon name="chevron-forward" tint="brand" points={20} />
+      </Touch>
+    );
+  }
+
+  return (
+    <>
+      {rows.length > 0 && (
+        <Text bold style={styles.heading}>
+          {plan && rows.some(({ planned }) => planned)
+            ? `Before that, by the plan of ${shortDayWriter(locale, until)(Date.parse(plan.sharedAt))}`
+            : 'Before that, if you know'}
+        </Text>
+      )}
+      {rows.map(line)}
+      <TextButton
+        icon="add"
+        label={rows.length > 0 ? 'Add a site' : 'Add a site before it'}
+        onPress={shielded(() => onChange({ added: [...added, newId()] }))}
+        style={styles.add}
+        testID="catch-up-add"
+      />
+    </>
+  );
 }
 
 const useStyles = themedStyles(({ divider }) => ({
-  row: { minHeight: size.compactControl + 4, borderRadius: 0, borderBottomWidth: 1, borderColor: divider },
+  heading: { paddingTop: space.xs },
+  row: {
+    minHeight: size.compactControl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderColor: divider,
+  },
+  words: { flex: 1 },
+  add: { alignSelf: 'flex-start', gap: space.sm },
 }));

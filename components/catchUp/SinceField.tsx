@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { Labelled } from '@/components/ui/Labelled';
 import { MomentPicker } from '@/components/ui/MomentPicker';
@@ -6,20 +7,25 @@ import { Options } from '@/components/ui/Options';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
-import { type Since, sinceError, sinceLimits } from '@/lib/rules/entry/catchUp';
+import { sinceError, sinceLimits } from '@/lib/rules/entry/catchUp';
+import type { Since } from '@/lib/rules/entry/missedSites';
 import type { Placement } from '@/lib/rules/logbook/records';
 import { sameTimeOn } from '@/lib/rules/time/calendar';
 import { useApp } from '@/lib/state/store';
-import { dateText, timeText } from '@/lib/wording/dates';
+import { useWordingContext } from '@/lib/state/useWordingContext';
+import { sinceText } from '@/lib/wording/catchUpText';
+import { dateText } from '@/lib/wording/dates';
 
 interface SinceFieldProps {
   original: Placement;
-  /** The time that the app presumes. */
-  presumed: number;
-  /** Now, or from Quick Log the entry's start, when "Just now" would be the entry itself. */
+  /** Now, or from Quick Log the entry's start. */
   until: number;
-  offersNow: boolean;
-  since: Since;
+  /** It has just been taken off, so it cannot be known to have gone on at that same instant. */
+  isOff: boolean;
+  /** The time that the app presumes, which may not have come yet. */
+  presumed: number;
+  since?: Since;
+  error?: string;
   onChange(since: Since): void;
 }
 
@@ -30,7 +36,7 @@ function OtherTimeSheet({ original, presumed, until, since, onChange }: SinceFie
   const locale = useApp((state) => state.locale);
   const { calendar } = locale;
   const { back } = useSheets();
-  const [exact, setExact] = useState(since.at);
+  const [exact, setExact] = useState(since?.at ?? until);
   const [earliest, latest] = sinceLimits(original, until);
   const error = sinceError(original, until, exact);
   const lastDay = calendar.dayOf(latest);
@@ -61,7 +67,7 @@ function OtherTimeSheet({ original, presumed, until, since, onChange }: SinceFie
         label="On about"
         compact
         options={days.map((at) => ({ value: at, label: dateText(at, locale, at) }))}
-        value={since.estimated ? since.at : NaN}
+        value={since?.estimated ? since.at : NaN}
         onChange={(at) => choose(at, true)}
       />
       <Labelled label="Or exactly" error={error}>
@@ -71,38 +77,32 @@ function OtherTimeSheet({ original, presumed, until, since, onChange }: SinceFie
   );
 }
 
-/** The presumed day, "Just now", and the way to any other time. */
+/** The likeliest day, "Just now", and the way to any other time. */
 export function SinceField(props: SinceFieldProps): ReactElement {
-  const { presumed, until, offersNow, since, onChange } = props;
-  const locale = useApp((state) => state.locale);
+  const { original, presumed, until, isOff, since, error, onChange } = props;
+  const { locale, at: now } = useWordingContext();
   const { push } = useSheets();
-  const dayOf = (at: number): string => dateText(at, locale, at);
-  const isPresumed = since.estimated && since.at === presumed;
-  const chosen = isPresumed
-    ? 'presumed'
-    : offersNow && !since.estimated && since.at === until
-      ? 'now'
-      : 'other';
-  const other = since.estimated ? dayOf(since.at) : `${dayOf(since.at)}, ${timeText(since.at, locale)}`;
+  const dayBefore = sameTimeOn(locale.calendar.dayOf(until) - 1, until, locale.calendar);
+  const likely = presumed < until ? presumed : Math.max(dayBefore, sinceLimits(original, until)[0]);
+  const times = { likely: { at: likely, estimated: true }, now: { at: until, estimated: isOff } };
+  const chosen = since && ((['now', 'likely'] as const).find((key) => shallow(times[key], since)) ?? 'other');
+  const other = since && chosen === 'other' ? sinceText(since, locale, now) : undefined;
   return (
-    <Options
-      label="Since when"
-      compact
-      options={[
-        { value: 'presumed', label: `About ${dayOf(presumed)}` },
-        ...(offersNow ? [{ value: 'now', label: 'Just now' }] : []),
-        {
-          value: 'other',
-          label: chosen === 'other' ? other : 'Other…',
-          spoken: chosen === 'other' ? `Another time: ${other}` : 'Another time',
-        },
-      ]}
-      value={chosen}
-      onChange={(choice) =>
-        choice === 'other'
-          ? push(<OtherTimeSheet {...props} />)
-          : onChange(choice === 'now' ? { at: until, estimated: false } : { at: presumed, estimated: true })
-      }
-    />
+    <Labelled label="Since when?" error={error}>
+      <Options<typeof chosen>
+        label="Since when"
+        hideLabel
+        compact
+        options={[
+          { value: 'now', label: isOff ? 'Only just' : 'Just now', testID: 'catch-up-now' },
+          { value: 'likely', label: sinceText(times.likely, locale, now) },
+          { value: 'other', label: other ?? 'Other…', spoken: `Another time${other ? `: ${other}` : ''}` },
+        ]}
+        value={chosen}
+        onChange={(choice) =>
+          choice === 'other' ? push(<OtherTimeSheet {...props} />) : onChange(times[choice!])
+        }
+      />
+    </Labelled>
   );
 }

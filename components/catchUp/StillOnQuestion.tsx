@@ -9,8 +9,9 @@ import { shielded } from '@/components/ui/TapShield';
 import { Text, useStackedLayout } from '@/components/ui/Text';
 import { useSave } from '@/components/ui/useSave';
 import { confirmStillOn } from '@/lib/rules/entry/catchUp';
+import { placementsInDoubt } from '@/lib/rules/logbook/doubt';
 import type { Placement } from '@/lib/rules/logbook/records';
-import { actions, useApp } from '@/lib/state/store';
+import { actions, session, useApp } from '@/lib/state/store';
 import { corner, size, space } from '@/lib/theme';
 import { afterDaysText } from '@/lib/wording/entryText';
 import { placeText } from '@/lib/wording/words';
@@ -70,23 +71,33 @@ function Question({
   );
 }
 
+interface StillOnQuestionProps extends Pick<QuestionProps, 'placement' | 'children'> {
+  /** After catching up, if another device is in doubt too. */
+  onNextInDoubt?(deviceTypeId: string): void;
+}
+
 /** For a screen. "Yes" is saved at once. */
-export function StillOnQuestion({
-  placement,
-  children,
-}: Pick<QuestionProps, 'placement' | 'children'>): ReactElement {
+export function StillOnQuestion({ placement, onNextInDoubt, children }: StillOnQuestionProps): ReactElement {
   const at = useApp((state) => state.now);
   const { open } = useSheets();
   const save = useSave();
   const [isFocused, isCovered] = [useIsFocused(), useSheetIsOpen()];
   const confirmation = { message: `Still on: ${placeText(placement)}`, undoable: true };
+
+  function moveOn(): void {
+    const next = placementsInDoubt(session.store.getState().logbook, session.now()).find(
+      ({ deviceTypeId }) => deviceTypeId !== placement.deviceTypeId,
+    );
+    if (next) onNextInDoubt?.(next.deviceTypeId);
+  }
+
   return (
     <Question
       placement={placement}
       lead={`${afterDaysText(placement, at)}, is it still on`}
       hasHandles={isFocused && !isCovered}
       onYes={() => save(() => actions.apply(confirmStillOn, placement), confirmation)}
-      onNo={() => open(<CatchUpSheet original={placement} />)}
+      onNo={() => open(<CatchUpSheet original={placement} onSaved={moveOn} />)}
     >
       {children}
     </Question>

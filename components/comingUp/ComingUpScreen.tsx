@@ -9,6 +9,7 @@ import { Button, TextButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { goBack } from '@/components/ui/navigation';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { useSheets } from '@/components/ui/SheetHost';
@@ -19,13 +20,15 @@ import { optionErrors } from '@/lib/report/options';
 import { PAPER_SIZES } from '@/lib/report/paper';
 import { planPrintable } from '@/lib/report/plan/planPage';
 import { isInDoubt } from '@/lib/rules/logbook/doubt';
-import { asShared, comingUp } from '@/lib/rules/sites/comingUp';
+import { asShared, forecastOf } from '@/lib/rules/sites/forecast';
+import { heldSteps } from '@/lib/rules/sites/sharedPlan';
 import { type PdfTarget, preparePrintable } from '@/lib/state/reportFiles';
 import { actions, useApp } from '@/lib/state/store';
 import { useReportOptions } from '@/lib/state/useReport';
+import { areaName } from '@/lib/wording/skinText';
 import { counted } from '@/lib/wording/words';
 
-import { PlanView } from './PlanView';
+import { ForecastView } from './ForecastView';
 
 const IN_BROWSER = Platform.OS === 'web';
 
@@ -46,20 +49,23 @@ export function ComingUpScreen(): ReactElement {
   const options = useReportOptions();
   const isTextLarge = useTextScale() > 1.5;
   const [days, setDays] = useState(14);
-  const plan = useMemo(() => comingUp(logbook, days, now), [logbook, days, now]);
+  const forecast = useMemo(
+    () => forecastOf(logbook, days, now, locale.calendar),
+    [logbook, days, now, locale],
+  );
 
   const prepare = async (to: PdfTarget): Promise<Delivery> =>
-    onHandover(await preparePrintable(planPrintable(plan, options, locale), to), () =>
-      save(() => actions.updatePrefs({ sharedPlan: asShared(plan) })),
+    onHandover(await preparePrintable(planPrintable(forecast, options, locale), to), () =>
+      save(() => actions.updatePrefs({ sharedPlan: asShared(forecast) })),
     );
   const obstacle = optionErrors(options).name;
   const job = useExportJob({ share: () => prepare('share'), print: () => prepare('print') }, !!obstacle);
 
-  const doubtful = plan.worn.find(({ placement }) => isInDoubt(placement, now));
+  const doubtful = forecast.worn.find(({ placement }) => isInDoubt(placement, now));
   if (doubtful) {
     return (
       <Screen {...FRAME}>
-        <Text tint="inkQuiet">One question first, as the plan starts from what is on now.</Text>
+        <Text tint="inkQuiet">One question first, as the next sites depend on what is on now.</Text>
         <Text role="heading" aria-level={2} kind="lead" bold>
           {doubtful.device.name}
         </Text>
@@ -68,7 +74,7 @@ export function ComingUpScreen(): ReactElement {
     );
   }
 
-  if (plan.worn.length === 0) {
+  if (forecast.worn.length === 0) {
     return (
       <Screen {...FRAME}>
         <EmptyState
@@ -82,6 +88,7 @@ export function ComingUpScreen(): ReactElement {
     );
   }
 
+  const heldZones = heldSteps(logbook, now).map(({ step }) => step.zoneId);
   return (
     <Screen
       {...FRAME}
@@ -97,8 +104,15 @@ export function ComingUpScreen(): ReactElement {
         </>
       }
     >
+      {heldZones.length > 0 && (
+        <Notice
+          title="The plan that you shared is out of date"
+          detail={`Marked or paused since then: ${areaName(heldZones)}. The sites below keep off that skin.`}
+          testID="plan-outdated"
+        />
+      )}
       <Segments label="How far ahead" options={SPANS} upright={isTextLarge} value={days} onChange={setDays} />
-      <PlanView plan={plan} />
+      <ForecastView forecast={forecast} />
       <LinkRow
         raised
         title="Name and paper"

@@ -4,20 +4,20 @@ import { View } from 'react-native';
 import { DrawingView } from '@/components/ui/DrawingView';
 import { themedStyles, usePalette } from '@/components/ui/palette';
 import { Hint, Text, useTextScale } from '@/components/ui/Text';
-import { shownBy, signBadge } from '@/lib/drawing/planFigure';
-import type { ComingUp, Step } from '@/lib/rules/sites/comingUp';
+import { shownBy, signBadge } from '@/lib/drawing/forecastFigure';
+import type { Forecast, Step } from '@/lib/rules/sites/forecast';
 import { useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
-import { NO_PLACE, stepDay, stepRemarks, stepZone } from '@/lib/wording/planText';
+import { NO_PLACE, stepDay, stepRemarks, stepZone } from '@/lib/wording/forecastText';
 import { placeText, spotName } from '@/lib/wording/words';
 
-export function StepRow({ plan, step }: { plan: ComingUp; step: Step }): ReactElement {
+export function StepRow({ forecast, step }: { forecast: Forecast; step: Step }): ReactElement {
   const styles = useStyles();
   const locale = useApp((state) => state.locale);
   const { number, place, device, rested } = step;
-  const day = step.at > plan.now ? stepDay(step, locale, plan.now) : 'Now';
+  const day = step.at > forecast.now ? stepDay(step, locale, forecast.now) : 'Now';
   const details = [day, device.name, ...(place?.spot ? [spotName(place.spot)] : [])];
-  const remarks = stepRemarks(step, shownBy(plan, step));
+  const remarks = stepRemarks(step, shownBy(forecast, step));
   return (
     <View
       accessible

@@ -1,16 +1,18 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Button, grow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useSheets } from '@/components/ui/SheetHost';
+import { Hint } from '@/components/ui/Text';
 import { outcomeOf, timeCorrection } from '@/lib/rules/entry/saving';
-import type { Zone } from '@/lib/rules/logbook/zones';
-import { plannedUse } from '@/lib/rules/sites/caution';
-import { recommend } from '@/lib/rules/sites/recommendation';
+import { type Place, samePlace } from '@/lib/rules/logbook/zones';
+import { cautionsAbout } from '@/lib/rules/sites/caution';
+import { isRested, placeOf, recommend } from '@/lib/rules/sites/recommendation';
 import { zoneStates } from '@/lib/rules/sites/status';
 import { session } from '@/lib/state/store';
 import { cautionText } from '@/lib/wording/concernText';
 import { explainCorrection } from '@/lib/wording/entryText';
+import { placeText } from '@/lib/wording/words';
 
 import { EntryWarning } from './EntryWarning';
 import { RemovalSheet } from './RemovalSheet';
@@ -21,27 +23,43 @@ export function isWarned({ concern, outcome }: EntryForm): boolean {
   return concern !== undefined || timeCorrection(outcome, '') !== undefined;
 }
 
-function readyInstead({ logbook, device, entry, context }: EntryForm): Zone | undefined {
+/** The card's place, if that is rested and the entry is for now. */
+function restedInstead({ logbook, device, entry, context }: EntryForm): Place | undefined {
   if (entry.placedAt < context.at) return undefined;
-  const at = session.now();
-  const next = recommend(zoneStates(logbook, device, at), logbook, device, at);
-  return next.kind === 'ready' && next.state.zone.id !== entry.zoneId ? next.state.zone : undefined;
+  const now = session.now();
+  const card = recommend(zoneStates(logbook, device, now), logbook, device, now);
+  const place = placeOf(card);
+  return place && isRested(card) && !samePlace(place, entry) ? place : undefined;
+}
+
+/** All that the card would say of the entry's place. None of it stands in the way of Save. */
+function Cautions({ form }: { form: EntryForm }): ReactNode {
+  const { logbook, device, entry, choices, context, outcome } = form;
+  return cautionsAbout(logbook, device, entry, Date.parse(outcome.saved.placedAt)).map((caution, index) => {
+    const text = cautionText(caution, device.kind, context);
+    if (caution.kind !== 'planned')
+      return (
+        <Hint key={index} tint="skin" testID="log-caution">
+          {text}
+        </Hint>
+      );
+    if (choices.wasStillOn && caution.device.id === device.id) return null;
+    return <Notice key={index} title={text} detail="That change is not in the log." testID="log-planned" />;
+  });
 }
 
 interface QuickLogNoticesProps {
   form: EntryForm;
-  onChooseZone(zoneId: string): void;
+  /** Catching up can show that the entry's place was used meanwhile, so another is then one tap away. */
+  wasCaughtUp?: boolean;
+  onChooseZone?(zoneId: string): void;
 }
 
-export function QuickLogNotices({ form, onChooseZone }: QuickLogNoticesProps): ReactElement {
-  const { logbook, outcome, context, draft, device, entry, choices, concern } = form;
-  const ready = concern && readyInstead(form);
-  // Catching up can show that the card's site was the one just taken off.
-  const wasCaughtUp = concern?.kind === 'occupied' && concern.occupant.startEstimated;
+export function QuickLogNotices({ form, wasCaughtUp }: QuickLogNoticesProps): ReactElement {
+  const { logbook, outcome, context, draft, concern } = form;
+  const rested = concern && restedInstead(form);
   const sheets = useSheets();
   const correction = timeCorrection(outcome, '');
-  const planned =
-    !choices.wasStillOn && plannedUse(logbook, device, entry.zoneId, entry.placedAt || context.at);
   const correct = (): void =>
     form.saveInstead(
       { ...timeCorrection(outcome, draft.values.getState().note)!, mayTrim: true },
@@ -62,31 +80,25 @@ export function QuickLogNotices({ form, onChooseZone }: QuickLogNoticesProps): R
           <Button compact label="Correct its time" style={grow.minor} onPress={correct} />
         </Notice>
       )}
-      {planned && (
-        <Notice
-          title={cautionText(planned, device.kind, context)}
-          detail="That change is not in the log."
-          testID="log-planned"
-        />
-      )}
       {concern && (
         <EntryWarning
           form={form}
-          alternative={ready && `${ready.label} is ready now.`}
+          alternative={rested && `${placeText(rested)}${rested.spot ? ',' : ''} is ready now.`}
           onRemove={(occupant) => sheets.open(<RemovalSheet placement={occupant} />)}
           action={
-            ready &&
+            rested &&
             wasCaughtUp && (
               <Button
                 compact
-                label={`Use ${ready.label}`}
+                label={`Use ${placeText(rested)}`}
                 style={grow.minor}
-                onPress={() => onChooseZone(ready.id)}
+                onPress={() => form.update(rested)}
               />
             )
           }
         />
       )}
+      <Cautions form={form} />
     </>
   );
 }

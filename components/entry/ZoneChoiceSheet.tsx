@@ -30,8 +30,9 @@ export function ZoneChoiceSheet({
     availability.filter(({ leftOut }) => leftOut === isLeftOut).map(({ zone }) => zone),
   );
   function choose(chosen: string): void {
-    onChoose(chosen);
+    // First, as the choice may open a further step.
     back();
+    onChoose(chosen);
   }
   return (
     <Sheet title={title} aside={aside} footer={<BackButton />}>

@@ -55,7 +55,7 @@ export function cautionText(caution: Caution, kind: DeviceKind, { at, locale }: 
   const dayOf = shortDayWriter(locale, at);
   switch (caution.kind) {
     case 'planned':
-      return `The shared plan had a ${KIND_NOUNS[kind]} here about ${dayOf(caution.at)}`;
+      return `The shared plan had a ${KIND_NOUNS[caution.device.kind]} here about ${dayOf(caution.at)}`;
     case 'lump':
       return `A lump here, avoided until ${dayOf(Date.parse(caution.group.until))}, was never found gone`;
     case 'problems':

@@ -1,5 +1,5 @@
 import { CLINICAL } from '@/lib/drawing/figure';
-import { planFigure, shownBy, signBadge } from '@/lib/drawing/planFigure';
+import { forecastFigure, shownBy, signBadge } from '@/lib/drawing/forecastFigure';
 import { planFileName } from '@/lib/report/fileNames';
 import { html, type Html, userText } from '@/lib/report/html';
 import type { ReportOptions } from '@/lib/report/options';
@@ -7,10 +7,10 @@ import { pageHeader, pageHtml } from '@/lib/report/page';
 import type { Printable } from '@/lib/report/printable';
 import { svg } from '@/lib/report/svg';
 import { BODY_VIEWS } from '@/lib/rules/logbook/zones';
-import type { ComingUp, Step } from '@/lib/rules/sites/comingUp';
+import type { Forecast, Step } from '@/lib/rules/sites/forecast';
 import { LIGHT } from '@/lib/theme';
 import { dayText, type Locale, rangeText } from '@/lib/wording/dates';
-import { keepOffs, stepDay, stepRemarks, stepZone } from '@/lib/wording/planText';
+import { keepOffs, stepDay, stepRemarks, stepZone } from '@/lib/wording/forecastText';
 import { linesOf, placeText, spotName, VIEW_NAMES } from '@/lib/wording/words';
 
 import { planStyles } from './planStyles';
@@ -21,38 +21,38 @@ const ROWS = { usual: 12, most: 16, onLaterPages: 20 };
 /** A longer list goes across the page, in smaller type. A pause can name many zones, so letters count too. */
 const BESIDE_FIGURES = { devices: 3, holdLetters: 260 };
 
-function stepTable(plan: ComingUp, steps: Step[], locale: Locale): Html {
+function stepTable(forecast: Forecast, steps: Step[], locale: Locale): Html {
   function row(step: Step): Html {
     const { place, device } = step;
-    const remarks = stepRemarks(step, shownBy(plan, step));
+    const remarks = stepRemarks(step, shownBy(forecast, step));
     const where = html`<b>${stepZone(step)}</b>${place?.spot ? `, ${spotName(place.spot)}` : ''}`;
-    return html`<tr><td>${svg(signBadge(step, LIGHT))}</td><td>${stepDay(step, locale, plan.now)}</td><td>${userText(device.name)}</td><td>${where}${remarks && html` <small>${remarks}</small>`}</td><td><span class="tick"></span></td></tr>`;
+    return html`<tr><td>${svg(signBadge(step, LIGHT))}</td><td>${stepDay(step, locale, forecast.now)}</td><td>${userText(device.name)}</td><td>${where}${remarks && html` <small>${remarks}</small>`}</td><td><span class="tick"></span></td></tr>`;
   }
   return html`<table><thead><tr><th class="number"></th><th class="due">Due</th><th class="device">Device</th><th>Where</th><th class="done">Done on, and where if not here</th></tr></thead><tbody>${steps.map(row)}</tbody></table>`;
 }
 
-function overview(plan: ComingUp, locale: Locale): Html {
+function overview(forecast: Forecast, locale: Locale): Html {
   const list = (title: string, items: Html[]): Html | false =>
     items.length > 0 &&
     html`<div class="facts"><b>${title}:</b>${items.map((item) => html` <span>${item}.</span>`)}</div>`;
-  const held = keepOffs(plan, locale);
+  const held = keepOffs(forecast, locale);
   const keepOff = list(
     'Keep off',
     held.map(({ sign, text }) => html`${svg(signBadge(sign, LIGHT))}&nbsp;${text}`),
   );
   const onNow = list(
     'On now',
-    plan.worn.map(
+    forecast.worn.map(
       ({ device, placement }) => html`${userText(device.name)}, ${placeText(placement).toLowerCase()}`,
     ),
   );
   const leftOut = list(
     'Not on, so left out',
-    plan.leftOut.map(({ name }) => userText(name)),
+    forecast.leftOut.map(({ name }) => userText(name)),
   );
-  const fewDevices = plan.worn.length <= BESIDE_FIGURES.devices;
+  const fewDevices = forecast.worn.length <= BESIDE_FIGURES.devices;
   const fewHolds = held.reduce((letters, { text }) => letters + text.length, 0) <= BESIDE_FIGURES.holdLetters;
-  return html`<div class="top">${BODY_VIEWS.map((view) => html`<figure><figcaption>${VIEW_NAMES[view]}</figcaption>${svg(planFigure(plan, view, CLINICAL, LIGHT))}</figure>`)}
+  return html`<div class="top">${BODY_VIEWS.map((view) => html`<figure><figcaption>${VIEW_NAMES[view]}</figcaption>${svg(forecastFigure(forecast, view, CLINICAL, LIGHT))}</figure>`)}
 <aside>${fewDevices && onNow}${fewHolds && keepOff}<p>Drawn as you see the wearer. Left and right are their own.</p></aside></div>
 ${!fewDevices && onNow}${!fewHolds && keepOff}${leftOut}
 <p class="instruction"><b>Use each device's sites in order.</b> If one comes off early, go on to its next row.</p>`;
@@ -60,13 +60,11 @@ ${!fewDevices && onNow}${!fewHolds && keepOff}${leftOut}
 
 /** The plan for someone who has never seen the app. It holds no notes. */
 export function planPrintable(
-  plan: ComingUp,
+  forecast: Forecast,
   { name, paper }: Pick<ReportOptions, 'name' | 'paper'>,
   locale: Locale,
 ): Printable {
-  const { steps, now, days } = plan;
-  const from = locale.calendar.dayOf(now);
-  const range = { from, to: from + days };
+  const { steps, range } = forecast;
   const fileName = planFileName(range);
   const options = { name: linesOf(name).join(' '), reference: '', paper };
   const setup = { title: 'Where the next sites go', fileName, options, dates: rangeText(range) };
@@ -75,11 +73,11 @@ export function planPrintable(
   const later: Html[] = [];
   for (let start = onPageOne; start < steps.length; start += ROWS.onLaterPages)
     later.push(
-      html`<section class="later">${stepTable(plan, steps.slice(start, start + ROWS.onLaterPages), locale)}</section>`,
+      html`<section class="later">${stepTable(forecast, steps.slice(start, start + ROWS.onLaterPages), locale)}</section>`,
     );
 
-  const body = html`<section class="plan${onPageOne > ROWS.usual ? ' tight' : ''}">${pageHeader(setup, `made ${dayText(from)}`)}
-${overview(plan, locale)}${stepTable(plan, steps.slice(0, onPageOne), locale)}
+  const body = html`<section class="plan${onPageOne > ROWS.usual ? ' tight' : ''}">${pageHeader(setup, `made ${dayText(range.from)}`)}
+${overview(forecast, locale)}${stepTable(forecast, steps.slice(0, onPageOne), locale)}
 <footer>From the wearer's own log and settings; not medical advice.${later.length > 0 && ' More rows follow.'}</footer></section>${later}`;
   return { fileName, paper, html: (margins) => pageHtml(setup, margins, planStyles(paper), body) };
 }

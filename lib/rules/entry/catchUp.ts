@@ -1,50 +1,24 @@
 import type { Logbook } from '@/lib/rules/logbook/collections';
-import type { Placement, Prefs } from '@/lib/rules/logbook/records';
+import type { Placement } from '@/lib/rules/logbook/records';
 import type { Place } from '@/lib/rules/logbook/zones';
 import { Refusal, refuseStale } from '@/lib/rules/refusal';
-import { type PresumedChange, presumedChanges } from '@/lib/rules/sites/presumedChanges';
-import { type Clock, DAY, type Now, toIso } from '@/lib/rules/time/instants';
+import { type Clock, type Now, toIso } from '@/lib/rules/time/instants';
 
 import { type Entry, entryOf, newEntry } from './entry';
+import { type Account, type MissedSites, missedSites, type Since } from './missedSites';
 import { withRevisions } from './revisions';
-import { type EntryRequest, saveEntry } from './saving';
+import { type EntryRequest, type Outcome, outcomeOf, saveEntry } from './saving';
 import type { SiteAnswers } from './tiedMarks';
 
-/** When a device went on. A time that the app supplied, or that was picked as a day, is an estimate. */
-export interface Since {
-  at: number;
-  estimated: boolean;
-}
-
-export interface CatchUpRequest {
-  /** The placement in doubt, as the form found it. */
-  original: Placement;
-  /** Now, or the start of the entry that Quick Log holds. */
-  until: number;
-  /** When the last site went on. Without it, none is on. */
-  since?: Since;
-  place?: Place;
-  /** Where the user put earlier changes, by their times. Null is not known. */
-  chosen: Record<number, Place | null | undefined>;
+export interface CatchUpRequest extends Account {
   answers?: SiteAnswers;
   newId(): string;
 }
 
-/** An earlier change that the user may give a place. Without one it stores nothing. */
-export interface CatchUpRow extends PresumedChange {
-  end: Since;
-  place?: Place;
-}
+/** Stands beside the rows' keys for the site that the user tapped. */
+export const LAST_SITE = 'last';
 
-export interface CatchUp {
-  /** When the placement in doubt came off. */
-  oldEnd: Since;
-  rows: CatchUpRow[];
-  /** The presumed change that the last site stands for, if one is near enough. */
-  current?: PresumedChange;
-}
-
-const MOST_UNPLANNED_ROWS = 10;
+export const NO_TIME_CHOSEN = 'Choose when it went on';
 
 /** The times that the last site may have gone on. */
 export function sinceLimits(
@@ -62,52 +36,54 @@ export function sinceError(original: Placement, until: number, at: number): stri
   return at > latest ? 'That time had not come yet' : undefined;
 }
 
-export function catchUpFor(
-  prefs: Prefs,
-  { original, until, since, chosen }: Omit<CatchUpRequest, 'newId'>,
-): CatchUp {
-  const wear = original.wearDays * DAY;
-  const changes = presumedChanges(prefs, original, until);
-  const earlier = since ? changes.filter(({ at }) => at < since.at - wear / 2) : changes;
-  const about = (at: number): Since => ({ at, estimated: true });
-  const rows = earlier.map((change, index) => ({
-    ...change,
-    end:
-      index < earlier.length - 1
-        ? about(change.at + wear)
-        : (since ?? about(Math.min(change.at + wear, until))),
-    place: chosen[change.at] === undefined ? change.planned : (chosen[change.at] ?? undefined),
-  }));
-  return {
-    oldEnd: earlier.length > 0 ? about(earlier[0].at) : since!,
-    rows: rows.filter(({ planned }, index) => planned || index >= rows.length - MOST_UNPLANNED_ROWS),
-    current: changes[earlier.length],
-  };
-}
-
-/** Ends the placement in doubt, and adds the sites that followed it. */
-export function catchUp(logbook: Logbook, request: CatchUpRequest, clock: Clock, now: Now): Logbook {
-  const { original, until, since, place, answers, newId } = request;
-  const problem = since && (place ? sinceError(original, until, since.at) : 'Choose a zone');
-  if (problem) throw new Refusal(problem);
-
-  const { oldEnd, rows } = catchUpFor(logbook.prefs, request);
+/** The end of the placement in doubt, and then each site that followed it. */
+function requestsFor(
+  { original, place, answers }: Omit<CatchUpRequest, 'newId'>,
+  { oldEnd, rows, start }: MissedSites,
+  idFor: (key: string) => string,
+): EntryRequest[] {
   const ending = ({ at, estimated }: Since): Partial<Entry> => ({ removedAt: at, endEstimated: estimated });
-  const starting = (site: Place, { at, estimated }: Since): Entry => ({
-    ...newEntry(newId(), original.deviceTypeId, site, at),
-    startEstimated: estimated,
+  const site = (key: string, where: Place, { at, estimated }: Since, end?: Since): EntryRequest => ({
+    entry: {
+      ...newEntry(idFor(key), original.deviceTypeId, where, at),
+      startEstimated: estimated,
+      ...(end && ending(end)),
+    },
   });
-  const requests: EntryRequest[] = [
+  return [
     { original, entry: { ...entryOf(original), ...ending(oldEnd) }, answers },
     ...rows.flatMap((row) =>
-      row.place
-        ? { entry: { ...starting(row.place, { at: row.at, estimated: true }), ...ending(row.end) } }
-        : [],
+      row.place ? site(row.key, row.place, { at: row.at, estimated: true }, row.end) : [],
     ),
-    ...(since && place ? [{ entry: starting(place, since) }] : []),
+    ...(place ? [site(LAST_SITE, place, start)] : []),
   ];
+}
+
+/** By its key, what saving each site would do, so that the sheet can warn as Quick Log does. */
+export function catchUpOutcomes(
+  logbook: Logbook,
+  account: Account,
+  sites: MissedSites,
+): Record<string, Outcome | undefined> {
+  const outcomes: Record<string, Outcome> = {};
+  let log = logbook;
+  for (const request of requestsFor(account, sites, (key) => key)) {
+    outcomes[request.entry.id] = outcomeOf(log, request, account.until, account.until);
+    log = outcomes[request.entry.id].logbook;
+  }
+  return outcomes;
+}
+
+export function catchUp(logbook: Logbook, request: CatchUpRequest, clock: Clock, now: Now): Logbook {
+  const { original, until, place, newId } = request;
+  const sites = missedSites(logbook, request);
+  const problem = place && (sites.since ? sinceError(original, until, sites.since.at) : NO_TIME_CHOSEN);
+  if (problem) throw new Refusal(problem);
   // `until` goes by the latest time seen, which is ahead of a clock that has gone back.
-  return requests.reduce((log, each) => saveEntry(log, each, Math.max(clock, until), now), logbook);
+  return requestsFor(request, sites, () => newId()).reduce(
+    (log, each) => saveEntry(log, each, Math.max(clock, until), now),
+    logbook,
+  );
 }
 
 /** "Yes, still on" */

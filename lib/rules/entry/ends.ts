@@ -63,7 +63,8 @@ export function handoverTo(
   if (endOf(before) <= saved.placedAt) return undefined;
   const closes = isNew && before.removedAt === null;
   const inDoubt = closes && isInDoubt(before, Date.parse(saved.placedAt));
-  const stillOnAt = inDoubt && wasStillOn ? saved.placedAt : before.stillOnAt;
+  // An old "Yes" must not vouch for a wear that the user was asked about again, and left unanswered.
+  const stillOnAt = !inDoubt ? before.stillOnAt : wasStillOn ? saved.placedAt : null;
   return {
     effect: closes ? 'closes' : before.endEstimated ? 'cutsEstimate' : 'trims',
     before,

@@ -1,40 +1,59 @@
-import { expectedEnd } from '@/lib/rules/logbook/placements';
-import type { Placement, Prefs, SharedPlan } from '@/lib/rules/logbook/records';
+import type { Logbook } from '@/lib/rules/logbook/collections';
+import { expectedEnd, isEarly } from '@/lib/rules/logbook/placements';
+import type { Placement } from '@/lib/rules/logbook/records';
 import type { Place } from '@/lib/rules/logbook/zones';
 import { DAY, type Now, toIso } from '@/lib/rules/time/instants';
 
-/** A change that was due and was not logged. */
+import { stepsToCome } from './sharedPlan';
+
+/** A change that would follow a placement, and is not in the log. */
 export interface PresumedChange {
   at: number;
   /** Where the shared plan had it. */
   planned?: Place;
 }
 
-/** The shared plan's steps that were still to come for the placement, and the time before which none was taken. */
-function stepsToCome(
-  plan: SharedPlan | undefined,
-  placement: Placement,
-  now: Now,
-): [SharedPlan['steps'], number] {
-  const own = plan?.steps.filter(({ deviceTypeId }) => deviceTypeId === placement.deviceTypeId) ?? [];
-  if (!plan || own.length === 0 || plan.sharedAt >= toIso(now)) return [[], -Infinity];
-  if (placement.placedAt <= plan.sharedAt) return [own, Date.parse(plan.sharedAt)];
-  const taken = own.findIndex(
-    ({ zoneId, at }) =>
-      zoneId === placement.zoneId &&
-      Math.abs(Date.parse(at) - Date.parse(placement.placedAt)) <= placement.wearDays * DAY,
+/** One for each step still to come, one wear apart, whether or not its time has come. */
+function plannedChanges(logbook: Logbook, placement: Placement, now: Now): PresumedChange[] {
+  const sharedAt = logbook.prefs.sharedPlan?.sharedAt;
+  if (!sharedAt || sharedAt >= toIso(now)) return [];
+  // What the plan started from was still on when it was shared.
+  const first = Math.max(
+    expectedEnd(placement),
+    placement.createdAt <= sharedAt ? Date.parse(sharedAt) : -Infinity,
   );
-  return [taken < 0 ? [] : own.slice(taken + 1), -Infinity];
+  return stepsToCome(logbook, placement).map(({ zoneId, spot }, index) => ({
+    at: first + index * placement.wearDays * DAY,
+    planned: { zoneId, spot },
+  }));
 }
 
-/** For a placement that is in doubt at `now`, oldest first. There is at least one. */
-export function presumedChanges({ sharedPlan }: Prefs, placement: Placement, now: Now): PresumedChange[] {
-  const [steps, notBefore] = stepsToCome(sharedPlan, placement, now);
+/** Those that were due by now, oldest first. A placement that is in doubt has at least one. */
+export function presumedChanges(logbook: Logbook, placement: Placement, now: Now): PresumedChange[] {
+  const steps = plannedChanges(logbook, placement, now);
   const changes: PresumedChange[] = [];
-  for (let at = Math.max(expectedEnd(placement), notBefore); ; at += placement.wearDays * DAY) {
+  for (let at = steps[0]?.at ?? expectedEnd(placement); ; at += placement.wearDays * DAY) {
     const step = steps.at(changes.length);
     // One that nobody planned may only be a little late.
     if (at >= (step ? now : now - DAY)) return changes;
-    changes.push({ at, planned: step && { zoneId: step.zoneId, spot: step.spot } });
+    changes.push(step ?? { at });
   }
+}
+
+/** The plan's changes up to the one that put the device in this zone, which is last. None if no step is likely to have. */
+export function changesLeadingTo(
+  zoneId: string,
+  logbook: Logbook,
+  placement: Placement,
+  now: Now,
+): PresumedChange[] {
+  const wear = placement.wearDays * DAY;
+  const steps = plannedChanges(logbook, placement, now);
+  const distances = steps.map(({ at, planned }, index) => {
+    const isTooFarAhead =
+      at >= now && isEarly((now - Date.parse(placement.placedAt)) / (index + 1), placement.wearDays);
+    return planned?.zoneId !== zoneId || isTooFarAhead ? Infinity : Math.max(at - now, now - at - wear, 0);
+  });
+  const nearest = Math.min(...distances);
+  return nearest <= 2 * wear ? steps.slice(0, distances.indexOf(nearest) + 1) : [];
 }

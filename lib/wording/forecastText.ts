@@ -1,5 +1,5 @@
 import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import type { ComingUp, Step } from '@/lib/rules/sites/comingUp';
+import type { Forecast, Step } from '@/lib/rules/sites/forecast';
 import { holdOfPause } from '@/lib/rules/skin/holds';
 import { groupMarks } from '@/lib/rules/skin/markGroups';
 import { type Iso, NO_END, type Now } from '@/lib/rules/time/instants';
@@ -31,7 +31,7 @@ export interface KeepOff {
 }
 
 /** The skin that is held now. */
-export function keepOffs({ zones, now }: ComingUp, locale: Locale): KeepOff[] {
+export function keepOffs({ zones, now }: Forecast, locale: Locale): KeepOff[] {
   const dayOf = shortDayWriter(locale, now);
   const why = (cause: string, until: Iso): string =>
     `(${cause}${until === NO_END ? '' : `, until ${dayOf(Date.parse(until))}`})`;

@@ -1,5 +1,5 @@
 import type { Point } from '@/lib/rules/logbook/zones';
-import type { ComingUp, Step } from '@/lib/rules/sites/comingUp';
+import type { Forecast, Step } from '@/lib/rules/sites/forecast';
 import { ofZone } from '@/lib/rules/skin/availability';
 
 import { round } from './drawing';
@@ -30,7 +30,7 @@ function slotsOf({ spots, center }: ZoneShape): ZoneShape['spots'] {
  * One sign to a spot, so that all stay legible. Numbers choose first, and one that finds no room is left off:
  * an earlier number shows its place.
  */
-export function layOutZone({ steps, worn, zones }: ComingUp, shape: ZoneShape): PlacedSign[] {
+export function layOutZone({ steps, worn, zones }: Forecast, shape: ZoneShape): PlacedSign[] {
   const { id: zoneId } = shape.zone;
   const { marks, pause } = ofZone(zones, zoneId);
   const wanted = (sign: Sign, spot: string | null) => ({ sign, spot });

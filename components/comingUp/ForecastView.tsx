@@ -5,43 +5,43 @@ import { Card } from '@/components/ui/Card';
 import { DrawingView } from '@/components/ui/DrawingView';
 import { usePalette } from '@/components/ui/palette';
 import { Hint } from '@/components/ui/Text';
-import { planFigure } from '@/lib/drawing/planFigure';
+import { forecastFigure } from '@/lib/drawing/forecastFigure';
 import { BODY_VIEWS } from '@/lib/rules/logbook/zones';
-import type { ComingUp } from '@/lib/rules/sites/comingUp';
+import type { Forecast } from '@/lib/rules/sites/forecast';
 import { useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
-import { keepOffs } from '@/lib/wording/planText';
+import { keepOffs } from '@/lib/wording/forecastText';
 import { placeText, VIEW_NAMES } from '@/lib/wording/words';
 
 import { StepRow } from './StepRow';
 
 /** The figures are hidden from screen readers, as the words under them say all that they show. */
-export function PlanView({ plan }: { plan: ComingUp }): ReactElement {
+export function ForecastView({ forecast }: { forecast: Forecast }): ReactElement {
   const palette = usePalette();
   const orientation = useApp(({ logbook }) => logbook.prefs.orientation);
   const held = keepOffs(
-    plan,
+    forecast,
     useApp((state) => state.locale),
   );
-  const on = plan.worn.map(
+  const on = forecast.worn.map(
     ({ device, placement }) => `${device.name}, ${placeText(placement).toLowerCase()}.`,
   );
   return (
     <>
-      {plan.leftOut.length > 0 && (
-        <Hint testID="plan-left-out">{`Not on, so left out: ${plan.leftOut.map(({ name }) => name).join(', ')}.`}</Hint>
+      {forecast.leftOut.length > 0 && (
+        <Hint testID="plan-left-out">{`Not on, so left out: ${forecast.leftOut.map(({ name }) => name).join(', ')}.`}</Hint>
       )}
       <View style={styles.figures} aria-hidden>
         {BODY_VIEWS.map((view) => (
           <View key={view} style={styles.figure}>
             <Hint bold>{VIEW_NAMES[view]}</Hint>
-            <DrawingView drawing={planFigure(plan, view, orientation, palette)} />
+            <DrawingView drawing={forecastFigure(forecast, view, orientation, palette)} />
           </View>
         ))}
       </View>
       <Card role="list" style={styles.list}>
-        {plan.steps.map((step) => (
-          <StepRow key={step.number} plan={plan} step={step} />
+        {forecast.steps.map((step) => (
+          <StepRow key={step.number} forecast={forecast} step={step} />
         ))}
       </Card>
       <Hint>{`On now: ${on.join(' ')}`}</Hint>

@@ -1,12 +1,12 @@
 import type { Orientation } from '@/lib/rules/logbook/records';
 import { type BodyView, type Point, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import type { ComingUp, Step } from '@/lib/rules/sites/comingUp';
+import type { Forecast, Step } from '@/lib/rules/sites/forecast';
 import { barTo, ofZone } from '@/lib/rules/skin/availability';
 import type { Palette } from '@/lib/theme';
 
 import { centeredLabel, circle, type Drawing, round } from './drawing';
 import { CLINICAL, FIGURE_HEIGHT, FIGURE_WIDTH, figureFor, outlinePaths, zonePath } from './figure';
-import { layOutZone, type PlacedSign } from './planLayout';
+import { layOutZone, type PlacedSign } from './forecastLayout';
 import { markPaths } from './skinMarks';
 
 type Parts = Pick<Drawing, 'paths' | 'labels'>;
@@ -55,18 +55,18 @@ export function signBadge(sign: PlacedSign['sign'], palette: Palette): Drawing {
 }
 
 /** For a step that the figure has no room for, the number that shows its place. */
-export function shownBy(plan: ComingUp, step: Step): number | undefined {
+export function shownBy(forecast: Forecast, step: Step): number | undefined {
   const { place } = step;
   if (!place) return undefined;
   const zone = ZONE_BY_ID[place.zoneId];
   const shape = ofZone(figureFor(zone.view, CLINICAL).shapes, zone.id);
-  const drawn = layOutZone(plan, shape).flatMap(({ sign }) => (typeof sign === 'object' ? sign : []));
+  const drawn = layOutZone(forecast, shape).flatMap(({ sign }) => (typeof sign === 'object' ? sign : []));
   if (drawn.includes(step)) return undefined;
   return (drawn.find((other) => other.place!.spot === place.spot) ?? drawn[0]).number;
 }
 
-export function planFigure(
-  plan: ComingUp,
+export function forecastFigure(
+  forecast: Forecast,
   view: BodyView,
   orientation: Orientation,
   palette: Palette,
@@ -74,12 +74,12 @@ export function planFigure(
   const figure = figureFor(view, orientation);
   const { active, ready, disabled } = palette.zone;
   const zones = figure.shapes.flatMap((shape) => {
-    const signs = layOutZone(plan, shape);
-    const zone = ofZone(plan.zones, shape.zone.id);
-    const bars = plan.worn.map(({ device }) => barTo(zone, device.kind));
+    const signs = layOutZone(forecast, shape);
+    const zone = ofZone(forecast.zones, shape.zone.id);
+    const bars = forecast.worn.map(({ device }) => barTo(zone, device.kind));
     const isOpen = bars.includes(undefined);
     if (!isOpen && signs.length === 0) return [];
-    const isWorn = plan.worn.some(({ placement }) => placement.zoneId === shape.zone.id);
+    const isWorn = forecast.worn.some(({ placement }) => placement.zoneId === shape.zone.id);
     const isNext = signs.some(({ sign }) => typeof sign === 'object');
     const { fill, stroke } = isNext ? ready : isOpen ? { ...disabled, fill: palette.card } : disabled;
     const look = isWorn ? { fill: active.fill, stroke: active.stroke, strokeWidth: 1.2 } : { fill, stroke };
