@@ -69,7 +69,10 @@ test('it says what is left out, not rested or without a place, and holds no note
   const log = logOf([[pump, 'arm-left', 1, null, note]], {
     only: ['arm-left', 'arm-right', 'chest-left'],
     marks: [['rash', 'arm-right', 2, -12, note]],
-    pauses: [[['chest-left'], 2, null, note]],
+    pauses: [
+      [['chest-left'], 2, null, note],
+      [['arm-left'], 0.5, -3],
+    ],
     prefs: {
       reportName: '<b>A',
       reportReference: 'private',

@@ -1,8 +1,33 @@
 import * as fc from 'fast-check';
 
+import { newEntry } from '@/lib/rules/entry/entry';
+import { saveEntry } from '@/lib/rules/entry/saving';
 import { ZONES } from '@/lib/rules/logbook/zones';
+import { asShared, forecastOf } from '@/lib/rules/sites/forecast';
+import { DAY, HOUR } from '@/lib/rules/time/instants';
 
-import { logOf, pump, sensor } from './logs';
+import { logOf, newYork, NOW, pump, sensor } from './logs';
+
+/** An hour on one day of a stay. `NOW` is noon on day 8. */
+export const onDay = (day, hour = 12) => NOW + (day - 8) * DAY + (hour - 12) * HOUR;
+
+/** With a placement that was logged as it went on, or at `loggedAt`. */
+export function withLogged(log, device, zoneId, at, { loggedAt = at, spot = null, ...choices } = {}) {
+  const entry = newEntry(`p${log.placements.length}`, device.id, { zoneId, spot }, at);
+  return saveEntry(log, { entry, ...choices }, loggedAt, loggedAt);
+}
+
+export function withPlanShared(log, at) {
+  return { ...log, prefs: { ...log.prefs, sharedPlan: asShared(forecastOf(log, 14, at, newYork)) } };
+}
+
+/** A 3-day set went on at 09:00 on day 1, and a two-week plan was shared at 10:00. */
+export function leftForStay(log = logOf([], { devices: [pump] })) {
+  return withPlanShared(withLogged(log, pump, 'chest-left', onDay(1, 9)), onDay(1, 10));
+}
+
+export const plannedZones = ({ prefs }, device = pump) =>
+  prefs.sharedPlan.steps.filter(({ deviceTypeId }) => deviceTypeId === device.id).map(({ zoneId }) => zoneId);
 
 /** A pump and a sensor on few zones, with marks and pauses that have ended, will end soon or will not. */
 export const crowdedLogs = fc

@@ -2,8 +2,9 @@ import { expect, test } from 'vitest';
 
 import { cautionText } from '@/lib/wording/concernText';
 import { context, isoAgo, logOf, NOW, pump, sensor } from '@/test/support/logs';
+import { leftForStay, plannedZones } from '@/test/support/plans';
 
-import { cautionAbout } from './caution';
+import { cautionAbout, cautionsAbout } from './caution';
 
 function caution(log, spot = null) {
   const found = cautionAbout(log, pump, { zoneId: 'arm-left', spot }, NOW);
@@ -64,4 +65,16 @@ test('a change that the shared plan put there comes first, and only while the de
     'The shared plan had a set here about 4 Jan',
     LUMP,
   ]);
+});
+
+test('a sensor is told where the plan had the set that is still in doubt', () => {
+  const log = leftForStay(logOf());
+  const found = cautionAbout(log, sensor, { zoneId: plannedZones(log)[1], spot: null }, NOW);
+  expect(cautionText(found, sensor.kind, context)).toBe('The shared plan had a set here about 5 Jan');
+});
+
+test('a place can have several cautions', () => {
+  const log = logOf([used(90, true), used(30, true)], { marks: [['lump', 'arm-left', 90, 30]] });
+  const found = cautionsAbout(log, pump, { zoneId: 'arm-left', spot: null }, NOW);
+  expect(found.map(({ kind }) => kind)).toEqual(['lump', 'problems']);
 });

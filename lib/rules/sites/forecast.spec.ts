@@ -47,17 +47,46 @@ test("changes fall when due and then the device's present wear apart, and the fi
   expect(forecast.leftOut).toEqual([sensor]);
 });
 
+test('a change that is due late on the last date has its date, and a spare follows', () => {
+  const { range, steps } = forecastOf(logOf([[pump, 'arm-left', 1.75]]), 7, NOW, newYork);
+  expect(steps.slice(-2).map(({ at, spare }) => [newYork.dayOf(at) - range.to, spare])).toEqual([
+    [0, false],
+    [3, true],
+  ]);
+});
+
+test('a sensor whose other zone holds a set stays in its own, which is not rested', () => {
+  const log = logOf(
+    [
+      [sensor, 'arm-left', 9],
+      [pump, 'arm-right', 1],
+    ],
+    { only: ['arm-left', 'arm-right'] },
+  );
+  const forecast = forecastOf(log, 28, NOW, newYork);
+  expect(outline(forecast)[0]).toBe('sensor 1 arm-left unrested');
+  expect(forecast.steps.filter(({ place }) => !place)).toEqual([]);
+});
+
+test('a device that another has replaced is not said to be left out', () => {
+  const log = caseLog('set-then-pod');
+  const { worn, leftOut } = forecastOf(log, 14, NOW, newYork);
+  expect(worn.length).toBeLessThan(log.deviceTypes.filter(({ archived }) => !archived).length);
+  expect(leftOut).toEqual([]);
+});
+
 test('with no place the device comes off all the same, and only steps with a place are kept', () => {
-  const forecast = forecastOf(logOf([[pump, 'arm-left', 3.5]], { only: ['arm-left'] }), 7, NOW, newYork);
+  const log = logOf([[pump, 'arm-left', 3.5]], { only: ['arm-left'], pauses: [[['arm-left'], 1, -4]] });
+  const forecast = forecastOf(log, 7, NOW, newYork);
   expect(outline(forecast)).toEqual([
     'pump 0 nowhere unrested',
-    'pump 3 arm-left unrested',
-    'pump 6 nowhere unrested',
+    'pump 3 nowhere unrested',
+    'pump 6 arm-left unrested',
     'pump 9 arm-left unrested spare',
   ]);
   expect(asShared(forecast)).toEqual({
     sharedAt: toIso(NOW),
-    steps: [-3, -9].map((days) => ({
+    steps: [-6, -9].map((days) => ({
       deviceTypeId: 'pump',
       at: isoAgo(days),
       zoneId: 'arm-left',
