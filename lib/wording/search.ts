@@ -14,16 +14,19 @@ export interface Filters {
   hasNote?: boolean;
 }
 
-// Phone keyboards type curly apostrophes, and pasted text brings straight ones.
+/** Without case, accents or apostrophes, which phone keyboards curl and hurried people leave out. */
 function fold(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
+    .replace(/[\u0300-\u036f'‘’]/g, '')
     .toLowerCase();
 }
 
-const wordsOf = (query: string): string[] => fold(query).split(/\s+/).filter(Boolean);
+// Spaces and punctuation part words. "1.5" stays whole, and so does "upper-left", which is not any left upper spot.
+const WORD = /(?:upper|lower)-(?:left|right)|\d+(?:[.,:]\d+)+|[^\s!-/:-@[-`{-~¡«·»¿\u2010-\u2027、。]+/g;
+
+/** A query of nothing but punctuation, such as "?", is looked for as it is. */
+const wordsOf = (query: string): string[] => fold(query).match(WORD) ?? fold(query).match(/\S+/g) ?? [];
 
 const LABELS = Object.fromEntries(ZONES.map(({ id, label }) => [id, label.toLowerCase()]));
 
