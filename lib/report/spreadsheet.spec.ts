@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { logOf, pump, sensor } from '@/test/support/logs';
 import { reportOf } from '@/test/support/reports';
@@ -89,7 +89,7 @@ test('where a comma is the decimal separator, semicolons part the cells and text
   );
   expect(lines[0]).toMatch(/^\ufeffPlaced;Removed;/);
   expect(lines[2]).toBe(
-    '2026-12-24 06:00;2026-12-24 18:00;no;America/New_York;12,0;3;Pump set;Infusion;Back of left arm;Left;;13,7;no;"Painful; Bled";;1.5, or so;no;no',
+    '2026-12-24 06:00;2026-12-24 18:00;no;America/New_York;12,0;3;Pump set;Infusion;Back of left arm;Left;;13,7;no;"Painful; Bled";;"1.5, or so";no;no',
   );
 });
 
@@ -107,4 +107,26 @@ test.each([
   log.placements[0].note = text;
   const [, row] = Papa.parse(csvOf(log)).data;
   expect([row[6], row[15]]).toEqual(Array(2).fill(isFormula ? `'${text}` : text));
+});
+
+describe.each([false, true])('with a decimal comma: %s', (decimalComma) => {
+  function csvWith(text) {
+    const log = logOf([[pump, 'arm-left', 1, null, text]], { devices: [{ ...pump, name: text }] });
+    const report = reportOf(log);
+    return spreadsheetCsv({ ...report, locale: { ...report.locale, decimalComma } }, []);
+  }
+
+  test.each(['a;=1+1', 'a,=1+1', 'a; +1,@A1', 'a;"=1', 'a,"=1', 'a\r\n=1', 'a\t-1', '=1;=2,=3', 'a;;=1,,=1'])(
+    '%j stays text whichever separator the file is opened with',
+    (text) => {
+      for (const delimiter of [',', ';', '\t']) {
+        const cells = Papa.parse(csvWith(text), { delimiter }).data.flat();
+        expect(cells.filter((cell) => /^[\s"]*[=+\-@]/.test(cell))).toEqual([]);
+      }
+    },
+  );
+
+  test('text with either separator is quoted, and is otherwise left as it was typed', () => {
+    for (const text of ['red; sore', 'red, sore']) expect(csvWith(text).split(`"${text}"`)).toHaveLength(3);
+  });
 });

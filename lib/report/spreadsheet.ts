@@ -10,7 +10,6 @@ import { markPhrase } from '@/lib/wording/skinText';
 import { daysRoundedDown, KIND_NAMES, PROBLEM_NAMES, SIDE_NAMES, spotWords } from '@/lib/wording/words';
 
 import { NEVER_CLOSED } from './placementList';
-import { remembering } from './remembering';
 import type { Report } from './report';
 
 const HEADINGS = [
@@ -36,6 +35,15 @@ const LAST_HEADINGS = ['Start estimated', 'On marked or paused skin'];
 
 const FORMULA_START = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
 
+/**
+ * A program that expects the other separator pays the quotes no heed, and starts a cell at that separator, a tab or
+ * a new line inside the user's text. Gives what guards a formula at those places too.
+ */
+function innerGuard(otherSeparator: string): (text: string) => string {
+  const beforeFormula = new RegExp(`[${otherSeparator}\t\r\n](?=[ "]*[=+\\-@＝＋－＠])`, 'g');
+  return (text) => text.replace(beforeFormula, "$&'");
+}
+
 const yesOrNo = (value: boolean): string => (value ? 'yes' : 'no');
 
 /** Rounded away from the plan when it is early or long, so that it never reads as within it. */
@@ -51,10 +59,14 @@ export function spreadsheetCsv(
 ): string {
   const marksLeft = marksByPlacement(marks);
 
-  const localTime = remembering((instant: number) => {
+  // Where numbers have a decimal comma, Excel splits a line at its semicolons.
+  const [delimiter, otherSeparator] = decimalComma ? ';,' : ',;';
+  const guarded = innerGuard(otherSeparator);
+
+  function localTime(instant: number): string {
     const wallTime = calendar.wallTime(instant);
     return `${sortableDay(Math.floor(wallTime / DAY))} ${clockText(wallTime, false)}`;
-  });
+  }
 
   const decimal = (number: string): string => (decimalComma ? number.replace('.', ',') : number);
 
@@ -69,7 +81,7 @@ export function spreadsheetCsv(
       calendar.timeZone,
       end === null ? '' : decimal(hoursWorn(end - start, wear.length)),
       String(placement.wearDays),
-      device.name,
+      guarded(device.name),
       KIND_NAMES[device.kind],
       zone.label,
       SIDE_NAMES[zone.side],
@@ -78,18 +90,19 @@ export function spreadsheetCsv(
       yesOrNo(rested),
       placement.problems.map((problem) => PROBLEM_NAMES[problem]).join('; '),
       marksLeft.get(placement.id)?.map(markPhrase).join('; ') ?? '',
-      ...(options.notes ? [placement.note] : []),
+      ...(options.notes ? [guarded(placement.note)] : []),
       yesOrNo(placement.startEstimated),
       wear.onHeldSkin,
     ];
   }
 
-  const rows = [
-    [...HEADINGS, ...(options.notes ? ['Note'] : []), ...LAST_HEADINGS],
-    ...summary.wears.map(row),
-  ];
-  // Where numbers have a decimal comma, Excel splits a line at its semicolons.
-  const delimiter = decimalComma ? ';' : ',';
+  const headings = [...HEADINGS, ...(options.notes ? ['Note'] : []), ...LAST_HEADINGS];
+  const isTyped = headings.map((heading) => heading === 'Device' || heading === 'Note');
+  const csv = Papa.unparse([headings, ...summary.wears.map(row)], {
+    delimiter,
+    escapeFormulae: FORMULA_START,
+    quotes: (cell: string, column: number) => isTyped[column] && /[,;\t]/.test(cell),
+  });
   // Excel reads UTF-8 only after a byte-order mark.
-  return `${Papa.BYTE_ORDER_MARK}${Papa.unparse(rows, { delimiter, escapeFormulae: FORMULA_START })}\r\n`;
+  return `${Papa.BYTE_ORDER_MARK}${csv}\r\n`;
 }
