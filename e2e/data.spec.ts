@@ -173,12 +173,12 @@ test('one damaged key does not lock the placements away', async ({ app, page }) 
   expect(await app.stored()).toEqual(threeSets().placements);
 });
 
-test('a restore counts what the file lacks, and offers to export first', async ({ app }) => {
+test('a restore names what the file lacks, and offers to export first', async ({ app }) => {
   await app.open(threeSets());
   await app.log('chest-left');
   await app.tab('Settings');
   await app.pickBackup(writeBackup(threeSets(), NOW));
-  await expect(app.id('backup-missing')).toContainText('1 placement here is not in the file');
+  await expect(app.id('backup-missing')).toContainText('Placement, 6 Jan · Left upper chest');
   expect(JSON.parse((await app.download('backup-export-first')).bytes).placements).toHaveLength(4);
 });
 

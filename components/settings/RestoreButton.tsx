@@ -5,9 +5,12 @@ import { Notice } from '@/components/ui/Notice';
 import { useSheets } from '@/components/ui/SheetHost';
 import { useShowToast } from '@/components/ui/Toast';
 import type { Logbook } from '@/lib/rules/logbook/collections';
+import { lossesByRestoring } from '@/lib/rules/logbook/losses';
 import { reasonFor } from '@/lib/rules/refusal';
 import { pickBackup } from '@/lib/state/dataFiles';
 import { actions, session } from '@/lib/state/store';
+import { shortDayWriter } from '@/lib/wording/dates';
+import { lossLines } from '@/lib/wording/logbookText';
 import { counted } from '@/lib/wording/words';
 
 import { ReplaceSheet } from './ReplaceSheet';
@@ -32,15 +35,20 @@ export function RestoreButton({ asLink }: { asLink?: boolean }): ReactElement {
     attempt(async () => {
       sheets.close();
       await actions.restore(backup);
-      showToast({ message: `Restored ${counted(backup.placements.length, 'placement')}` });
+      const { length } = backup.placements;
+      showToast({ message: `Restored ${length > 0 ? counted(length, 'placement') : 'the backup'}` });
     }, "Couldn't save, try again.");
 
   async function pick(): Promise<void> {
     const backup = await pickBackup();
     if (!backup) return;
     const current = session.store.getState();
-    if (current.phase === 'ready' && current.logbook.deviceTypes.length === 0) return restore(backup);
-    sheets.open(<ReplaceSheet backup={backup} current={current} onReplace={() => restore(backup)} />);
+    const { phase, logbook, locale, now } = current;
+    const losses = lossLines(lossesByRestoring(backup, logbook), shortDayWriter(locale, now));
+    if (phase === 'ready' && logbook.deviceTypes.length + losses.length === 0) return restore(backup);
+    sheets.open(
+      <ReplaceSheet backup={backup} current={current} losses={losses} onReplace={() => restore(backup)} />,
+    );
   }
 
   return (

@@ -4,10 +4,10 @@ import type { Delivery } from '@/lib/platform/delivery';
 import { clearExports, prepareFile } from '@/lib/platform/exportFiles';
 import { withPickedFile } from '@/lib/platform/pickFile';
 import { dataFileName } from '@/lib/report/fileNames';
-import { backedUp } from '@/lib/rules/logbook/backups';
+import { backedUp, restoredLog } from '@/lib/rules/logbook/backups';
 import type { Logbook } from '@/lib/rules/logbook/collections';
 import { type Clock, toIso } from '@/lib/rules/time/instants';
-import { readBackup, writeBackup } from '@/lib/storage/backup';
+import { openBackup, writeBackup } from '@/lib/storage/backup';
 import { salvage, type Salvage } from '@/lib/storage/salvage';
 
 import { todayOf } from './snapshot';
@@ -30,10 +30,10 @@ export async function prepareRawDataFile(): Promise<Delivery> {
   return prepareJson('raw-data', JSON.stringify(await session.readRaw(), null, 2));
 }
 
-/** Whichever release wrote it, the file in hand is a backup of the log that it holds. */
+/** The log that the picked file would put in place of this one. */
 export async function pickBackup(): Promise<Logbook | null> {
-  const logbook = await withPickedFile(readBackup);
-  return logbook && backedUp(logbook, logbook.prefs.lastExportAt ?? toIso(session.clock()));
+  const backup = await withPickedFile(openBackup);
+  return backup && restoredLog(backup, session.store.getState().logbook, session.clock());
 }
 
 export async function readSalvage(): Promise<Salvage> {

@@ -15,7 +15,7 @@ import { DAY, HOUR, toIso } from '@/lib/rules/time/instants';
 import { describeLogbook } from '@/lib/wording/logbookText';
 import { caseJson, caseLog, fileOf, logOf, newYork, NOW, sensor, TODAY } from '@/test/support/logs';
 
-import { MAX_BACKUP_BYTES, missingFrom, readBackup, writeBackup } from './backup';
+import { MAX_BACKUP_BYTES, openBackup, writeBackup } from './backup';
 
 const log = caseLog('failing-sites');
 log.placements[0].note = 'irritée 痛 😀\nmoved [{"a": \\"},{"';
@@ -45,7 +45,7 @@ log.prefs.sharedPlan = {
   ].map(([deviceTypeId, count]) => ({ deviceTypeId, at: hour(count), zoneId: 'arm-left', spot: 'upper' })),
 };
 const clean = writeBackup(log, NOW);
-const read = (content) => readBackup(fileOf(content));
+const read = async (content) => (await openBackup(fileOf(content))).logbook;
 
 const reversed = (value) =>
   Array.isArray(value) && typeof value[0] === 'object'
@@ -176,12 +176,22 @@ test('a "still on" outside its placement is read as a correction would leave it'
   ]);
 });
 
-test('a restore can say what the file lacks', () => {
-  const lacking = { ...log, placements: log.placements.slice(1), skinMarks: [], pauses: [log.pauses[1]] };
-  expect([missingFrom(lacking, log), missingFrom(log, lacking)]).toEqual([
-    { placements: 1, skinMarks: 2, pauses: 1 },
-    { placements: 0, skinMarks: 0, pauses: 0 },
-  ]);
+test.each([
+  ['2026-01-15T10:00:00+01:00', '2026-01-15T09:00:00.000Z'],
+  ['January', undefined],
+  [undefined, undefined],
+])('a file that says it was written at %j was written at %j', async (exportedAt, expected) => {
+  const content = changed((backup) => Object.assign(backup, { exportedAt }));
+  expect((await openBackup(fileOf(content))).exportedAt).toBe(expected);
+});
+
+test('the backup of a log whose only device was deleted restores its marks and pauses', async () => {
+  const skinOnly = logOf([], { devices: [], marks: [['lump', 'arm-left', 1]], pauses: [[['arm-right'], 1]] });
+  expect(await read(writeBackup(skinOnly, NOW))).toEqual(skinOnly);
+  expect(describeLogbook(skinOnly, newYork)).toBe('1 skin mark and 1 pause');
+});
+
+test('a log is described by what it holds', () => {
   expect(describeLogbook(log, newYork)).toMatch(
     /^\d+ placements up to .+, 2 skin marks, 2 pauses and \d device types$/,
   );
@@ -290,13 +300,13 @@ test.each(
 
 test('a file past 80 MB is refused unread', async () => {
   const bytes = () => Promise.reject(new Error('It was read'));
-  await expect(readBackup({ size: MAX_BACKUP_BYTES + 1, bytes })).rejects.toThrow('limit of 80 MB');
-  await expect(readBackup({ size: 80 * 2 ** 20, bytes })).rejects.toThrow('It was read');
+  await expect(openBackup({ size: MAX_BACKUP_BYTES + 1, bytes })).rejects.toThrow('limit of 80 MB');
+  await expect(openBackup({ size: 80 * 2 ** 20, bytes })).rejects.toThrow('It was read');
 });
 
 test('one whose size is not known is refused once it is read', async () => {
   const bytes = async () => new Uint8Array(MAX_BACKUP_BYTES + 1);
-  await expect(readBackup({ size: null, bytes })).rejects.toThrow('limit of 80 MB');
+  await expect(openBackup({ size: null, bytes })).rejects.toThrow('limit of 80 MB');
 });
 
 test('the backup of a log that is full in every list, with ten years of daily changes of zones, restores', async () => {

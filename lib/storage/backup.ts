@@ -1,13 +1,15 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import * as v from 'valibot';
 
+import type { Backup } from '@/lib/rules/logbook/backups';
 import {
   COLLECTIONS,
   limitPassed,
   limitText,
   LIST_NAMES,
-  type ListName,
   type Logbook,
 } from '@/lib/rules/logbook/collections';
+import { instant } from '@/lib/rules/logbook/fields';
 import { withoutOldQuestion } from '@/lib/rules/logbook/question';
 import { ZONES } from '@/lib/rules/logbook/zones';
 import { Refusal } from '@/lib/rules/refusal';
@@ -96,8 +98,8 @@ function refusePast(limit: string | undefined): void {
   if (limit) throw new Refusal(`The backup holds more than the limit of ${limit}.`);
 }
 
-/** Checks the whole file, and gives its logbook or a `Refusal` that names the cause. */
-export async function readBackup(file: BackupFile): Promise<Logbook> {
+/** Checks the whole file, and gives what it holds or a `Refusal` that names the cause. */
+export async function openBackup(file: BackupFile): Promise<Backup> {
   refuseTooLarge(file.size);
   const backup = parseJson(decode(await file.bytes()));
   const { format, version } = backup;
@@ -117,16 +119,10 @@ export async function readBackup(file: BackupFile): Promise<Logbook> {
 
   const logbook = assembleLogbook(parseRecords(backup), version);
   refusePast(limitPassed(logbook));
-  if (logbook.deviceTypes.length === 0)
+  if ([logbook.deviceTypes, logbook.skinMarks, logbook.pauses].every(({ length }) => length === 0))
     throw new Refusal('The backup holds no device type and no placement.');
-  return logbook;
+  const exportedAt = v.safeParse(instant, backup.exportedAt);
+  return { logbook, exportedAt: exportedAt.success ? exportedAt.output : undefined };
 }
 
-/** How many of the log's placements, skin marks and pauses the backup lacks. */
-export function missingFrom(backup: Logbook, logbook: Logbook): Partial<Record<ListName, number>> {
-  function missing(name: 'placements' | 'skinMarks' | 'pauses'): number {
-    const ids = new Set(backup[name].map(({ id }) => id));
-    return logbook[name].filter(({ id }) => !ids.has(id)).length;
-  }
-  return { placements: missing('placements'), skinMarks: missing('skinMarks'), pauses: missing('pauses') };
-}
+export const readBackup = async (file: BackupFile): Promise<Logbook> => (await openBackup(file)).logbook;
