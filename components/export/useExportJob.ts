@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { DOUBLE_TAP_TIME } from '@/components/ui/TapShield';
+import { DOUBLE_TAP_TIME, shieldFromSecondTap } from '@/components/ui/TapShield';
 import type { Delivery } from '@/lib/platform/delivery';
 import { reasonFor } from '@/lib/rules/refusal';
 
@@ -32,6 +32,8 @@ export function useExportJob<Name extends string>(
   async function run(name: Name): Promise<void> {
     if (taken.current || isBlocked) return;
     taken.current = true;
+    // Retry and the backup offer go away once they are tapped.
+    shieldFromSecondTap();
     setRunning(name);
     setFailure(undefined);
     const fail = (step: string) => (error: unknown) =>

@@ -8,6 +8,7 @@ import { goTo } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/Notice';
 import { column, Screen } from '@/components/ui/Screen';
 import { useSheets } from '@/components/ui/SheetHost';
+import { shielded } from '@/components/ui/TapShield';
 import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { marksByPlacement } from '@/lib/rules/entry/tiedMarks';
@@ -48,10 +49,10 @@ function History(): ReactElement {
     filters.hasNote && 'Has a note',
   ].filter(Boolean);
 
-  function clear(): void {
+  const clear = shielded(() => {
     setQuery('');
     setFilters({});
-  }
+  });
 
   if (placements.length === 0) {
     return (
@@ -74,7 +75,7 @@ function History(): ReactElement {
           compact
           look="outlined"
           label="Show all placements"
-          onPress={() => router.setParams({ only: 'all' })}
+          onPress={shielded(() => router.setParams({ only: 'all' }))}
         />
       </Notice>
     ) : (

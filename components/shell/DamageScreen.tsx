@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { shielded } from '@/components/ui/TapShield';
 import { Text } from '@/components/ui/Text';
 import { useShowToast } from '@/components/ui/Toast';
 import { useSaveOnce } from '@/components/ui/useSave';
@@ -53,7 +54,7 @@ export function DamageScreen(): ReactElement {
   return (
     <Screen title="Couldn't read your log" place="alone">
       <Notice tone="error" title="Nothing has been overwritten" detail={damage} testID="load-error" />
-      <Button look="outlined" label="Retry" icon="refresh" onPress={retry} />
+      <Button look="outlined" label="Retry" icon="refresh" onPress={shielded(retry)} />
       <Section title="If it keeps failing">
         <Text>First export what is stored, so that it can still be repaired by hand.</Text>
         <RawExportButton />
