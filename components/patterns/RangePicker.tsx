@@ -17,7 +17,7 @@ const ENDED_A_WHILE_AGO = 2;
 
 /** `quiet` leaves out the dates of a preset, where a preview shows them. */
 export function RangePicker({ quiet }: { quiet?: boolean }): ReactElement {
-  const { preset, dates, lastVisit, error } = useRangeChoice();
+  const { preset, dates, visits, error } = useRangeChoice();
   const custom = useApp((state) => prefOf(state, 'customRange'));
   const today = useApp(todayOf);
   const save = useSave();
@@ -25,15 +25,17 @@ export function RangePicker({ quiet }: { quiet?: boolean }): ReactElement {
   const inFront = useIsFocused();
   const choose = (patch: Partial<Prefs>): void => void save(() => actions.choosePrefs(patch));
 
+  const [lastVisit, ...earlierVisits] = visits.map((day) => ({
+    value: day,
+    label: `Since ${dayText(day, today - day > 330)}`,
+  }));
   const days = (count: '30' | '90'): Option<RangePreset> => ({
     value: count,
-    label: lastVisit === undefined ? `${count} days` : `${count} d`,
+    label: lastVisit ? `${count} d` : `${count} days`,
     spoken: `${count} days`,
   });
   const presets: Option<RangePreset>[] = [
-    ...(lastVisit === undefined
-      ? []
-      : [{ value: 'since' as const, label: `Since ${dayText(lastVisit, today - lastVisit > 330)}` }]),
+    ...(lastVisit ? [{ ...lastVisit, value: 'since' as const }] : []),
     days('30'),
     days('90'),
     { value: 'custom', label: 'Custom' },
@@ -55,6 +57,15 @@ export function RangePicker({ quiet }: { quiet?: boolean }): ReactElement {
           choose(rangePreset === 'custom' && !custom ? { rangePreset, customRange: dates } : { rangePreset })
         }
       />
+      {earlierVisits.length > 0 && (preset === 'since' || preset === 'custom') && (
+        <Options
+          label="Earlier reports"
+          compact
+          options={earlierVisits}
+          value={dates.to >= today ? dates.from : NaN}
+          onChange={(from) => choose({ rangePreset: 'custom', customRange: { from, to: today } })}
+        />
+      )}
       {preset === 'custom' && inFront && (
         <DayRangeFields range={dates} onChange={(customRange) => choose({ customRange })} />
       )}

@@ -3,31 +3,31 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { forEachList, type Records } from '@/lib/rules/logbook/collections';
 import { firstError } from '@/lib/rules/logbook/fields';
-import { type Findings, findingsOf } from '@/lib/rules/stats/findings';
 import { summarize, type Summary } from '@/lib/rules/stats/summary';
+import type { Day } from '@/lib/rules/time/calendar';
 import { MINUTE, type Now } from '@/lib/rules/time/instants';
 import {
   DEFAULT_PRESET,
-  lastVisitDay,
   type RangeChoice,
   rangeChoice,
   rangeErrors,
   upToToday,
+  visitDays,
 } from '@/lib/rules/time/ranges';
 
 import { prefOf, todayOf } from './snapshot';
 import { session, useApp } from './store';
 
 /** Shared by Patterns and Export. */
-export function useRangeChoice(): RangeChoice & { error?: string } {
+export function useRangeChoice(): RangeChoice & { visits: Day[]; error?: string } {
   const preset = useApp((state) => prefOf(state, 'rangePreset') ?? DEFAULT_PRESET);
   const custom = useApp((state) => prefOf(state, 'customRange'));
   const today = useApp(todayOf);
-  const lastVisit = useApp(({ logbook, locale }) =>
-    lastVisitDay(logbook.prefs.pdfTimes ?? [], today, locale.calendar),
+  const visits = useApp(
+    useShallow(({ logbook, locale }) => visitDays(logbook.prefs.pdfTimes ?? [], today, locale.calendar)),
   );
-  const choice = rangeChoice(preset, custom, lastVisit, today);
-  return { ...choice, error: firstError(rangeErrors(choice.dates, today)) };
+  const choice = rangeChoice(preset, custom, visits[0], today);
+  return { ...choice, visits, error: firstError(rangeErrors(choice.dates, today)) };
 }
 
 /** The log without its preferences, so that changing one recomputes nothing. */
@@ -46,7 +46,6 @@ function sharing<Args extends unknown[], Result>(work: (...args: Args) => Result
 
 const sharedSummary = sharing(summarize);
 const nowFor = sharing((_records: Records, _minute: number) => session.store.getState().now);
-const sharedFindings = sharing(findingsOf);
 
 /** Nothing while the dates are wrong, so that nothing acts on other dates than the fields show. */
 export function useSummary(): Summary | undefined {
@@ -64,9 +63,4 @@ export function useReportTime(): Now {
     useRecords(),
     useApp(({ now }) => Math.floor(now / MINUTE)),
   );
-}
-
-export function useFindings(summary: Summary | undefined): Findings | undefined {
-  const now = useReportTime();
-  return summary && sharedFindings(summary, now);
 }

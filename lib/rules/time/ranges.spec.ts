@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { isoAgo, newYork, NOW, TODAY } from '@/test/support/logs';
+import { daysAgo, isoAgo, newYork, NOW, TODAY } from '@/test/support/logs';
 
 import { sameTimeOn } from './calendar';
 import { clockLooksWrong, MINUTE, toIso } from './instants';
-import { lastVisitDay, rangeChoice, rangeErrors, upToToday, withPdfMade } from './ranges';
+import { rangeChoice, rangeErrors, upToToday, visitDays, withPdfMade } from './ranges';
 
 test.each([
   [{ from: 5, to: 5 }, {}],
@@ -30,12 +30,19 @@ test.each([
   [[100, 7, 2], 7],
   [[30, 100], 30],
 ])('with PDFs made %j days ago, "Since" starts %j days ago', (made, since) => {
-  expect(lastVisitDay(made.map(isoAgo), TODAY, newYork)).toBe(since && TODAY - since);
+  expect(visitDays(made.map(isoAgo), TODAY, newYork)[0]).toBe(since && TODAY - since);
 });
 
-test('only the days on which a range can still start are remembered, once each', () => {
-  expect(withPdfMade([200, 100, 3, 0.1].map(isoAgo), NOW, newYork)).toEqual([100, 3, 0].map(isoAgo));
+test('the last five days that are a week old are remembered with all newer ones, once each', () => {
+  expect(withPdfMade([500, 400, 300, 200, 100, 7, 6, 3, 0.1].map(isoAgo), NOW, newYork)).toEqual(
+    [400, 300, 200, 100, 7, 6, 3, 0].map(isoAgo),
+  );
   expect(withPdfMade([3].map(isoAgo), NOW, newYork)).toEqual([3, 0].map(isoAgo));
+});
+
+test("a trial print ten days before a visit does not cost the last visit's date", () => {
+  const made = [100, 10, 0].reduce((times, days) => withPdfMade(times, daysAgo(days), newYork), []);
+  expect(visitDays(made, TODAY, newYork)).toEqual([TODAY - 10, TODAY - 100]);
 });
 
 test.each([
@@ -45,7 +52,7 @@ test.each([
   ['since', undefined, undefined, '90', [11, 100]],
   ['custom', undefined, undefined, '90', [11, 100]],
 ])('the preset %s with %j and %j', (chosen, custom, lastVisit, preset, [from, to]) => {
-  expect(rangeChoice(chosen, custom, lastVisit, 100)).toEqual({ preset, dates: { from, to }, lastVisit });
+  expect(rangeChoice(chosen, custom, lastVisit, 100)).toEqual({ preset, dates: { from, to } });
 });
 
 test.each([

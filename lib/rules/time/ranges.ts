@@ -9,6 +9,7 @@ export const DEFAULT_PRESET = '90';
 
 /** A PDF made this recently was for the coming visit, not the last one. */
 const DAYS_TO_COUNT_AS_PAST = 7;
+const VISITS_KEPT = 5;
 
 export type RangeErrors = Partial<Record<keyof DayRange, string>>;
 
@@ -24,18 +25,18 @@ export function upToToday({ from, to }: DayRange, today: Day): DayRange {
   return { from, to: Math.min(to, today) };
 }
 
-/** The day on which "Since …" starts, if there is one. */
-export function lastVisitDay(pdfTimes: Iso[], today: Day, calendar: Calendar): Day | undefined {
-  const past = pdfTimes
-    .map((made) => calendar.dayOf(Date.parse(made)))
-    .filter((day) => day <= today - DAYS_TO_COUNT_AS_PAST);
-  return past.length > 0 ? Math.max(...past) : undefined;
+/** The days of earlier reports, from which a range can start. The latest is first, and "Since …" starts on it. */
+export function visitDays(pdfTimes: Iso[], today: Day, calendar: Calendar): Day[] {
+  return [...new Set(pdfTimes.map((made) => calendar.dayOf(Date.parse(made))))]
+    .filter((day) => day <= today - DAYS_TO_COUNT_AS_PAST)
+    .sort((a, b) => b - a)
+    .slice(0, VISITS_KEPT);
 }
 
 /** Adds a PDF made now, and drops those on which no range can start any more. */
 export function withPdfMade(pdfTimes: Iso[], now: Now, calendar: Calendar): Iso[] {
   const today = calendar.dayOf(now);
-  const earliest = lastVisitDay(pdfTimes, today, calendar) ?? -Infinity;
+  const earliest = visitDays(pdfTimes, today, calendar).at(-1) ?? -Infinity;
   const stillUseful = (made: Iso): boolean => {
     const day = calendar.dayOf(Date.parse(made));
     return day >= earliest && day < today;
@@ -47,7 +48,6 @@ export interface RangeChoice {
   preset: RangePreset;
   /** As chosen or typed, so it may have errors. */
   dates: DayRange;
-  lastVisit?: Day;
 }
 
 /** A preset that has no dates to give falls back to the default. */
@@ -64,5 +64,5 @@ export function rangeChoice(
     custom,
   };
   const offered = dates[preset] ? preset : DEFAULT_PRESET;
-  return { preset: offered, dates: dates[offered]!, lastVisit };
+  return { preset: offered, dates: dates[offered]! };
 }
