@@ -6,7 +6,7 @@ import { Button, ButtonRow, grow, TextButton } from '@/components/ui/Button';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
-import { useSheetIsOpen, useSheets } from '@/components/ui/SheetHost';
+import { useSheets } from '@/components/ui/SheetHost';
 import { Hint } from '@/components/ui/Text';
 import { describeOptions, optionErrors } from '@/lib/report/options';
 import { firstError } from '@/lib/rules/logbook/fields';
@@ -17,6 +17,7 @@ import { useReport, useReportOptions } from '@/lib/state/useReport';
 import { useRangeChoice } from '@/lib/state/useSummary';
 import { space } from '@/lib/theme';
 
+import { BehindReminder } from './BehindReminder';
 import { ExportFailure } from './ExportFailure';
 import { LumpReminder } from './LumpReminder';
 import { PagePreview } from './PagePreview';
@@ -36,10 +37,7 @@ const PREVIEWS = [
 export function ExportScreen(): ReactElement {
   const sheets = useSheets();
   const options = useReportOptions();
-  // The preview is not built again for each keystroke in the options sheet.
-  const [settledOptions, setSettledOptions] = useState(options);
-  if (!useSheetIsOpen() && settledOptions !== options) setSettledOptions(options);
-  const report = useReport(settledOptions);
+  const report = useReport(options);
   const obstacle = useRangeChoice().error ?? firstError(optionErrors(options));
 
   const today = useApp(todayOf);
@@ -89,6 +87,7 @@ export function ExportScreen(): ReactElement {
       }
     >
       <RangePicker quiet />
+      {report && <BehindReminder range={report.summary.range} />}
       {report && report.summary.range.to === today && <LumpReminder />}
       <LinkRow
         raised

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { CheckSheet } from '@/components/skin/CheckSheet';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { useSheets } from '@/components/ui/SheetHost';
-import { lumpsDueACheck } from '@/lib/rules/skin/markGroups';
+import { lumpsToCheck } from '@/lib/rules/skin/lumps';
 import { useApp } from '@/lib/state/store';
 import { counted, placeText } from '@/lib/wording/words';
 
@@ -12,7 +12,7 @@ export function LumpReminder(): ReactElement | null {
   const sheets = useSheets();
   const skinMarks = useApp(({ logbook }) => logbook.skinMarks);
   const now = useApp((state) => state.now);
-  const due = useMemo(() => lumpsDueACheck(skinMarks, now), [skinMarks, now]);
+  const due = useMemo(() => lumpsToCheck(skinMarks, now), [skinMarks, now]);
   if (due.length === 0) return null;
   return (
     <LinkRow

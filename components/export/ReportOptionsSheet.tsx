@@ -1,28 +1,47 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Options } from '@/components/ui/Options';
 import { Sheet } from '@/components/ui/Sheet';
-import { useSheets } from '@/components/ui/SheetHost';
+import { useSheetIsOpen, useSheets } from '@/components/ui/SheetHost';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSave } from '@/components/ui/useSave';
-import { optionErrors } from '@/lib/report/options';
+import { changedPrefs, optionErrors, type ReportOptions } from '@/lib/report/options';
 import { PAPER_SIZES } from '@/lib/report/paper';
-import { PAPERS, type Prefs } from '@/lib/rules/logbook/records';
-import { toIso } from '@/lib/rules/time/instants';
+import { PAPERS } from '@/lib/rules/logbook/records';
 import { actions, session } from '@/lib/state/store';
 import { useReportOptions } from '@/lib/state/useReport';
 
 const PAPER_OPTIONS = PAPERS.map((value) => ({ value, label: PAPER_SIZES[value].name }));
 
-/** Each change holds at once, so there is nothing to lose by closing it. A plan takes only the name and the paper. */
+/** The options as they are being typed. They are saved when the sheet closes in any way, or the app is left. */
+function useOptionsDraft(): [ReportOptions, (patch: Partial<ReportOptions>) => void] {
+  const save = useSave();
+  const isOpen = useSheetIsOpen();
+  const kept = useReportOptions();
+  const [draft, setDraft] = useState(kept);
+  const keep = useEffectEvent(() => {
+    const patch = changedPrefs(kept, draft, session.clock());
+    if (Object.keys(patch).length > 0) save(() => actions.choosePrefs(patch));
+  });
+  useEffect(() => {
+    if (!isOpen) return;
+    const leaving = AppState.addEventListener('change', () => keep());
+    return () => {
+      leaving.remove();
+      keep();
+    };
+  }, [isOpen]);
+  return [draft, (patch) => setDraft((before) => ({ ...before, ...patch }))];
+}
+
+/** A plan takes only the name and the paper. */
 export function ReportOptionsSheet({ forPlan = false }: { forPlan?: boolean }): ReactElement {
   const { close } = useSheets();
-  const save = useSave();
-  const options = useReportOptions();
+  const [options, choose] = useOptionsDraft();
   const errors = optionErrors(options);
-  const choose = (patch: Partial<Prefs>): void => void save(() => actions.choosePrefs(patch));
   return (
     <Sheet
       title={forPlan ? 'On the plan and the report' : 'On the report'}
@@ -33,7 +52,7 @@ export function ReportOptionsSheet({ forPlan = false }: { forPlan?: boolean }): 
         autoCapitalize="words"
         value={options.name}
         error={errors.name}
-        onChangeText={(reportName) => choose({ reportName })}
+        onChangeText={(name) => choose({ name })}
         testID="export-name"
       />
       {!forPlan && (
@@ -43,7 +62,7 @@ export function ReportOptionsSheet({ forPlan = false }: { forPlan?: boolean }): 
             autoCorrect={false}
             value={options.reference}
             error={errors.reference}
-            onChangeText={(reportReference) => choose({ reportReference })}
+            onChangeText={(reference) => choose({ reference })}
             testID="export-reference"
           />
           <TextField
@@ -52,16 +71,14 @@ export function ReportOptionsSheet({ forPlan = false }: { forPlan?: boolean }): 
             multiline
             value={options.question}
             error={errors.question}
-            onChangeText={(text) =>
-              choose({ reportQuestion: text === '' ? undefined : { text, typedAt: toIso(session.clock()) } })
-            }
+            onChangeText={(question) => choose({ question })}
             testID="export-question"
           />
           <Toggle
             label="Include notes"
-            hint="In the PDF and the spreadsheet. The image has none."
+            hint="In the PDF and the spreadsheet. The image and the text have none."
             on={options.notes}
-            onChange={(reportNotes) => choose({ reportNotes })}
+            onChange={(notes) => choose({ notes })}
           />
         </>
       )}
@@ -70,7 +87,7 @@ export function ReportOptionsSheet({ forPlan = false }: { forPlan?: boolean }): 
         compact
         options={PAPER_OPTIONS}
         value={options.paper}
-        onChange={(reportPaper) => choose({ reportPaper })}
+        onChange={(paper) => choose({ paper })}
       />
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { fieldError, reportLine, reportQuestion } from '@/lib/rules/logbook/fiel
 import { withoutOldQuestion } from '@/lib/rules/logbook/question';
 import type { Paper, Prefs } from '@/lib/rules/logbook/records';
 import type { Summary } from '@/lib/rules/stats/summary';
-import type { Clock } from '@/lib/rules/time/instants';
+import { type Clock, toIso } from '@/lib/rules/time/instants';
 import { counted } from '@/lib/wording/words';
 
 import { paperFor } from './paper';
@@ -28,13 +28,27 @@ export function reportOptionsFrom(prefs: Prefs, region: string | null, clock: Cl
   };
 }
 
+/** Only what was changed, so that the paper still follows the region and an untouched question gets no younger. */
+export function changedPrefs(before: ReportOptions, after: ReportOptions, clock: Clock): Partial<Prefs> {
+  const { name, reference, question, notes, paper } = after;
+  return {
+    ...(name !== before.name && { reportName: name }),
+    ...(reference !== before.reference && { reportReference: reference }),
+    ...(question !== before.question && {
+      reportQuestion: question ? { text: question, typedAt: toIso(clock) } : undefined,
+    }),
+    ...(notes !== before.notes && { reportNotes: notes }),
+    ...(paper !== before.paper && { reportPaper: paper }),
+  };
+}
+
 const countNotes = (records: { note: string }[]): number =>
   records.filter(({ note }) => note.trim() !== '').length;
 
-/** The spreadsheet has the notes of placements, and the PDF those of marks and pauses too. */
-function notesText({ wears, marks, pauses }: Summary): string {
+/** The spreadsheet has the notes of the range's placements. The PDF adds those of marks, pauses and what was already on. */
+function notesText({ wears, carriedOver, marks, pauses }: Summary): string {
   const inBoth = countNotes(wears.map(({ placement }) => placement));
-  const inPdf = inBoth + countNotes([...marks, ...pauses]);
+  const inPdf = inBoth + countNotes([...carriedOver.map(({ placement }) => placement), ...marks, ...pauses]);
   const notes = counted(inPdf, 'note');
   return inPdf === inBoth ? notes : `${notes}, ${inBoth > 0 ? `${inPdf - inBoth} ` : ''}only in the PDF`;
 }
