@@ -65,9 +65,9 @@ export function Screen(props: ScreenProps): ReactElement {
             </RevealArea>
           </ScrollView>
         )}
-        {/* An open sheet shows its own failures. */}
+        {/* An open sheet shows its own failures, and a toast that has a sequel. */}
         <ToastDock
-          shows={({ failed }) => isFocused && !(failed && sheetIsOpen)}
+          shows={({ failed, sequel }) => isFocused && !((failed || sequel) && sheetIsOpen)}
           style={[column.width, styles.toast]}
         />
         {!!footer && (

@@ -3,7 +3,7 @@ import { AccessibilityInfo, type StyleProp, View, type ViewStyle } from 'react-n
 
 import { corner, size, space } from '@/lib/theme';
 
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { themedStyles } from './palette';
 import { shielded } from './TapShield';
 import { Text } from './Text';
@@ -15,6 +15,8 @@ export interface Toast {
   /** The first field that has an error scrolls into sight. */
   aboutFields?: boolean;
   undo?(): void;
+  /** A second line, with a button of its own. */
+  sequel?: { message: string; label: string; onPress(): void };
 }
 
 type ShowToast = (toast: Toast | null | ((shown: Toast | null) => Toast | null)) => void;
@@ -43,7 +45,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(
-      toast.undo ? `${toast.message}. Undo is available.` : toast.message,
+      [toast.undo ? `${toast.message}. Undo is available.` : toast.message, toast.sequel?.message]
+        .join(' ')
+        .trim(),
     );
     const timer = setTimeout(() => setToast(null), SHOWN_FOR);
     return () => clearTimeout(timer);
@@ -61,51 +65,73 @@ interface ToastDockProps {
   style?: StyleProp<ViewStyle>;
 }
 
+interface ToastLineProps {
+  icon: IconName;
+  message: string;
+  /** Without one, the button dismisses the toast. */
+  label?: string;
+  onPress?(): void;
+  testID?: string;
+}
+
+function ToastLine({ icon, message, label, onPress, testID }: ToastLineProps): ReactElement {
+  const show = useShowToast();
+  const styles = useStyles();
+  const act = shielded(() => {
+    show(null);
+    onPress?.();
+  });
+  return (
+    <View style={styles.line}>
+      <View role="alert" style={styles.message}>
+        <Icon name={icon} tint={icon === 'alert-circle' ? 'toastAlert' : 'toastAction'} />
+        <Text kind="small" bold tint="onToast">
+          {message}
+        </Text>
+      </View>
+      <Touch
+        role="button"
+        aria-label={label ?? 'Dismiss'}
+        testID={testID}
+        onPress={act}
+        pressedFill="toastPressed"
+        style={styles.action}
+      >
+        {label ? (
+          <Text bold tint="toastAction">
+            {label}
+          </Text>
+        ) : (
+          <Icon name="close" tint="onToast" />
+        )}
+      </Touch>
+    </View>
+  );
+}
+
 /** Where a screen or sheet shows the toast. It takes room in the layout, so it covers no control. */
 export function ToastDock({ shows, style }: ToastDockProps): ReactElement | null {
   const toast = useToast();
-  const show = useShowToast();
   const styles = useStyles();
   if (!toast || !shows(toast)) return null;
-  const act = shielded(() => {
-    show(null);
-    toast.undo?.();
-  });
+  const { failed, message, undo, sequel } = toast;
   return (
     <View style={style}>
       <View style={styles.toast} testID="toast">
-        <View role="alert" style={styles.message}>
-          <Icon
-            name={toast.failed ? 'alert-circle' : 'checkmark-circle'}
-            tint={toast.failed ? 'toastAlert' : 'toastAction'}
-          />
-          <Text kind="small" bold tint="onToast">
-            {toast.message}
-          </Text>
-        </View>
-        <Touch
-          role="button"
-          aria-label={toast.undo ? 'Undo' : 'Dismiss'}
-          testID={toast.undo && 'toast-undo'}
-          onPress={act}
-          pressedFill="toastPressed"
-          style={styles.action}
-        >
-          {toast.undo ? (
-            <Text bold tint="toastAction">
-              Undo
-            </Text>
-          ) : (
-            <Icon name="close" tint="onToast" />
-          )}
-        </Touch>
+        <ToastLine
+          icon={failed ? 'alert-circle' : 'checkmark-circle'}
+          message={message}
+          {...(undo && { label: 'Undo', onPress: undo, testID: 'toast-undo' })}
+        />
+        {sequel && <ToastLine icon="calendar-outline" {...sequel} testID="toast-sequel" />}
       </View>
     </View>
   );
 }
 
 const useStyles = themedStyles(({ toast }) => ({
-  toast: { flexDirection: 'row', borderRadius: corner.field, backgroundColor: toast },
+  line: { flexDirection: 'row' },
+  toast: { borderRadius: corner.field, backgroundColor: toast },
   message: {
     flex: 1,
     flexDirection: 'row',

@@ -1,7 +1,9 @@
 import { useRef } from 'react';
 
+import { usePlanWatch } from '@/components/comingUp/usePlanWatch';
 import { reasonFor, Refusal } from '@/lib/rules/refusal';
 import type { Undo } from '@/lib/state/session';
+import { session } from '@/lib/state/store';
 
 import { shieldFromSecondTap } from './TapShield';
 import { useShowToast } from './Toast';
@@ -18,6 +20,7 @@ export type Save = (write: () => Promise<Undo | void>, confirmation?: Confirmati
 /** Runs a write, and tells the user how it went. */
 export function useSave(): Save {
   const show = useShowToast();
+  const planNoticeSince = usePlanWatch();
 
   function showFailure(error: unknown, undo?: () => void): void {
     show({
@@ -35,10 +38,15 @@ export function useSave(): Save {
   }
 
   return async (write, confirmation) => {
+    const { logbook } = session.store.getState();
     try {
       const undo = await write();
       const offer = confirmation?.undoable && undo ? () => takeBack(undo) : undefined;
-      show(confirmation ? { message: confirmation.message, undo: offer } : null);
+      show(
+        confirmation
+          ? { message: confirmation.message, undo: offer, sequel: planNoticeSince(logbook) }
+          : null,
+      );
       return true;
     } catch (error) {
       showFailure(error);

@@ -53,7 +53,7 @@ test.each(Object.entries(caseJson('expected-plans').cases))(
         asksIfStillOn: doubtful !== undefined,
         presumedChanges:
           doubtful &&
-          presumedChanges(log.prefs, doubtful, now).map(({ at, planned }) => ({
+          presumedChanges(log, doubtful, now).map(({ at, planned }) => ({
             at: toIso(at),
             zoneId: null,
             spot: null,

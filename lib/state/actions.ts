@@ -40,7 +40,7 @@ export interface Actions {
   updateZone(zoneId: string, patch: Partial<Omit<ZoneSetting, 'zoneId'>>): Promise<Undo>;
   chooseZones(kind: DeviceKind, choices: Record<string, boolean>): Promise<Undo>;
   updatePrefs(patch: Partial<Prefs>): Promise<Undo>;
-  /** Takes effect at once, and is remembered if it is valid. */
+  /** Takes effect at once. What is valid of it is remembered. */
   choosePrefs(patch: Partial<Prefs>): Promise<void>;
   restore(logbook: Logbook): Promise<void>;
   sayClockIsWrong(): void;
@@ -102,7 +102,10 @@ export function createActions({ change, replace, store }: Session, newId: () => 
     async choosePrefs(patch) {
       const { logbook, chosenPrefs } = store.getState();
       store.setState({ chosenPrefs: { ...chosenPrefs, ...patch } });
-      if (v.safeParse(prefsSchema, { ...logbook.prefs, ...patch }).success) await updatePrefs(patch);
+      const valid = Object.entries(patch).filter(([key, value]) =>
+        v.is(prefsSchema, { ...logbook.prefs, [key]: value }),
+      );
+      if (valid.length > 0) await updatePrefs(Object.fromEntries(valid));
     },
 
     restore: (logbook) =>
