@@ -58,6 +58,7 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
   });
   const { site, device, logbook } = form;
   const { zone } = site;
+  const [atOpening] = useState(logbook.placements);
 
   function chooseZone(zoneId: string): void {
     if (zoneId !== zone.id) form.update(withSuggestedSpot({ zoneId, spot: null }, device.id));
@@ -97,7 +98,7 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
           testID="log-skin"
         />
       </View>
-      <QuickLogNotices form={form} onChooseZone={chooseZone} />
+      <QuickLogNotices form={form} wasCaughtUp={logbook.placements !== atOpening} />
       {showsSpots && <SpotField form={form} />}
       <QuickLogLines form={form} withSpot={!showsSpots} />
       <NoteField label="Note on the new site (optional)" values={draft.values} testID="log-note" />

@@ -17,8 +17,7 @@ import type { Clock } from '@/lib/rules/time/instants';
 import type { Undo } from '@/lib/state/session';
 import { actions, session, useApp } from '@/lib/state/store';
 import { useFormView } from '@/lib/state/useFormView';
-import { momentText } from '@/lib/wording/dates';
-import { explainTrim } from '@/lib/wording/entryText';
+import { explainOtherEnding, explainOverrun, explainTrim } from '@/lib/wording/entryText';
 import type { WordingContext } from '@/lib/wording/statusText';
 
 import {
@@ -29,7 +28,7 @@ import {
   requestAt,
   updated,
 } from './entryDraft';
-import { TrimSheet, WidenSheet } from './SaveQuestions';
+import { OtherOffSheet, TrimSheet, WidenSheet } from './SaveQuestions';
 
 interface Judgement {
   entry: Entry;
@@ -37,13 +36,12 @@ interface Judgement {
   errors: EntryErrors;
   /** While a time is wrong, it is for the stored times, or for now. */
   outcome: Outcome;
-
-  site: ZoneState;
-  concern?: Concern;
 }
 
 /** The one form behind Quick Log, Mark removed and Placement Detail. */
 export interface EntryForm extends Judgement {
+  site: ZoneState;
+  concern?: Concern;
   draft: EntryDraft;
   fields: EntryFields;
   choices: EntryChoices;
@@ -80,19 +78,10 @@ function judge(logbook: Logbook, request: EntryRequest, context: WordingContext)
   );
 
   errors.removedAt ??= archivedError(logbook, outcome, original);
-  if (!original && entry.removedAt !== null && outcome.stopsForNext) {
-    errors.removedAt ??= `It must end by ${momentText(Date.parse(outcome.next!.placedAt), locale, clock)}, when the next was placed`;
-  }
-  const site = siteBefore(outcome, clock);
-  const concern = errors.placedAt ? undefined : concernWith(outcome, site);
-  return {
-    entry,
-    device: deviceById(logbook.deviceTypes, entry.deviceTypeId),
-    errors,
-    outcome,
-    site,
-    concern,
-  };
+  // A trim is offered only where it would keep some of the change.
+  if (outcome.overrunsNext && (!original || original.removedAt === outcome.saved.removedAt))
+    errors.removedAt ??= explainOverrun(outcome.next!, context);
+  return { entry, device: deviceById(logbook.deviceTypes, entry.deviceTypeId), errors, outcome };
 }
 
 export function useEntryForm(
@@ -112,10 +101,19 @@ export function useEntryForm(
     () => ({ at: clock, locale, deviceTypes: logbook.deviceTypes }),
     [clock, locale, logbook],
   );
-  const judgement = useMemo(
-    () => judge(logbook, requestAt(original, { fields, choices, note: '' }, clock, locale.calendar), context),
-    [logbook, original, fields, choices, clock, locale, context],
-  );
+  const judgement = useMemo(() => {
+    const judged = judge(
+      logbook,
+      requestAt(original, { fields, choices, note: '' }, clock, locale.calendar),
+      context,
+    );
+    const site = siteBefore(judged.outcome, clock);
+    return {
+      ...judged,
+      site,
+      concern: judged.errors.placedAt ? undefined : concernWith(judged.outcome, site),
+    };
+  }, [logbook, original, fields, choices, clock, locale, context]);
 
   async function commit(request: EntryRequest, message: string): Promise<void> {
     if (!(await saveOnce(() => holdFor(() => write(request)), { message, undoable: true }))) return;
@@ -123,30 +121,34 @@ export function useEntryForm(
     onSaved(request.entry);
   }
 
-  function save(): void {
+  /** Each question that is still open comes back here with its answer. */
+  function save(answered: EntryChoices): void {
     const atSave = { ...context, at: session.clock() };
-    const request = requestAt(original, values.getState(), atSave.at, locale.calendar);
+    const request = { ...requestAt(original, values.getState(), atSave.at, locale.calendar), ...answered };
     const { errors, outcome, device } = judge(logbook, request, atSave);
+    const { widened, needsConsent, otherEnding } = outcome;
+    const answer = (more: EntryChoices): void => save({ ...answered, ...more });
     if (firstError(errors)) return showToast(fieldsToast());
-    const finish = (consents?: EntryChoices): void =>
-      void commit({ ...request, ...consents }, confirmation(request.entry, device));
-    const askAboutTrim = (consents?: EntryChoices): void =>
-      outcome.needsConsent
-        ? sheets.push(
-            <TrimSheet
-              question={explainTrim(outcome, !original, atSave)}
-              onTrim={() => finish({ ...consents, mayTrim: true })}
-            />,
-          )
-        : finish(consents);
-    if (outcome.widened.length === 0) return askAboutTrim();
-    sheets.push(
-      <WidenSheet
-        marks={outcome.widened}
-        zoneId={request.entry.zoneId}
-        onWiden={() => askAboutTrim({ mayWiden: true })}
-      />,
-    );
+    if (widened.length > 0 && !request.mayWiden)
+      return sheets.push(
+        <WidenSheet
+          marks={widened}
+          zoneId={request.entry.zoneId}
+          onWiden={() => answer({ mayWiden: true })}
+        />,
+      );
+    if (needsConsent && !request.mayTrim)
+      return sheets.push(
+        <TrimSheet question={explainTrim(outcome, atSave)} onTrim={() => answer({ mayTrim: true })} />,
+      );
+    if (otherEnding && request.otherCameOff === undefined)
+      return sheets.push(
+        <OtherOffSheet
+          {...explainOtherEnding(otherEnding.after, atSave)}
+          onAnswer={(otherCameOff) => answer({ otherCameOff })}
+        />,
+      );
+    commit(request, confirmation(request.entry, device));
   }
 
   return {
@@ -159,7 +161,7 @@ export function useEntryForm(
     holdsInput: () => holdsInput(draft),
     update: (patch) => values.setState((state) => updated(state, patch, !original)),
     choose: (patch) => values.setState((state) => ({ choices: { ...state.choices, ...patch } })),
-    save,
+    save: () => save({}),
     saveInstead: commit,
   };
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { DeviceOptions } from '@/components/entry/DeviceOptions';
 import type { EntryDraft } from '@/components/entry/entryDraft';
@@ -16,6 +16,7 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { usePalette } from '@/components/ui/palette';
 import { Screen } from '@/components/ui/Screen';
 import { useSheets } from '@/components/ui/SheetHost';
+import { shielded } from '@/components/ui/TapShield';
 import { Toggle } from '@/components/ui/Toggle';
 import { entryOf, likelyEnd } from '@/lib/rules/entry/entry';
 import type { Placement } from '@/lib/rules/logbook/records';
@@ -40,6 +41,17 @@ export function PlacementForm({ draft, original }: { draft: EntryDraft; original
   const takesBack =
     entry.removedAt === null && stored.removedAt !== null && outcome.reopening && !form.choices.keepAnswers;
   const wasMoved = SITE_FIELDS.some((key) => entry[key] !== stored[key]);
+
+  // Leaves only after a render without the end that did not fit, so that it asks about other changes alone.
+  const [leavingFor, setLeavingFor] = useState<{ id: string }>();
+  useEffect(() => {
+    if (leavingFor) router.replace({ pathname: '/placement/[id]', params: leavingFor });
+  }, [leavingFor]);
+
+  function openNext(): void {
+    form.update({ removedAt: stored.removedAt, endEstimated: stored.endEstimated });
+    setLeavingFor({ id: outcome.next!.id });
+  }
 
   function finish(): void {
     sheets.close();
@@ -110,6 +122,15 @@ export function PlacementForm({ draft, original }: { draft: EntryDraft; original
         </Labelled>
         <TakeBackOffer reopening={outcome.reopening} {...asked} />
         {entry.removedAt !== null && <ExactTimeField form={form} time="removedAt" />}
+        {outcome.overrunsNext && (
+          <Button
+            compact
+            look="tinted"
+            label="Open the next placement"
+            onPress={shielded(openNext)}
+            testID="detail-next"
+          />
+        )}
         <NoteField values={draft.values} testID="detail-note" />
         {!takesBack && <TroubleField form={form} original={original} />}
         {!hadSpot && spotField}

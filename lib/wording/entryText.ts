@@ -68,8 +68,7 @@ export function explainEnd({ saved, next }: Outcome, context: WordingContext): s
 
 /** The question asked before a placement is cut short. */
 export function explainTrim(
-  { saved, handover, next, stopsForNext }: Outcome,
-  isNew: boolean,
+  { saved, handover, next, overrunsNext }: Outcome,
   context: WordingContext,
 ): string {
   const earlier = handover?.effect === 'trims' ? handover.before : undefined;
@@ -78,12 +77,24 @@ export function explainTrim(
   return [
     earlier &&
       `In the log, ${placementText(earlier, context)} ${until(earlier)}. Trim it to end ${moment(saved.placedAt, context)}?`,
-    stopsForNext &&
-      !isNew &&
+    overrunsNext &&
       `This one runs into ${placementText(next!, context)}. Trim this one to end ${endText(saved, context)}?`,
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** Why an end cannot be as late as it was given. */
+export function explainOverrun(next: Placement, context: WordingContext): string {
+  return `The next one began first: ${zoneOf(next)}, ${startText(next, context)}. This one must end by then.`;
+}
+
+/** `other` has the end that a yes would give it. */
+export function explainOtherEnding(other: Placement, context: WordingContext): Explanation {
+  return {
+    title: `Did the ${deviceInSentence(deviceById(context.deviceTypes, other.deviceTypeId))} come off?`,
+    detail: `The log still has it on ${placeText(other)}. Yes ends it ${endText(other, context)}.`,
+  };
 }
 
 export function explainCorrection(

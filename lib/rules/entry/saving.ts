@@ -3,7 +3,7 @@ import { deviceById } from '@/lib/rules/logbook/devices';
 import { firstError } from '@/lib/rules/logbook/fields';
 import { endOf, neighboursOf, withPlacements } from '@/lib/rules/logbook/placements';
 import type { MarkKind, Placement, SkinMark } from '@/lib/rules/logbook/records';
-import { spotFitsZone } from '@/lib/rules/logbook/zones';
+import { spotFitsZone, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { withZonesChosen } from '@/lib/rules/logbook/zoneSettings';
 import { Refusal, refuseStale } from '@/lib/rules/refusal';
 import { availabilityAt, ofZone } from '@/lib/rules/skin/availability';
@@ -13,6 +13,7 @@ import { type Clock, DAY, latestAllowed, type Now, toIso } from '@/lib/rules/tim
 import { endBefore, type Handover, handoverTo, withEstimateFollowing } from './ends';
 import { type Entry, entryErrors, entryOf } from './entry';
 import { lengthsFor } from './lengths';
+import { otherDeviceEnding } from './otherDevice';
 import { type Reopening, reopeningIn, type Revision, withRevisions } from './revisions';
 import { type RunOn, runOnOffer } from './runOn';
 import { marksLeftBy, marksTiedTo, type SiteAnswers, withMarksParted } from './tiedMarks';
@@ -29,6 +30,8 @@ export interface EntryRequest {
   removalPicked?: boolean;
   /** The placement before it, which was in doubt, stayed on until this one. */
   wasStillOn?: boolean;
+  /** The other device of its kind came off for this one. */
+  otherCameOff?: boolean;
   /** Without an answer, the offer stands as it starts. */
   runOn?: boolean;
   /** A placement that is put back on keeps its problems and marks. */
@@ -43,9 +46,13 @@ export interface Outcome {
   logbook: Logbook;
   saved: Placement;
   handover?: Handover;
+  /** Another device of its kind, which is on, and ends only if the user says so. */
+  otherEnding?: Revision;
   /** The next placement of its type, and whether the entry had to end because of it. */
   next?: Placement;
   stopsForNext: boolean;
+  /** That cuts short an end which the user gave. */
+  overrunsNext: boolean;
   needsConsent: boolean;
   runOn?: RunOn;
   reopening?: Reopening;
@@ -90,10 +97,14 @@ export function outcomeOf(logbook: Logbook, request: EntryRequest, clock: Clock,
   const { previous, next } = neighboursOf(others, asked);
   const wanted = original ? withEstimateFollowing(original, asked, next, clock) : asked;
   const stopsForNext = next !== undefined && next.placedAt < endOf(wanted);
+  const overrunsNext =
+    stopsForNext && !wanted.endEstimated && (original !== undefined || entry.removedAt !== null);
   const saved = stopsForNext ? { ...wanted, ...endBefore(wanted, next) } : wanted;
   const handover = previous && handoverTo(saved, previous, { isNew: !original, wasStillOn });
+  const otherEnding = original ? undefined : otherDeviceEnding(logbook, saved);
+  const ended = [handover ?? [], (request.otherCameOff && otherEnding) || []].flat();
 
-  const revisions = [...ranOn, ...(handover ? [handover] : []), { before: original, after: saved }];
+  const revisions = [...ranOn, ...ended, { before: original, after: saved }];
   const cameOff = revisions.find(
     ({ after }) => after.id === answers?.placementId && after.removedAt !== null,
   );
@@ -115,7 +126,9 @@ export function outcomeOf(logbook: Logbook, request: EntryRequest, clock: Clock,
 
   const { kind } = deviceById(logbook.deviceTypes, entry.deviceTypeId);
   const addsZone =
-    entry.zoneId !== original?.zoneId && ofZone(availabilityAt(logbook, clock), entry.zoneId).leftOut;
+    ZONE_BY_ID[entry.zoneId].extra &&
+    entry.zoneId !== original?.zoneId &&
+    ofZone(availabilityAt(logbook, clock), entry.zoneId).leftOut;
 
   return {
     logbook: {
@@ -127,11 +140,11 @@ export function outcomeOf(logbook: Logbook, request: EntryRequest, clock: Clock,
     },
     saved,
     handover,
+    otherEnding,
     next,
     stopsForNext,
-    needsConsent:
-      handover?.effect === 'trims' ||
-      (stopsForNext && !wanted.endEstimated && (original !== undefined || entry.removedAt !== null)),
+    overrunsNext,
+    needsConsent: handover?.effect === 'trims' || overrunsNext,
     runOn,
     reopening: reopeningIn(revisions, kept),
     widened: tied.filter(
