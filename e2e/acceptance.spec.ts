@@ -11,8 +11,8 @@ test('1. Fresh install', async ({ app, page }) => {
   await expect(page).toHaveURL('/setup');
   await app.choose('Sensor');
   await app.field('Name').fill('Sensor');
-  await app.field('Wear (days)').fill('10');
-  await app.field('Rest (days)').fill('14');
+  await app.field('Stays on (days)').fill('10');
+  await app.field('Skin rests (days)').fill('14');
   await app.button('Done').click();
 
   await expect(app.id('recommendation')).toContainText('Abdomen lower-leftNever used');

@@ -56,14 +56,19 @@ test('two taps log the recommended zone, even on the other view, and it is there
   await expect(app.id('device-pump')).toHaveAccessibleName('Pump set, Due Sat');
 });
 
-test('with too few zones the card names the first to free up, and leads to the picker', async ({
-  app,
-  page,
-}) => {
+test('with too few zones the card names the first to free up, and offers spots', async ({ app }) => {
   await app.open(caseLog('child-none-ready'));
   await expect(app.id('recommendation')).toContainText('Back of left armFrees up first, on Mon 11 Jan');
-  await expect(app.id('zone-shortage')).toContainText('needs about 9 zones, and 6 allow sets');
-  await app.id('zone-shortage').click();
+  await expect(app.id('zone-shortage')).toHaveText(
+    'Sets need about 9 zones for the skin to rest, and have 6.Track spots',
+  );
+  await app.id('track-spots').click();
+  await expect(app.id('zone-shortage')).toHaveCount(0);
+});
+
+test('a shortage that spots would not mend leads to the picker', async ({ app, page }) => {
+  await app.open(logOf([], { only: ['arm-left'] }));
+  await app.id('zone-shortage').getByRole('button').click();
   await expect(page).toHaveURL('/zones/infusion');
 });
 
@@ -252,7 +257,7 @@ test('a device whose zones are all on the back shows the back', async ({ app }) 
 test('before its first placement, a device invites a tap on where it is now', async ({ app }) => {
   await app.open(wearing());
   await app.id('device-pump').click();
-  await expect(app.id('on-now')).toHaveText('On now: Abdomen upper-leftMark removed');
+  await expect(app.id('on-now')).toHaveText('On now · for 2 dAbdomen upper-leftMark removed');
   await app.id('device-sensor').click();
   await expect(app.id('on-now')).toContainText('Tap where it is now');
 });

@@ -16,7 +16,7 @@ test("a new rest leaves the past's score alone, unless earlier placements are co
   async function saveRest(...switches) {
     await app.tab('Settings');
     await page.getByRole('button', { name: /^Pump set/ }).click();
-    await app.field('Rest (days)').fill('21');
+    await app.field('Skin rests (days)').fill('21');
     for (const name of switches) await app.sheet.getByRole('switch', { name }).click();
     await app.finish(app.id('save-device'));
     await app.tab('Patterns');

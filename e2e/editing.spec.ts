@@ -15,10 +15,10 @@ const threeSets = () =>
 test('setup adds several devices in the order given, and names what is wrong', async ({ app, page }) => {
   await app.open();
   await app.button('Add another').click();
-  await app.field('Wear (days)').last().fill('31');
+  await app.field('Stays on (days)').last().fill('31');
   await app.button('Done').click();
   await expect(page.getByText('Wear must be a whole number from 1 to 30')).toBeVisible();
-  await app.field('Wear (days)').last().fill('14');
+  await app.field('Stays on (days)').last().fill('14');
   await app.button('Done').click();
   await expect(page.getByRole('radiogroup', { name: 'Device' })).toContainText(
     /Pump setNot on.*SensorNot on/,
@@ -62,6 +62,45 @@ test('an edit that overlaps offers to trim the earlier placement', async ({ app 
   await app.finish(app.id('trim-save'));
   await expect(app.id('history-row')).toHaveText([/Back of left arm/, /Left upper buttock/, /first[^d]*$/]);
   expect((await app.stored())[0].removedAt).toBe(toIso(daysAgo(7)));
+});
+
+for (const [name, overrun] of [
+  ['a removal after the next start', (app) => app.field('Removed at').fill('2027-01-01T12:00')],
+  ['Still on before a later placement', (_, page) => page.getByRole('switch', { name: 'Still on' }).click()],
+])
+  test(`${name} is refused, with a link to the one that began first`, async ({ app, page }) => {
+    await app.open(threeSets(), '/history');
+    await app.id('history-row').last().click();
+    await overrun(app, page);
+    await app.id('detail-save').click();
+    await expect(page.getByText('The next one began first: Right upper chest, Thu 31 Dec')).toBeVisible();
+    await expect(app.id('toast')).toContainText('Not saved');
+    await app.id('detail-next').click();
+    await expect(page).toHaveURL('/placement/p1');
+    await app.field('Placed at').fill('2027-01-01T12:00');
+    await app.id('detail-save').click();
+    await expect(page).toHaveURL('/history');
+    expect((await app.stored())[0].removedAt).toBe(toIso(daysAgo(5)));
+  });
+
+test('a removal that can still move later is trimmed, and its link asks before it drops a note', async ({
+  app,
+}) => {
+  await app.open(
+    logOf([
+      [pump, 'chest-left', 9, 7],
+      [pump, 'chest-right', 6],
+    ]),
+    '/placement/p0',
+  );
+  await app.id('detail-note').fill('sore');
+  await app.field('Removed at').fill('2027-01-01T12:00');
+  await app.id('detail-next').click();
+  await app.finish(app.button('Keep editing'));
+  await app.field('Removed at').fill('2027-01-01T12:00');
+  await app.id('detail-save').click();
+  await app.finish(app.id('trim-save'));
+  expect((await app.stored())[0]).toMatchObject({ removedAt: toIso(daysAgo(6)), note: 'sore' });
 });
 
 test('a removal can be set and cleared', async ({ app, page }) => {
@@ -174,6 +213,7 @@ for (const [name, [path, opener, label, save]] of Object.entries(FORMS)) {
     await app.open(path && threeSets(), path);
     if (name === 'zone') await app.id('zone-rows').click();
     if (opener) await page.getByRole('button', { name: opener }).click();
+    if (name === 'device') await app.choose('Sensor');
     await app.field(label).fill('77');
     await app.failWrites(true);
     await app.id(save).click();
@@ -303,9 +343,10 @@ test('a double tap on Add another, Done, a History row or Save is one action', a
 test('two devices cannot be given one name, and digits of any script are read', async ({ app, page }) => {
   await app.open(logOf(), '/settings');
   await app.button('Add a device').click();
+  await app.choose('Pump set or pod');
   await app.field('Name').fill(' sensor');
-  await app.field('Wear (days)').fill('۳');
-  await app.field('Rest (days)').fill('٢１');
+  await app.field('Stays on (days)').fill('۳');
+  await app.field('Skin rests (days)').fill('٢１');
   await app.id('save-device').click();
   await expect(page.getByText(/already/)).toBeVisible();
   await app.field('Name').fill('Pod');

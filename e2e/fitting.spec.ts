@@ -9,18 +9,13 @@ const zonesFor = (settings, kind) =>
     .filter(({ enabled, allowedKinds }) => enabled && allowedKinds.includes(kind))
     .map(({ zoneId }) => zoneId);
 
-test('a caregiver has two devices, six zones and their point of view in 11 taps', async ({ app, page }) => {
+test('a caregiver has two devices, six zones and their point of view in 6 taps', async ({ app, page }) => {
   await app.open();
   const taps = [
     page.getByRole('radio', { name: 'Someone I care for' }),
-    app.button('Add another'),
-    app.id('zones-infusion'),
-    page.getByRole('radio', { name: 'Abdomen' }),
-    app.id('pick-track-spots'),
-    app.id('pick-done'),
-    app.id('zones-sensor'),
-    page.getByRole('radio', { name: 'Arms' }),
-    app.id('pick-done'),
+    app.id('region-infusion-abdomen'),
+    app.id('setup-add'),
+    app.id('region-sensor-arm'),
     app.id('setup-done'),
     app.id('recommendation-log'),
   ];
@@ -54,12 +49,12 @@ test("the picker's 26 targets take a thumb and do not overlap, and Settings stay
       ).toEqual([box]);
     }
   }
-  await app.choose('None');
+  await app.button('Clear').click();
   await app.id('pick-calf-left').click();
   await expect(app.id('pick-verdict')).toContainText(/1 zone/);
   await app.id('pick-done').click();
   await app.id('zone-rows').click();
-  await expect(page.getByRole('button', { name: /^Left calf/ })).toContainText('Infusion');
+  await expect(page.getByRole('button', { name: /^Left calf/ })).toContainText('Sets');
   await app.tab('Body');
   await expect(app.id('recommendation')).toContainText('Left calf');
 });

@@ -34,8 +34,10 @@ export async function tour(app, page, lookNow) {
   await app.button('Done').waitFor();
   await look('setup');
   await app.id('zones-infusion').click();
-  await app.choose('Abdomen');
+  await app.id('region-infusion-abdomen').click();
   await look('picker in setup');
+  for (const handle of ['pick-thigh-front-left', 'pick-done', 'setup-add']) await app.id(handle).click();
+  await look('setup with two devices');
 
   await app.open(caseLog('two-devices'));
   await look('body');
@@ -104,6 +106,7 @@ export async function tour(app, page, lookNow) {
   await app.tab('Settings');
   await look('settings');
   await sheet('device', () => named(/^Pump set/).click());
+  await sheet('new device', () => app.button('Add a device').click());
   await app.id('zones-infusion').click();
   await app.id('view-back').last().click();
   await look('picker');
@@ -121,7 +124,7 @@ export async function tour(app, page, lookNow) {
   await look('question');
   await sheet('question in quick log', 'recommendation-log');
   await sheet('catch up', 'still-on-no', 'choose-arm-right', 'old-site');
-  await sheet('another time', 'still-on-no', () => app.choose('Another time'));
+  await sheet('another time', 'still-on-no', 'choose-arm-right', () => app.choose('Another time'));
   await restore(caseLog('back-from-camp'));
   await sheet(
     'catch up with a plan',
@@ -130,6 +133,9 @@ export async function tour(app, page, lookNow) {
     'choose-abdomen-lower-left',
     'catch-up-spot',
   );
+
+  await restore(caseLog('set-then-pod'));
+  await sheet('other device', () => app.choose(/^Pump set/), 'recommendation-log', 'log-save');
 
   await restore(caseLog('rest-not-followed'));
   await app.id('recommendation-another').click();

@@ -43,13 +43,13 @@ for (const [wearer, { backZones, devices }] of Object.entries(WEARERS)) {
     if (devices.length > 1) await app.button('Add another').click();
     for (const [, kind] of devices) {
       await app.id(`zones-${kind}`).click();
-      await app.choose('Abdomen');
+      await app.id(`region-${kind}-abdomen`).click();
       await app.id('view-back').click();
       for (const zoneId of backZones) await app.id(`pick-${zoneId}`).click();
       await app.id('pick-done').click();
     }
     await app.id('setup-done').click();
-    await app.id('track-spots').click();
+    await expect(app.id('recommendation')).toContainText('spot');
     await expect(app.id('zone-shortage')).toHaveCount(0);
 
     const changes = changesOf(devices);

@@ -3,13 +3,13 @@ import { memo, type ReactElement } from 'react';
 import { MarkGlyph } from '@/components/figure/MarkGlyph';
 import { Button } from '@/components/ui/Button';
 import { goTo } from '@/components/ui/navigation';
-import { lumpsDueACheck } from '@/lib/rules/skin/markGroups';
+import { lumpsToCheck } from '@/lib/rules/skin/lumps';
 import { useApp } from '@/lib/state/store';
 import { counted } from '@/lib/wording/words';
 
 /** The ways to Skin and to Coming up. A diamond takes the place of Skin's icon when a lump is due a check. */
 export const BodyLinks = memo(function BodyLinks(): ReactElement {
-  const due = useApp(({ logbook, now }) => lumpsDueACheck(logbook.skinMarks, now).length);
+  const due = useApp(({ logbook, now }) => lumpsToCheck(logbook.skinMarks, now).length);
   return (
     <>
       <Button

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
 import { StillOnQuestion } from '@/components/catchUp/StillOnQuestion';
 import { QuickLogSheet } from '@/components/entry/QuickLogSheet';
@@ -13,22 +13,21 @@ import { Screen } from '@/components/ui/Screen';
 import { useSheets } from '@/components/ui/SheetHost';
 import { figureFor } from '@/lib/drawing/figure';
 import type { Logbook } from '@/lib/rules/logbook/collections';
-import { devicesInUse } from '@/lib/rules/logbook/devices';
 import { placementInDoubt } from '@/lib/rules/logbook/doubt';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { type BodyView, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import { type Offer, offerAfter, placeOf } from '@/lib/rules/sites/recommendation';
+import { isRestedWhenDue, type Offer, offerAfter, placeOf } from '@/lib/rules/sites/recommendation';
+import { shortageToTell } from '@/lib/rules/sites/shortage';
 import { type ZoneState, zoneStates } from '@/lib/rules/sites/status';
 import { clockLooksWrong } from '@/lib/rules/time/instants';
 import { useApp } from '@/lib/state/store';
 import { useWordingContext } from '@/lib/state/useWordingContext';
 
 import { BodyLinks } from './BodyLinks';
-import { MarkRemoved, OnNow } from './CardLines';
+import { MarkRemoved } from './CardLines';
 import { ClockQuestion, FutureNotice, useFutureRecords } from './ClockNotice';
 import { DeviceChips } from './DeviceChips';
 import { RecommendationCard } from './RecommendationCard';
-import { ShortageNotice, useShortage } from './ShortageNotice';
 import { StatusFigure } from './StatusFigure';
 import { StatusLegend } from './StatusLegend';
 import { useSelectedDevice } from './useSelectedDevice';
@@ -62,20 +61,20 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
     (next: BodyView) => setChosen({ view: next, forDevice: device.id }),
     [device.id],
   );
-  const shortage = useShortage(device.kind);
   const future = useFutureRecords();
 
-  const states = zoneStates(logbook, device, context.at);
+  const states = useMemo(() => zoneStates(logbook, device, context.at), [logbook, device, context.at]);
   const view = (chosen.forDevice !== device.id && onlyViewFor(device, states)) || chosen.view;
   const figure = figureFor(view, logbook.prefs.orientation);
-  const shown = states.filter(
-    ({ leftOut, occupants, marks }) => !leftOut || occupants.length + marks.length > 0,
+  const shown = useMemo(
+    () => states.filter(({ leftOut, occupants, marks }) => !leftOut || occupants.length + marks.length > 0),
+    [states],
   );
   const passedOver = passed?.logbook === logbook && passed.deviceId === device.id ? passed.zoneIds : [];
   const offerWithout = (zoneIds: string[]): Offer => offerAfter(zoneIds, states, logbook, device, context.at);
   const { recommendation, another } = offerWithout(passedOver);
   const doubtful = placementInDoubt(logbook.placements, device.id, context.at);
-  const starred = asksAboutClock || recommendation.kind === 'waiting' ? undefined : placeOf(recommendation);
+  const starred = asksAboutClock || !isRestedWhenDue(recommendation) ? undefined : placeOf(recommendation);
 
   function selectDevice(id: string): void {
     setChosen({ view });
@@ -110,13 +109,7 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
         targetsEnd={Math.max(...shown.map(({ zone: { target } }) => target.y + target.height))}
         onChangeView={showView}
         besideHead={<BodyLinks />}
-        renderLegend={(upright) => (
-          <StatusLegend
-            upright={upright}
-            withMarks={shown.some(({ marks }) => marks.length > 0)}
-            withPauses={shown.some(({ pause }) => pause)}
-          />
-        )}
+        renderLegend={(upright) => <StatusLegend upright={upright} states={shown} />}
         renderFigure={(scale) => (
           <StatusFigure
             figure={figure}
@@ -133,33 +126,28 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
           />
         )}
       >
-        <DeviceChips
-          devices={devicesInUse(logbook.deviceTypes)}
-          selectedId={device.id}
-          onSelect={selectDevice}
-        />
+        <DeviceChips selectedId={device.id} onSelect={selectDevice} />
         {asksAboutClock ? (
           <ClockQuestion />
         ) : (
           <>
             {future && <FutureNotice {...future} />}
             {doubtful && (
-              <StillOnQuestion placement={doubtful}>
+              <StillOnQuestion placement={doubtful} onNextInDoubt={selectDevice}>
                 <MarkRemoved placement={doubtful} />
               </StillOnQuestion>
             )}
             <RecommendationCard
               device={device}
               recommendation={recommendation}
+              shortage={shortageToTell(logbook, device.kind, states, recommendation)}
               view={view}
+              isInDoubt={doubtful !== undefined}
               isAnother={passedOver.length > 0}
               onLog={log}
               onAnother={another && (() => showAnother(another))}
-            >
-              {shortage && <ShortageNotice kind={device.kind} capacity={shortage} />}
-              {!doubtful && <OnNow device={device} />}
-            </RecommendationCard>
-            {!future && !shortage && <BackupOffer />}
+            />
+            {!future && <BackupOffer />}
           </>
         )}
       </Stage>

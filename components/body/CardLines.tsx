@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RemovalSheet } from '@/components/entry/RemovalSheet';
@@ -6,35 +6,19 @@ import { CheckSheet } from '@/components/skin/CheckSheet';
 import { TextButton } from '@/components/ui/Button';
 import { themedStyles } from '@/components/ui/palette';
 import { useSheets } from '@/components/ui/SheetHost';
-import { Hint, Text, useStackedLayout } from '@/components/ui/Text';
+import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { latestOfType } from '@/lib/rules/logbook/placements';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
-import type { Place } from '@/lib/rules/logbook/zones';
+import { type Place, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { cautionAbout } from '@/lib/rules/sites/caution';
 import { useApp } from '@/lib/state/store';
 import { useWordingContext } from '@/lib/state/useWordingContext';
 import { size, space } from '@/lib/theme';
 import { cautionText } from '@/lib/wording/concernText';
-import { placeText } from '@/lib/wording/words';
+import { timeOnText } from '@/lib/wording/statusText';
+import { capitalized, spotName } from '@/lib/wording/words';
 
-/** The lines under the card's place. */
-
-interface LineProps {
-  ruled?: boolean;
-  children: ReactNode;
-  testID?: string;
-}
-
-/** Words, with the action that belongs to them at the right. */
-export function CardLine({ ruled, children, testID }: LineProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={[styles.line, ruled && styles.ruled, useStackedLayout() && styles.wrapped]} testID={testID}>
-      {children}
-    </View>
-  );
-}
+import { CardRow } from './CardRow';
 
 export function MarkRemoved({ placement }: { placement: Placement }): ReactElement {
   const { open } = useSheets();
@@ -47,24 +31,24 @@ export function MarkRemoved({ placement }: { placement: Placement }): ReactEleme
   );
 }
 
-export function OnNow({ device }: { device: DeviceType }): ReactElement {
-  const latest = useApp(({ logbook }) => latestOfType(logbook.placements, device.id));
+/** `latest` is the device's latest placement. */
+export function OnNow({ latest, hasWeight }: { latest?: Placement; hasWeight: boolean }): ReactElement {
+  const context = useWordingContext();
+  const open = latest?.removedAt === null ? latest : undefined;
+  const none = latest ? 'None is on.' : 'Wearing one? Tap where it is now.';
   return (
-    <CardLine ruled testID="on-now">
-      {latest?.removedAt === null ? (
-        <>
-          <Text kind="small">
-            On now:{' '}
-            <Text kind="small" bold>
-              {placeText(latest)}
-            </Text>
-          </Text>
-          <MarkRemoved placement={latest} />
-        </>
-      ) : (
-        <Hint>{latest ? 'None is on now.' : 'Wearing one already? Tap where it is now.'}</Hint>
-      )}
-    </CardLine>
+    <View style={useStyles().ruled}>
+      <CardRow
+        overline="On now"
+        aside={open && timeOnText(open, context)}
+        title={open ? ZONE_BY_ID[open.zoneId].label : none}
+        detail={open?.spot ? capitalized(spotName(open.spot)) : undefined}
+        hasWeight={hasWeight}
+        testID="on-now"
+      >
+        {open && <MarkRemoved placement={open} />}
+      </CardRow>
+    </View>
   );
 }
 
@@ -88,7 +72,7 @@ export function CautionLine({ device, place }: { device: DeviceType; place: Plac
     <Touch
       role="button"
       onPress={() => open(<CheckSheet markId={caution.group.marks[0].id} />)}
-      style={[styles.line, styles.link, stacked && styles.wrapped]}
+      style={[styles.link, stacked && styles.wrapped]}
       testID="recommendation-caution"
     >
       <Hint tint="skin">{text}</Hint>
@@ -100,17 +84,16 @@ export function CautionLine({ device, place }: { device: DeviceType; place: Plac
 }
 
 const useStyles = themedStyles(({ divider }) => ({
-  line: {
+  link: {
     minHeight: size.compactControl,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.md,
-    paddingRight: space.xs,
+    borderRadius: space.sm,
   },
-  ruled: { minHeight: size.compactControl + 1, borderTopWidth: 1, borderColor: divider },
+  ruled: { borderBottomWidth: 1, borderColor: divider },
   wrapped: { flexWrap: 'wrap', paddingTop: space.sm },
   caution: { marginTop: -space.xs, paddingBottom: space.sm },
-  link: { borderRadius: space.sm },
   action: { flexShrink: 0 },
 }));

@@ -1,29 +1,32 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { KIND_ICONS } from '@/components/ui/Icon';
+import { useStackedLayout } from '@/components/ui/Text';
+import { devicesInUse } from '@/lib/rules/logbook/devices';
 import { isOverdue, openOfType } from '@/lib/rules/logbook/placements';
-import type { DeviceType } from '@/lib/rules/logbook/records';
+import { wasReplaced } from '@/lib/rules/sites/likelyDevice';
 import { useApp } from '@/lib/state/store';
 import { useWordingContext } from '@/lib/state/useWordingContext';
 import { space } from '@/lib/theme';
 import { dueText } from '@/lib/wording/statusText';
 
 interface DeviceChipsProps {
-  devices: DeviceType[];
   selectedId: string;
   onSelect(id: string): void;
 }
 
+const MOST_THAT_FIT = 3;
 // Enough of the neighbouring chip shows to make plain that the row scrolls.
 const PEEK = 40;
 
-/** One line however many devices there are, so that the figure keeps its room. */
-export function DeviceChips({ devices, selectedId, onSelect }: DeviceChipsProps): ReactElement {
-  const placements = useApp((state) => state.logbook.placements);
+/** One line however many devices there are, so that the figure keeps its room. One that was replaced comes last. */
+export function DeviceChips({ selectedId, onSelect }: DeviceChipsProps): ReactElement {
+  const logbook = useApp((state) => state.logbook);
   const context = useWordingContext();
-  const maxWidth = useWindowDimensions().width - 2 * (devices.length > 1 ? PEEK : space.lg);
+  const stacked = useStackedLayout();
+  const maxWidth = useWindowDimensions().width - 2 * PEEK;
   const scroller = useRef<ScrollView>(null);
   const [lefts, setLefts] = useState<Record<string, number>>({});
   const selectedLeft = lefts[selectedId] ?? 0;
@@ -31,44 +34,60 @@ export function DeviceChips({ devices, selectedId, onSelect }: DeviceChipsProps)
     scroller.current?.scrollTo({ x: Math.max(0, selectedLeft - PEEK), animated: false });
   }, [selectedLeft]);
 
+  const inUse = devicesInUse(logbook.deviceTypes);
+  const replaced = inUse.filter((device) => wasReplaced(logbook, device));
+  const devices = [...inUse.filter((device) => !replaced.includes(device)), ...replaced];
+  const scrolls = devices.length > (stacked ? 1 : MOST_THAT_FIT);
+  const isTight = !scrolls && devices.length === MOST_THAT_FIT;
+  const noteLeft =
+    (id: string) =>
+    ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+      setLefts((known) => ({ ...known, [id]: layout.x }));
+
+  const chips = (
+    <View role="radiogroup" aria-label="Device" style={styles.chips}>
+      {devices.map(({ id, name, kind }) => {
+        const open = openOfType(logbook.placements, id);
+        return (
+          <View
+            key={id}
+            style={scrolls ? { maxWidth } : styles.share}
+            onLayout={scrolls ? noteLeft(id) : undefined}
+          >
+            <Chip
+              compact={isTight}
+              label={name}
+              detail={dueText(open, context)}
+              urgent={open && isOverdue(open, context.at)}
+              icon={isTight ? undefined : KIND_ICONS[kind]}
+              chosen={id === selectedId}
+              onPress={() => onSelect(id)}
+              style={isTight && styles.tight}
+              testID={`device-${id}`}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+  if (!scrolls) return chips;
   return (
     <ScrollView
       ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
-      contentContainerStyle={styles.grow}
+      contentContainerStyle={styles.scrolled}
     >
-      <View role="radiogroup" aria-label="Device" style={styles.chips}>
-        {devices.map((device) => {
-          const open = openOfType(placements, device.id);
-          return (
-            <View
-              key={device.id}
-              style={[styles.grow, { maxWidth }]}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setLefts((known) => ({ ...known, [device.id]: layout.x }))
-              }
-            >
-              <Chip
-                label={device.name}
-                detail={dueText(open, context)}
-                urgent={open && isOverdue(open, context.at)}
-                icon={KIND_ICONS[device.kind]}
-                chosen={device.id === selectedId}
-                onPress={() => onSelect(device.id)}
-                testID={`device-${device.id}`}
-              />
-            </View>
-          );
-        })}
-      </View>
+      {chips}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  grow: { flexGrow: 1 },
-  chips: { flexGrow: 1, flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+  scrolled: { paddingHorizontal: space.lg },
+  chips: { flexDirection: 'row', gap: space.sm },
+  share: { flexGrow: 1, flexShrink: 1, minWidth: '25%' },
+  tight: { paddingHorizontal: 6 },
 });

@@ -2,56 +2,57 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MarkGlyph } from '@/components/figure/MarkGlyph';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { usePalette } from '@/components/ui/palette';
 import { Hint } from '@/components/ui/Text';
+import type { ZoneState } from '@/lib/rules/sites/status';
 import { space, type ZoneLook } from '@/lib/theme';
 import { STATUS_NAMES } from '@/lib/wording/statusText';
 
-const ENTRIES = Object.entries({ recommended: 'Next', ...STATUS_NAMES }) as [ZoneLook, string][];
-
 const SWATCH = 15;
 
-/** Hidden from screen readers, to which each zone says its own status. */
-export const StatusLegend = memo(function StatusLegend({
-  upright,
-  withMarks,
-  withPauses,
+const Entry = memo(function Entry({
+  look,
+  name,
+  icon,
 }: {
-  upright: boolean;
-  withMarks: boolean;
-  withPauses: boolean;
+  look: ZoneLook;
+  name: string;
+  icon?: IconName;
 }): ReactElement {
-  const palette = usePalette();
-  const off = palette.zone.disabled;
+  const { fill, stroke, ink } = usePalette().zone[look];
+  return (
+    <View style={styles.entry}>
+      <View
+        style={[
+          styles.swatch,
+          { backgroundColor: fill, borderColor: stroke },
+          look === 'active' && styles.outlined,
+        ]}
+      >
+        {icon && <Icon name={icon} ink={ink} points={10} />}
+      </View>
+      <Hint>{name}</Hint>
+    </View>
+  );
+});
+
+/**
+ * Explains only what the figure shows, and "off" explains itself. It is hidden from screen readers, to which each
+ * zone says its own status.
+ */
+export function StatusLegend({ upright, states }: { upright: boolean; states: ZoneState[] }): ReactElement {
   return (
     <View aria-hidden style={upright ? styles.upright : styles.level}>
-      {ENTRIES.map(([look, name]) => {
-        const { fill, stroke, ink } = palette.zone[look];
-        return (
-          <View key={look} style={styles.entry}>
-            <View
-              style={[
-                styles.swatch,
-                { backgroundColor: fill, borderColor: stroke },
-                look === 'active' && styles.outlined,
-              ]}
-            >
-              {look === 'recommended' && <Icon name="star" ink={ink} points={10} />}
-            </View>
-            <Hint>{name}</Hint>
-          </View>
-        );
-      })}
-      {withPauses && (
-        <View style={styles.entry}>
-          <View style={[styles.swatch, { backgroundColor: off.fill, borderColor: off.stroke }]}>
-            <Icon name="pause" ink={off.ink} points={10} />
-          </View>
-          <Hint>Paused</Hint>
-        </View>
+      <Entry look="recommended" name="Next" icon="star" />
+      {(['ready', 'resting', 'active'] as const).map(
+        (look) =>
+          states.some(({ status }) => status === look) && (
+            <Entry key={look} look={look} name={STATUS_NAMES[look]} />
+          ),
       )}
-      {withMarks && (
+      {states.some(({ pause }) => pause) && <Entry look="disabled" name="Paused" icon="pause" />}
+      {states.some(({ marks }) => marks.length > 0) && (
         <View style={styles.entry}>
           <MarkGlyph points={SWATCH} />
           <Hint>Skin</Hint>
@@ -59,7 +60,7 @@ export const StatusLegend = memo(function StatusLegend({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   upright: { gap: 1 },

@@ -25,8 +25,8 @@ export function ZoneCue({ state, starred, cramped, scale, ink, context }: ZoneCu
   const { status, occupants, bar, pause } = state;
   const points = scale * (cramped || occupants.length > 1 ? 7 : 9);
   const fontSize = Math.max(scale * 5.4, cramped ? 12 : 14);
-  const words = (text: string, color = ink): ReactElement => (
-    <Text fixed bold style={{ color, fontSize, lineHeight: fontSize * 1.1, textAlign: 'center' }}>
+  const words = (text: string, color = ink, bold = true): ReactElement => (
+    <Text fixed bold={bold} style={{ color, fontSize, lineHeight: fontSize * 1.1, textAlign: 'center' }}>
       {text}
     </Text>
   );
@@ -49,7 +49,11 @@ export function ZoneCue({ state, starred, cramped, scale, ink, context }: ZoneCu
         ))}
         {occupants.some((placement) => isOverdue(placement, context.at)) && words('!', alert)}
       </View>
-      {pause ? <Icon name="pause" ink={ink} points={scale * 7} /> : bar && bar !== 'marked' && words('off')}
+      {pause ? (
+        <Icon name="pause" ink={ink} points={scale * 7} />
+      ) : (
+        bar && bar !== 'marked' && words('off', ink, false)
+      )}
     </>
   );
 }

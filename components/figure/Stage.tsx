@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ButtonRow } from '@/components/ui/Button';
 import { column } from '@/components/ui/Screen';
@@ -14,7 +14,6 @@ import { SideLabels, ViewSwitch } from './StageControls';
 interface StageProps {
   figure: Figure;
   view: BodyView;
-
   starredView?: BodyView;
   /** In figure units, where the lowest target ends. What is below may be cropped. */
   targetsEnd: number;
@@ -37,29 +36,47 @@ const SMALL_PHONE_HEIGHT = 740;
 const SPARE_HEAD = 12;
 /** In figure units from the midline, the reach of the thigh targets, beside which the controls stand. */
 const THIGH_REACH = 36;
-const CONTROL_WIDTH = 70;
+/** Likewise for the arms, beside which the switch stands when the legs are out of sight. */
+const ARM_REACH = 48;
+const LEGEND_WIDTH = 70;
+const SWITCH_WIDTH = 60;
 
 interface RoomProps {
   least: number;
   height: number;
   onHeight(height: number): void;
+  above: ReactNode;
+  /** Down the sides of the figure. */
+  controls: ReactNode;
+  below: ReactNode;
   children: ReactNode;
 }
 
-/** The zones must not move under a thumb when a toast takes room, so the height holds and the screen scrolls. */
-function Room({ least, height, onHeight, children }: RoomProps): ReactElement {
+/**
+ * The controls keep to the part of the room that is in sight, and scroll once that cannot hold them all. The zones
+ * must not move under a thumb when a toast takes room, so the height holds.
+ */
+function Room({ least, height, onHeight, above, controls, below, children }: RoomProps): ReactElement {
   const minHeight = useToast() ? Math.max(least, height) : least;
+  const [windowHeight, setWindowHeight] = useState(0);
+  const [top, setTop] = useState(0);
+  const measure = (keep: (height: number) => void) => (event: LayoutChangeEvent) =>
+    keep(event.nativeEvent.layout.height);
   return (
-    <View
-      style={[styles.stage, { minHeight }]}
-      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
-    >
-      {children}
-    </View>
+    <ScrollView contentContainerStyle={styles.grow} onLayout={measure(setWindowHeight)}>
+      <View style={[column.width, styles.above]} onLayout={measure(setTop)}>
+        {above}
+      </View>
+      <View style={[column.width, styles.room, { minHeight }]} onLayout={measure(onHeight)}>
+        {children}
+        <View style={[styles.controls, { minHeight: Math.min(windowHeight - top, height) }]}>{controls}</View>
+      </View>
+      {below}
+    </ScrollView>
   );
 }
 
-/** Gives the figure all the room that is left, and stands the controls beside its legs, always in sight. */
+/** Gives the figure all the room that is left, and stands the controls beside it. */
 export function Stage(props: StageProps): ReactElement {
   const {
     figure,
@@ -84,7 +101,7 @@ export function Stage(props: StageProps): ReactElement {
 
   if (stacked) {
     return (
-      <ScrollView contentContainerStyle={[column.width, styles.content, styles.stacked]}>
+      <ScrollView contentContainerStyle={[column.width, styles.stacked]}>
         {children}
         {besideHead && <ButtonRow>{besideHead}</ButtonRow>}
         {viewSwitch}
@@ -98,44 +115,51 @@ export function Stage(props: StageProps): ReactElement {
   }
 
   const smallest = window.height < SMALL_PHONE_HEIGHT ? SMALL_PHONE_SCALE : THUMB_SCALE;
-  const widest = (width / 2 - CONTROL_WIDTH) / THIGH_REACH;
+  const widest = (width / 2 - LEGEND_WIDTH) / THIGH_REACH;
   const scale = Math.min(Math.max((height - space.xs) / FIGURE_HEIGHT, smallest), widest);
 
+  const intoMargin = Math.min(0, width / 2 - SWITCH_WIDTH - ARM_REACH * smallest);
+  const legend = renderLegend?.(legendFits);
+
   return (
-    <View style={styles.fill}>
-      <ScrollView contentContainerStyle={[column.width, styles.content]}>
-        {children}
-        <Room least={(targetsEnd - SPARE_HEAD) * smallest} height={height} onHeight={setHeight}>
-          {height > 0 && (
-            <View style={[styles.figure, { top: Math.min(0, height - 1 - targetsEnd * scale) }]}>
-              {renderFigure(scale)}
-            </View>
-          )}
+    <Room
+      least={(targetsEnd - SPARE_HEAD) * smallest}
+      height={height}
+      onHeight={setHeight}
+      above={children}
+      controls={
+        <>
           {besideHead && <View style={styles.besideHead}>{besideHead}</View>}
           {sides}
-          {legendFits && <View style={styles.legend}>{renderLegend?.(true)}</View>}
-        </Room>
-        {!legendFits && renderLegend?.(false)}
-      </ScrollView>
-      <View style={styles.controlsLayer}>
-        <View style={[column.width, styles.controls]}>{viewSwitch}</View>
-      </View>
-    </View>
+          <View style={[styles.viewSwitch, { marginRight: intoMargin }]}>{viewSwitch}</View>
+        </>
+      }
+      below={!legendFits && legend && <View style={[column.width, styles.above]}>{legend}</View>}
+    >
+      {height > 0 && (
+        <View style={[styles.figure, { top: Math.min(0, height - 1 - targetsEnd * scale) }]}>
+          {renderFigure(scale)}
+        </View>
+      )}
+      {legendFits && <View style={styles.legend}>{legend}</View>}
+    </Room>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  content: { flexGrow: 1, gap: space.sm, paddingTop: space.xs },
-  stacked: { gap: space.md, paddingBottom: space.lg },
-  stage: { flexGrow: 1, overflow: 'hidden' },
+  grow: { flexGrow: 1 },
+  stacked: { gap: space.md, paddingTop: space.xs, paddingBottom: space.lg },
+  above: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
+  room: { flexGrow: 1, overflow: 'hidden' },
   figure: { position: 'absolute', left: 0, right: 0 },
+  controls: { position: 'absolute', top: 0, left: space.lg, right: space.lg, pointerEvents: 'box-none' },
   besideHead: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },
-  controlsLayer: { position: 'absolute', left: 0, right: 0, bottom: space.md, pointerEvents: 'box-none' },
-  controls: {
-    flexDirection: 'row',
+  viewSwitch: {
+    flexGrow: 1,
+    alignSelf: 'flex-end',
     justifyContent: 'flex-end',
+    paddingVertical: space.sm,
     pointerEvents: 'box-none',
   },
-  legend: { position: 'absolute', left: 0, bottom: space.md, pointerEvents: 'none' },
+  legend: { position: 'absolute', left: space.lg, bottom: space.sm, pointerEvents: 'none' },
 });

@@ -34,7 +34,14 @@ export const ViewSwitch = memo(function ViewSwitch({
     };
   });
   return (
-    <Segments label="View" options={options} value={view} upright={!useStackedLayout()} onChange={onChange} />
+    <Segments
+      quiet
+      label="View"
+      options={options}
+      value={view}
+      upright={!useStackedLayout()}
+      onChange={onChange}
+    />
   );
 });
 

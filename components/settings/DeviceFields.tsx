@@ -1,14 +1,14 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { KIND_ICONS } from '@/components/ui/Icon';
 import { Options } from '@/components/ui/Options';
-import { Hint, useStackedLayout } from '@/components/ui/Text';
+import { useStackedLayout } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { Toggle } from '@/components/ui/Toggle';
 import { type DeviceDetails, deviceErrors } from '@/lib/rules/logbook/devices';
 import { DEVICE_KINDS, type DeviceKind } from '@/lib/rules/logbook/records';
 import { space } from '@/lib/theme';
-import { KIND_NAMES } from '@/lib/wording/words';
+import { KIND_LABELS } from '@/lib/wording/words';
 
 import { detailsOf, type DeviceDraft, startingDraft } from './deviceDraft';
 
@@ -16,7 +16,6 @@ interface DeviceFieldsProps {
   draft: DeviceDraft;
   /** The devices whose names it may not take. */
   others: DeviceDetails[];
-  /** A new device takes its kind's starting values in each field that the user has not typed in. */
   isNew: boolean;
   showErrors: boolean;
   onChange(draft: DeviceDraft): void;
@@ -24,7 +23,36 @@ interface DeviceFieldsProps {
   children?: ReactNode;
 }
 
-const KINDS = DEVICE_KINDS.map((value) => ({ value, label: KIND_NAMES[value], icon: KIND_ICONS[value] }));
+const KINDS = DEVICE_KINDS.map((value) => ({ value, label: KIND_LABELS[value] }));
+
+export function KindOptions({
+  kind,
+  onChange,
+}: {
+  kind?: DeviceKind;
+  onChange(kind: DeviceKind): void;
+}): ReactElement {
+  return (
+    <Options
+      label="Kind"
+      hideLabel
+      compact={Boolean(kind)}
+      options={KINDS}
+      value={kind}
+      onChange={onChange}
+    />
+  );
+}
+
+export function SameSideToggle(props: { on: boolean; onChange(on: boolean): void }): ReactElement {
+  return (
+    <Toggle
+      label="Same side as the sensor"
+      hint="Suggests sets on the sensor's side while a zone is ready there."
+      {...props}
+    />
+  );
+}
 
 export function DeviceFields({
   draft,
@@ -38,12 +66,20 @@ export function DeviceFields({
   const stacked = useStackedLayout();
   const errors = showErrors ? deviceErrors(detailsOf(draft), others) : {};
 
-  const changeKind = (kind: DeviceKind): void =>
-    onChange(isNew ? { ...startingDraft(kind, others), ...typed } : { ...draft, kind });
+  const change = (kind: DeviceKind, texts: Partial<DeviceDraft>): void =>
+    onChange(
+      isNew
+        ? {
+            ...startingDraft(kind, others, texts),
+            sameSideAsSensor: kind === draft.kind && draft.sameSideAsSensor,
+          }
+        : { ...draft, kind, ...texts },
+    );
 
   const field = (key: 'name' | 'wearDays' | 'restDays', label: string): ReactElement => (
     <View style={key !== 'name' && !stacked && styles.half}>
       <TextField
+        compact
         label={label}
         inputMode={key === 'name' ? 'text' : 'numeric'}
         selectTextOnFocus
@@ -51,7 +87,7 @@ export function DeviceFields({
         error={errors[key]}
         onChangeText={(text) => {
           setTyped({ ...typed, [key]: text });
-          onChange({ ...draft, [key]: text });
+          change(draft.kind, { ...typed, [key]: text });
         }}
       />
     </View>
@@ -59,14 +95,13 @@ export function DeviceFields({
 
   return (
     <>
-      <Options label="Kind" options={KINDS} value={draft.kind} onChange={changeKind} />
+      <KindOptions kind={draft.kind} onChange={(kind) => change(kind, typed)} />
       {children}
       {field('name', 'Name')}
       <View style={[styles.pair, !stacked && styles.sideBySide]}>
-        {field('wearDays', 'Wear (days)')}
-        {field('restDays', 'Rest (days)')}
+        {field('wearDays', 'Stays on (days)')}
+        {field('restDays', 'Skin rests (days)')}
       </View>
-      <Hint>Wear is how long one stays on. Rest is how long its zone is left alone afterwards.</Hint>
     </>
   );
 }

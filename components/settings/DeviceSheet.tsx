@@ -4,30 +4,42 @@ import { RemovalSheet } from '@/components/entry/RemovalSheet';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { SheetButtons } from '@/components/ui/SheetButtons';
+import { BackButton, SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
+import { shielded } from '@/components/ui/TapShield';
 import { fieldsToast, useShowToast } from '@/components/ui/Toast';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSaveOnce } from '@/components/ui/useSave';
 import { deviceErrors, devicesInUse } from '@/lib/rules/logbook/devices';
 import { firstError } from '@/lib/rules/logbook/fields';
 import { latestOfType } from '@/lib/rules/logbook/placements';
-import type { DeviceType } from '@/lib/rules/logbook/records';
+import type { DeviceKind, DeviceType } from '@/lib/rules/logbook/records';
 import type { Undo } from '@/lib/state/session';
 import { actions, session } from '@/lib/state/store';
 import { counted, KIND_NOUNS } from '@/lib/wording/words';
 
-import { detailsOf, deviceDraftOf, nextDraft } from './deviceDraft';
-import { DeviceFields } from './DeviceFields';
+import { detailsOf, deviceDraftOf, startingDraft } from './deviceDraft';
+import { DeviceFields, KindOptions, SameSideToggle } from './DeviceFields';
 
-/** Edits `device`, or adds one. */
-export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
+/** The kind comes first, since the name and the starting values follow from it. */
+export function NewDeviceSheet(): ReactElement {
+  const [kind, setKind] = useState<DeviceKind>();
+  if (kind) return <DeviceSheet kind={kind} />;
+  return (
+    <Sheet title="Add a device" subtitle="Which kind is it?" footer={<BackButton />}>
+      <KindOptions onChange={shielded(setKind)} />
+    </Sheet>
+  );
+}
+
+/** Edits `device`, or adds one of the kind. */
+export function DeviceSheet({ device, kind }: { device?: DeviceType; kind: DeviceKind }): ReactElement {
   // As the log was when it opened, so that a new device does not meet its own name while the sheet slides away.
   const [{ deviceTypes, placements }] = useState(() => session.store.getState().logbook);
   const sheets = useSheets();
   const showToast = useShowToast();
   const saveOnce = useSaveOnce();
-  const [initial] = useState(() => (device ? deviceDraftOf(device) : nextDraft(deviceTypes)));
+  const [initial] = useState(() => (device ? deviceDraftOf(device) : startingDraft(kind, deviceTypes)));
   const [draft, setDraft] = useState(initial);
   const [correctEarlier, setCorrectEarlier] = useState(false);
   const [tried, setTried] = useState(false);
@@ -87,9 +99,7 @@ export function DeviceSheet({ device }: { device?: DeviceType }): ReactElement {
         />
       )}
       {draft.kind === 'infusion' && devicesInUse(others).some(({ kind }) => kind === 'sensor') && (
-        <Toggle
-          label="Same side as the sensor"
-          hint="Suggests zones on the sensor's side while one is ready there."
+        <SameSideToggle
           on={draft.sameSideAsSensor}
           onChange={(sameSideAsSensor) => setDraft({ ...draft, sameSideAsSensor })}
         />

@@ -11,7 +11,7 @@ import { useSheets } from '@/components/ui/SheetHost';
 import { Hint } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSave } from '@/components/ui/useSave';
-import { openZonePicker, ZonesLink } from '@/components/zones/ZonesLink';
+import { ZonesLink } from '@/components/zones/ZonesLink';
 import { DEVICE_KINDS, type Orientation } from '@/lib/rules/logbook/records';
 import { BODY_VIEWS } from '@/lib/rules/logbook/zones';
 import { actions, useApp } from '@/lib/state/store';
@@ -19,7 +19,7 @@ import { useAvailability } from '@/lib/state/useAvailability';
 import { VIEW_NAMES } from '@/lib/wording/words';
 
 import { BackupRow } from './BackupRow';
-import { DeviceSheet } from './DeviceSheet';
+import { DeviceSheet, NewDeviceSheet } from './DeviceSheet';
 import { EraseButton } from './EraseButton';
 import { RestoreButton } from './RestoreButton';
 import { ZoneRows } from './ZoneRows';
@@ -58,20 +58,22 @@ export function SettingsScreen(): ReactElement {
             key={device.id}
             icon={device.archived ? 'archive-outline' : KIND_ICONS[device.kind]}
             title={device.name}
-            detail={device.archived ? 'Archived' : `Wear ${device.wearDays} d · rest ${device.restDays} d`}
-            onPress={() => sheets.open(<DeviceSheet device={device} />)}
+            detail={
+              device.archived ? 'Archived' : `Stays on ${device.wearDays} d · skin rests ${device.restDays} d`
+            }
+            onPress={() => sheets.open(<DeviceSheet device={device} kind={device.kind} />)}
           />
         ))}
         <Button
           look="outlined"
           icon="add"
           label="Add a device"
-          onPress={() => sheets.open(<DeviceSheet />)}
+          onPress={() => sheets.open(<NewDeviceSheet />)}
         />
       </Section>
       <Section title="Zones">
         {DEVICE_KINDS.map((kind) => (
-          <ZonesLink key={kind} kind={kind} zones={zones} onOpen={openZonePicker} />
+          <ZonesLink key={kind} kind={kind} zones={zones} />
         ))}
         <Toggle
           label="Track spots"

@@ -12,13 +12,14 @@ import { ofZone } from '@/lib/rules/skin/availability';
 import { actions, useApp } from '@/lib/state/store';
 import { useAvailability } from '@/lib/state/useAvailability';
 import { space } from '@/lib/theme';
-import { KIND_NAMES } from '@/lib/wording/words';
+import { capitalized, KIND_NOUNS, listed } from '@/lib/wording/words';
 
 import { ZoneSettingSheet } from './ZoneSettingSheet';
 
 function describe({ enabled, allowedKinds, restDaysOverride }: ZoneSetting): string {
   if (!enabled) return 'Off';
-  const kinds = allowedKinds.map((kind) => KIND_NAMES[kind]).join(', ') || 'No kind allowed';
+  const kinds =
+    capitalized(listed(allowedKinds.map((kind) => `${KIND_NOUNS[kind]}s`))) || 'Nothing goes here';
   return restDaysOverride === null ? kinds : `${kinds} · rest ${restDaysOverride} d`;
 }
 

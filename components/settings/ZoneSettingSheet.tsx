@@ -13,7 +13,7 @@ import { DEVICE_KINDS, type DeviceKind, type ZoneSetting } from '@/lib/rules/log
 import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { actions } from '@/lib/state/store';
 import { wholeNumberFrom } from '@/lib/wording/digits';
-import { KIND_NAMES } from '@/lib/wording/words';
+import { KIND_LABELS } from '@/lib/wording/words';
 
 export function ZoneSettingSheet({ setting }: { setting: ZoneSetting }): ReactElement {
   const { close } = useSheets();
@@ -42,13 +42,13 @@ export function ZoneSettingSheet({ setting }: { setting: ZoneSetting }): ReactEl
         <SheetButtons label="Save" disabled={restError !== undefined} onPress={save} testID="save-zone" />
       }
     >
-      <Labelled label="Allowed kinds">
+      <Labelled label="What goes here?">
         <ButtonRow>
           {DEVICE_KINDS.map((kind) => (
             <Chip
               key={kind}
               role="checkbox"
-              label={KIND_NAMES[kind]}
+              label={KIND_LABELS[kind]}
               chosen={allowedKinds.includes(kind)}
               onPress={() => toggleKind(kind)}
             />

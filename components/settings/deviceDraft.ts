@@ -1,4 +1,4 @@
-import { type DeviceDetails, freeName, STARTING_DETAILS } from '@/lib/rules/logbook/devices';
+import { type DeviceDetails, freeName, sensorRestFor, STARTING_DETAILS } from '@/lib/rules/logbook/devices';
 import type { DeviceKind, Lengths } from '@/lib/rules/logbook/records';
 import { wholeNumberFrom } from '@/lib/wording/digits';
 
@@ -24,13 +24,14 @@ export function detailsOf(draft: DeviceDraft): DeviceDetails {
   };
 }
 
-type Others = Pick<DeviceDetails, 'name' | 'kind'>[];
-
-export function startingDraft(kind: DeviceKind, others: Others): DeviceDraft {
-  return deviceDraftOf({ ...STARTING_DETAILS[kind], name: freeName(STARTING_DETAILS[kind].name, others) });
-}
-
-/** For a further device: the kind that is not there yet. */
-export function nextDraft(others: Others): DeviceDraft {
-  return startingDraft(others.some(({ kind }) => kind === 'infusion') ? 'sensor' : 'infusion', others);
+/** A new device has its kind's starting values in each field that the user has not typed in. */
+export function startingDraft(
+  kind: DeviceKind,
+  others: { name: string }[],
+  typed?: Partial<DeviceDraft>,
+): DeviceDraft {
+  const starting = STARTING_DETAILS[kind];
+  const wearDays = wholeNumberFrom(typed?.wearDays ?? '') || starting.wearDays;
+  const restDays = kind === 'sensor' ? sensorRestFor(wearDays) : starting.restDays;
+  return { ...deviceDraftOf({ ...starting, name: freeName(starting.name, others), restDays }), ...typed };
 }

@@ -1,66 +1,82 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { Image, type ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
-import { detailsOf, type DeviceDraft, nextDraft } from '@/components/settings/deviceDraft';
-import { DeviceFields } from '@/components/settings/DeviceFields';
+import { detailsOf, startingDraft } from '@/components/settings/deviceDraft';
+import { DeviceFields, SameSideToggle } from '@/components/settings/DeviceFields';
 import { RestoreButton } from '@/components/settings/RestoreButton';
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Card, SplitLine } from '@/components/ui/Card';
 import { type Option, Options } from '@/components/ui/Options';
-import { usePalette } from '@/components/ui/palette';
 import { Screen } from '@/components/ui/Screen';
 import { Coverable } from '@/components/ui/SheetHost';
 import { shielded } from '@/components/ui/TapShield';
 import { Hint, Text } from '@/components/ui/Text';
 import { fieldsToast, useShowToast } from '@/components/ui/Toast';
+import { Toggle } from '@/components/ui/Toggle';
 import { useSaveOnce } from '@/components/ui/useSave';
 import { ZonePicker } from '@/components/zones/ZonePicker';
-import { ZonesLink } from '@/components/zones/ZonesLink';
 import { claimInput } from '@/lib/platform/modalInput';
-import { EMPTY_LOGBOOK } from '@/lib/rules/logbook/collections';
-import { type DeviceDetails, deviceErrors } from '@/lib/rules/logbook/devices';
+import { deviceErrors } from '@/lib/rules/logbook/devices';
 import { firstError } from '@/lib/rules/logbook/fields';
-import type { DeviceKind, Orientation } from '@/lib/rules/logbook/records';
-import { withZonesChosen } from '@/lib/rules/logbook/zoneSettings';
-import { availabilityAt } from '@/lib/rules/skin/availability';
-import { actions, useApp } from '@/lib/state/store';
+import { DEVICE_KINDS, type DeviceKind, type Orientation } from '@/lib/rules/logbook/records';
+import { type ChosenZones, firstZones } from '@/lib/rules/sites/firstZones';
+import { actions } from '@/lib/state/store';
 import { space } from '@/lib/theme';
+import { KIND_NOUNS } from '@/lib/wording/words';
 
-interface Form {
-  key: number;
-  draft: DeviceDraft;
-}
+import { WhereField } from './WhereField';
 
 const WEARERS: Option<Orientation>[] = [
   { value: 'self', label: 'Me' },
   { value: 'caregiver', label: 'Someone I care for' },
 ];
 
-const hasPlan = ({ wearDays, restDays }: DeviceDetails): boolean => wearDays > 0 && restDays > 0;
-
 export function SetupScreen(): ReactElement {
   const saveOnce = useSaveOnce();
   const showToast = useShowToast();
-  const { brand } = usePalette();
   const scroller = useRef<ScrollView>(null);
-  const [forms, setForms] = useState<Form[]>([{ key: 0, draft: nextDraft([]) }]);
-  const [zoneSettings, setZoneSettings] = useState(EMPTY_LOGBOOK.zoneSettings);
-  const [prefs, setPrefs] = useState(EMPTY_LOGBOOK.prefs);
-  const [picking, setPicking] = useState<DeviceKind>();
-  const [tried, setTried] = useState(false);
-  const devices = forms.map(({ draft }) => detailsOf(draft));
-  const zones = availabilityAt(
-    { ...EMPTY_LOGBOOK, zoneSettings },
-    useApp((state) => state.now),
-  );
   const lastKey = useRef(0);
   const keyToReveal = useRef<number>(undefined);
+  const [forms, setForms] = useState([{ key: 0, draft: startingDraft('infusion', []) }]);
+  const [chosen, setChosen] = useState<ChosenZones>({});
+  const [orientation, setOrientation] = useState<Orientation>('self');
+  const [wantsSpots, setWantsSpots] = useState(true);
+  const [wantsOneSide, setWantsOneSide] = useState(false);
+  const [picking, setPicking] = useState<DeviceKind>();
+  const [tried, setTried] = useState(false);
+
+  const firstOf = (kind: DeviceKind): number => forms.findIndex(({ draft }) => draft.kind === kind);
+  const kinds = DEVICE_KINDS.filter((kind) => firstOf(kind) >= 0);
+  const hasBoth = kinds.length > 1;
+  const devices = forms.map(({ draft }) => ({
+    ...detailsOf(draft),
+    sameSideAsSensor: hasBoth && wantsOneSide && draft.kind === 'infusion',
+  }));
+  const demands = devices.filter(({ wearDays, restDays }) => wearDays > 0 && restDays > 0);
+  // Only in the picker can a kind be left with no zone.
+  const decided = kinds.filter((kind) => kind === picking || chosen[kind]?.length);
+  const { zoneSettings, zones, shortKind } = firstZones(
+    demands,
+    Object.fromEntries(decided.map((kind) => [kind, chosen[kind]])),
+  );
+  const prefs = { orientation, trackSpots: shortKind !== undefined && wantsSpots };
 
   useEffect(() => picking && claimInput(() => setPicking(undefined)), [picking]);
 
   function addAnother(): void {
     keyToReveal.current = lastKey.current += 1;
-    setForms([...forms, { key: lastKey.current, draft: nextDraft(devices) }]);
+    const draft = startingDraft(kinds.includes('infusion') ? 'sensor' : 'infusion', devices);
+    setForms([...forms, { key: lastKey.current, draft }]);
+  }
+
+  function openPicker(kind: DeviceKind): void {
+    if (!decided.includes(kind)) setChosen({ ...chosen, [kind]: undefined });
+    setPicking(kind);
+  }
+
+  function pick(kind: DeviceKind, choices: Record<string, boolean>): void {
+    const on = zones.filter((each) => choices[each.zone.id] ?? each.kinds.includes(kind));
+    setChosen({ ...chosen, [kind]: on.map(({ zone }) => zone.id) });
   }
 
   function done(): void {
@@ -78,37 +94,50 @@ export function SetupScreen(): ReactElement {
 
   const form = (
     <Screen
-      title="Site Rotation"
-      aside={
-        <Image source={require('@/assets/splash.png')} tintColor={brand} style={styles.mark} aria-hidden />
-      }
       place="alone"
       scrollRef={scroller}
       footer={
         <ButtonRow>
           <Button
             look="outlined"
-            icon="add"
             label="Add another"
             style={grow.minor}
             onPress={() => shielded(addAnother)()}
+            testID="setup-add"
           />
           <Button label="Done" style={grow.major} onPress={done} testID="setup-done" />
         </ButtonRow>
       }
     >
-      <Text tint="inkQuiet">
-        Add the pump set or sensor. There is no account, and the log stays on this phone.
-      </Text>
-      <Options
-        label="Who wears it?"
-        options={WEARERS}
-        value={prefs.orientation}
-        onChange={(orientation) => setPrefs({ ...prefs, orientation })}
-      />
+      <View style={styles.welcome}>
+        <SplitLine>
+          <Text role="heading" kind="title" bold>
+            Site Rotation
+          </Text>
+          <RestoreButton asLink />
+        </SplitLine>
+        <Hint>
+          Skin needs a rest between sites. This app remembers where each one went and suggests the next, and
+          it all stays on this phone.
+        </Hint>
+      </View>
+      <SplitLine>
+        <Text kind="small" bold>
+          Who wears it?
+        </Text>
+        <Options
+          label="Who wears it?"
+          hideLabel
+          compact
+          options={WEARERS}
+          value={orientation}
+          onChange={setOrientation}
+        />
+      </SplitLine>
       {forms.map(({ key, draft }, index) => (
         <Card
           key={key}
+          style={styles.card}
           onLayout={({ nativeEvent }) => revealIfNew(key, nativeEvent.layout.y)}
           testID="setup-device"
         >
@@ -121,12 +150,15 @@ export function SetupScreen(): ReactElement {
               setForms(forms.map((each) => (each.key === key ? { key, draft: changed } : each)))
             }
           />
-          <ZonesLink
-            kind={draft.kind}
-            zones={zones}
-            onOpen={shielded(setPicking)}
-            hasHandle={devices.findIndex(({ kind }) => kind === draft.kind) === index}
-          />
+          {firstOf(draft.kind) === index && (
+            <WhereField
+              kind={draft.kind}
+              chosen={chosen[draft.kind]}
+              isCovered={picking !== undefined}
+              onChange={(ids) => setChosen({ ...chosen, [draft.kind]: ids })}
+              onPick={shielded(() => openPicker(draft.kind))}
+            />
+          )}
           {forms.length > 1 && (
             <Button
               compact
@@ -137,11 +169,20 @@ export function SetupScreen(): ReactElement {
           )}
         </Card>
       ))}
-      <RestoreButton />
-      <Hint>
-        The starting values are only examples, and can be changed later. This app is a logbook, not a medical
-        device.
-      </Hint>
+      {(shortKind || hasBoth) && (
+        <Card style={styles.card}>
+          {shortKind && (
+            <Toggle
+              label="Track spots"
+              hint={`These zones are few for ${KIND_NOUNS[shortKind]}s. Taking turns within each lets the skin rest.`}
+              on={wantsSpots}
+              onChange={setWantsSpots}
+            />
+          )}
+          {hasBoth && <SameSideToggle on={wantsOneSide} onChange={setWantsOneSide} />}
+        </Card>
+      )}
+      <Hint>The numbers are only examples. This app is a logbook, not a medical device.</Hint>
     </Screen>
   );
 
@@ -152,11 +193,12 @@ export function SetupScreen(): ReactElement {
         <View style={StyleSheet.absoluteFill}>
           <ZonePicker
             kind={picking}
-            devices={devices.filter(hasPlan)}
+            devices={demands}
             zones={zones}
             prefs={prefs}
-            onChoose={(choices) => setZoneSettings((before) => withZonesChosen(before, picking, choices))}
-            onTrackSpots={() => setPrefs({ ...prefs, trackSpots: true })}
+            isUnchosen={!chosen[picking]}
+            onChoose={(choices) => pick(picking, choices)}
+            onTrackSpots={() => setWantsSpots(true)}
             onDone={shielded(() => setPicking(undefined))}
           />
         </View>
@@ -165,4 +207,7 @@ export function SetupScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ mark: { width: 64, height: 64, marginVertical: -space.sm } });
+const styles = StyleSheet.create({
+  welcome: { gap: space.xs },
+  card: { gap: space.sm, padding: space.md },
+});

@@ -12,6 +12,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useSaveOnce } from '@/components/ui/useSave';
 import { PickerStage, type ZonePick } from '@/components/zones/PickerStage';
+import { RegionChips } from '@/components/zones/RegionChips';
 import { fieldError, note as noteSchema } from '@/lib/rules/logbook/fields';
 import { DEVICE_KINDS } from '@/lib/rules/logbook/records';
 import { type Zone, ZONE_BY_ID, ZONES } from '@/lib/rules/logbook/zones';
@@ -26,7 +27,6 @@ import { zonesLeftText } from '@/lib/wording/statusText';
 import { counted } from '@/lib/wording/words';
 
 import { endOfLength, type Length, PauseLength } from './PauseLength';
-import { RegionChips } from './RegionChips';
 import { useDayWriter } from './useDayWriter';
 
 /** Below this height the figure needs the room of the field for why, which folds away. */
@@ -64,7 +64,7 @@ export function PauseScreen({ pauseId, startWith = [] }: PauseScreenProps): Reac
   );
   const [without, paused] = [unpaused, drafted].map((log) => availabilityAt(log, now));
   const offered = without
-    .filter(({ zone, leftOut }) => !leftOut || found?.zoneIds.includes(zone.id))
+    .filter(({ zone, leftOut }) => !leftOut || (found?.zoneIds ?? startWith).includes(zone.id))
     .map(({ zone }) => zone);
 
   function pickOf(zone: Zone): ZonePick | undefined {
@@ -166,6 +166,8 @@ export function PauseScreen({ pauseId, startWith = [] }: PauseScreenProps): Reac
         onPick={(zoneId) => setZoneIds(toggled(zoneIds, zoneId))}
       >
         <RegionChips
+          handle="region"
+          firstShown={3}
           offered={offered}
           chosen={zoneIds}
           onChange={(chosen, shownOn) => {

@@ -26,6 +26,11 @@ export function Panel({ style, ...props }: ViewProps): ReactElement {
   return <View style={[useStyles().panel, style]} {...props} />;
 }
 
+/** Words, with their control at the right, or below them where both do not fit. */
+export function SplitLine(props: ViewProps): ReactElement {
+  return <View style={useStyles().line} {...props} />;
+}
+
 const useStyles = themedStyles(({ card, page, shadow }) => ({
   card: {
     gap: space.md,
@@ -33,6 +38,13 @@ const useStyles = themedStyles(({ card, page, shadow }) => ({
     borderRadius: corner.card,
     backgroundColor: card,
     boxShadow: shadow,
+  },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
   },
   section: { gap: space.sm, marginTop: space.xs },
   panel: { gap: space.sm, padding: space.md, borderRadius: corner.field, backgroundColor: page },

@@ -15,7 +15,8 @@ export interface ChipProps {
   detail?: string;
   /** Shown in place of the tick while not chosen. */
   icon?: IconName;
-  chosen: boolean;
+  /** `mixed` is for a chip that stands for several things, of which some are chosen. */
+  chosen: boolean | 'mixed';
   onPress(): void;
   /** Amber with an alert, chosen or not. A thick edge then shows the choice. */
   urgent?: boolean;
@@ -43,8 +44,11 @@ export function Chip(props: ChipProps): ReactElement {
     testID,
   } = props;
   const styles = useStyles();
-  const { ink, pressed } = urgent ? URGENT : BUTTON_LOOKS[chosen ? 'filled' : 'outlined'];
-  const mark = urgent ? 'alert-circle' : chosen ? 'checkmark' : icon;
+  const isMixed = chosen === 'mixed';
+  const { ink, pressed } = urgent
+    ? URGENT
+    : BUTTON_LOOKS[isMixed ? 'tinted' : chosen ? 'filled' : 'outlined'];
+  const mark = urgent ? 'alert-circle' : isMixed ? 'remove' : chosen ? 'checkmark' : icon;
   return (
     <Touch
       role={role}
@@ -56,7 +60,9 @@ export function Chip(props: ChipProps): ReactElement {
       style={[
         styles.chip,
         compact && styles.compact,
-        urgent ? [styles.urgent, chosen && styles.urgentChosen] : chosen && styles.chosen,
+        urgent
+          ? [styles.urgent, chosen && styles.urgentChosen]
+          : chosen && (isMixed ? styles.mixed : styles.chosen),
         compact && mark && styles.marked,
         style,
       ]}
@@ -85,7 +91,7 @@ export function toggled<T>(list: T[], item: T): T[] {
   return list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
 }
 
-const useStyles = themedStyles(({ outline, card, brand, cautionTint, zone: { resting } }) => ({
+const useStyles = themedStyles(({ outline, card, brand, brandTint, cautionTint, zone: { resting } }) => ({
   chip: {
     minHeight: size.control - 4,
     maxWidth: '100%',
@@ -110,6 +116,7 @@ const useStyles = themedStyles(({ outline, card, brand, cautionTint, zone: { res
   // As wide with its tick as without, so that choosing one moves no other under the finger.
   marked: { paddingHorizontal: space.xs },
   chosen: { backgroundColor: brand, borderColor: brand },
+  mixed: { backgroundColor: brandTint, borderColor: brand },
   urgent: { backgroundColor: cautionTint, borderColor: resting.stroke },
   urgentChosen: { backgroundColor: resting.fill, boxShadow: `inset 0 0 0 2px ${resting.stroke}` },
   words: { flexShrink: 1 },

@@ -13,6 +13,7 @@ interface LabelledProps {
   label?: string;
   hint?: string;
   error?: string;
+  compact?: boolean;
   children: ReactNode;
 }
 
@@ -28,12 +29,16 @@ function ErrorLine({ error, field }: { error: string; field: RefObject<View | nu
 }
 
 /** A control with its name above, and its error or hint below. */
-export function Labelled({ ref, label, hint, error, children }: LabelledProps): ReactElement {
+export function Labelled({ ref, label, hint, error, compact, children }: LabelledProps): ReactElement {
   const ownRef = useRef<View>(null);
   const field = ref ?? ownRef;
   return (
     <View ref={field} style={styles.field}>
-      {label !== undefined && <Text bold>{label}</Text>}
+      {label !== undefined && (
+        <Text bold kind={compact ? 'small' : 'body'}>
+          {label}
+        </Text>
+      )}
       {children}
       {error ? <ErrorLine error={error} field={field} /> : hint !== undefined && <Hint>{hint}</Hint>}
     </View>
@@ -58,6 +63,6 @@ export function inputBox({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
+  field: { maxWidth: '100%', gap: 6 },
   error: { flexDirection: 'row', gap: space.xs },
 });

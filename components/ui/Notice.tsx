@@ -50,7 +50,7 @@ export function Notice(props: NoticeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: space.sm, padding: space.md, borderRadius: corner.field },
+  notice: { width: '100%', gap: space.sm, padding: space.md, borderRadius: corner.field },
   message: { flexDirection: 'row', gap: space.sm },
   words: { flex: 1 },
 });

@@ -14,7 +14,7 @@ interface OptionsProps<T> {
   label: string;
   hideLabel?: boolean;
   options: Option<T>[];
-  value: T;
+  value?: T;
   onChange(value: T): void;
   compact?: boolean;
   /** One to a line, for options that are explained. */

@@ -14,12 +14,22 @@ interface SegmentsProps<T> {
   options: Option<T>[];
   value: T;
   upright?: boolean;
+  /** Outlines the one on show, where a fill would outshine the screen's main button. */
+  quiet?: boolean;
   onChange(value: T): void;
 }
 
 /** Switches between views of one thing. The one on show is filled. */
-export function Segments<T>({ label, options, value, upright, onChange }: SegmentsProps<T>): ReactElement {
+export function Segments<T>({
+  label,
+  options,
+  value,
+  upright,
+  quiet,
+  onChange,
+}: SegmentsProps<T>): ReactElement {
   const styles = useStyles();
+  const isFilled = (option: Option<T>): boolean => option.value === value && !quiet;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, !upright && styles.level]}>
       {options.map((option) => (
@@ -30,11 +40,15 @@ export function Segments<T>({ label, options, value, upright, onChange }: Segmen
           aria-label={option.spoken ?? option.label}
           onPress={() => onChange(option.value)}
           testID={option.testID}
-          pressedFill={option.value === value ? 'brand' : 'page'}
-          style={[styles.segment, !upright && styles.grow, option.value === value && styles.chosen]}
+          pressedFill={isFilled(option) ? 'brand' : 'page'}
+          style={[
+            styles.segment,
+            !upright && styles.grow,
+            option.value === value && (quiet ? styles.outlined : styles.chosen),
+          ]}
         >
           {option.icon && <Icon name={option.icon} tint="brand" points={14} />}
-          <Text bold kind="small" tint={option.value === value ? 'onBrand' : 'brand'}>
+          <Text bold kind="small" tint={isFilled(option) ? 'onBrand' : 'brand'}>
             {option.label}
           </Text>
         </Touch>
@@ -43,7 +57,7 @@ export function Segments<T>({ label, options, value, upright, onChange }: Segmen
   );
 }
 
-const useStyles = themedStyles(({ brandTint, brand }) => ({
+const useStyles = themedStyles(({ brandTint, brand, card }) => ({
   track: { padding: 2, borderRadius: corner.field + 2, backgroundColor: brandTint },
   level: { flexDirection: 'row' },
   segment: {
@@ -54,5 +68,6 @@ const useStyles = themedStyles(({ brandTint, brand }) => ({
     borderRadius: corner.field,
   },
   grow: { flex: 1 },
+  outlined: { backgroundColor: card, borderWidth: 1.5, borderColor: brand },
   chosen: { backgroundColor: brand },
 }));

@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactElement, useContext, useState } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
-import { textStyle } from '@/lib/theme';
+import { size, textStyle } from '@/lib/theme';
 
 import { inputBox, Labelled } from './Labelled';
 import { themedStyles, usePalette } from './palette';
@@ -16,9 +16,18 @@ interface TextFieldProps extends TextInputProps {
   hideLabel?: boolean;
   hint?: string;
   error?: string;
+  compact?: boolean;
 }
 
-export function TextField({ label, hideLabel, hint, error, style, ...props }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  compact,
+  style,
+  ...props
+}: TextFieldProps): ReactElement {
   const inSheet = useContext(InSheet);
   const palette = usePalette();
   const styles = useStyles();
@@ -27,7 +36,7 @@ export function TextField({ label, hideLabel, hint, error, style, ...props }: Te
   // A sheet rises with the keyboard only for its own input, which throws on blur in a browser.
   const Input = inSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
   return (
-    <Labelled ref={field} label={hideLabel ? undefined : label} hint={hint} error={error}>
+    <Labelled ref={field} label={hideLabel ? undefined : label} hint={hint} error={error} compact={compact}>
       <Input
         aria-label={label}
         placeholder={hideLabel ? label : undefined}
@@ -36,7 +45,13 @@ export function TextField({ label, hideLabel, hint, error, style, ...props }: Te
         autoComplete="off"
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[styles.input, focused && styles.focused, error !== undefined && styles.invalid, style]}
+        style={[
+          styles.input,
+          compact && styles.compact,
+          focused && styles.focused,
+          error !== undefined && styles.invalid,
+          style,
+        ]}
         {...props}
       />
     </Labelled>
@@ -54,6 +69,7 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: 16,
     paddingBottom: 16,
   },
+  compact: { minHeight: size.compactControl, paddingTop: 10, paddingBottom: 10 },
   focused: { borderColor: palette.brand, boxShadow: `0 0 0 1px ${palette.brand}` },
   invalid: { borderColor: palette.alert },
 }));

@@ -2,46 +2,46 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow, grow } from '@/components/ui/Button';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
 import { shielded } from '@/components/ui/TapShield';
 import { Hint, useStackedLayout } from '@/components/ui/Text';
-import type { DeviceDetails } from '@/lib/rules/logbook/devices';
 import type { DeviceKind, Prefs } from '@/lib/rules/logbook/records';
-import { type BodyView, type Zone, ZONES } from '@/lib/rules/logbook/zones';
+import { type BodyView, USUAL_ZONES, type Zone, ZONES } from '@/lib/rules/logbook/zones';
 import { restDaysFor } from '@/lib/rules/logbook/zoneSettings';
-import { capacityFor, fallsShort, suffices } from '@/lib/rules/sites/capacity';
+import { capacityFor, type Demand, fallsShort, suffices } from '@/lib/rules/sites/capacity';
 import { ofZone, type ZoneAvailability } from '@/lib/rules/skin/availability';
 import { explainCapacity } from '@/lib/wording/statusText';
 import { spreadText } from '@/lib/wording/words';
 
 import { PickerStage, type ZonePick } from './PickerStage';
+import { RegionChips } from './RegionChips';
 import { pickerTitle } from './ZonesLink';
 
 interface ZonePickerProps {
   kind: DeviceKind;
-  devices: DeviceDetails[];
+  devices: Demand[];
   zones: ZoneAvailability[];
   prefs: Pick<Prefs, 'orientation' | 'trackSpots'>;
+  /** The usual zones are on only because nothing is chosen yet, so the first chip takes their place. */
+  isUnchosen?: boolean;
   /** By zone id, whether the kind goes there. */
   onChoose(choices: Record<string, boolean>): void;
   onTrackSpots(): void;
   onDone(): void;
 }
 
-const STARTING_SETS: { label: string; has(zone: Zone): boolean; view?: BodyView }[] = [
-  { label: 'All usual', has: ({ extra }) => !extra },
-  { label: 'Abdomen', has: ({ region }) => region === 'abdomen', view: 'front' },
-  { label: 'Arms', has: ({ region, extra }) => region === 'arm' && !extra, view: 'back' },
-  { label: 'None', has: () => false },
-];
-
 /** Turns zones on and off for one kind of device. */
 export function ZonePicker(props: ZonePickerProps): ReactElement {
-  const { kind, devices, zones, prefs, onChoose, onTrackSpots, onDone } = props;
+  const { kind, devices, zones, prefs, isUnchosen, onChoose, onTrackSpots, onDone } = props;
   const stacked = useStackedLayout();
   const [view, setView] = useState<BodyView>('front');
   const isOn = (zoneId: string): boolean => ofZone(zones, zoneId).kinds.includes(kind);
+  const allIds = ZONES.map(({ id }) => id);
+  const chooseOnly = (ids: string[]): void =>
+    onChoose(
+      Object.fromEntries(allIds.filter((id) => ids.includes(id) !== isOn(id)).map((id) => [id, !isOn(id)])),
+    );
+
   function pickOf({ id, extra }: Zone): ZonePick {
     const { closure, marks } = ofZone(zones, id);
     if (isOn(id) && closure)
@@ -69,7 +69,7 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
       style={styles.verdict}
       testID="pick-verdict"
     >
-      {capacity.zones.available === 0 && ZONES.some(({ id }) => isOn(id))
+      {capacity.zones.available === 0 && allIds.some(isOn)
         ? 'Every chosen zone is paused or marked for now.'
         : explainCapacity(capacity, rests.length > 0 ? spreadText(rests) : undefined, prefs.trackSpots)}
     </Hint>
@@ -85,6 +85,13 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
         <>
           {!stacked && verdict}
           <ButtonRow>
+            <Button
+              look="outlined"
+              compact={stacked}
+              label="Clear"
+              style={grow.minor}
+              onPress={() => chooseOnly([])}
+            />
             {isShort && suffices(capacity.spots) && (
               <Button
                 look="outlined"
@@ -108,20 +115,15 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
         onPick={(zoneId) => onChoose({ [zoneId]: !isOn(zoneId) })}
       >
         <Hint>Tap the zones in use. Only those are suggested.</Hint>
-        <ChipRow role="radiogroup" aria-label="Starting sets">
-          {STARTING_SETS.map(({ label, has, view: shownOn }) => (
-            <Chip
-              key={label}
-              compact
-              label={label}
-              chosen={ZONES.every((zone) => has(zone) === isOn(zone.id))}
-              onPress={() => {
-                onChoose(Object.fromEntries(ZONES.map((zone) => [zone.id, has(zone)])));
-                setView(shownOn ?? view);
-              }}
-            />
-          ))}
-        </ChipRow>
+        <RegionChips
+          handle={`region-${kind}`}
+          offered={USUAL_ZONES}
+          chosen={isUnchosen ? [] : allIds.filter(isOn)}
+          onChange={(ids, shownOn) => {
+            chooseOnly(ids);
+            setView(shownOn);
+          }}
+        />
         {stacked && verdict}
       </PickerStage>
     </Screen>

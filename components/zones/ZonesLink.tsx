@@ -12,22 +12,14 @@ export function openZonePicker(kind: DeviceKind): void {
 
 export const pickerTitle = (kind: DeviceKind): string => `Where do ${KIND_NOUNS[kind]}s go?`;
 
-interface ZonesLinkProps {
-  kind: DeviceKind;
-  zones: ZoneAvailability[];
-  onOpen(kind: DeviceKind): void;
-  /** False for a second link to the same picker, since a handle must name one element. */
-  hasHandle?: boolean;
-}
-
-export function ZonesLink({ kind, zones, onOpen, hasHandle = true }: ZonesLinkProps): ReactElement {
+export function ZonesLink({ kind, zones }: { kind: DeviceKind; zones: ZoneAvailability[] }): ReactElement {
   return (
     <LinkRow
       icon="body-outline"
       title={pickerTitle(kind)}
       detail={counted(zones.filter(({ kinds }) => kinds.includes(kind)).length, 'zone')}
-      onPress={() => onOpen(kind)}
-      testID={hasHandle ? `zones-${kind}` : undefined}
+      onPress={() => openZonePicker(kind)}
+      testID={`zones-${kind}`}
     />
   );
 }

@@ -23,7 +23,7 @@ import { momentText, rangeDayWriter } from './dates';
 import { wholeNumberFrom } from './digits';
 import { explainEnd, explainHandover } from './entryText';
 import { findPlacements, matchingLine } from './search';
-import { dueText, explainRecommendation, spotPhrase, statusPhrase } from './statusText';
+import { dueText, explainRecommendation, spotPhrase, statusPhrase, timeOnText } from './statusText';
 import { zoneList } from './words';
 
 test.each([
@@ -37,6 +37,18 @@ test.each([
   [4, '1 d overdue'],
 ])('at noon, a pump set placed %d days ago reads "%s"', (days, text) => {
   expect(dueText(logOf([[pump, 'arm-left', days]]).placements[0], context)).toBe(text);
+});
+
+test.each([
+  [0, false, 'since 12:00 pm'],
+  [0.25, false, 'for 6 h'],
+  [1, false, 'for 1 d'],
+  [2.875, false, 'for 2 d 21 h'],
+  [2.875, true, 'for about 3 d'],
+])('a set placed %d days ago, estimated %j, has been on "%s"', (days, startEstimated, text) => {
+  expect(timeOnText(logOf([[pump, 'arm-left', days, null, { startEstimated }]]).placements[0], context)).toBe(
+    text,
+  );
 });
 
 const armOf = (log) => ofZone(zoneStates(log, pump, NOW), 'arm-left');
@@ -73,6 +85,15 @@ test('spots in words', () => {
 
 test.each([
   [[], false, 'Never used'],
+  [
+    [
+      [pump, 'arm-left', 15, 12],
+      [pump, 'arm-right', 1],
+    ],
+    false,
+    'Ready on Fri 8 Jan',
+  ],
+  [[[pump, 'arm-left', 1]], false, 'In use now, and no other zone is free'],
   [[[pump, 'arm-left', 25, 21.9]], false, 'Rested 21 d, least used'],
   [[[pump, 'arm-left', 9, 5]], false, 'Frees up first, on Fri 15 Jan'],
   [[[pump, 'arm-left', 19, 13.75]], false, 'Frees up first, at 6:00 pm'],

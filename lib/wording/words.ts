@@ -5,7 +5,14 @@ import { DAY, HOUR, MINUTE } from '@/lib/rules/time/instants';
 
 export const NO_VALUE = '—';
 
+/** As the spreadsheet has them. */
 export const KIND_NAMES: Record<DeviceKind, string> = { infusion: 'Infusion', sensor: 'Sensor' };
+
+/** As people say them. */
+export const KIND_LABELS: Record<DeviceKind, string> = {
+  infusion: 'Pump set or pod',
+  sensor: 'Sensor (CGM)',
+};
 
 /** What one device of the kind is called in a sentence. */
 export const KIND_NOUNS: Record<DeviceKind, string> = { infusion: 'set', sensor: 'sensor' };

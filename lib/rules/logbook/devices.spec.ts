@@ -8,6 +8,7 @@ import { logOf, newYork, NOW, pump, sensor, TODAY } from '@/test/support/logs';
 import {
   deleteOrArchiveDevice,
   deviceErrors,
+  sensorRestFor,
   STARTING_DETAILS,
   withDevice,
   withDistinctNames,
@@ -15,9 +16,9 @@ import {
 import { ZONES } from './zones';
 import { settingOf, withZonesChosen } from './zoneSettings';
 
-const plans = ({ placements }) => placements.map(({ wearDays, restDays }) => [wearDays, restDays]);
+const lengths = ({ placements }) => placements.map(({ wearDays, restDays }) => [wearDays, restDays]);
 
-describe("a device's new plan", () => {
+describe("a device's new lengths", () => {
   const log = logOf([
     [pump, 'arm-left', 9],
     [sensor, 'chest-left', 7],
@@ -27,7 +28,7 @@ describe("a device's new plan", () => {
 
   test('gives the open placement the wear, and no placement the rest', () => {
     const changed = change({ wearDays: 2, restDays: 21 });
-    expect(plans(changed)).toEqual([
+    expect(lengths(changed)).toEqual([
       [3, 14],
       [10, 14],
       [2, 14],
@@ -41,7 +42,7 @@ describe("a device's new plan", () => {
       ...log,
       zoneSettings: logOf([], { zones: { 'arm-left': { restDaysOverride: 7 } } }).zoneSettings,
     };
-    expect(plans(change({ restDays: 21 }, { correctEarlier: true }, withOverride))).toEqual([
+    expect(lengths(change({ restDays: 21 }, { correctEarlier: true }, withOverride))).toEqual([
       [3, 7],
       [10, 14],
       [3, 21],
@@ -107,8 +108,12 @@ test('devices that share a name are told apart, within the longest name', () => 
 test('the starting values', () => {
   expect(STARTING_DETAILS).toEqual({
     infusion: { name: 'Pump set', kind: 'infusion', wearDays: 3, restDays: 14, sameSideAsSensor: false },
-    sensor: { name: 'Sensor', kind: 'sensor', wearDays: 10, restDays: 14, sameSideAsSensor: false },
+    sensor: { name: 'Sensor', kind: 'sensor', wearDays: 10, restDays: 7, sameSideAsSensor: false },
   });
+});
+
+test("a new sensor's rest follows its wear", () => {
+  expect([1, 3, 4, 7, 9, 14].map(sensorRestFor)).toEqual([1, 1, 2, 5, 7, 7]);
 });
 
 describe('choosing zones for one kind', () => {

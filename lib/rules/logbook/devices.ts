@@ -17,9 +17,18 @@ export interface DeviceEdit {
   correctEarlier?: boolean;
 }
 
+/** A new sensor's rest, which is short enough for two arms to take turns. */
+export const sensorRestFor = (wearDays: number): number => Math.min(Math.max(wearDays - 2, 1), 7);
+
 export const STARTING_DETAILS: Record<DeviceKind, DeviceDetails> = {
   infusion: { name: 'Pump set', kind: 'infusion', wearDays: 3, restDays: 14, sameSideAsSensor: false },
-  sensor: { name: 'Sensor', kind: 'sensor', wearDays: 10, restDays: 14, sameSideAsSensor: false },
+  sensor: {
+    name: 'Sensor',
+    kind: 'sensor',
+    wearDays: 10,
+    restDays: sensorRestFor(10),
+    sameSideAsSensor: false,
+  },
 };
 
 /** Names that read alike count as one. */

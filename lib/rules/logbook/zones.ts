@@ -38,6 +38,8 @@ export interface Zone {
 
 export const ZONES = figure.zones as Zone[];
 
+export const USUAL_ZONES = ZONES.filter(({ extra }) => !extra);
+
 export const OUTLINE: { silhouette: string; landmarks: Record<BodyView, string> } = figure;
 
 export const ZONE_BY_ID: Record<string, Zone> = Object.fromEntries(ZONES.map((zone) => [zone.id, zone]));

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { availabilityAt, ofZone } from '@/lib/rules/skin/availability';
+import { ofZone } from '@/lib/rules/skin/availability';
 import { DAY, HOUR } from '@/lib/rules/time/instants';
 import { daysAgo, logOf, newYork, NOW, pump, sensor } from '@/test/support/logs';
 
