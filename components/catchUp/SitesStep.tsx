@@ -16,15 +16,14 @@ import { useSaveOnce } from '@/components/ui/useSave';
 import { lightTap } from '@/lib/platform/haptics';
 import {
   catchUp,
-  catchUpOutcomes,
   type CatchUpRequest,
+  judgeSites,
   LAST_SITE,
   NO_TIME_CHOSEN,
 } from '@/lib/rules/entry/catchUp';
 import { missedSites } from '@/lib/rules/entry/missedSites';
 import { deviceById } from '@/lib/rules/logbook/devices';
 import { type Place, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import { concernWith, siteBefore } from '@/lib/rules/sites/concern';
 import { toIso } from '@/lib/rules/time/instants';
 import { actions, newId } from '@/lib/state/store';
 import { useFormView } from '@/lib/state/useFormView';
@@ -46,7 +45,7 @@ interface SitesStepProps extends StepProps {
 
 /** All that Save will store, once the user has said where the device is. */
 export function SitesStep({ lapse, isOff, place: tapped, onLeave, onSaved }: SitesStepProps): ReactElement {
-  const { logbook, clock, holdFor } = useFormView();
+  const { logbook, holdFor } = useFormView();
   const context = useWordingContext();
   const { push, back } = useSheets();
   const saveOnce = useSaveOnce();
@@ -54,7 +53,7 @@ export function SitesStep({ lapse, isOff, place: tapped, onLeave, onSaved }: Sit
   const [request, setRequest] = useState<CatchUpRequest>({ ...lapse, place: tapped, chosen: {}, newId });
   const [wasRefused, setRefused] = useState(false);
   const missed = useMemo(() => missedSites(logbook, request), [logbook, request]);
-  const outcomes = useMemo(() => catchUpOutcomes(logbook, request, missed), [logbook, request, missed]);
+  const judged = useMemo(() => judgeSites(logbook, request, missed), [logbook, request, missed]);
 
   const { original, place, answers } = request;
   const { rows, since, start, oldEnd } = missed;
@@ -72,17 +71,14 @@ export function SitesStep({ lapse, isOff, place: tapped, onLeave, onSaved }: Sit
   }
 
   function warningFor(key: string): Explanation | undefined {
-    const outcome = outcomes[key];
-    if (!outcome) return undefined;
-    const site = siteBefore(outcome, clock);
-    const concern = concernWith(outcome, site);
-    return concern && explainConcern(concern, outcome.saved, site, context);
+    const found = judged[key];
+    return found?.concern && explainConcern(found.concern, found.saved, found.site, context);
   }
 
   async function save(): Promise<void> {
     if (place && !since) {
       setRefused(true);
-      return showToast(fieldsToast());
+      return showToast({ ...fieldsToast(), message: 'Not saved yet' });
     }
     const confirmation = { message: caughtUpText(device, original, sites), undoable: true };
     if (!(await saveOnce(() => holdFor(() => actions.apply(catchUp, request)), confirmation))) return;
@@ -133,7 +129,7 @@ export function SitesStep({ lapse, isOff, place: tapped, onLeave, onSaved }: Sit
             testID="catch-up-spot"
           >
             <SpotChoice
-              site={siteBefore(outcomes[LAST_SITE]!, clock)}
+              site={judged[LAST_SITE]!.site}
               context={{ ...context, at: start.at }}
               spot={place.spot}
               suggests={false}

@@ -10,6 +10,7 @@ import { useSheets } from '@/components/ui/SheetHost';
 import { type Lapse, lastSiteIn, likeliestZone } from '@/lib/rules/entry/missedSites';
 import { deviceById } from '@/lib/rules/logbook/devices';
 import type { Place } from '@/lib/rules/logbook/zones';
+import { presumedChanges } from '@/lib/rules/sites/presumedChanges';
 import { zoneStates } from '@/lib/rules/sites/status';
 import { ofZone } from '@/lib/rules/skin/availability';
 import { session } from '@/lib/state/store';
@@ -36,11 +37,13 @@ export function WhereStep({
   const device = deviceById(logbook.deviceTypes, lapse.original.deviceTypeId);
   const states = useMemo(() => zoneStates(logbook, device, lapse.until), [logbook, device, lapse]);
   const starred = useMemo(() => likeliestZone(logbook, lapse), [logbook, lapse]);
+  const { planned } = presumedChanges(logbook, lapse.original, lapse.until).at(-1)!;
   const offered = states.filter(
     ({ zone, kinds }) => kinds.includes(device.kind) || [starred, place?.zoneId].includes(zone.id),
   );
 
   function describe(zoneId: string): string | undefined {
+    if (zoneId === starred && zoneId === planned?.zoneId) return 'By the plan';
     const state = ofZone(states, zoneId);
     if (state.status === 'active' && zoneId === lapse.original.zoneId) return 'Last logged';
     return state.status === 'ready' ? undefined : statusName(state);

@@ -1,13 +1,16 @@
 import type { Logbook } from '@/lib/rules/logbook/collections';
+import { isInDoubt } from '@/lib/rules/logbook/doubt';
 import type { Placement } from '@/lib/rules/logbook/records';
 import type { Place } from '@/lib/rules/logbook/zones';
 import { Refusal, refuseStale } from '@/lib/rules/refusal';
+import { type Concern, concernWith, siteBefore } from '@/lib/rules/sites/concern';
+import type { ZoneState } from '@/lib/rules/sites/status';
 import { type Clock, type Now, toIso } from '@/lib/rules/time/instants';
 
 import { type Entry, entryOf, newEntry } from './entry';
 import { type Account, type MissedSites, missedSites, type Since } from './missedSites';
 import { withRevisions } from './revisions';
-import { type EntryRequest, type Outcome, outcomeOf, saveEntry } from './saving';
+import { type EntryRequest, outcomeOf, saveEntry } from './saving';
 import type { SiteAnswers } from './tiedMarks';
 
 export interface CatchUpRequest extends Account {
@@ -59,19 +62,36 @@ function requestsFor(
   ];
 }
 
-/** By its key, what saving each site would do, so that the sheet can warn as Quick Log does. */
-export function catchUpOutcomes(
+interface JudgedSite {
+  saved: Placement;
+  /** Its zone as it stood when it went on. */
+  site: ZoneState;
+  concern?: Concern;
+}
+
+/** Each site that Save would store, by its key, so that the sheet can warn as Quick Log does. */
+export function judgeSites(
   logbook: Logbook,
   account: Account,
   sites: MissedSites,
-): Record<string, Outcome | undefined> {
-  const outcomes: Record<string, Outcome> = {};
+): Record<string, JudgedSite | undefined> {
+  const { until } = account;
+  const judged: Record<string, JudgedSite> = {};
   let log = logbook;
   for (const request of requestsFor(account, sites, (key) => key)) {
-    outcomes[request.entry.id] = outcomeOf(log, request, account.until, account.until);
-    log = outcomes[request.entry.id].logbook;
+    const outcome = outcomeOf(log, request, until, until);
+    log = outcome.logbook;
+    if (request.original) continue;
+    const site = siteBefore(outcome, until);
+    const concern = concernWith(outcome, site);
+    // Another device that is yet to be caught up has most likely moved too.
+    const isStale =
+      concern?.kind === 'occupied' &&
+      concern.occupant.removedAt === null &&
+      isInDoubt(concern.occupant, until);
+    judged[request.entry.id] = { saved: outcome.saved, site, concern: isStale ? undefined : concern };
   }
-  return outcomes;
+  return judged;
 }
 
 export function catchUp(logbook: Logbook, request: CatchUpRequest, clock: Clock, now: Now): Logbook {

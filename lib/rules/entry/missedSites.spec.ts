@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { isInDoubt, wearIsConfirmed } from '@/lib/rules/logbook/doubt';
+import { isInDoubt, placementsInDoubt, wearIsConfirmed } from '@/lib/rules/logbook/doubt';
 import { presumedChanges } from '@/lib/rules/sites/presumedChanges';
 import { placeOf, recommend } from '@/lib/rules/sites/recommendation';
 import { zoneStates } from '@/lib/rules/sites/status';
 import { DAY, toIso } from '@/lib/rules/time/instants';
-import { caseJson, caseLog, logOf, NOW, pump } from '@/test/support/logs';
+import { ABDOMEN, caseJson, caseLog, logOf, NOW, pump, sensor } from '@/test/support/logs';
 import { leftForStay, onDay, plannedZones, withLogged, withPlanShared } from '@/test/support/plans';
 
-import { catchUp, confirmStillOn } from './catchUp';
+import { catchUp, confirmStillOn, judgeSites } from './catchUp';
 import { lastSiteIn, likeliestZone, missedSites } from './missedSites';
 
 const left = leftForStay();
@@ -129,6 +129,24 @@ test("with Track spots on, the starred zone brings the card's spot, and a step i
   expect(spots[0]).not.toEqual(spots[1]);
   expect(tapping(planned, A, onDay(8)).save()).toMatchObject(spots);
 });
+
+test.each([10, 11, 14, 17])(
+  'a set and a sensor that kept to the plan on four zones get no warning on day %i',
+  (day) => {
+    const empty = logOf([], { only: ABDOMEN, prefs: { trackSpots: true } });
+    let log = leftForStay(withLogged(empty, sensor, ABDOMEN[0], onDay(-6), { spot: 'upper-inner' }));
+    let ids = 0;
+    const concerns = placementsInDoubt(log, onDay(day)).flatMap((original) => {
+      const lapse = { original, until: onDay(day) };
+      const account = { ...lapse, place: lastSiteIn(likeliestZone(log, lapse), log, lapse), chosen: {} };
+      const judged = Object.values(judgeSites(log, account, missedSites(log, account)));
+      log = catchUp(log, { ...account, newId: () => `c${(ids += 1)}` }, lapse.until, lapse.until);
+      return judged.map(({ concern }) => concern?.kind);
+    });
+    const taken = log.prefs.sharedPlan.steps.filter(({ at }) => at < toIso(onDay(day)));
+    expect(concerns).toEqual(taken.map(() => undefined));
+  },
+);
 
 test('a "Yes" three days ago is asked again, and confirms the wear only if it is given again', () => {
   const log = confirmStillOn(left, left.placements[0], onDay(5), onDay(5));
