@@ -1,29 +1,47 @@
-import {
-  BottomSheetBackdrop,
+import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetFooter,
   type BottomSheetFooterProps,
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
-import { Pressable, View } from 'react-native';
+import { createContext, memo, type ReactElement, type ReactNode, type Ref, useContext } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { corner, space } from '@/lib/theme';
+import { corner, size, space } from '@/lib/theme';
 
 import { themedStyles } from './palette';
 import { TOUCH_BLOCKER } from './TapShield';
 
-/** The library takes these parts as components, which remount if they are redefined, so their content comes by context. */
-export const SheetParts = createContext<{ footer: ReactNode; onTapOutside?(): void }>({ footer: null });
-
-function FooterContent(): ReactNode {
-  return useContext(SheetParts).footer;
+interface Parts {
+  content?: ReactNode;
+  footer?: ReactNode;
+  onTapOutside?(): void;
 }
 
-const footerContent = <FooterContent />;
+interface SheetChromeProps {
+  ref: Ref<BottomSheet>;
+  scroller: Ref<BottomSheetScrollViewMethods>;
+  onClose(): void;
+}
 
-export function Footer(props: BottomSheetFooterProps): ReactElement {
-  return <BottomSheetFooter {...props}>{footerContent}</BottomSheetFooter>;
+export const SheetParts = createContext<Parts>({});
+
+const SLIDE = { duration: 220 };
+
+function Part({ name }: { name: 'content' | 'footer' }): ReactNode {
+  return useContext(SheetParts)[name];
+}
+
+function Footer(props: BottomSheetFooterProps): ReactElement {
+  return (
+    <BottomSheetFooter {...props}>
+      <Part name="footer" />
+    </BottomSheetFooter>
+  );
 }
 
 function Outside({ children }: { children: ReactNode }): ReactElement {
@@ -34,30 +52,59 @@ function Outside({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+function Backdrop({ animatedIndex }: BottomSheetBackdropProps): ReactElement {
+  // The index runs from -1, closed, to 0.
+  const fade = useAnimatedStyle(() => ({ opacity: (animatedIndex.value + 1) / 2 }));
   return (
     <Outside>
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.5}
-        pressBehavior="none"
-      />
+      <Animated.View style={[useStyles().backdrop, fade]} />
     </Outside>
   );
 }
 
 // The library's own background and handle are extra stops for a screen reader.
-export function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, useStyles().background]} />;
 }
 
-export function Handle(): ReactElement {
+function Handle(): ReactElement {
   return <View style={useStyles().handle} />;
 }
 
+/** The library copies its gestures to the UI thread each time that it is drawn, so all that changes comes by context. */
+export const SheetChrome = memo(function SheetChrome({
+  ref,
+  scroller,
+  onClose,
+}: SheetChromeProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const sideMargin = Math.max(0, (useWindowDimensions().width - size.contentWidth) / 2);
+  return (
+    <BottomSheet
+      ref={ref}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enablePanDownToClose
+      keyboardBlurBehavior="restore"
+      topInset={top + space.md}
+      animationConfigs={SLIDE}
+      style={{ marginHorizontal: sideMargin }}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      footerComponent={Footer}
+      onClose={onClose}
+    >
+      <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        <Part name="content" />
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+});
+
 const useStyles = themedStyles(({ card, landmark }) => ({
+  backdrop: { flex: 1, backgroundColor: 'black' },
   background: { backgroundColor: card, borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
   handle: {
     alignSelf: 'center',

@@ -1,11 +1,13 @@
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
-import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { View, type ViewProps } from 'react-native';
+import type BottomSheet from '@gorhom/bottom-sheet';
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import {
   createContext,
   type ReactElement,
   type ReactNode,
+  useCallback,
   useEffect,
   useEffectEvent,
   useRef,
@@ -17,7 +19,7 @@ import { size, space } from '@/lib/theme';
 
 import { themedStyles } from './palette';
 import { RevealArea } from './RevealArea';
-import { Backdrop, Background, Footer, Handle, SheetParts } from './SheetChrome';
+import { SheetChrome, SheetParts } from './SheetChrome';
 import { ToastDock } from './Toast';
 
 /** What the step that is on show lends to the frame around it. */
@@ -42,9 +44,7 @@ export const InSheet = createContext(false);
 /** Only the last step has it. */
 export const StepOnShow = createContext<StoreApi<StepParts> | null>(null);
 
-const SLIDE = { duration: 220 };
-
-// These two alone follow the step, so that the library's sheet is not drawn again for it.
+// These two alone follow the step, which lends its parts anew each time that it is drawn.
 
 function Dialog({ step, ...props }: ViewProps & { step: StoreApi<StepParts> }): ReactElement {
   return <View role="dialog" aria-label={useStore(step, ({ title }) => title)} {...props} />;
@@ -58,7 +58,6 @@ function StepFooter({ step }: { step: StoreApi<StepParts> }): ReactNode {
 export function SheetFrame({ steps, isOpen, sheets }: SheetFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const sideMargin = Math.max(0, (useWindowDimensions().width - size.contentWidth) / 2);
   const sheet = useRef<BottomSheet>(null);
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
   const [footerHeight, setFooterHeight] = useState(size.control + space.sm + space.md + insets.bottom);
@@ -67,7 +66,12 @@ export function SheetFrame({ steps, isOpen, sheets }: SheetFrameProps): ReactEle
   const back = (): void => (step.getState().onBack ?? sheets.back)();
 
   const onBackKey = useEffectEvent(back);
+  // The library also reports a closing that the app asked for.
+  const wasOpen = useRef(isOpen);
+  const onClose = useCallback(() => void (wasOpen.current && sheets.close()), [sheets]);
+
   useEffect(() => {
+    wasOpen.current = isOpen;
     if (isOpen) return claimInput(() => onBackKey());
     sheet.current?.close();
   }, [isOpen]);
@@ -79,6 +83,17 @@ export function SheetFrame({ steps, isOpen, sheets }: SheetFrameProps): ReactEle
 
   const parts = {
     onTapOutside: (): void => (step.getState().holdsInput?.() ? undefined : back()),
+    content: (
+      <RevealArea scroller={scroller} style={[styles.content, { paddingBottom: footerHeight + space.xs }]}>
+        <InSheet value>
+          {steps.map((element, index) => (
+            <StepOnShow key={index} value={index === steps.length - 1 ? step : null}>
+              {element}
+            </StepOnShow>
+          ))}
+        </InSheet>
+      </RevealArea>
+    ),
     footer: (
       <View
         style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}
@@ -99,37 +114,7 @@ export function SheetFrame({ steps, isOpen, sheets }: SheetFrameProps): ReactEle
       style={styles.layer}
     >
       <SheetParts value={parts}>
-        <BottomSheet
-          ref={sheet}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          keyboardBlurBehavior="restore"
-          topInset={insets.top + space.md}
-          animationConfigs={SLIDE}
-          style={{ marginHorizontal: sideMargin }}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          footerComponent={Footer}
-          onClose={isOpen ? sheets.close : undefined}
-        >
-          <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-            <RevealArea
-              scroller={scroller}
-              style={[styles.content, { paddingBottom: footerHeight + space.xs }]}
-            >
-              <InSheet value>
-                {steps.map((element, index) => (
-                  <StepOnShow key={index} value={index === steps.length - 1 ? step : null}>
-                    {element}
-                  </StepOnShow>
-                ))}
-              </InSheet>
-            </RevealArea>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <SheetChrome ref={sheet} scroller={scroller} onClose={onClose} />
       </SheetParts>
     </Dialog>
   );
