@@ -11,7 +11,7 @@ import { saveCheck } from '@/lib/rules/skin/checks';
 import { deleteMark, saveMark } from '@/lib/rules/skin/markEdits';
 import { savePause } from '@/lib/rules/skin/pauses';
 import { clockLooksWrong, DAY, HOUR, toIso } from '@/lib/rules/time/instants';
-import { readBackup, writeBackup } from '@/lib/storage/backup';
+import { openBackup, writeBackup } from '@/lib/storage/backup';
 import { createMemoryStore } from '@/lib/storage/memoryStore';
 import { launch, launchWith, relaunch } from '@/test/support/launch';
 import { caseLog, entryAt, fileOf, isoAgo, logOf, newYork, NOW, pump } from '@/test/support/logs';
@@ -268,7 +268,9 @@ test.each([
   const full = await launchWith({ ...log, ...lists(count) });
   await expect(UNDOABLE[add](full)).rejects.toThrow(`The log is full at ${limit}.`);
   await UNDOABLE['change a zone'](full);
-  expect(await readBackup(fileOf(writeBackup(full.state().logbook, NOW)))).toEqual(full.state().logbook);
+  expect((await openBackup(fileOf(writeBackup(full.state().logbook, NOW)))).logbook).toEqual(
+    full.state().logbook,
+  );
 });
 
 describe('the clock', () => {

@@ -7,7 +7,7 @@ import { firstFormatValues } from '@/test/support/firstFormat';
 import { launchWith } from '@/test/support/launch';
 import { entryAt, fileOf, isoAgo, logOf, NOW, pump } from '@/test/support/logs';
 
-import { readBackup, writeBackup } from './backup';
+import { openBackup, writeBackup } from './backup';
 import { salvage } from './salvage';
 
 const log = withSkinHistory(
@@ -62,7 +62,7 @@ test.each([
 ])('damage %# to %s keeps all that can be read, as a sound log', async (key, damage, count, expected) => {
   const { logbook, losses } = await salvaged(key, damage);
   expect([logbook.placements.length, losses]).toEqual([count, expected]);
-  expect(await readBackup(fileOf(writeBackup(logbook, NOW)))).toEqual(logbook);
+  expect((await openBackup(fileOf(writeBackup(logbook, NOW)))).logbook).toEqual(logbook);
 });
 
 test('a page of marks that is cut off gives those before the cut, with their checks', async () => {

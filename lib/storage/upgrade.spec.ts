@@ -11,7 +11,7 @@ import { firstFormatValues } from '@/test/support/firstFormat';
 import { launch, launchWith, relaunch } from '@/test/support/launch';
 import { ABDOMEN, ago, fileOf, isoAgo, logOf, newYork, NOW, pump, sensor, TODAY } from '@/test/support/logs';
 
-import { readBackup, writeBackup } from './backup';
+import { openBackup, writeBackup } from './backup';
 import { FORMAT_1 } from './format';
 import { settledValues } from './journal';
 import { createMemoryStore } from './memoryStore';
@@ -19,7 +19,9 @@ import { createMemoryStore } from './memoryStore';
 const fixture = (name) => readFileSync(`test/stored/${name}.json`, 'utf8');
 const storeOf = (release) => createMemoryStore(Object.entries(JSON.parse(fixture(`${release}-keys`))));
 const asBackup = (log, version) =>
-  readBackup(fileOf(JSON.stringify({ ...JSON.parse(writeBackup(log, NOW)), version })));
+  openBackup(fileOf(JSON.stringify({ ...JSON.parse(writeBackup(log, NOW)), version }))).then(
+    ({ logbook }) => logbook,
+  );
 const scores = (log) =>
   [30, 90, 365].map((days) => summarize(log, daysEndingOn(TODAY, days), newYork, NOW).score.value);
 
@@ -43,7 +45,7 @@ describe.each([
     expect(logbook).toMatchObject({ deviceTypes, placements, prefs, skinMarks, pauses, earlierZones });
     expect(logbook.zoneSettings.slice(0, zoneSettings.length)).toEqual(zoneSettings);
     expect([placements.length, now, scores(logbook)]).toEqual([count, NOW, released]);
-    expect(await readBackup(fileOf(fixture(`${release}-backup`)))).toEqual(logbook);
+    expect((await openBackup(fileOf(fixture(`${release}-backup`)))).logbook).toEqual(logbook);
   });
 });
 
@@ -194,7 +196,7 @@ describe("the lines that 1.0.0's chips wrote", () => {
         .slice(-2000)
         .map(({ id }) => marked.has(id)),
     ).toEqual(Array(2000).fill(true));
-    expect((await readBackup(fileOf(writeBackup(upgraded, NOW)))).skinMarks).toHaveLength(2000);
+    expect((await openBackup(fileOf(writeBackup(upgraded, NOW)))).logbook.skinMarks).toHaveLength(2000);
   });
 
   test('are only text in format 2', async () => {
