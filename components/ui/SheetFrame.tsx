@@ -99,7 +99,7 @@ export function SheetFrame({ steps, isOpen, sheets }: SheetFrameProps): ReactEle
         style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
-        <ToastDock shows={({ failed }) => isOpen && Boolean(failed)} />
+        <ToastDock shows={({ failed, sequel }) => isOpen && Boolean(failed || sequel)} />
         <StepFooter step={step} />
       </View>
     ),
