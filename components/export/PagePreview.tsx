@@ -14,7 +14,7 @@ import { LIGHT, size, space } from '@/lib/theme';
 import { HtmlView } from './HtmlView';
 
 /** Of a phone's height, what the rest of the Export screen takes. */
-const AROUND_THE_PAGE = 404;
+const AROUND_THE_PAGE = 432;
 const LEAST_HEIGHT = 300;
 
 /** Page one, as large as leaves the whole screen in sight. */

@@ -4,12 +4,12 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { FindingList } from '@/components/patterns/FindingList';
 import { Heatmaps } from '@/components/patterns/Heatmaps';
 import { ScoreBlock } from '@/components/patterns/ScoreBlock';
+import { SummaryList } from '@/components/patterns/SummaryList';
 import { LightPalette } from '@/components/ui/palette';
 import { FixedTextSize, Hint, Text } from '@/components/ui/Text';
 import { type Report, REPORT_TITLE } from '@/lib/report/report';
 import { LIGHT, space } from '@/lib/theme';
 import { rangeText } from '@/lib/wording/dates';
-import { counted } from '@/lib/wording/words';
 
 interface ReportImageProps {
   ref: Ref<View>;
@@ -17,23 +17,10 @@ interface ReportImageProps {
   onLayout(event: LayoutChangeEvent): void;
 }
 
-/** Every letter on the figures is explained, and other findings follow up to this many lines. */
-const FEWEST_FINDINGS = 3;
-const MOST_DEVICES = 8;
-
 /** The preview is the very view that is captured. Its corners are square so that no pixel is transparent. */
 export function ReportImage({ ref, report, onLayout }: ReportImageProps): ReactElement {
-  const { summary, options, devices, findingTexts, heatmap, beginning } = report;
+  const { summary, options, heatmap } = report;
   const wearer = [options.name, options.reference].filter(Boolean).join(' · ');
-  const room = Math.max(findingTexts.findLastIndex(({ letter }) => letter) + 1, FEWEST_FINDINGS);
-  // A last one takes no more room than saying that there is one.
-  const shown = findingTexts.length > room + 1 ? findingTexts.slice(0, room) : findingTexts;
-  const rest = findingTexts.length - shown.length;
-  const counts = devices
-    .slice(0, MOST_DEVICES)
-    .map(({ device, placements }) => `${device.name} (${placements})`);
-  if (devices.length > MOST_DEVICES)
-    counts.push(`and ${counted(devices.length - MOST_DEVICES, 'more device')}`);
   return (
     <LightPalette>
       <FixedTextSize>
@@ -44,15 +31,11 @@ export function ReportImage({ ref, report, onLayout }: ReportImageProps): ReactE
                 {REPORT_TITLE}
               </Text>
               {wearer !== '' && <Text>{wearer}</Text>}
-              <Hint>{[rangeText(summary.range), beginning].filter(Boolean).join(' · ')}</Hint>
-              <Hint>
-                {[counted(summary.wears.length, 'placement'), counts.join(', ')].filter(Boolean).join(': ')}
-              </Hint>
+              <Hint>{rangeText(summary.range)}</Hint>
             </View>
             <Heatmaps heatmap={heatmap} />
-            <FindingList texts={shown}>
-              {rest > 0 && <Hint>{`And ${counted(rest, 'more finding')} in the PDF.`}</Hint>}
-            </FindingList>
+            <FindingList digest={report} />
+            <SummaryList digest={report} />
             <ScoreBlock small summary={summary} />
             <Hint>{"Left and right are the wearer's own.\nThe log is self-reported."}</Hint>
           </View>

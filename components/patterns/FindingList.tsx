@@ -1,65 +1,92 @@
-import { StyleSheet, View } from 'react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { DrawingView } from '@/components/ui/DrawingView';
-import { usePalette } from '@/components/ui/palette';
+import { Icon } from '@/components/ui/Icon';
+import { themedStyles } from '@/components/ui/palette';
 import { Overline, Text } from '@/components/ui/Text';
-import { letterBadge } from '@/lib/drawing/letters';
-import { space } from '@/lib/theme';
-import { FINDINGS_TITLE, type FindingText } from '@/lib/wording/findingsText';
+import { Touch } from '@/components/ui/Touch';
+import type { Digest } from '@/lib/report/digest';
+import type { Fact } from '@/lib/rules/stats/facts';
+import { size, space, textStyle } from '@/lib/theme';
+import { FINDINGS_TITLE } from '@/lib/wording/findingsText';
+import type { Sentence } from '@/lib/wording/sentences';
 
-/** Text whose runs at odd places are strong. */
-export function Runs({ runs }: Pick<FindingText, 'runs'>): ReactElement {
+import { Prose } from './Prose';
+
+export interface FactAction {
+  label: string;
+  onPress(): void;
+}
+
+function FactLine({ said, action }: { said: Sentence[]; action?: FactAction }): ReactElement {
+  const styles = useStyles();
+  if (!action) return <Prose said={said} />;
   return (
-    <Text kind="small">
-      {runs.map((run, index) =>
-        index % 2 ? (
-          <Text key={index} kind="small" bold>
-            {run}
-          </Text>
-        ) : (
-          run
-        ),
-      )}
-    </Text>
+    <Touch role="button" onPress={action.onPress} style={styles.touch}>
+      <Prose said={said} />
+      <View style={styles.action}>
+        <Text kind="small" bold tint="brand">
+          {action.label}
+        </Text>
+        <Icon name="chevron-forward" tint="brand" points={16} />
+      </View>
+    </Touch>
   );
 }
 
 interface FindingListProps {
-  texts: FindingText[];
+  digest: Digest;
+  actionFor?(fact: Fact): FactAction | undefined;
+  /** The image has none, so that each handle is found once. */
   testID?: string;
-  /** Under the last of them. */
-  children?: ReactNode;
 }
 
-export function FindingList({ texts, testID, children }: FindingListProps): ReactElement {
-  const palette = usePalette();
+export function FindingList({
+  digest: { findingTexts, closing },
+  actionFor,
+  testID,
+}: FindingListProps): ReactElement {
+  const styles = useStyles();
+  const isCalm = findingTexts.length === 0;
   return (
     <View style={styles.list} testID={testID}>
       <Overline role="heading" aria-level={2}>
         {FINDINGS_TITLE}
       </Overline>
-      {texts.map(({ letter, runs }, index) => (
-        <View key={index} style={styles.finding}>
-          {letter ? (
-            <View style={styles.bullet}>
-              <DrawingView drawing={letterBadge(letter, palette)} description={letter} />
-            </View>
-          ) : (
-            <Text aria-hidden kind="small" style={styles.bullet}>
-              •
-            </Text>
-          )}
-          <Runs runs={runs} />
+      {findingTexts.map(({ letter, facts }, index) => (
+        <View key={index} style={styles.finding} testID={testID && 'finding'}>
+          <Text
+            fixed
+            bold
+            kind="small"
+            tint={letter ? 'card' : 'ink'}
+            aria-hidden={!letter}
+            style={[styles.bullet, letter !== undefined && styles.letter]}
+          >
+            {letter ?? '•'}
+          </Text>
+          <View style={styles.facts}>
+            {facts.map(({ fact, said }, place) => (
+              <FactLine key={place} said={said} action={actionFor?.(fact)} />
+            ))}
+          </View>
         </View>
       ))}
-      {children}
+      {closing !== undefined && (
+        <Text kind={isCalm ? 'body' : 'small'} bold={isCalm}>
+          {closing}
+        </Text>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ ink }) => ({
   list: { gap: space.sm },
-  finding: { flexDirection: 'row', gap: 6 },
-  bullet: { width: 19, flexShrink: 0, textAlign: 'center' },
-});
+  finding: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  bullet: { width: textStyle.small.line, flexShrink: 0, textAlign: 'center' },
+  letter: { borderRadius: textStyle.small.line / 2, overflow: 'hidden', backgroundColor: ink },
+  facts: { flex: 1, gap: space.sm },
+  touch: { minHeight: size.compactControl, gap: 2 },
+  action: { flexDirection: 'row', alignItems: 'center' },
+}));

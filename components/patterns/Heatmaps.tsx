@@ -12,7 +12,7 @@ import { VIEW_NAMES } from '@/lib/wording/words';
 export function Heatmaps({ heatmap }: { heatmap: Heatmap }): ReactElement {
   const palette = usePalette();
   const styles = useStyles();
-  const key = heatKey(heatmap.summary, palette);
+  const key = heatKey(heatmap, palette);
   return (
     <View style={styles.heatmaps}>
       <View style={styles.figures}>

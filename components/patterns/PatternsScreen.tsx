@@ -1,35 +1,72 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
+import { CheckSheet } from '@/components/skin/CheckSheet';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { goTo } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
-import { type Findings, findingsOf } from '@/lib/rules/stats/findings';
+import { useSheets } from '@/components/ui/SheetHost';
+import { digestOf } from '@/lib/report/digest';
+import type { Fact } from '@/lib/rules/stats/facts';
 import type { Summary } from '@/lib/rules/stats/summary';
 import { useApp } from '@/lib/state/store';
 import { useSummary } from '@/lib/state/useSummary';
-import { rangeDayWriter } from '@/lib/wording/dates';
-import { describeFindings } from '@/lib/wording/findingsText';
 
-import { FindingList } from './FindingList';
+import { type FactAction, FindingList } from './FindingList';
 import { Heatmaps } from './Heatmaps';
 import { RangePicker } from './RangePicker';
 import { ScoreBlock } from './ScoreBlock';
+import { SummaryList } from './SummaryList';
 import { TrendChart } from './TrendChart';
 import { ZoneTable } from './ZoneTable';
 
-interface PatternsProps {
-  summary: Summary;
-  findings: Findings;
-}
-
-function Charts({ summary, findings }: PatternsProps): ReactElement {
+function Patterns({ summary }: { summary: Summary }): ReactElement {
+  const sheets = useSheets();
+  const locale = useApp((state) => state.locale);
   const orientation = useApp((state) => state.logbook.prefs.orientation);
+  const digest = useMemo(() => digestOf(summary, locale, orientation), [summary, locale, orientation]);
+
+  function actionFor(fact: Fact): FactAction | undefined {
+    if ('area' in fact) {
+      const { zoneIds } = fact.area;
+      const label = zoneIds.length > 1 ? 'Pause these zones' : 'Pause this zone';
+      return { label, onPress: () => goTo(`/pause?zones=${zoneIds.join()}`) };
+    }
+    if ('mark' in fact && fact.mark.hold.kind === 'lump') {
+      const [{ id }] = fact.mark.hold.marks;
+      return { label: 'Check this lump', onPress: () => sheets.open(<CheckSheet markId={id} />) };
+    }
+  }
+
+  const findings = (
+    <Card>
+      <FindingList digest={digest} actionFor={actionFor} testID="findings" />
+    </Card>
+  );
+  if (summary.score.value === null) {
+    return (
+      <>
+        {digest.facts.length > 0 && findings}
+        <EmptyState
+          icon="analytics-outline"
+          title="Not enough data in this range"
+          detail="Patterns need at least 2 placements. Log more, or choose a longer range."
+        />
+      </>
+    );
+  }
   return (
     <>
+      {findings}
+      <Card>
+        <ScoreBlock summary={summary} testID="score" />
+      </Card>
+      <Card>
+        <SummaryList digest={digest} testID="summary" />
+      </Card>
       <Section title="Heatmap">
-        <Heatmaps heatmap={{ summary, orientation, lettered: findings.zones }} />
+        <Heatmaps heatmap={digest.heatmap} />
       </Section>
       <Section title="Weekly score">
         <TrendChart summary={summary} />
@@ -41,38 +78,8 @@ function Charts({ summary, findings }: PatternsProps): ReactElement {
   );
 }
 
-function Patterns({ summary, findings }: PatternsProps): ReactElement {
-  const locale = useApp((state) => state.locale);
-  // The charts are most of the work and start below the words, so they follow once those are on screen.
-  const wordsAreShown = useDeferredValue(true, false);
-  const texts = describeFindings(findings, rangeDayWriter(summary.range, locale));
-  const hasScore = summary.score.value !== null;
-  return (
-    <>
-      {(hasScore || texts.some(({ isSlight }) => !isSlight)) && (
-        <Card>
-          <FindingList texts={texts} testID="findings" />
-        </Card>
-      )}
-      {hasScore ? (
-        <Card>
-          <ScoreBlock summary={summary} testID="score" />
-        </Card>
-      ) : (
-        <EmptyState
-          icon="analytics-outline"
-          title="Not enough data in this range"
-          detail="Patterns need at least 2 placements. Log more, or choose a longer range."
-        />
-      )}
-      {hasScore && wordsAreShown && <Charts summary={summary} findings={findings} />}
-    </>
-  );
-}
-
 export function PatternsScreen(): ReactElement {
   const summary = useSummary();
-  const findings = summary && findingsOf(summary, summary.asOf);
   return (
     <Screen
       title="Patterns"
@@ -88,7 +95,7 @@ export function PatternsScreen(): ReactElement {
       }
     >
       <RangePicker />
-      {summary && findings && <Patterns summary={summary} findings={findings} />}
+      {summary && <Patterns summary={summary} />}
     </Screen>
   );
 }

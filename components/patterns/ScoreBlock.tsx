@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Hint, Overline, Text } from '@/components/ui/Text';
 import type { Summary } from '@/lib/rules/stats/summary';
-import { useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
-import { rangeDayWriter } from '@/lib/wording/dates';
 import { describeScore, SCORE_TITLE } from '@/lib/wording/scoreText';
 
-import { Runs } from './FindingList';
+import { Prose } from './Prose';
 
 interface ScoreBlockProps {
   summary: Summary;
@@ -18,11 +16,7 @@ interface ScoreBlockProps {
 }
 
 export function ScoreBlock({ summary, small, testID }: ScoreBlockProps): ReactElement {
-  const locale = useApp((state) => state.locale);
-  const { value, previous, breakdown, heldSkin } = describeScore(
-    summary,
-    rangeDayWriter(summary.range, locale),
-  );
+  const { value, previous, breakdown } = describeScore(summary);
   // A large bold dash looks like a blot.
   const hasScore = summary.score.value !== null;
   return (
@@ -42,8 +36,7 @@ export function ScoreBlock({ summary, small, testID }: ScoreBlockProps): ReactEl
           {previous !== undefined && <Hint>{previous}</Hint>}
         </View>
       </View>
-      <Text kind="small">{breakdown.join(small ? ' ' : '\n')}</Text>
-      {heldSkin.length > 0 && <Runs runs={heldSkin} />}
+      <Prose said={breakdown} />
     </View>
   );
 }

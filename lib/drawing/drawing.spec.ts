@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { BODY_VIEWS, ZONES } from '@/lib/rules/logbook/zones';
 import { heatStep } from '@/lib/rules/stats/zoneSummary';
 import { LIGHT } from '@/lib/theme';
-import { logOf } from '@/test/support/logs';
+import { caseLog, logOf, pump, sensor } from '@/test/support/logs';
 import { reportOf } from '@/test/support/reports';
 
 import { CLOSE_UP_SIZE, closeUpOf } from './closeUp';
@@ -115,3 +115,39 @@ test('a week without a score breaks the line and the best possible beside it', (
     ['trend', 'best'].map((name) => paths.find((path) => path.name === name).d.replace(/[^ML]/g, '')),
   ).toEqual(['MLML', 'MLLMLL']);
 });
+
+test('a failing pair has one letter, with a line to each of its zones', () => {
+  const { paths, labels } = heatmapDrawing(reportOf(caseLog('second-visit')).heatmap, 'front', LIGHT);
+  const ends = [...paths.find(({ name }) => name === 'pointer-B').d.matchAll(/L([\d.]+) ([\d.]+)/g)];
+  expect(ends.map(([, x, y]) => [Math.round(x / 10), Math.round(y / 10)])).toEqual([
+    [6, 15],
+    [4, 15],
+  ]);
+  expect(labels.filter(({ text }) => text === 'B')).toHaveLength(1);
+});
+
+test.each(ZONES.flatMap((zone) => [0, 5].map((marks) => [zone.id, marks, zone])))(
+  "%s, with up to %i marks, rings its sensors' count beside its sets', and is shaded by both",
+  (id, count, { view, spots }) => {
+    const marks = [id, ...spots.map((spot) => `${id}/${spot.id}`)]
+      .slice(0, count)
+      .map((place) => ['scar', place, 0.5]);
+    const log = logOf(
+      [
+        [pump, id, 60, 57],
+        [sensor, id, 40, 30],
+        [pump, id, 1],
+      ],
+      { only: [id], marks },
+    );
+    const { paths, labels } = heatmapDrawing(reportOf(log).heatmap, view, LIGHT);
+    const [sets, sensors] = ['2', '1'].map((text) => labels.find((label) => label.text === text));
+    const [left, , radius] = paths
+      .find(({ name }) => name === 'rings')
+      .d.match(/[\d.]+/g)
+      .map(Number);
+    expect(left + radius).toBeCloseTo(sensors.x);
+    expect(Math.hypot(sets.x - sensors.x, sets.y - sensors.y)).toBeGreaterThan(6);
+    expect(paths.find(({ name }) => name === `shape-${id}`).fill).toBe(LIGHT.heat[5].fill);
+  },
+);

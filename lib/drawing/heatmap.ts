@@ -1,85 +1,81 @@
 import type { Orientation } from '@/lib/rules/logbook/records';
 import type { BodyView, Point } from '@/lib/rules/logbook/zones';
+import { type Finding, marksOf } from '@/lib/rules/stats/findings';
 import type { MarkUse } from '@/lib/rules/stats/holdUse';
 import type { Summary } from '@/lib/rules/stats/summary';
-import type { LetteredZone } from '@/lib/rules/stats/zoneFindings';
-import { HEAT_STEPS, wasWorn, type ZoneSummary } from '@/lib/rules/stats/zoneSummary';
+import { hasFacts, HEAT_STEPS, type ZoneSummary } from '@/lib/rules/stats/zoneSummary';
 import type { Palette } from '@/lib/theme';
 import { markPhrase } from '@/lib/wording/skinText';
-import { VIEW_NAMES } from '@/lib/wording/words';
+import { counted, VIEW_NAMES } from '@/lib/wording/words';
 
-import {
-  centeredLabel,
-  DASHES,
-  type Drawing,
-  type DrawnLabel,
-  type DrawnPath,
-  type KeyEntry,
-} from './drawing';
+import { centeredLabel, circle, DASHES, type Drawing, type DrawnPath, type KeyEntry } from './drawing';
 import { FIGURE_HEIGHT, FIGURE_WIDTH, figureFor, outlinePaths, zonePath, type ZoneShape } from './figure';
-import { letterDrawing } from './letters';
-import { clearOf, endedMarkPath, markPaths } from './skinMarks';
-
-type Diamond = Point & { inForce: boolean };
+import { letterDrawing, type Sign } from './letters';
+import { endedMarkPath, markPaths } from './skinMarks';
+import { MARK_RADIUS, signsIn, type ZoneSigns } from './zoneSigns';
 
 export interface Heatmap {
   summary: Summary;
   orientation: Orientation;
-  lettered: LetteredZone[];
+  findings: Finding[];
 }
 
-const COUNT_SIZE = 8.5;
-const MARK_RADIUS = 3.1;
-/** More would hide the zone's count. The findings and the close-ups have them all. */
-const MOST_DIAMONDS = 2;
+type DrawnZone = ZoneSigns & { shape: ZoneShape; usage: ZoneSummary };
 
-/** The marks that its letter is about, and else those in force, and else those that have ended. */
-function diamondsOn({ center, spots }: ZoneShape, usage: ZoneSummary, lettered: LetteredZone[]): Diamond[] {
-  const earnedBy = lettered.find((finding) => finding.usage === usage)?.earnedBy ?? [];
-  const latestFirst = [...usage.marks].reverse();
-  const inForce = latestFirst.filter((mark) => mark.inForce);
-  const marks = [...new Set([...earnedBy, ...(inForce.length > 0 ? inForce : latestFirst)])];
-  return marks
-    .filter((mark) => mark === marks.find(({ spot }) => spot === mark.spot))
-    .slice(0, MOST_DIAMONDS)
-    .map((mark) => ({ ...(spots.find(({ id }) => id === mark.spot) ?? center), inForce: mark.inForce }));
-}
+/** Lines to more of a pause's zones would hide the figure, so they then go only to those that were used. */
+const MOST_LINES = 4;
 
-function diamondPaths(at: Diamond, radius: number, palette: Palette, zoneId?: string): DrawnPath[] {
-  return at.inForce
-    ? markPaths(at, radius, palette, zoneId && `mark-${zoneId}`)
-    : [endedMarkPath(at, 0.8 * radius, palette)];
-}
+const isDrawn = (usage: ZoneSummary): boolean => usage.standing === 'on' || hasFacts(usage);
+const marksTold = (findings: Finding[]): MarkUse[] => findings.flatMap(({ facts }) => marksOf(facts));
 
-function countLabel(
-  { narrow, center }: ZoneShape,
-  usage: ZoneSummary,
+function diamondPaths(
   at: Point,
+  inForce: boolean,
+  radius: number,
   palette: Palette,
-): DrawnLabel[] {
-  // A zone that is off keeps its count: it may be the very one to examine.
-  if (usage.standing !== 'on' && !wasWorn(usage)) return [];
-  const count = String(usage.placements);
-  const size = Math.min(at === center ? COUNT_SIZE : 7, (narrow || at !== center ? 14.5 : 26) / count.length);
-  return [centeredLabel(count, at, size, palette.heat[usage.heatStep].ink, usage.placements > 0)];
+  name?: string,
+): DrawnPath[] {
+  return inForce ? markPaths(at, radius, palette, name) : [endedMarkPath(at, 0.8 * radius, palette)];
+}
+
+function ringPath(rings: Sign[], { card, ink }: Palette): DrawnPath {
+  const d = rings.map((ring) => circle(ring, ring.radius)).join('');
+  return { d, fill: card, stroke: ink, strokeWidth: 0.6, name: 'rings' };
+}
+
+function targetsOf({ zoneIds, facts }: Finding, zones: DrawnZone[]): Sign[] {
+  const [first] = facts;
+  const ids =
+    'pause' in first && zoneIds.length > MOST_LINES ? first.pause.used.map(({ zoneId }) => zoneId) : zoneIds;
+  const marks = marksOf(facts);
+  return zones
+    .filter(({ shape }) => ids.includes(shape.zone.id))
+    .flatMap(({ shape, diamonds, counts }): Sign[] =>
+      marks.length > 0
+        ? diamonds.filter(({ mark }) => marks.includes(mark))
+        : [counts[0] ?? { ...shape.center, radius: 0 }],
+    );
 }
 
 export function heatmapDrawing(
-  { summary, orientation, lettered }: Heatmap,
+  { summary, orientation, findings }: Heatmap,
   view: BodyView,
   palette: Palette,
 ): Drawing {
   const figure = figureFor(view, orientation);
+  const told = marksTold(findings);
   const zones = figure.shapes.flatMap((shape) => {
     const usage = summary.zones.find(({ zone }) => zone === shape.zone);
-    return usage ? { shape, usage, diamonds: diamondsOn(shape, usage, lettered) } : [];
+    return usage && isDrawn(usage) ? { shape, usage, ...signsIn(shape, usage, told) } : [];
   });
   const letters = letterDrawing(
-    figure,
-    lettered,
-    zones.flatMap(({ diamonds }) => diamonds),
+    findings.flatMap((finding) =>
+      finding.letter ? { letter: finding.letter, targets: targetsOf(finding, zones) } : [],
+    ),
+    zones.flatMap(({ diamonds, counts }) => [...diamonds, ...counts]),
     palette,
   );
+  const rings = zones.flatMap(({ counts }) => counts.filter(({ ringed }) => ringed));
   const side = { y: 18, size: 8.5, color: palette.inkQuiet, bold: true };
   return {
     width: FIGURE_WIDTH,
@@ -94,15 +90,26 @@ export function heatmapDrawing(
         }),
       ),
       ...letters.paths,
+      ...(rings.length > 0 ? [ringPath(rings, palette)] : []),
       ...zones.flatMap(({ shape, diamonds }) =>
-        diamonds.flatMap((at) => diamondPaths(at, MARK_RADIUS, palette, shape.zone.id)),
+        diamonds.flatMap((at) =>
+          diamondPaths(at, at.mark.inForce, MARK_RADIUS, palette, `mark-${shape.zone.id}`),
+        ),
       ),
     ],
     labels: [
       { ...side, text: figure.sides[0], x: 34, anchor: 'end' },
       { ...side, text: figure.sides[1], x: 66, anchor: 'start' },
-      ...zones.flatMap(({ shape, usage, diamonds }) =>
-        countLabel(shape, usage, clearOf(diamonds, shape), palette),
+      ...zones.flatMap(({ usage, counts }) =>
+        counts.map((at) =>
+          centeredLabel(
+            at.text,
+            at,
+            at.size,
+            (at.ringed ? palette : palette.heat[usage.heatStep]).ink,
+            usage.heatStep > 0,
+          ),
+        ),
       ),
       ...letters.labels,
     ],
@@ -110,31 +117,39 @@ export function heatmapDrawing(
 }
 
 export function describeHeatmap({ summary }: Heatmap, view: BodyView): string {
-  const describeMark = ({ marks, inForce }: MarkUse): string =>
-    `${inForce ? '' : 'past '}${markPhrase(marks[0])}`;
-  const describe = ({ zone, placements, marks }: ZoneSummary): string =>
-    [`${zone.label} ${placements}`, ...new Set(marks.map(describeMark))].join(', ');
-  return `${VIEW_NAMES[view]}: ${summary.zones
-    .filter(({ zone }) => zone.view === view)
-    .map(describe)
-    .join('; ')}`;
+  const describe = ({ zone, wears, sets, marks }: ZoneSummary): string =>
+    [
+      `${zone.label} ${wears.length}${wears.length > sets ? ` (${counted(wears.length - sets, 'sensor')})` : ''}`,
+      ...marks.filter(({ inForce }) => inForce).map(({ hold }) => markPhrase(hold.marks[0])),
+    ].join(', ');
+  const zones = summary.zones.filter((usage) => usage.zone.view === view && isDrawn(usage));
+  return `${VIEW_NAMES[view]}: ${zones.map(describe).join('; ') || 'no zone in use'}`;
 }
 
-/** The signs on the figures other than the shades, each only where it can be there. */
-export function heatKey({ zones, markUses }: Summary, palette: Palette): KeyEntry[] {
-  const entry = (name: string, paths: DrawnPath[]): KeyEntry => ({
-    name,
-    drawing: { width: 12, height: 12, paths, labels: [] },
-  });
-  const marks = [true, false].flatMap((inForce) =>
-    markUses.some((mark) => mark.inForce === inForce)
-      ? entry(inForce ? 'Mark' : 'Past mark', diamondPaths({ x: 6, y: 6, inForce }, 6, palette))
-      : [],
-  );
+/** The signs on the figures other than the shades, each only if it is there. */
+export function heatKey(
+  { summary: { zones, markUses, byKind }, findings }: Heatmap,
+  palette: Palette,
+): KeyEntry[] {
+  const middle = { x: 6, y: 6, radius: 5 };
   const dashed = { d: 'M1 1h10v10h-10z', stroke: palette.inkQuiet, strokeWidth: 0.8, dashes: '2 2' };
-  return zones.every(({ standing }) => standing === 'on')
-    ? marks
-    : [...marks, entry('Off or left out', [dashed])];
+  const signs: [name: string, isThere: boolean, DrawnPath[]][] = [
+    [
+      'Sensors',
+      byKind.sensor.length > 0,
+      [{ ...ringPath([middle], palette), strokeWidth: 0.9, name: undefined }],
+    ],
+    ['Mark', markUses.some(({ inForce }) => inForce), diamondPaths(middle, true, 6, palette)],
+    [
+      'Past mark',
+      marksTold(findings).some(({ inForce }) => !inForce),
+      diamondPaths(middle, false, 6, palette),
+    ],
+    ['Not in the rotation', zones.some((usage) => usage.standing !== 'on' && hasFacts(usage)), [dashed]],
+  ];
+  return signs.flatMap(([name, isThere, paths]) =>
+    isThere ? { name, drawing: { width: 12, height: 12, paths, labels: [] } } : [],
+  );
 }
 
 /** Each shade that some count can have, with those counts: "0", "1–2", "3–4" and so on. */

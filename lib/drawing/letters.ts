@@ -1,12 +1,17 @@
 import type { Point } from '@/lib/rules/logbook/zones';
-import type { LetteredZone } from '@/lib/rules/stats/zoneFindings';
+import { sumOf } from '@/lib/rules/stats/sumOf';
 import type { Palette } from '@/lib/theme';
 
 import { centeredLabel, circle, type Drawing, round } from './drawing';
-import { type Figure, FIGURE_WIDTH, type ZoneShape } from './figure';
+import { FIGURE_WIDTH } from './figure';
+
+/** A diamond or a count on the figure. A line stops `radius` short of its middle. */
+export interface Sign extends Point {
+  radius: number;
+}
 
 /** Where a letter stands clear of the body, on the drawing's left. */
-const PLACES: Point[] = [
+const AT_THE_LEFT: Point[] = [
   { x: 13, y: 31 },
   { x: 5.4, y: 52 },
   { x: 16.2, y: 115 },
@@ -14,11 +19,12 @@ const PLACES: Point[] = [
   { x: 13, y: 162 },
   { x: 15, y: 186 },
 ];
+const AT_THE_RIGHT = AT_THE_LEFT.map(({ x, y }) => ({ x: FIGURE_WIDTH - x, y }));
+/** For a letter that points to both sides. */
+const IN_THE_MIDDLE = [33, 64, 131, 175].map((y) => ({ x: FIGURE_WIDTH / 2, y }));
 
 const RADIUS = 5.2;
-/** How far short of its target a line stops: at the edge of a mark, or of the count in a zone's middle. */
-const CLEARANCE = { mark: 2.8, narrowCount: 4.4, count: 6.6 };
-/** A line that passes this near another mark could be read as pointing to it, so a longer way round is better. */
+/** A line that passes this near another sign could be read as pointing to it, so a longer way round is better. */
 const NEAR = 5;
 const DETOUR = 80;
 
@@ -29,13 +35,21 @@ function towards(from: Point, to: Point, length: number): Point {
   return { x: round(from.x + (to.x - from.x) * share), y: round(from.y + (to.y - from.y) * share) };
 }
 
-function costOf(place: Point, target: Point, marks: Point[]): number {
+function costOf(place: Point, target: Point, signs: Point[]): number {
   const length = distance(place, target);
-  function isPassed(mark: Point): boolean {
-    const along = distance(mark, target);
-    return along > 0 && along < length && distance(mark, towards(target, place, along)) < NEAR;
+  const [dx, dy] = [(place.x - target.x) / length, (place.y - target.y) / length];
+  function isPassed(sign: Point): boolean {
+    const along = (sign.x - target.x) * dx + (sign.y - target.y) * dy;
+    return (
+      along > 0 && along < length && Math.abs((sign.x - target.x) * dy - (sign.y - target.y) * dx) < NEAR
+    );
   }
-  return length + DETOUR * marks.filter(isPassed).length;
+  return length + DETOUR * signs.filter(isPassed).length;
+}
+
+function placesFor(targets: Point[]): Point[] {
+  const atTheLeft = targets.filter(({ x }) => x < FIGURE_WIDTH / 2).length;
+  return atTheLeft === targets.length ? AT_THE_LEFT : atTheLeft === 0 ? AT_THE_RIGHT : IN_THE_MIDDLE;
 }
 
 /** A letter by itself, for the text that explains it. */
@@ -49,61 +63,30 @@ export function letterBadge(letter: string, { ink, card }: Palette): Drawing {
   };
 }
 
-function pointer(
-  letter: string,
-  shape: ZoneShape,
-  place: Point,
-  targets: Point[],
-  marks: Point[],
-  palette: Palette,
-): Drawing['paths'] {
-  const countClearance = shape.narrow ? CLEARANCE.narrowCount : CLEARANCE.count;
-  const isMarked = (target: Point): boolean => marks.some((mark) => distance(mark, target) < 1);
-  // A spot that has no mark to point at gets a dot, unless the count stands on it.
-  const dotted = targets.filter(
-    (target) => !isMarked(target) && distance(target, shape.center) > CLEARANCE.narrowCount,
-  );
-  const ends = targets.map((target) =>
-    dotted.includes(target)
-      ? target
-      : towards(target, place, isMarked(target) ? CLEARANCE.mark : countClearance),
-  );
-  const lines = ends.map(({ x, y }) => `M${place.x} ${place.y}L${x} ${y}`).join('');
-  return [
-    { d: lines, stroke: palette.card, strokeWidth: 1.7 },
-    { d: lines, stroke: palette.ink, strokeWidth: 0.7, name: `pointer-${letter}` },
-    {
-      d: dotted.map((dot) => circle(dot, 1.4)).join('') + circle(place, RADIUS),
-      fill: palette.ink,
-      stroke: palette.card,
-      strokeWidth: 0.5,
-    },
-  ];
-}
-
-/** Each finding's letter beside the figure, with a line to its spots or its zone. `marks` are where marks are drawn. */
+/** Each letter that has targets, with a line to every one. `signs` are all that are on the figure. */
 export function letterDrawing(
-  figure: Figure,
-  findings: LetteredZone[],
-  marks: Point[],
-  palette: Palette,
+  letters: { letter: string; targets: Sign[] }[],
+  signs: Sign[],
+  { ink, card }: Palette,
 ): Pick<Drawing, 'paths' | 'labels'> {
-  const free = new Set([...PLACES, ...PLACES.map(({ x, y }) => ({ x: FIGURE_WIDTH - x, y }))]);
-  const isAtLeft = ({ x }: Point): boolean => x < FIGURE_WIDTH / 2;
-  const letters = findings.flatMap((finding) => {
-    const shape = figure.shapes.find(({ zone }) => zone === finding.usage.zone);
-    if (!shape) return [];
-    const targets =
-      finding.spots.length > 0 ? shape.spots.filter(({ id }) => finding.spots.includes(id)) : [shape.center];
-    const [{ place }] = [...free]
-      .filter((point) => isAtLeft(point) === isAtLeft(shape.center))
-      .map((point) => ({ place: point, cost: costOf(point, targets[0], marks) }))
+  const drawn: Pick<Drawing, 'paths' | 'labels'> = { paths: [], labels: [] };
+  const taken = new Set<Point>();
+  for (const { letter, targets } of letters.filter((each) => each.targets.length > 0)) {
+    const [{ place }] = placesFor(targets)
+      .filter((point) => !taken.has(point))
+      .map((point) => ({ place: point, cost: sumOf(targets, (target) => costOf(point, target, signs)) }))
       .sort((a, b) => a.cost - b.cost);
-    free.delete(place);
-    return {
-      paths: pointer(finding.letter, shape, place, targets, marks, palette),
-      label: centeredLabel(finding.letter, place, 7.2, palette.card),
-    };
-  });
-  return { paths: letters.flatMap(({ paths }) => paths), labels: letters.map(({ label }) => label) };
+    taken.add(place);
+    const lines = targets
+      .map((target) => towards(target, place, target.radius))
+      .map(({ x, y }) => `M${place.x} ${place.y}L${x} ${y}`)
+      .join('');
+    drawn.paths.push(
+      { d: lines, stroke: card, strokeWidth: 1.7 },
+      { d: lines, stroke: ink, strokeWidth: 0.7, name: `pointer-${letter}` },
+      { d: circle(place, RADIUS), fill: ink, stroke: card, strokeWidth: 0.5 },
+    );
+    drawn.labels.push(centeredLabel(letter, place, 7.2, card));
+  }
+  return drawn;
 }

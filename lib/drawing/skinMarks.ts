@@ -11,8 +11,8 @@ export function diamond({ x, y }: Point, radius: number): string {
 }
 
 /** A mark that has ended is hollow. */
-export function endedMarkPath(at: Point, radius: number, { card, skin }: Palette, name?: string): DrawnPath {
-  return { d: diamond(at, radius), fill: card, stroke: skin, strokeWidth: radius * 0.25, name };
+export function endedMarkPath(at: Point, radius: number, { card, skin }: Palette): DrawnPath {
+  return { d: diamond(at, radius), fill: card, stroke: skin, strokeWidth: radius * 0.25 };
 }
 
 /** A diamond with "!", so that a mark shows by its shape as well as its colour. */

@@ -5,27 +5,27 @@ import { DAY, type Now } from '@/lib/rules/time/instants';
 import { LIGHT } from '@/lib/theme';
 import { dayText, monthText, yearOf } from '@/lib/wording/dates';
 
-import { cross, type Drawing, type DrawnPath, type KeyEntry, round } from './drawing';
+import { cross, type Drawing, type DrawnPath, type KeyEntry } from './drawing';
 
-const WIDTH = 250;
-const HEIGHT = 14;
-const INSET = 4;
+// In tenths of a pixel, because whole numbers are short and quick to write.
+const WIDTH = 2500;
+const HEIGHT = 140;
+const INSET = 40;
 /** Leaves room for a cross after the last placement. */
-const END_INSET = 8;
-const EDGE = 21;
+const END_INSET = 80;
+const EDGE = 210;
 const MOST_TICKS = 4;
-const LEAST_WIDTH = 1.8;
+const LEAST_WIDTH = 18;
 
-const setMark = (x: number, width: number): string => `M${x} 7v6h${width}V7z`;
-const sensorMark = (x: number, width: number): string => `M${x} 7.4v5.2h${width}V7.4z`;
-const problemMark = (x: number): string => cross({ x, y: 7.6 }, 4.7);
-const unrestedMark = (x: number): string => `M${x} 6l-2.7-5.2h5.4z`;
+const setMark = (x: number, width: number): string => `M${x} 50v60h${width}V50z`;
+const sensorMark = (x: number, width: number): string => `M${x} 54v52h${width}V54z`;
+const problemMark = (x: number): string => cross({ x, y: 56 }, 47);
+const unrestedMark = (x: number): string => `M${x} 46l-26-44h52z`;
 
 /** Drawn line by line, since a print engine may drop an SVG pattern. */
 function hatching(from: number, to: number): string {
-  let lines = `M${from} 4.5V13.5M${to} 4.5V13.5`;
-  for (let x = from; x + 4 <= to; x += 3) lines += `M${round(x)} 13.5l4-9`;
-  return lines;
+  const lines = Math.max(0, Math.floor((to - from - 10) / 30));
+  return `M${from} 35V125M${to} 35V125M${from} 125${'l40-90m-10 90'.repeat(lines)}`;
 }
 
 type Layers = Record<'held' | 'sets' | 'sensors' | 'unrested' | 'problems', string>;
@@ -39,11 +39,11 @@ function paint({
   problems = '',
 }: Partial<Layers>): DrawnPath[] {
   return [
-    { name: 'held', d: held, stroke: LIGHT.skin, strokeWidth: 0.45 },
-    { name: 'sensors', d: sensors, fill: LIGHT.card, stroke: LIGHT.ink, strokeWidth: 0.8 },
+    { name: 'held', d: held, stroke: LIGHT.skin, strokeWidth: 4.5 },
+    { name: 'sensors', d: sensors, fill: LIGHT.card, stroke: LIGHT.ink, strokeWidth: 8 },
     { name: 'sets', d: sets, fill: LIGHT.brand },
     { name: 'unrested', d: unrested, fill: LIGHT.ink },
-    { name: 'problems', d: problems, stroke: LIGHT.ink, strokeWidth: 1.3 },
+    { name: 'problems', d: problems, stroke: LIGHT.ink, strokeWidth: 13 },
   ].filter(({ d }) => d !== '');
 }
 
@@ -52,13 +52,19 @@ const keyEntry = (name: string, width: number, layers: Partial<Layers>): KeyEntr
   drawing: { width, height: HEIGHT, paths: paint(layers), labels: [] },
 });
 
-export const TIMELINE_KEY = [
-  keyEntry('Set', 10, { sets: setMark(1, 8) }),
-  keyEntry('Sensor', 18, { sensors: sensorMark(1, 16) }),
-  keyEntry('Marked or paused', 18, { held: hatching(1, 17) }),
-  keyEntry('Not rested', 8, { unrested: 'M4 12.5l-3.2-6h6.4z' }),
-  keyEntry('Problem', 8, { problems: problemMark(1.5) }),
+const KEY = [
+  keyEntry('Set', 100, { sets: setMark(10, 80) }),
+  keyEntry('Sensor', 180, { sensors: sensorMark(10, 160) }),
+  keyEntry('Mark or pause in the zone', 180, { held: hatching(10, 170) }),
+  keyEntry('Not rested', 80, { unrested: 'M40 110l-32-60h64z' }),
+  keyEntry('Problem', 80, { problems: problemMark(15) }),
 ];
+
+/** The signs that are on these strips. */
+export function timelineKey(strips: Drawing[]): KeyEntry[] {
+  const names = new Set(strips.flatMap(({ paths }) => paths.map(({ name }) => name)));
+  return KEY.filter(({ drawing }) => names.has(drawing.paths[0].name));
+}
 
 function ticksOf(range: DayRange): { day: Day; text: string }[] {
   const days = daysIn(range);
@@ -89,14 +95,14 @@ export interface Timeline {
 
 export function createTimeline(range: DayRange, calendar: Calendar, now: Now): Timeline {
   const [start, end] = boundsOf(range, calendar);
-  const scale = (10 * (WIDTH - INSET - END_INSET)) / (end - start);
+  const scale = (WIDTH - INSET - END_INSET) / (end - start);
   const xOf = (instant: number): number =>
-    Math.round(10 * INSET + scale * (instant < start ? 0 : (instant < end ? instant : end) - start)) / 10;
+    Math.round(INSET + scale * (instant < start ? 0 : (instant < end ? instant : end) - start));
   const ticks = ticksOf(range).map(({ day, text }) => ({ text, x: xOf(calendar.startOf(day)) }));
   const grid = {
     d: ticks.map(({ x }) => `M${x} 0v${HEIGHT}`).join(''),
     stroke: LIGHT.landmark,
-    strokeWidth: 0.5,
+    strokeWidth: 5,
   };
 
   const axis: Drawing = {
@@ -109,8 +115,8 @@ export function createTimeline(range: DayRange, calendar: Calendar, now: Now): T
       .map(({ text, x }) => ({
         text,
         x,
-        y: 11,
-        size: 9.5,
+        y: 105,
+        size: 95,
         bold: true,
         color: LIGHT.ink,
         anchor: x < EDGE ? 'start' : x > WIDTH - EDGE ? 'end' : 'middle',
@@ -123,14 +129,14 @@ export function createTimeline(range: DayRange, calendar: Calendar, now: Now): T
     carriedOver.concat(wears).forEach((wear) => {
       const x = xOf(wear.start);
       // A hair short of its end, so that back-to-back placements can be counted.
-      const length = xOf(wear.end ?? now) - x - 0.7;
-      const width = length > LEAST_WIDTH ? round(length) : LEAST_WIDTH;
+      const length = xOf(wear.coveredUntil < now ? wear.coveredUntil : now) - x - 7;
+      const width = length > LEAST_WIDTH ? length : LEAST_WIDTH;
       if (wear.device.kind === 'sensor') layers.sensors += sensorMark(x, width);
       else layers.sets += setMark(x, width);
       // One that began before the range is not counted, so it is not marked either.
       if (wear.start < start) return;
       if (!wear.rested) layers.unrested += unrestedMark(x);
-      if (wear.placement.problems.length > 0) layers.problems += problemMark(round(x + width + 1.6));
+      if (wear.placement.problems.length > 0) layers.problems += problemMark(x + width + 16);
     });
     return { width: WIDTH, height: HEIGHT, paths: [grid, ...paint(layers)], labels: [] };
   }

@@ -6,14 +6,16 @@ import { placementList } from './placementList';
 import type { Report } from './report';
 import { reportStyles } from './reportStyles';
 import type { MarginSource } from './styles';
+import { furtherLumps, lumpRows } from './visitBox';
 
 function page(report: Report, margins: MarginSource, body: Html): string {
-  return pageHtml(setupOf(report), margins, reportStyles(report.options.paper), body);
+  const setup = setupOf(report);
+  return pageHtml(setup, margins, reportStyles(setup, margins), body);
 }
 
 /** The whole report as one page of HTML that needs no script, font or other file. */
 export function reportHtml(report: Report, margins: MarginSource): string {
-  const lists = html`${markTable(report)}${placementList(report)}`;
+  const lists = html`${furtherLumps(lumpRows(report))}${markTable(report)}${placementList(report)}`;
   return page(
     report,
     margins,

@@ -1,36 +1,34 @@
-import { liesOnSpots } from '@/lib/drawing/countedCloseUp';
-import type { ZoneSummary } from '@/lib/rules/stats/zoneSummary';
+import type { Summary } from '@/lib/rules/stats/summary';
+import { hasFacts } from '@/lib/rules/stats/zoneSummary';
+import { asPlainText, sentences } from '@/lib/wording/sentences';
 import { zoneList } from '@/lib/wording/words';
 
-import type { Report } from './report';
-
 const STANDING_LABELS = {
+  on: 'No use logged',
   off: 'Turned off',
   otherKind: 'Not chosen for these devices',
 };
 
 /** Names the zones that have no row. */
-export function zoneFootnotes({ summary }: Report, rows: ZoneSummary[]): string {
+export function zoneFootnotes(summary: Summary): string {
   return Object.entries(STANDING_LABELS)
     .flatMap(([standing, label]) => {
-      const zones = summary.zones.filter((usage) => usage.standing === standing && !rows.includes(usage));
+      const zones = summary.zones.filter((usage) => usage.standing === standing && !hasFacts(usage));
       return zones.length > 0 ? `${label}: ${zoneList(zones.map(({ zone }) => zone))}.` : [];
     })
     .join(' ');
 }
 
-export function footerText({ summary, findings }: Report): string {
-  const hasEstimates = summary.wears.some(({ restFrom }) => restFrom !== 'removal');
-  return [
-    'The log is self-reported, and the score is not a clinical measure.',
-    "Score = 60% placements into rested skin (by spot, where one was recorded) + 40% evenness over the zones that were on at the range's end.",
-    'Early: under two thirds of the planned wear. Long: over a day past it.',
-    ...(hasEstimates ? ['~ counts from an estimated end.'] : []),
-    ...(findings.zones.some(liesOnSpots)
-      ? [
-          "In a close-up, a circle counts the range's placements and a diamond those made while it was marked; × is a problem.",
-        ]
-      : []),
-    "Left and right are the wearer's own.",
-  ].join(' ');
+/** Explains only what is on the page. */
+export function footerText({ score, devices, zones }: Summary): string {
+  return asPlainText(
+    sentences(
+      'The log is self-reported.',
+      score.value !== null && 'Score = 60% rested + 40% evenness; not a clinical measure.',
+      devices.some(({ early }) => early.length > 0) && 'Early: under two thirds of the planned wear.',
+      devices.some(({ long }) => long.length > 0) && 'Confirmed: the wearer said that it was still on.',
+      zones.some(({ restIsEstimated }) => restIsEstimated) && '~ counts from an estimated end.',
+      "Left and right are the wearer's own.",
+    ),
+  );
 }

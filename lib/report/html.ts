@@ -11,15 +11,14 @@ function toMarkup(part: Part): string {
   if (typeof part === 'string') return escape(part);
   if (typeof part === 'number') return String(part);
   if (!part) return '';
-  return Array.isArray(part) ? part.map(toMarkup).join('') : part.markup;
+  return 'markup' in part ? part.markup : part.reduce((all, { markup }) => all + markup, '');
 }
 
 export function html(literals: TemplateStringsArray, ...parts: Part[]): Html {
-  return { markup: String.raw({ raw: literals }, ...parts.map(toMarkup)) };
-}
-
-export function plain(text: string): Html {
-  return { markup: escape(text) };
+  let markup = literals[0];
+  for (let index = 0; index < parts.length; index += 1)
+    markup += toMarkup(parts[index]) + literals[index + 1];
+  return { markup };
 }
 
 /** Isolated, so that right-to-left text cannot reorder the words around it. */

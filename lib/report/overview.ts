@@ -1,42 +1,39 @@
-import { countedCloseUp, liesOnSpots } from '@/lib/drawing/countedCloseUp';
-import type { KeyEntry } from '@/lib/drawing/drawing';
 import { heatKey, heatLegend, heatmapDrawing } from '@/lib/drawing/heatmap';
-import { TIMELINE_KEY } from '@/lib/drawing/timeline';
 import { trendDrawing } from '@/lib/drawing/trendLine';
 import type { BodyView } from '@/lib/rules/logbook/zones';
 import { reportTrend } from '@/lib/rules/stats/trend';
 import { daysIn } from '@/lib/rules/time/calendar';
 import { LIGHT } from '@/lib/theme';
 import { dayText, rangeText } from '@/lib/wording/dates';
-import { FINDINGS_TITLE, type FindingText } from '@/lib/wording/findingsText';
 import { describeScore, SCORE_TITLE } from '@/lib/wording/scoreText';
+import { describeSummary, SUMMARY_TITLE } from '@/lib/wording/summaryText';
 import { counted, VIEW_NAMES } from '@/lib/wording/words';
 
 import { reportFileName } from './fileNames';
-import { footerText, zoneFootnotes } from './footnotes';
-import { html, type Html, plain, userText } from './html';
+import { findingList, fittedFindings } from './findingList';
+import { footerText } from './footnotes';
+import { html, type Html, userText } from './html';
 import { pageHeader, type PageSetup } from './page';
+import { keyOf, prose } from './parts';
 import { type Report, REPORT_TITLE } from './report';
 import { svg } from './svg';
-import { deviceTable, letterTag, zoneRows, zoneTable } from './tables';
-import { visitBox } from './visitBox';
+import { typeSizeFor } from './typeSize';
+import { lumpRows, visitBox } from './visitBox';
+import { zoneTable } from './zoneTable';
 
 export function setupOf({ summary: { range }, options }: Report): PageSetup {
   return { title: REPORT_TITLE, fileName: reportFileName(range, 'pdf'), options, dates: rangeText(range) };
 }
 
 function heading(report: Report): Html {
-  const { summary, options, locale, now, beginning } = report;
-  const made = `${counted(summary.wears.length, 'placement')} · made ${dayText(locale.calendar.dayOf(now))}`;
-  return html`${pageHeader(setupOf(report), made, `(${counted(daysIn(summary.range), 'day')})`)}
-${(options.question || beginning) && html`<p class="question">${beginning && html`The ${beginning}. `}${options.question && html`<b>For this visit:</b> ${userText(options.question)}`}</p>`}`;
+  const { summary, options, locale, now } = report;
+  const setup = {
+    ...setupOf(report),
+    options: { ...options, name: options.name || `Name: ${'_'.repeat(30)}` },
+  };
+  return html`${pageHeader(setup, `Made ${dayText(locale.calendar.dayOf(now))}`, `(${counted(daysIn(summary.range), 'day')})`)}
+${options.question && html`<p class="question"><b>Question for this visit:</b> ${userText(options.question)}</p>`}`;
 }
-
-const keyOf = (entries: KeyEntry[]): Html =>
-  html`<p class="key">${entries.map(({ name, drawing }) => html`<span>${svg(drawing)} ${name}</span>`)}</p>`;
-
-const inRuns = (runs: string[]): Html[] =>
-  runs.map((run, index) => (index % 2 ? html`<b>${run}</b>` : plain(run)));
 
 function heatmaps({ summary, heatmap }: Report): Html {
   const figure = (view: BodyView): Html =>
@@ -53,36 +50,30 @@ function heatmaps({ summary, heatmap }: Report): Html {
     ({ fill, counts }) => html`<span>${swatch(fill)}${counts}</span>`,
   );
   return html`<div class="figures">${figure('front')}${figure('back')}</div>
-<div class="legend">Placements ${steps}</div>${keyOf(heatKey(summary, LIGHT))}`;
+<div class="legend">Placements ${steps}</div>${keyOf(heatKey(heatmap, LIGHT))}`;
 }
 
-function findingList({ findings, findingTexts }: Report): Html {
-  function item({ letter, runs }: FindingText): Html {
-    const zone = findings.zones.find((lettered) => lettered.letter === letter);
-    const closeUp =
-      zone && liesOnSpots(zone) && html`<span class="close-up">${svg(countedCloseUp(zone, LIGHT))}</span>`;
-    return html`<li><span class="bullet">${letter ? letterTag(letter) : '•'}</span><span class="said">${inRuns(runs)}</span>${closeUp}</li>`;
-  }
-  return html`<h2>${FINDINGS_TITLE}</h2><ul>${findingTexts.map(item)}</ul>`;
-}
-
-function score({ summary, dayOf }: Report): Html {
-  const { value, previous, breakdown, heldSkin } = describeScore(summary, dayOf);
+function score({ summary }: Report): Html {
+  const { value, previous, breakdown } = describeScore(summary);
   const trend = reportTrend(summary);
   return html`<div class="scoring"><h2>${SCORE_TITLE}${trend && html`<span>${trend.windowDays}-day trend</span>`}</h2>
 <div class="standing"><p><span class="${summary.score.value === null ? '' : 'score'}">${value}</span> of 100 <span class="before">${previous}</span></p>
 ${trend && svg(trendDrawing(trend, { width: 140, height: 42, textSize: 8 }, LIGHT))}</div>
-<p>${breakdown.join(' ')} ${inRuns(heldSkin)}</p></div>`;
+<p>${prose(breakdown)}</p></div>`;
 }
 
-/** Page one, which stands alone. Its tables run on to the next page if they must. */
+/** Page one, which stands alone. Its table of zones goes on overleaf if it must. */
 export function overview(report: Report): Html {
-  const zones = zoneRows(report);
-  return html`<section class="overview">
+  const { summary, options, findingTexts, closing, dayOf } = report;
+  const findings = fittedFindings(findingTexts);
+  const lines = describeSummary(summary, dayOf, options.notes);
+  const lumps = lumpRows(report);
+  const paragraphs = [...findings.flatMap((item) => item.paragraphs), ...lines.map(({ said }) => said)];
+  return html`<section style="font-size: ${typeSizeFor(report, paragraphs, lumps.length)}px" class="overview">
 ${heading(report)}
-<div class="top"><div class="picture">${heatmaps(report)}${score(report)}</div>${findingList(report)}${visitBox(report)}</div>
-${deviceTable(report)}${zoneTable(report, zones)}
-<div class="below"><p class="footnotes">${zoneFootnotes(report, zones)}</p>${keyOf(TIMELINE_KEY)}</div>
-<footer>${footerText(report)}</footer>
+<div class="top"><div class="picture">${heatmaps(report)}${score(report)}</div>${findingList(findings, closing)}
+<div class="summary"><h2>${SUMMARY_TITLE}</h2>${lines.map(({ label, said }) => html`<p><b class="label">${userText(label)}</b> ${prose(said)}</p>`)}</div>
+${visitBox(lumps)}</div>
+<div class="table">${zoneTable(report)}<footer>${footerText(summary)}</footer></div>
 </section>`;
 }

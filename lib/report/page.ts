@@ -12,7 +12,7 @@ export interface PageSetup {
   dates: string;
 }
 
-export function wearerLine({ name, reference }: PageSetup['options']): Html {
+function wearerLine({ name, reference }: PageSetup['options']): Html {
   return html`${name && userText(name)}${name && reference && ' · '}${reference && userText(reference)}`;
 }
 
@@ -22,16 +22,16 @@ export function pageHeader({ title, options, dates }: PageSetup, below: string, 
 <div class="when"><p><b>${dates}</b> ${after}</p><p>${below}</p></div></header>`;
 }
 
+/** What names the wearer and the dates on the later pages. */
+export function runningHead({ options, dates }: PageSetup): string {
+  return [options.name, options.reference, dates].filter(Boolean).join(' · ');
+}
+
 /** One page of HTML that needs no script, font or other file. The body is one or more `section`s. */
-export function pageHtml(
-  { fileName, options, dates }: PageSetup,
-  margins: MarginSource,
-  ownStyles: Html,
-  body: Html,
-): string {
-  const runningHead = [options.name, options.reference, dates].filter(Boolean).join(' · ');
+export function pageHtml(setup: PageSetup, margins: MarginSource, ownStyles: Html, body: Html): string {
+  const { fileName, options } = setup;
   return html`<!DOCTYPE html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=${SCREEN_PAGE.width}"><meta name="color-scheme" content="only light">
-<title>${fileName.replace('.pdf', '')}</title>${styles(options.paper, margins, runningHead, ownStyles)}</head>
+<title>${fileName.replace('.pdf', '')}</title>${styles(options.paper, margins, runningHead(setup), ownStyles)}</head>
 <body>${body}</body></html>`.markup;
 }

@@ -66,26 +66,27 @@ test("November's PDF reads the same in January", async () => {
 
   // What may differ: when it was made, the median wears, and the rows of the two that were still on.
   const lasting = (page) =>
-    page.replace(/made [^<]+|[\d.]+ d of \d+/g, '').replace(/<tr><td>2[78] Nov 2026, [^]*?<\/tr>/g, '');
+    page.replace(/Made [^<]+|[\d.]+ d of \d+/g, '').replace(/<tr><td>2[78] Nov 2026, [^]*?<\/tr>/g, '');
   expect(lasting(after)).toBe(lasting(before));
   expect(TABLES.placements(before).filter((row) => !TABLES.placements(after).includes(row))).toEqual([
     expect.stringContaining('still on'),
     expect.stringContaining('still on'),
   ]);
   expect(findingsIn(after).slice(0, 3)).toEqual([
-    'A Abdomen lower-left: lump at the upper outer spot. Noted 14 Oct 2026, 20 mm; the same on 15 Nov. Used once since, on 1 Nov. 1 of 1 set here had a problem (high glucose), at the upper outer spot, against 0 of 8 elsewhere.',
-    'B Back of right arm: rash, since 17 Nov. Not used since.',
-    '• Front thighs paused since 14 Oct 2026: used once since, on 18 Nov.',
+    'A Lump, still there: abdomen lower-left, upper outer spot. Noted 14 Oct 2026, 20 mm; the same on 15 Nov. 1 set went on it in this range, on 1 Nov.',
+    'B Used while paused: front thighs. Paused since 14 Oct 2026. 1 set went there in this range, on 18 Nov.',
+    expect.stringMatching(/^C Lump, not found gone: right upper buttock/),
   ]);
 });
 
 test("zones turned on today leave a past range's score and findings alone, and count for today's", async () => {
   const { actions, state } = await launchWith(caseLog('failing-sites'));
   const reportFor = (range) => reportOf(state().logbook, { range });
-  const before = reportFor(NOVEMBER);
+  const pageFor = (range) => pageOf(state().logbook, { range });
+  const [before, pageBefore] = [reportFor(NOVEMBER), pageFor(NOVEMBER)];
   await actions.chooseZones('infusion', Object.fromEntries(ZONES.map(({ id }) => [id, true])));
-  const after = reportFor(NOVEMBER);
-  expect([after.summary.score, after.findingTexts]).toEqual([before.summary.score, before.findingTexts]);
+  const [after, pageAfter] = [reportFor(NOVEMBER), pageFor(NOVEMBER)];
+  expect([after.summary.score, pageAfter]).toEqual([before.summary.score, pageBefore]);
   expect(reportFor(daysEndingOn(TODAY, 90)).summary.score.enabledZones.size).toBe(26);
 });
 

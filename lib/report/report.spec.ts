@@ -6,12 +6,13 @@ import { reportTrend } from '@/lib/rules/stats/trend';
 import { daysEndingOn } from '@/lib/rules/time/calendar';
 import { ABDOMEN, caseLog, isoAgo, logOf, NOW, pump, sensor, TODAY } from '@/test/support/logs';
 import {
-  closeUpIn,
   findingsFor,
   findingsIn,
   pageOf,
   partOf,
   reportOf,
+  summaryFor,
+  summaryIn,
   TABLES,
   textOf,
   timelineOf,
@@ -26,11 +27,12 @@ import { svg } from './svg';
 
 const ARMS = ['arm-left', 'arm-right'];
 
-describe.each(Object.entries(WORKED_OUT))('%s', (name, { findings, score, rows, timelines }) => {
+describe.each(Object.entries(WORKED_OUT))('%s', (name, { findings, summary, score, rows, timelines }) => {
   const page = pageOf(caseLog(name));
 
-  test('has its findings and its score', () => {
+  test('has its findings, its Summary and its score', () => {
     expect(findingsIn(page)).toEqual(findings);
+    expect(summaryIn(page)).toEqual(summary);
     expect(textOf(page)).toContain(score);
   });
 
@@ -54,35 +56,47 @@ describe('page one', () => {
         question: 'Is the\nflank fine?',
       }),
     ).toBe(
-      'Pump and sensor site reportA. B. · 1 Feb 2015 9 Oct 2026 – 6 Jan 2027 (90 days)42 placements · made 6 Jan 2027 For this visit: Is the flank fine?',
+      'Pump and sensor site reportA. B. · 1 Feb 2015 9 Oct 2026 – 6 Jan 2027 (90 days)Made 6 Jan 2027 Question for this visit: Is the flank fine?',
     );
-    expect(header(caseLog('failing-sites'), { reference: '7' })).toMatch(/report7 9 Oct.*2027$/);
+    expect(header(caseLog('failing-sites'), { reference: '7' })).toMatch(
+      /reportName: _{30} · 7 9 Oct.*2027$/,
+    );
   });
 
   test.each([
-    [20, /2027 The log began 17 Dec\.$/],
-    [89, /2027$/],
+    [20, /^Began on 17 Dec\. Covers 3 of 21 days/],
+    [89, /^Covers 4 of 90 days/],
   ])('of a log begun %i days ago says so only if that is within the range', (days, ending) => {
-    expect(header(logOf([[pump, 'arm-left', days]]))).toMatch(ending);
+    expect(summaryFor(logOf([[pump, 'arm-left', days]])).Log).toMatch(ending);
   });
 
   test('has the legend in counts, a key to every sign, the score, the findings, room for a pen and the footer', () => {
     const page = pageOf(caseLog('rest-not-followed'));
     expect(textOf(page)).toMatch(
-      /FrontRightLeft.*BackLeftRight.* Placements 012345 Mark Past mark Off or left outRotation compliance score.*98 of 100 The 90 days before: 100.*Worth a look.*At this visitA upper outerbetter same worse gone ____ mm Zones to pause, and until when:/,
+      /FrontRightLeft.*BackLeftRight.* Placements 012345 Sensors Mark Past mark Not in the rotation Rotation compliance score.*98 of 100 The 90 days before: 100.*Worth a look.*Summary.*At this visitA Lump: abdomen lower-left, upper outer spot better same worse gone ____ mmC Lump: right upper buttock better same worse gone ____ mm Examined, nothing new New lump at _+ Zones to pause, and until when:/,
     );
     expect(textOf(partOf(page, 'below', 'footer'))).toBe(
-      "Turned off: upper chest (both). Set Sensor Marked or paused Not rested Problem The log is self-reported, and the score is not a clinical measure. Score = 60% placements into rested skin (by spot, where one was recorded) + 40% evenness over the zones that were on at the range's end. Early: under two thirds of the planned wear. Long: over a day past it. In a close-up, a circle counts the range's placements and a diamond those made while it was marked; × is a problem. Left and right are the wearer's own.",
+      "Turned off: upper chest (both). Set Sensor Mark or pause in the zone Problem The log is self-reported. Score = 60% rested + 40% evenness; not a clinical measure. Early: under two thirds of the planned wear. Confirmed: the wearer said that it was still on. Left and right are the wearer's own.",
     );
-    expect(page).toMatch(/<b>Abdomen lower-left: lump<\/b> at the/);
+    expect(page).toContain('<b>Lump, worse: abdomen lower-left, upper outer spot.</b>');
   });
 
-  test('counts each spot in a close-up, and a marked one by its use while it was marked', () => {
-    const page = pageOf(caseLog('rest-not-followed'));
-    expect([closeUpIn(page, 'A'), closeUpIn(page, 'B')]).toEqual([
-      ['upper-outer 2*', 'lower-inner 1', 'upper-inner 0', 'lower-outer 0'],
-      [],
-    ]);
+  test('explains no word or sign that is not on it', () => {
+    expect(textOf(pageOf(caseLog('four-even')))).not.toMatch(/Early|Confirmed|~|Sensor|Mark|Not rested|▼/);
+  });
+
+  test('of an ordinary log with two devices has at most 200 words outside the figures and the zone table', () => {
+    const page = pageOneHtml(reportOf(caseLog('ordinary'), { name: 'A. B.' }), 'stylesheet');
+    const text = textOf(page.replace(/<(head|figure|table)\b[^]*?<\/\1>/g, '').replaceAll('<', ' <'));
+    expect(text).toContain('Nothing stands out in the log.');
+    expect(text.split(' ').filter((word) => /[a-z\d]/i.test(word)).length).toBeLessThanOrEqual(200);
+  });
+
+  test('dates a device that began or stopped in the range', () => {
+    expect(summaryFor(caseLog('set-then-pod'))).toMatchObject({
+      'Pump set': expect.stringMatching(/^17 placed.*The last came off on 30 Nov\.$/),
+      Pod: expect.stringMatching(/^First logged on 30 Nov\. 13 placed/),
+    });
   });
 
   test('hatches the timeline for as long as a zone was held', () => {
@@ -97,17 +111,17 @@ describe('page one', () => {
   });
 
   test('with nothing to say, says so in one line', () => {
-    expect(findingsFor(caseLog('four-even'))).toEqual(['• Nothing stands out in this range.']);
+    expect(findingsFor(caseLog('four-even'))).toEqual(['Nothing stands out in the log.']);
   });
 
   test('is all that there is for an empty range, and is what the preview shows', () => {
     const page = pageOf(logOf());
     expect([findingsIn(page), page.includes('class="list"'), page.includes('class="score"')]).toEqual([
-      ['• No placement was logged in this range.'],
+      ['No placement was logged in this range.'],
       false,
       false,
     ]);
-    expect(textOf(page)).not.toMatch(/Mark |30-day|Turned off|began/);
+    expect(textOf(page)).not.toMatch(/Mark |30-day|Turned off|Began/);
     const report = reportOf(caseLog('failing-sites'));
     expect(reportHtml(report, 'printer').replace(/<section class="list">[^]*<\/section>/, '')).toBe(
       pageOneHtml(report, 'printer'),
@@ -133,15 +147,14 @@ describe('page one', () => {
       'Zone',
       'Left front thigh',
       'Left upper chest (off)',
-      'Abdomen upper-right',
-      'Abdomen upper-left (marked) A',
+      'Abdomen upper-left (marked)',
     ]);
     expect(textOf(partOf(page, 'footnotes', 'p'))).toMatch(
-      /^Turned off: right upper chest, .*buttock \(both\)\. Not chosen for these devices: back of arm \(both\)\.$/,
+      /^No use logged: abdomen upper-right\. Turned off: right upper chest, .*buttock \(both\)\. Not chosen for these devices: back of arm \(both\)\.$/,
     );
     expect([textOf(page).includes('Turned off: back'), page.match(/class="unused"/g).length]).toEqual([
       false,
-      2,
+      1,
     ]);
   });
 
@@ -162,11 +175,20 @@ describe('page one', () => {
       ],
       { devices },
     );
-    expect(TABLES.devices(pageOf(log)).slice(1)).toEqual([
-      'Sensor|2|9.5 d of 10|14 d|0|0|0|1|Not on',
-      'Pump set|1|3.0 d of 3|14 d|0|0|0|0|Not on',
-      'On|0|— of 3|14 d|0|0|0|0|Left upper chest',
-      'Idle|0|— of 10|14 d|0|0|0|0|Not on',
+    expect(Object.entries(summaryFor(log)).slice(0, -2)).toEqual([
+      [
+        'Sensor',
+        'First logged on 17 Dec. 2 placed, usually worn 9.5 d of 10 planned. 1 went on skin rested less than 14 d. No problem noted. The last came off on 5 Jan.',
+      ],
+      [
+        'Pump set',
+        'First logged on 7 Dec. 1 placed, worn 3.0 d of 3 planned. On skin rested 14 d. No problem noted. The last came off on 10 Dec.',
+      ],
+      [
+        'On',
+        'None placed in this range. Last logged on 29 Sep 2026 (left upper chest), and may have been changed since.',
+      ],
+      ['Idle', 'None placed in this range.'],
     ]);
   });
 
@@ -191,7 +213,7 @@ describe('the report says nothing untrue about', () => {
         { only: [...ARMS, 'chest-left'], devices: [{ ...sensor, archived: true }] },
       ),
     );
-    expect(findingsIn(page).at(-1)).toBe('• Not used: left upper chest.');
+    expect(textOf(page)).toContain('No use logged: left upper chest.');
     expect([
       timelineOf(page, 'Back of left arm', 'sensors'),
       timelineOf(page, 'Back of left arm', 'problems'),
@@ -209,7 +231,7 @@ describe('the report says nothing untrue about', () => {
       ]),
       { devices: [pump, pod] },
     );
-    expect(findingsFor(log).join()).not.toContain('No set');
+    expect(summaryFor(log).Log).toBe('Began on 1 Dec. Covers all 37 days.');
   });
 
   test('a range that ends in the middle of a gap', () => {
@@ -221,7 +243,7 @@ describe('the report says nothing untrue about', () => {
       { only: ['arm-left'] },
     );
     expect(findingsFor(log, { range: { from: TODAY - 63, to: TODAY - 51 } })).toEqual([
-      '• No set is logged for 10 d from 7 Nov.',
+      '• Much is missing from the log of sets: 10 of 13 days.',
     ]);
   });
 
@@ -236,8 +258,8 @@ describe('the report says nothing untrue about', () => {
         { only: ['arm-left'] },
       ),
     );
-    expect([findingsIn(page)[0], TABLES.zones(page)[1]]).toEqual([
-      '• 2 placements went into skin that had not finished resting: back of left arm.',
+    expect([summaryIn(page)['Pump set'], TABLES.zones(page)[1]]).toEqual([
+      expect.stringContaining('2 went on skin rested less than 14 d.'),
       'Back of left arm|3|100%||13.7 d|30 Dec',
     ]);
     expect(
@@ -260,12 +282,10 @@ describe('the report says nothing untrue about', () => {
         { only: ['arm-left'] },
       ),
     );
-    expect(TABLES.placements(page)[1]).toBe(
+    expect(TABLES.placements(page)[2]).toBe(
       '5 Jan 2027, 12:00 pm|still on|1.0 d|Pump set|Back of left arm||earlier one never closed|',
     );
-    expect(findingsIn(page)).toEqual([
-      '• A sensor from 3 Aug 2026 is still logged as on after 156.0 d against 10. It may hide a change that was not logged.',
-    ]);
+    expect(findingsIn(page)).toEqual(['• Much is missing from the log of sensors: all 90 days.']);
     expect(textOf(page)).toMatch(/~145 d.*~ counts from an estimated end/);
   });
 
@@ -279,10 +299,12 @@ describe('the report says nothing untrue about', () => {
       ],
       { only: ARMS, devices: [{ ...pump, archived: true }] },
     );
-    expect(findingsFor(log).slice(0, 2)).toEqual([
-      '• 2 sets are logged over a day past the plan, the longest 5.0 d against 3. None is confirmed, so they may hide changes that were not logged.',
-      '• A set from 4 Dec is logged for 8.0 d against 3. It may hide a change that was not logged, as may 1 other.',
-    ]);
+    expect(summaryFor(log)).toMatchObject({
+      'Pump set': expect.stringMatching(
+        /usually worn 4.8 d.* 2 stayed on .*\(longest 5.0 d, none confirmed\)/,
+      ),
+      Log: expect.stringContaining('Covers 16 of 41 days.'),
+    });
   });
 
   test('an end that is an estimate', () => {
@@ -305,10 +327,10 @@ describe('the list', () => {
   const noteIn = (note) =>
     pageOf(logOf([[pump, 'arm-left', 1, null, note]])).match(/class="note"[^>]*>([^<]*)/)?.[1];
   const tableSizes = (fields) =>
-    pageOf(logOf(Array.from({ length: 17 }, (_, index) => [pump, 'arm-left', 60 - index, null, fields])))
+    pageOf(logOf(Array.from({ length: 17 }, (_, index) => [pump, 'arm-left', 17 - index, null, fields])))
       .split('class="whole"')
       .slice(1)
-      .map((table) => table.match(/<tbody>/g).length);
+      .map((table) => table.match(/<tr><td>/g).length);
 
   test("keeps a note's lines, and runs 120 short ones together", () => {
     expect([noteIn('a\r\n\r\nb\nc\nd'), noteIn('ok\n'.repeat(120))]).toEqual([
@@ -329,15 +351,26 @@ describe('the list', () => {
     const marks = ['lump', 'bruise'].map((kind) => [kind, 'arm-left', 2, null, { placementId: 'p0' }]);
     expect(
       TABLES.placements(pageOf(logOf([[pump, 'arm-left', 5, 2, { problems: ['bled'] }]], { marks })))[1],
-    ).toMatch(/\|Bled\. Left: lump, bruise$/);
+    ).toMatch(/\|Bled\. Found: lump, bruise\.$/);
   });
 
-  test('names the wearer and the time zone again, for a page that is read alone', () => {
-    const intro = (options) => textOf(partOf(pageOf(caseLog('four-even'), options), 'placements', 'p'));
-    expect(intro({ name: 'A. B.' })).toMatch(
-      /^Every placement, 9 Oct 2026 – 6 Jan 2027 A\. B\. · Times are in America\/New York\./,
+  test('names its range and its time zone', () => {
+    expect(textOf(partOf(pageOf(caseLog('four-even')), 'placements', 'p'))).toBe(
+      'Every placement, 9 Oct 2026 – 6 Jan 2027 Times are in America/New York.',
     );
-    expect(intro()).toMatch(/2027 Times are in/);
+  });
+
+  test('starts with a set that was placed the day before the range and blocked in it, as not counted', () => {
+    const page = pageOf(
+      logOf([
+        [pump, 'arm-left', 90, 88, { problems: ['blocked'] }],
+        [pump, 'arm-right', 88, 85],
+      ]),
+    );
+    expect(TABLES.placements(page)[1]).toMatch(
+      /^8 Oct 2026.*\|Before the range: not counted\. Blocked or leaking\.$/,
+    );
+    expect(summaryIn(page)['Pump set']).toMatch(/^1 placed/);
   });
 });
 

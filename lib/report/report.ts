@@ -1,60 +1,31 @@
 import { CLINICAL } from '@/lib/drawing/figure';
-import type { Heatmap } from '@/lib/drawing/heatmap';
-import type { Records } from '@/lib/rules/logbook/collections';
-import { type DeviceUse, deviceUses } from '@/lib/rules/stats/deviceUse';
-import { type Findings, findingsOf } from '@/lib/rules/stats/findings';
 import type { Summary } from '@/lib/rules/stats/summary';
 import type { Now } from '@/lib/rules/time/instants';
-import { type DayWriter, type Locale, rangeDayWriter } from '@/lib/wording/dates';
-import { describeFindings, type FindingText } from '@/lib/wording/findingsText';
+import type { Locale } from '@/lib/wording/dates';
 import { linesOf } from '@/lib/wording/words';
 
+import { type Digest, digestOf } from './digest';
 import type { ReportOptions } from './options';
 
-/** All that the PDF, the image and the spreadsheet are made from. */
-export interface Report {
-  summary: Summary;
+/** All that the PDF, the image, the text and the spreadsheet are made from. */
+export interface Report extends Digest {
   options: ReportOptions;
-  devices: DeviceUse[];
-  findings: Findings;
-  findingTexts: FindingText[];
-  heatmap: Heatmap;
-  /** "log began 12 Dec", for a log younger than the range. */
-  beginning?: string;
   locale: Locale;
   now: Now;
-  dayOf: DayWriter;
 }
 
 export const REPORT_TITLE = 'Pump and sensor site report';
 
-export function buildReport(
-  logbook: Records,
-  summary: Summary,
-  options: ReportOptions,
-  locale: Locale,
-  now: Now,
-  findings = findingsOf(summary, now),
-): Report {
-  const { range, logStart } = summary;
-  const dayOf = rangeDayWriter(range, locale);
-  const oneLine = (text: string): string => linesOf(text).join(' ');
-  const isYoung = logStart !== null && locale.calendar.dayOf(logStart) > range.from;
+export function reportOn(summary: Summary, options: ReportOptions, locale: Locale, now: Now): Report {
+  const [name, reference, question] = [options.name, options.reference, options.question].map((text) =>
+    linesOf(text).join(' '),
+  );
   return {
-    summary,
-    options: {
-      ...options,
-      name: oneLine(options.name),
-      reference: oneLine(options.reference),
-      question: oneLine(options.question),
-    },
-    devices: deviceUses(logbook, summary, now),
-    findings,
-    findingTexts: describeFindings(findings, dayOf),
-    heatmap: { summary, orientation: CLINICAL, lettered: findings.zones },
-    beginning: isYoung ? `log began ${dayOf(logStart)}` : undefined,
+    ...digestOf(summary, locale, CLINICAL),
+    options: { ...options, name, reference, question },
     locale,
     now,
-    dayOf,
   };
 }
+
+export const buildReport = (_: unknown, ...rest: Parameters<typeof reportOn>): Report => reportOn(...rest);

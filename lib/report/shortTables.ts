@@ -1,8 +1,10 @@
+import { sumOf } from '@/lib/rules/stats/sumOf';
 import { linesOf } from '@/lib/wording/words';
 
 import { html, type Html } from './html';
 
 export interface Row {
+  /** In their `tr`. */
   cells: Html;
   /** It stands under its row, across the page. */
   note: string;
@@ -12,9 +14,6 @@ export interface Row {
 
 // iOS does not repeat `thead` and can split a row, so a list is many short tables that each stay whole.
 const LINES_PER_TABLE = 15;
-
-const BODY_START = html`<tbody><tr>`;
-const BODY_END = html`</tr></tbody>`;
 
 const MOST_NOTE_LINES = 4;
 const LETTERS_PER_LINE = 70;
@@ -27,27 +26,22 @@ function noteLines(note: string): string[] {
 
 /** `title` stays with the first table, so that it never stands alone at the foot of a page. */
 export function shortTables(title: Html, headings: Html, columns: number, rows: Row[]): Html {
-  function noteRow(note: string): { ending: Html; lines: number } | undefined {
-    const shown = noteLines(note);
-    if (shown.length === 0) return undefined;
-    return {
-      ending: html`</tr><tr><td class="note" dir="auto" colspan="${columns}">${shown.join('\n')}</td>${BODY_END}`,
-      lines: shown.reduce((total, line) => total + Math.ceil(line.length / LETTERS_PER_LINE), 0),
-    };
-  }
-
   const tables: Html[][] = [];
-  let bodies: Html[] = [];
   let used = Infinity;
   rows.forEach(({ cells, note, lines }) => {
-    const below = note === '' ? undefined : noteRow(note);
-    const height = below ? lines + below.lines : lines;
+    let body = cells;
+    let height = lines;
+    if (note.trim() !== '') {
+      const shown = noteLines(note);
+      body = html`${cells}<tr><td class="note" dir="auto" colspan="${columns}">${shown.join('\n')}</td></tr>`;
+      height += sumOf(shown, (line) => Math.ceil(line.length / LETTERS_PER_LINE));
+    }
     if (used + height > LINES_PER_TABLE) {
-      tables.push((bodies = []));
+      tables.push([]);
       used = 0;
     }
     used += height;
-    bodies.push(BODY_START, cells, below ? below.ending : BODY_END);
+    tables[tables.length - 1].push(body);
   });
-  return html`${tables.map((parts, index) => html`<div class="whole">${index === 0 && title}<table><thead><tr>${headings}</tr></thead>${parts}</table></div>`)}`;
+  return html`${tables.map((bodies, index) => html`<div class="whole">${index === 0 && title}<table><thead><tr>${headings}</tr></thead>${bodies}</table></div>`)}`;
 }

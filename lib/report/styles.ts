@@ -8,7 +8,7 @@ import { contentSize, PAGE_MARGIN, PAPER_SIZES, SCREEN_PAGE, screenPageHeight } 
 export type MarginSource = 'stylesheet' | 'printer';
 
 /** For a CSS string. Whatever is not a plain letter or digit is escaped, so that nothing can end the string. */
-function cssText(text: string): string {
+export function cssText(text: string): string {
   return text.replace(/[^a-z\d]/giu, (sign) => `\\${sign.codePointAt(0)!.toString(16)} `);
 }
 

@@ -3,8 +3,7 @@ import { type Drawing, type DrawnLabel, type DrawnPath, viewBoxOf } from '@/lib/
 import { html, type Html } from './html';
 
 function path({ d, fill = 'none', stroke = 'none', strokeWidth = 0, dashes, name }: DrawnPath): Html {
-  const extras = html`${dashes && html` stroke-dasharray="${dashes}"`}${name && html` data-name="${name}"`}`;
-  return html`<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}"${extras}/>`;
+  return html`<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}"${dashes && html` stroke-dasharray="${dashes}"`}${name && html` data-name="${name}"`}/>`;
 }
 
 function label({ text, x, y, size, color, anchor, bold }: DrawnLabel): Html {

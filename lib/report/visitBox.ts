@@ -1,27 +1,38 @@
 import { CHANGES } from '@/lib/rules/logbook/records';
-import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import type { MarkUse } from '@/lib/rules/stats/holdUse';
-import { counted, spotWords } from '@/lib/wording/words';
+import { marksOf } from '@/lib/rules/stats/findings';
+import { counted, placeText } from '@/lib/wording/words';
 
 import { type Html, html } from './html';
+import { letterTag } from './parts';
 import type { Report } from './report';
-import { letterTag } from './tables';
 
 /** More would push the box off page one. */
-const MOST_ROWS = 12;
+const LUMPS_ON_PAGE_ONE = 12;
 
-/** Room for a pen: the check's own answers for each lump in force, and the zones to pause. */
-export function visitBox({ findings: { lumps, zones } }: Report): Html {
-  const answers = CHANGES.map((change) => html`<span class="tick"></span>${change} `);
-  function row(lump: MarkUse): Html {
-    const letter = zones.find(({ marks }) => marks.includes(lump))?.letter;
-    const place = [
-      !letter && ZONE_BY_ID[lump.zoneId].label,
-      lump.spot ? spotWords(lump.spot) : letter && 'whole zone',
-    ];
-    return html`<p class="check"><span class="lump">${letter && letterTag(letter)} ${place.filter(Boolean).join(', ')}</span><span>${answers}____ mm</span></p>`;
-  }
-  const more = lumps.length - MOST_ROWS;
-  return html`<div class="visit"><h2>At this visit</h2><div class="checks">${lumps.slice(0, MOST_ROWS).map(row)}</div>
-${more > 0 && html`<p>${counted(more, 'more lump')} under Marks and pauses.</p>`}<p class="pen">Zones to pause, and until when:</p></div>`;
+const tick = (answer: string): Html => html`<span class="tick"></span>${answer} `;
+
+/** Room for a pen: a check's own answers, for each lump that is in force or was not found gone. */
+export function lumpRows({ facts, heatmap: { findings } }: Report): Html[] {
+  const answers = html`${CHANGES.map(tick)}`;
+  return marksOf(facts)
+    .filter(({ hold, inForce, leftOpen }) => leftOpen || (inForce && hold.kind === 'lump'))
+    .map(({ hold }) => {
+      const letter = findings.find(
+        ({ facts: [first], zoneIds }) => 'mark' in first && zoneIds[0] === hold.zoneId,
+      )?.letter;
+      return html`<p class="check"><span class="lump">${letter && letterTag(letter)} Lump: ${placeText(hold).toLowerCase()}</span> <span>${answers}____ mm</span></p>`;
+    });
+}
+
+export function visitBox(rows: Html[]): Html {
+  const more = rows.length - LUMPS_ON_PAGE_ONE;
+  return html`<div class="visit"><h2>At this visit</h2>${rows.slice(0, LUMPS_ON_PAGE_ONE)}
+${more > 0 && html`<p>${counted(more, 'more lump')} after the table of zones.</p>`}
+<p class="pen"><span>${tick('Examined, nothing new')}</span><span>${tick('New lump at ____________')}</span></p>
+<p class="pen">Zones to pause, and until when:</p></div>`;
+}
+
+export function furtherLumps(rows: Html[]): Html {
+  const further = rows.slice(LUMPS_ON_PAGE_ONE);
+  return html`${further.length > 0 && html`<div class="whole"><h2>At this visit, continued</h2>${further}</div>`}`;
 }

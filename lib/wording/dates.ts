@@ -23,9 +23,9 @@ export function yearOf(day: Day): number {
 }
 
 /** "6 Jan 2027" or "6 Jan" */
-export function dayText(day: Day, withYear = true): string {
+export function dayText(day: Day, withYear = true, space = ' '): string {
   const date = new Date(day * DAY);
-  const text = `${date.getUTCDate()} ${MONTHS[date.getUTCMonth()]}`;
+  const text = `${date.getUTCDate()}${space}${MONTHS[date.getUTCMonth()]}`;
   return withYear ? `${text} ${date.getUTCFullYear()}` : text;
 }
 
@@ -83,10 +83,14 @@ export type DayWriter = (instant: number) => string;
 const LONGEST_SPAN_WITHOUT_YEARS = 330;
 
 /** Writes "30 Dec", with the year unless the range settles it. */
-export function rangeDayWriter(range: DayRange, { calendar }: Locale): DayWriter {
+export function rangeDayWriter(range: DayRange, { calendar }: Locale, space = ' '): DayWriter {
   return (instant) => {
     const day = calendar.dayOf(instant);
-    return dayText(day, day < range.from || day > range.to || daysIn(range) > LONGEST_SPAN_WITHOUT_YEARS);
+    return dayText(
+      day,
+      day < range.from || day > range.to || daysIn(range) > LONGEST_SPAN_WITHOUT_YEARS,
+      space,
+    );
   };
 }
 

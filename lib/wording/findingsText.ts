@@ -1,151 +1,105 @@
-import { DEVICE_KINDS } from '@/lib/rules/logbook/records';
-import type { Findings, Stay, ZoneCount } from '@/lib/rules/stats/findings';
-import type { Gap } from '@/lib/rules/stats/gaps';
-import { sumOf } from '@/lib/rules/stats/sumOf';
-import { FAILURES_FROM, type Reason, REASONS } from '@/lib/rules/stats/zoneFindings';
+import { wearIsConfirmed } from '@/lib/rules/logbook/doubt';
+import type { Fact, Habit } from '@/lib/rules/stats/facts';
+import type { FailingArea } from '@/lib/rules/stats/failingAreas';
+import type { Finding } from '@/lib/rules/stats/findings';
+import type { Summary } from '@/lib/rules/stats/summary';
+import type { Wear } from '@/lib/rules/stats/wears';
 
+import { daysMissing } from './coverText';
 import type { DayWriter } from './dates';
-import { morePausesText, pauseUseText, type Telling } from './heldSkinText';
-import { printedWear } from './scoreText';
-import { counted, KIND_NOUNS, wearText, zoneList } from './words';
-import { letteredText, moreZonesText, problemRatesText } from './zoneFindingText';
+import { type Sentence, sentences, strong } from './sentences';
+import { areaPhrase, describeMark, describeRepeats, describeUsedPause } from './skinText';
+import { capitalized, counted, KIND_NOUNS, listed } from './words';
+import { longWearsText, problemNames } from './wornText';
 
-/** Text in runs. Those at odd places are strong. None of it is the user's own text. */
+export interface FactText {
+  fact: Fact;
+  /** The first sentence is the verdict and the place, and can stand alone. None is the user's own text. */
+  said: Sentence[];
+}
+
 export interface FindingText {
   letter?: string;
-  runs: string[];
-  /** It says only how little was logged, or that nothing stands out. */
-  isSlight?: boolean;
+  facts: FactText[];
 }
 
 export const FINDINGS_TITLE = 'Worth a look';
 
-/** A line that belongs to no letter. It goes before the letters if it is worse than the first of them. */
-type Line = [text: string | false, worseThan?: Reason | false];
-
-// These caps keep the findings on page one. The tables hold the rest.
-const MOST_PAUSES = 3;
-const MOST_CHARACTERS = 1700;
-const MOST_ZONES_NAMED = 4;
-
-/** A number stays with the word after it, or "until 1 Dec. 1" could end one line and "of 2" begin the next. */
-const inRuns = (text: string, letter?: string): FindingText => ({
-  letter,
-  runs: text.replace(/(\d) (?=[a-z])/gi, '$1\u00a0').split('*'),
-});
-
-function zoneCountsText(counts: ZoneCount[]): string {
-  return counts.length > 1 && counts.length <= MOST_ZONES_NAMED
-    ? counts.map(({ zone, count }) => `${zone.label.toLowerCase()} (${count})`).join(', ')
-    : zoneList(counts.map(({ zone }) => zone));
+function failedText(wears: Wear[]): string {
+  const names = problemNames(wears);
+  return names === '' ? 'came off early' : `had a problem (${names}) or came off early`;
 }
 
-const stayText = ({ worn, wear: { placement } }: Stay): string =>
-  `${wearText(printedWear(worn, placement.wearDays))} against ${placement.wearDays}`;
-
-/** Only what the wearer confirmed is told as a fact about them. */
-function longText({ long, longConfirmed }: Findings): string {
-  const kinds = DEVICE_KINDS.map((kind) => ({
-    noun: KIND_NOUNS[kind],
-    stays: long.filter(({ wear }) => wear.device.kind === kind),
-  })).filter(({ stays }) => stays.length > 0);
-  const counts = kinds.map(({ noun, stays }) => counted(stays.length, noun)).join(' and ');
-  const longest = kinds.map(
-    ({ noun, stays }) => `${kinds.length > 1 ? `${noun} ` : ''}${stayText(stays[0])}`,
+function describeArea(
+  { kind, zoneIds, span, here, elsewhere, failures }: FailingArea,
+  isPast: boolean,
+): Sentence[] {
+  const year = isPast ? "the year to this range's end" : 'the last year';
+  return sentences(
+    strong(`${capitalized(KIND_NOUNS[kind])}s do worse in the ${areaPhrase(zoneIds, Infinity)}.`),
+    `In ${span === 'year' ? year : 'this range'}, ${here.failed} of ${here.placements} there ${failedText(failures)}, against ${elsewhere.failed} of ${elsewhere.placements} elsewhere.`,
   );
-  const isOne = long.length === 1;
-  const doubt = `may hide ${isOne ? 'a change that was' : 'changes that were'} not logged`;
-  let trust = `The wearer confirmed ${longConfirmed}; the rest ${doubt}`;
-  if (longConfirmed === long.length) trust = `The wearer confirmed ${isOne ? 'it' : 'each'}`;
-  if (longConfirmed === 0)
-    trust = `${isOne ? 'It is not confirmed, and' : 'None is confirmed, so they'} ${doubt}`;
-  return `*${counts} ${isOne ? 'is' : 'are'} logged over a day past the plan*, ${isOne ? '' : 'the longest '}${longest.join(', ')}. ${trust}.`;
 }
 
-function doubtfulText([longest, ...others]: Stay[], dayOf: DayWriter): string {
-  const { device, start, end } = longest.wear;
-  const more = others.length > 0 ? `, as may ${counted(others.length, 'other')}` : '';
-  return `*A ${KIND_NOUNS[device.kind]} from ${dayOf(start)} is ${end === null ? 'still logged as on after' : 'logged for'} ${stayText(longest)}*. It may hide a change that was not logged${more}.`;
-}
-
-function missingText({ gaps, estimatedStarts }: Findings, dayOf: DayWriter): string {
-  const lengthText = (some: Gap[]): string =>
-    wearText(sumOf(some, ({ start, end }) => end - start)).replace('.0 ', ' ');
-  const sentences = DEVICE_KINDS.flatMap((kind) => {
-    const own = gaps.filter((gap) => gap.kind === kind);
-    if (own.length === 0) return [];
-    const longest = own.length > 1 ? ` in ${own.length} gaps, the longest ${lengthText([own[0]])}` : '';
-    return `*No ${KIND_NOUNS[kind]} is logged for ${lengthText(own)}*${longest} from ${dayOf(own[0].start)}.`;
-  });
-  if (estimatedStarts > 0)
-    sentences.push(
-      `${counted(estimatedStarts, 'start')} ${estimatedStarts === 1 ? 'is an estimate' : 'are estimates'}.`,
+function describeHabit({ habit, kind, wears, outOf }: Habit): Sentence[] {
+  const [devices, share] = [`${capitalized(KIND_NOUNS[kind])}s`, `${wears.length} of ${outOf}`];
+  if (habit === 'long') {
+    return sentences(
+      strong(`${devices} are often logged as worn longer than planned.`),
+      `${share} went over by more than a day (${longWearsText(wears)}).`,
+      wears.some(({ placement }) => !wearIsConfirmed(placement)) &&
+        'An unconfirmed one may hide a change that was not logged.',
     );
-  return sentences.join(' ');
+  }
+  const where = areaPhrase([...new Set(wears.map(({ placement }) => placement.zoneId))]);
+  return habit === 'failed'
+    ? sentences(strong(`${devices} often have trouble: ${where}.`), `${share} ${failedText(wears)}.`)
+    : sentences(
+        strong(`${devices} often go on unrested skin: ${where}.`),
+        `${share} went on before the planned rest was over.`,
+      );
 }
 
-function generalLines(findings: Findings, telling: Telling): Line[] {
-  const { zones, pauses, totals, problems, crowded, unrested, long, doubtful } = findings;
-  const unlettered = totals.withProblem - sumOf(zones, ({ usage }) => usage.withProblem);
-  const mostEarly = zones.find(({ usage }) => usage.early > totals.early / 2);
-  const earlyAt = mostEarly
-    ? `, ${mostEarly.usage.early === totals.early ? '' : `${mostEarly.usage.early} of them `}at ${mostEarly.letter}`
-    : '';
-  // What befell a quarter of the placements matters more than a mark that is not a lump.
-  const ifCommon = (count: number): Reason | false =>
-    count >= FAILURES_FROM && 4 * count >= totals.placements && 'mark';
-  return [
-    ...pauses
-      .slice(0, MOST_PAUSES)
-      .map((pause): Line => [pauseUseText(pause, telling), pause.usedInRange && 'failures']),
-    [pauses.length > MOST_PAUSES && morePausesText(pauses.slice(MOST_PAUSES))],
-    [
-      unlettered > 0 &&
-        `${problemRatesText(problems)}${unlettered < totals.withProblem ? `, ${unlettered} of them outside the lettered zones` : ''}.`,
-      unlettered >= FAILURES_FROM && (zones[0]?.usage.withProblem >= FAILURES_FROM ? 'mark' : 'failures'),
-    ],
-    [
-      crowded.length > 0 &&
-        `*${sumOf(crowded, ({ count }) => count)} of ${findings.sets} sets went into ${crowded.length > 1 ? 'two zones' : 'one zone'}*: ${zoneCountsText(crowded)}.`,
-      'mark',
-    ],
-    [
-      totals.unrested > 0 &&
-        `*${counted(totals.unrested, 'placement')} went into skin that had not finished resting*: ${zoneCountsText(unrested)}.`,
-      ifCommon(totals.unrested),
-    ],
-    [
-      totals.early > 0 && `*${counted(totals.early, 'placement')} came off early*${earlyAt}.`,
-      ifCommon(totals.early),
-    ],
-    [long.length > 0 && longText(findings)],
-    [doubtful.length > 0 && doubtfulText(doubtful, telling.dayOf)],
-    [missingText(findings, telling.dayOf)],
-  ];
+function describeFact(fact: Fact, summary: Summary, dayOf: DayWriter): Sentence[] {
+  switch (fact.what) {
+    case 'pauseUsed':
+      return describeUsedPause(fact.pause, summary, dayOf);
+    case 'failingArea':
+      return describeArea(fact.area, summary.isPast);
+    case 'repeatedMarks':
+      return describeRepeats(fact.marks, fact.places, summary);
+    case 'habit':
+      return describeHabit(fact);
+    case 'crowding':
+      return sentences(
+        strong(`Sets crowd into the ${listed(fact.zones.map(({ zone }) => zone.label.toLowerCase()))}.`),
+        `${fact.sets} of ${fact.outOf} went there.`,
+      );
+    case 'missing': {
+      const { kind, days } = fact.cover;
+      const missing = daysMissing(fact.cover, summary);
+      return sentences(
+        strong(
+          `Much is missing from the log of ${KIND_NOUNS[kind]}s: ${missing === days ? 'all' : `${missing} of`} ${days} days.`,
+        ),
+      );
+    }
+    default:
+      return describeMark(fact, summary, dayOf);
+  }
 }
 
-function slightText({ totals, unused }: Findings): string | undefined {
-  if (totals.placements === 0) return 'No placement was logged in this range.';
-  if (unused.length === 0) return undefined;
-  return `*Not used:* ${unused.length > MOST_ZONES_NAMED ? counted(unused.length, 'zone') : zoneList(unused)}.`;
+/** Plain facts. None is a diagnosis or advice. */
+export function describeFindings(findings: Finding[], summary: Summary, dayOf: DayWriter): FindingText[] {
+  return findings.map(({ letter, facts }) => ({
+    letter,
+    facts: facts.map((fact) => ({ fact, said: describeFact(fact, summary, dayOf) })),
+  }));
 }
 
-/** Plain facts, each given only when true, and the worst first. None is a diagnosis or advice. */
-export function describeFindings(findings: Findings, dayOf: DayWriter): FindingText[] {
-  const { zones, moreZones, isPast } = findings;
-  const telling = { dayOf, isPast };
-  const leads = ([, worseThan]: Line): boolean =>
-    !!worseThan && REASONS.indexOf(worseThan) <= REASONS.indexOf(zones[0]?.reason ?? 'endedMark');
-  const general = generalLines(findings, telling);
-  const textsOf = (lines: Line[]): FindingText[] => lines.flatMap(([text]) => (text ? inRuns(text) : []));
-  const told = (brief: boolean): FindingText[] => [
-    ...textsOf(general.filter(leads)),
-    ...zones.map((zone) => inRuns(letteredText(zone, findings, telling, brief), zone.letter)),
-    ...(moreZones.length > 0 ? [inRuns(moreZonesText(moreZones))] : []),
-    ...textsOf(general.filter((line) => !leads(line))),
-  ];
-  const inFull = told(false);
-  const texts = sumOf(inFull, ({ runs }) => runs.join('').length) > MOST_CHARACTERS ? told(true) : inFull;
-  const slight = slightText(findings) ?? (texts.length === 0 && 'Nothing stands out in this range.');
-  return slight ? [...texts, { ...inRuns(slight), isSlight: true }] : texts;
+/** What stands after the findings, or in their place. */
+export function closingText(findings: Finding[], untold: number, { wears }: Summary): string | undefined {
+  if (untold > 0) return `And ${counted(untold, 'more finding')}, under “Marks and pauses” in the PDF.`;
+  if (findings.length > 0) return undefined;
+  return wears.length > 0 ? 'Nothing stands out in the log.' : 'No placement was logged in this range.';
 }

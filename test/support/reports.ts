@@ -2,9 +2,8 @@ import { unescape } from 'html-escaper';
 
 import { reportHtml } from '@/lib/report/document';
 import { reportOptionsFrom } from '@/lib/report/options';
-import { buildReport } from '@/lib/report/report';
+import { reportOn } from '@/lib/report/report';
 import { summarize } from '@/lib/rules/stats/summary';
-import { tally } from '@/lib/rules/stats/wears';
 import { daysEndingOn } from '@/lib/rules/time/calendar';
 import { DAY } from '@/lib/rules/time/instants';
 
@@ -12,7 +11,7 @@ import { locale, newYork, NOW, TODAY } from './logs';
 
 export function reportOf(log, { range = daysEndingOn(TODAY, 90), now = NOW, ...options } = {}) {
   const all = { ...reportOptionsFrom(log.prefs, null, now), ...options };
-  return buildReport(log, summarize(log, range, newYork, now), all, locale, now);
+  return reportOn(summarize(log, range, newYork, now), all, locale, now);
 }
 
 export const pageOf = (log, options) => reportHtml(reportOf(log, options), 'stylesheet');
@@ -35,37 +34,38 @@ function rowsOf(markup) {
 }
 
 export const TABLES = {
-  devices: (page) => rowsOf(partOf(page, 'devices', 'table')),
   zones: (page) => rowsOf(partOf(page, 'zones', 'table')),
   marks: (page) => rowsOf(partOf(page, 'marks', 'div></div')),
   placements: (page) => rowsOf(partOf(page, 'placements', 'section')),
 };
 
+/** With the line that stands after them or in their place. */
 export const findingsIn = (page) =>
-  [...page.matchAll(/<li>([^]*?)<span class="said">([^]*?)<\/span>/g)].map(([, bullet, said]) =>
-    textOf(`${bullet} ${said}`),
+  [...page.matchAll(/<li>[^]*?<\/li>|<p class="(calm|untold)">[^<]*/g)].map(([item]) =>
+    textOf(item.replace('<div', ' <div')),
   );
 
 export const findingsFor = (...args) => findingsIn(pageOf(...args));
 
-export const visitRowsIn = (page) =>
-  [...page.matchAll(/<span class="lump">([^]*?)<\/span><span>/g)].map(([, place]) => textOf(place));
-
-/** Each spot of a letter's close-up with its count. A marked one has a star. */
-export function closeUpIn(page, letter) {
-  const item = page.match(/<li>[^]*?<\/li>/g).find((each) => findingsIn(each)[0].startsWith(`${letter} `));
-  const drawing = partOf(item, 'close-up', 'svg');
-  const counts = [...drawing.matchAll(/<text[^>]*>(\d+)/g)];
-  return [...drawing.matchAll(/<path d="([^"]*)"[^>]*data-name="spot-([\w-]+)"/g)].map(
-    ([, d, spot], index) => `${spot} ${counts[index][1]}${d.includes('a') ? '' : '*'}`,
+/** The Summary's lines, by their labels. */
+export const summaryIn = (page) =>
+  Object.fromEntries(
+    [...page.matchAll(/<b class="label">([^]*?)<\/b>([^]*?)<\/p>/g)].map(([, label, said]) => [
+      textOf(label),
+      textOf(said),
+    ]),
   );
-}
+
+export const summaryFor = (...args) => summaryIn(pageOf(...args));
+
+export const visitRowsIn = (page) =>
+  [...page.matchAll(/<span class="lump">([^]*?)<\/span> <span>/g)].map(([, place]) => textOf(place));
 
 /** Where each mark of one layer starts on a zone's timeline, which runs from 4 to 242. */
 export function timelineOf(page, zoneLabel, layer) {
   const row = page.match(new RegExp(`<td>${zoneLabel} [^]*?</tr>`))[0];
   const path = row.match(new RegExp(`<path d="([^"]*)"[^>]*data-name="${layer}"`))?.[1] ?? '';
-  return [...path.matchAll(/M([\d.]+)/g)].map(([, x]) => Number(x));
+  return [...path.matchAll(/M([\d.]+)/g)].map(([, x]) => x / 10);
 }
 
 export const NOVEMBER = { from: TODAY - 66, to: TODAY - 37 };
@@ -73,13 +73,15 @@ export const NOVEMBER = { from: TODAY - 66, to: TODAY - 37 };
 const rounded = (value, digits) => Number(value.toFixed(digits));
 
 /** In the form of the cases' expected results. */
-export function statisticsOf({ score, bestPossible, zones, wears }) {
-  const { early, long, withProblem } = tally(wears);
+export function statisticsOf({ score, bestPossible, zones, devices }) {
+  const [early, long, troubled] = ['early', 'long', 'troubled'].map((key) =>
+    devices.flatMap((use) => use[key]),
+  );
   const used = zones
-    .filter(({ placements }) => placements > 0)
-    .map(({ zone, placements, heatStep, averageRest }) => [
+    .filter((usage) => usage.wears.length > 0)
+    .map(({ zone, wears: own, heatStep, averageRest }) => [
       zone.id,
-      { count: placements, step: heatStep, averageRestDays: averageRest && rounded(averageRest / DAY, 3) },
+      { count: own.length, step: heatStep, averageRestDays: averageRest && rounded(averageRest / DAY, 3) },
     ]);
   return {
     placements: score.placements,
@@ -88,9 +90,9 @@ export function statisticsOf({ score, bestPossible, zones, wears }) {
     evenness: rounded(score.evenness, 6),
     score: score.value,
     bestPossibleScore: bestPossible,
-    early,
-    long,
-    withProblem,
+    early: early.length,
+    long: long.length,
+    withProblem: troubled.length,
     zones: Object.fromEntries(used),
   };
 }

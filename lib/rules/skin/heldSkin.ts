@@ -107,10 +107,10 @@ export interface SkinUnder {
 
 const FREE: SkinUnder = { onHeldSkin: 'no', inClosedZone: false };
 
-/** What a placement began on. The marks that it left itself do not count. */
-export function skinUnder(held: HeldSkin, { id, zoneId, spot }: Placement, start: number): SkinUnder {
-  const stretch = heldAt(held, zoneId, start);
+/** What a placement began on, given its zone's stretch at that time. The marks that it left itself do not count. */
+export function skinUnder(stretch: Stretch | undefined, placement: Placement): SkinUnder {
   if (!stretch) return FREE;
+  const { id, spot } = placement;
   const marks = stretch.marks.filter(({ placementId }) => placementId !== id);
   const inClosedZone = closureBy({ ...stretch, marks }) !== undefined;
   if (inClosedZone || marks.some((mark) => touchesSpot(mark, spot)))

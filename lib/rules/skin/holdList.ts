@@ -6,8 +6,6 @@ import { type Hold, holdOfPause } from './holds';
 import { lumpsToCheck } from './lumps';
 import { groupMarks, type MarkGroup } from './markGroups';
 
-export { lumpsLeftOpen } from './lumps';
-
 /** A group of marks, or a pause, as the user's lists show it. */
 export type Listed = { id: string; hold: Hold } & (
   { group: MarkGroup; wantsCheck: boolean; pause?: undefined } | { pause: Pause; group?: undefined }

@@ -39,7 +39,7 @@ export function isInFuture({ from }: Hold, now: Now): boolean {
 }
 
 export function onSkinHeldBy(hold: Hold, { id, zoneId, spot, placedAt }: Placement): OnHeldSkin {
-  if (!holdsAt(hold, placedAt) || !hold.zoneIds.includes(zoneId) || id === hold.placementId) return 'no';
+  if (!hold.zoneIds.includes(zoneId) || !holdsAt(hold, placedAt) || id === hold.placementId) return 'no';
   if (touchesSpot(hold, spot)) return 'yes';
   return spot === null ? 'maybe' : 'no';
 }
@@ -52,13 +52,11 @@ export interface UseWhileHeld {
 
 /** `before` leaves out what began later. */
 export function usedWhileHeld(placements: Placement[], hold: Hold, before: Iso = NO_END): UseWhileHeld {
-  const during = placements
-    .slice(
-      firstStartingFrom(placements, hold.from),
-      firstStartingFrom(placements, before < hold.until ? before : hold.until),
-    )
-    .filter(({ zoneId }) => hold.zoneIds.includes(zoneId));
-  const found = (answer: OnHeldSkin): Placement[] =>
-    during.filter((placement) => onSkinHeldBy(hold, placement) === answer);
-  return { used: found('yes'), maybe: found('maybe') };
+  const use: UseWhileHeld = { used: [], maybe: [] };
+  const end = before < hold.until ? before : hold.until;
+  for (let index = firstStartingFrom(placements, hold.from); placements[index]?.placedAt < end; index += 1) {
+    const answer = onSkinHeldBy(hold, placements[index]);
+    if (answer !== 'no') use[answer === 'yes' ? 'used' : 'maybe'].push(placements[index]);
+  }
+  return use;
 }

@@ -6,8 +6,9 @@ import { ago, isoAgo, logOf, NOW, pump } from '@/test/support/logs';
 
 import { answersFor, deleteCheck, saveCheck } from './checks';
 import { listHolds } from './holdList';
+import { lumpsToCheck } from './lumps';
 import { saveMark, startingLength } from './markEdits';
-import { courseOf, groupMarks, lumpsDueACheck } from './markGroups';
+import { courseOf, groupMarks } from './markGroups';
 import { markEnd } from './marks';
 
 const withMarks = (...marks) => logOf([], { marks });
@@ -113,7 +114,7 @@ describe('checks', () => {
   test('one of overlapping marks is stored on the latest, and settles the reminder', () => {
     const checked = check(twice, 'worse', 25);
     expect(checksOf(checked)).toEqual([[], [{ ...checkAt(0, 'worse'), sizeMm: 25 }], []]);
-    expect([twice, checked].map(({ skinMarks }) => lumpsDueACheck(skinMarks, NOW).length)).toEqual([1, 0]);
+    expect([twice, checked].map(({ skinMarks }) => lumpsToCheck(skinMarks, NOW).length)).toEqual([1, 0]);
   });
 
   test('"gone" ends each and leaves their lengths, and deleting it brings each back', () => {

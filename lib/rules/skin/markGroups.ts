@@ -1,9 +1,9 @@
 import type { Change, MarkKind, SkinMark } from '@/lib/rules/logbook/records';
 import type { Place } from '@/lib/rules/logbook/zones';
 import { compareText } from '@/lib/rules/order';
-import { DAY, type Iso, type Now, toIso } from '@/lib/rules/time/instants';
+import type { Iso } from '@/lib/rules/time/instants';
 
-import { type Hold, holdOfMark, holdsAt } from './holds';
+import { type Hold, holdOfMark } from './holds';
 import { goneAt, markEnd } from './marks';
 
 /** Marks of one kind on one place whose times overlap. They are stored apart, and shown and reported as one. */
@@ -20,7 +20,7 @@ export interface Sighting {
   sizeMm: number | null;
 }
 
-const CHECK_INTERVAL = 30 * DAY;
+const LATEST_TOLD = 3;
 
 /** In the order in which they began. */
 export function groupMarks(marks: SkinMark[]): MarkGroup[] {
@@ -34,7 +34,7 @@ export function groupMarks(marks: SkinMark[]): MarkGroup[] {
       open.marks.push(mark);
       if (markEnd(mark) > open.until) open.until = markEnd(mark);
     } else {
-      const group = { ...holdOfMark(mark), kind, zoneId, marks: [mark] };
+      const group = Object.assign(holdOfMark(mark), { kind, zoneId, marks: [mark] });
       groups.push(group);
       latest.set(key, group);
     }
@@ -54,11 +54,12 @@ export function wasFoundGone({ marks }: MarkGroup): boolean {
 
 /** Oldest first. "Gone" is stored on each of the group's marks, and given once. */
 export function courseOf({ marks }: MarkGroup): Sighting[] {
-  return marks
-    .flatMap(({ notedAt, sizeMm, checks }, index): Sighting[] => [
-      { at: notedAt, what: index === 0 ? 'noted' : 'again', sizeMm },
-      ...checks.map(({ change, ...check }) => ({ ...check, what: change })),
-    ])
+  const course: Sighting[] = [];
+  marks.forEach((mark, index) => {
+    course.push({ at: mark.notedAt, what: index === 0 ? 'noted' : 'again', sizeMm: mark.sizeMm });
+    mark.checks.forEach(({ at, change, sizeMm }) => course.push({ at, what: change, sizeMm }));
+  });
+  return course
     .sort((a, b) => compareText(a.at, b.at))
     .filter(
       ({ at, what }, index, all) =>
@@ -66,12 +67,12 @@ export function courseOf({ marks }: MarkGroup): Sighting[] {
     );
 }
 
-/** The lumps in force that have been neither noted nor checked for 30 days. */
-export function lumpsDueACheck(marks: SkinMark[], now: Now): MarkGroup[] {
-  const [at, since] = [toIso(now), toIso(now - CHECK_INTERVAL)];
-  return groupMarks(marks.filter(({ kind }) => kind === 'lump')).filter(
-    (group) => holdsAt(group, at) && courseOf(group).at(-1)!.at <= since,
-  );
+/** When it was noted, its last three checks or repeats, and its greatest width if those leave that out. */
+export function briefCourse(group: MarkGroup): Sighting[] {
+  const course = courseOf(group);
+  const told = [course[0], ...course.slice(-LATEST_TOLD)];
+  const widest = [...told, ...course].reduce((a, b) => ((b.sizeMm ?? 0) > (a.sizeMm ?? 0) ? b : a));
+  return course.filter((sighting) => sighting === widest || told.includes(sighting));
 }
 
 export function isCheck({ what }: Sighting): boolean {

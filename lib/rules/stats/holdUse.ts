@@ -2,51 +2,67 @@ import type { Records } from '@/lib/rules/logbook/collections';
 import type { Pause, Placement } from '@/lib/rules/logbook/records';
 import { compareText } from '@/lib/rules/order';
 import { type Hold, holdOfPause, usedWhileHeld, type UseWhileHeld } from '@/lib/rules/skin/holds';
+import { lumpsLeftOpen } from '@/lib/rules/skin/lumps';
 import { groupMarks, type MarkGroup } from '@/lib/rules/skin/markGroups';
-import type { Bounds } from '@/lib/rules/time/calendar';
-import { type Iso, type Now, toIso } from '@/lib/rules/time/instants';
+import { NO_END, toIso } from '@/lib/rules/time/instants';
 
-/** A mark or a pause as it stood at a range's end. Its use is counted from its own start to then. */
-export interface HoldUse extends Hold, UseWhileHeld {
-  /** At the range's end, or now if that is sooner. */
+import type { Period } from './period';
+
+/** A mark or a pause as of a period. Its use is counted from its own start to then. */
+export interface HoldUse<Held extends Hold = Hold> extends UseWhileHeld {
+  hold: Held;
   inForce: boolean;
   /** Whether one of the range's own placements began on its skin. */
   usedInRange: boolean;
+  /** For a lump that ran out and was not found gone: all use of its skin since it was noted. */
+  leftOpen?: UseWhileHeld;
 }
 
-export type MarkUse = MarkGroup & HoldUse;
-export type PauseUse = HoldUse & { pause: Pause };
+export type MarkUse = HoldUse<MarkGroup>;
+export type PauseUse = HoldUse<Hold & { pause: Pause }>;
 
-function withUse<Held extends Hold>(
-  hold: Held,
-  placements: Placement[],
-  [start, end]: Iso[],
-  now: Iso,
-): Held & HoldUse {
-  const { used, maybe } = usedWhileHeld(placements, hold, end);
-  const usedInRange = used.length > 0 && used[used.length - 1].placedAt >= start;
-  return { ...hold, used, maybe, usedInRange, inForce: hold.until >= end || hold.until > now };
-}
+/**
+ * The marks and pauses that held at any time in the range, and the lumps that were left open before it. Each list is
+ * oldest first, and holds nothing that was recorded after the range. `suspects` are all that may be on held skin.
+ */
+export function holdUses(
+  { skinMarks, pauses, placements }: Records,
+  suspects: Placement[],
+  { bounds, asOf }: Period,
+): { markUses: MarkUse[]; pauseUses: PauseUse[] } {
+  const lastInstant = Math.min(asOf, bounds[1] - 1);
+  const [start, end, last] = [...bounds, lastInstant].map(toIso);
+  const groups = groupMarks(
+    skinMarks
+      .filter(({ notedAt }) => notedAt < end)
+      .map((mark) =>
+        mark.checks.some(({ at }) => at >= end)
+          ? { ...mark, checks: mark.checks.filter(({ at }) => at < end) }
+          : mark,
+      ),
+  );
+  const open = new Set<Hold>(lumpsLeftOpen(groups, lastInstant));
 
-/** Those noted or in force in the bounds, oldest first, without what was recorded of them later. */
-export function marksIn({ skinMarks, placements }: Records, bounds: Bounds, now: Now): MarkUse[] {
-  const [start, end, present] = [...bounds, now].map(toIso);
-  const known = skinMarks
-    .filter(({ notedAt }) => notedAt < end)
-    .map((mark) =>
-      mark.checks.length > 0 ? { ...mark, checks: mark.checks.filter(({ at }) => at < end) } : mark,
-    );
-  return groupMarks(known)
-    .filter(({ from, until }) => until > start || from >= start)
-    .map((group) => withUse(group, placements, [start, end], present));
-}
+  function withUse<Held extends Hold>(hold: Held): HoldUse<Held> {
+    const { used, maybe } = usedWhileHeld(suspects, hold, end);
+    return {
+      hold,
+      used,
+      maybe,
+      inForce: hold.until > last,
+      usedInRange: used.some(({ placedAt }) => placedAt >= start),
+      leftOpen: open.has(hold) ? usedWhileHeld(placements, { ...hold, until: NO_END }, end) : undefined,
+    };
+  }
 
-/** Those in force at any time in the bounds, oldest first. */
-export function pausesIn({ pauses, placements }: Records, bounds: Bounds, now: Now): PauseUse[] {
-  const [start, end, present] = [...bounds, now].map(toIso);
-  return pauses
-    .map((pause) => ({ ...holdOfPause(pause), pause }))
-    .filter(({ from, until }) => from < end && until > start && until > from)
-    .sort((a, b) => compareText(a.from, b.from))
-    .map((hold) => withUse(hold, placements, [start, end], present));
+  return {
+    markUses: groups
+      .filter((group) => group.until > start || group.from >= start || open.has(group))
+      .map(withUse),
+    pauseUses: pauses
+      .map((pause) => ({ ...holdOfPause(pause), pause }))
+      .filter(({ from, until }) => from < end && until > start && until > from)
+      .sort((a, b) => compareText(a.from, b.from))
+      .map(withUse),
+  };
 }

@@ -1,13 +1,12 @@
 import type { Records } from '@/lib/rules/logbook/collections';
-import type { DeviceKind } from '@/lib/rules/logbook/records';
+import { DEVICE_KINDS, type DeviceKind } from '@/lib/rules/logbook/records';
 import { firstIndexWhere } from '@/lib/rules/order';
 import { availabilityAt, type ZoneAvailability } from '@/lib/rules/skin/availability';
 import { type Stretch, timeWithin } from '@/lib/rules/skin/heldSkin';
 import type { Bounds } from '@/lib/rules/time/calendar';
 import { type Now } from '@/lib/rules/time/instants';
 
-import { kindsWorn, type WornSpans } from './gaps';
-import { sliceWears, type Wear } from './wears';
+import { type ByKind, sliceWears, type Wear } from './wears';
 
 export interface Score {
   placements: number;
@@ -70,8 +69,30 @@ export function zonesAtEnd(logbook: Records, end: number): ZoneAvailability[] {
   return availabilityAt({ ...logbook, skinMarks: [], pauses: [] }, end - 1, Infinity);
 }
 
+/** For each kind, the stretches in which some device of it was on, in order. One still on ends at Infinity. */
+function wornSpans(wears: Wear[]): ByKind<Bounds[]> {
+  const spans: ByKind<Bounds[]> = { infusion: [], sensor: [] };
+  wears.forEach((wear) => {
+    const own = spans[wear.device.kind];
+    const last = own[own.length - 1];
+    const end = wear.end ?? Infinity;
+    if (!last || wear.start > last[1]) own.push([wear.start, end]);
+    else if (end > last[1]) last[1] = end;
+  });
+  return spans;
+}
+
+/** A placement that runs into the bounds counts as worn in them. */
+function kindsWorn(spans: ByKind<Bounds[]>, [start, end]: Bounds): DeviceKind[] {
+  return DEVICE_KINDS.filter((kind) => {
+    const own = spans[kind];
+    return own[firstIndexWhere(own, (span) => span[1] > start || span[0] >= start)]?.[0] < end;
+  });
+}
+
 /** Gives a function that scores any stretch of the wears. */
-export function createScorer(logbook: Records, known: Wear[], spans: WornSpans, now: Now): Scorer {
+export function createScorer(logbook: Records, known: Wear[], now: Now): Scorer {
+  const spans = wornSpans(known);
   // A trend scores hundreds of stretches, and the zones seldom change.
   const changes = logbook.earlierZones.map(({ until }) => Date.parse(until));
   const zonesByEra: Record<string, Set<string> | undefined> = {};
@@ -93,10 +114,14 @@ export function createScorer(logbook: Records, known: Wear[], spans: WornSpans, 
     let rested = 0;
     wears.forEach((wear) => {
       const { zoneId } = wear.placement;
-      if (enabledZones.has(zoneId)) counts[zoneId] = (counts[zoneId] ?? 0) + 1;
+      counts[zoneId] = (counts[zoneId] ?? 0) + 1;
       if (wear.rested) rested += 1;
     });
-    const evenness = evennessOf(Object.values(counts), enabledZones.size);
+    const used = Object.keys(counts).filter((zoneId) => enabledZones.has(zoneId));
+    const evenness = evennessOf(
+      used.map((zoneId) => counts[zoneId]),
+      enabledZones.size,
+    );
     const value = wears.length < MIN_PLACEMENTS ? null : combine(rested / wears.length, evenness);
     return { placements: wears.length, rested, zonesOn, enabledZones, evenness, value };
   };

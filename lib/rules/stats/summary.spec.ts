@@ -17,8 +17,6 @@ import {
   TODAY,
 } from '@/test/support/logs';
 
-import { deviceUses } from './deviceUse';
-import { findingsOf } from './findings';
 import { summarize } from './summary';
 import { reportTrend, weeklyTrend } from './trend';
 import { zonesByUse } from './zoneSummary';
@@ -172,8 +170,8 @@ describe('a placement', () => {
       [pump, 'arm-left', 15],
     ]);
     const corrected = editDevice(log, { id: pump.id, patch: { wearDays: 5 }, correctEarlier: true }, NOW);
-    expect(deviceUses(corrected, lastDays(corrected, 90), NOW)).toMatchObject([
-      { medianWear: 2.5 * DAY, early: 1 },
+    expect(lastDays(corrected, 90).devices).toMatchObject([
+      { medianWear: 2.5 * DAY, early: { length: 1 } },
       { medianWear: null },
     ]);
   });
@@ -397,11 +395,9 @@ describe('a gap', () => {
       newYork,
       NOW,
     );
-    return findingsOf(summary, NOW).gaps.map(({ kind, start, end }) => [
-      kind,
-      (NOW - start) / DAY,
-      (NOW - end) / DAY,
-    ]);
+    return summary.covers.flatMap((cover) =>
+      cover.gaps.map(([start, end]) => [cover.kind, (NOW - start) / DAY, (NOW - end) / DAY]),
+    );
   };
 
   test('is more than a day with none of a kind on, cut to the range and to now, the longest first', () => {
@@ -409,37 +405,50 @@ describe('a gap', () => {
       [pump, 'arm-left', 200, 197],
       [pump, 'arm-left', 25, 19],
       [pump, 'arm-left', 18, 15],
-      [pump, 'arm-left', 13.75, 7],
+      [pump, 'arm-left', 13.75, 8],
       [sensor, 'arm-right', 32, 22],
     ];
     expect(gaps(placements)).toEqual([
-      ['sensor', 22, 0],
-      ['infusion', 7, 0],
+      ['infusion', 8, 0],
       ['infusion', 30.5, 25],
       ['infusion', 15, 13.75],
+      ['sensor', 22, 0],
     ]);
   });
 
   test("is not left before a kind's first placement, or by two types of set worn in turn or one inside the other", () => {
     expect(
       gaps([
-        [pump, 'arm-left', 25, 20],
-        [pod, 'arm-right', 20, 10],
-        [pump, 'arm-left', 10],
+        [pump, 'arm-left', 12, 7],
+        [pod, 'arm-right', 7, 2],
+        [pump, 'arm-left', 2],
       ]),
     ).toEqual([]);
     expect(
       gaps([
-        [pump, 'arm-left', 30, 0.5],
-        [pod, 'arm-right', 28, 25],
+        [pump, 'arm-left', 6, 0.5],
+        [pod, 'arm-right', 5, 3],
       ]),
     ).toEqual([]);
   });
 
-  test('counts whether or not the device is archived, but only in a range where its kind was worn', () => {
+  test('counts for a kind that was worn in the range, or in the 90 days before unless it is archived', () => {
     const devices = [{ ...pump, archived: true }];
     expect(gaps([[pump, 'arm-left', 20, 17]], { devices })).toEqual([['infusion', 17, 0]]);
-    expect(gaps([[pump, 'arm-left', 43, 40]])).toEqual([]);
+    expect(gaps([[pump, 'arm-left', 43, 40]], { devices })).toEqual([]);
+    expect(gaps([[pump, 'arm-left', 123, 120]])).toEqual([['infusion', 30.5, 0]]);
+    expect(gaps([[pump, 'arm-left', 124, 121]])).toEqual([]);
+  });
+
+  test.each([
+    ['twice its wear', [6.5, 0.5], []],
+    ['over twice its wear', [7, 0.5], [['infusion', 4, 0]]],
+    ['long, and confirmed', [9, 0.5, { stillOnAt: isoAgo(0.5) }], []],
+    ['long past its last "Yes"', [20, 0.5, { stillOnAt: isoAgo(15) }], [['infusion', 15, 0]]],
+    ['a day overdue', [4], []],
+    ['in doubt', [5], [['infusion', 2, 0]]],
+  ])('under a placement that is %s', (_, times, expected) => {
+    expect(gaps([[pump, 'arm-left', ...times]])).toEqual(expected);
   });
 
   test('is not made by what happened after the range', () => {

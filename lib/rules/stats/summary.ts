@@ -1,5 +1,6 @@
 import type { Records } from '@/lib/rules/logbook/collections';
-import type { Pause, SkinMark } from '@/lib/rules/logbook/records';
+import { firstStartingFrom } from '@/lib/rules/logbook/placements';
+import type { DeviceType, Pause, SkinMark } from '@/lib/rules/logbook/records';
 import { heldSkinSince, type Stretch } from '@/lib/rules/skin/heldSkin';
 import {
   boundsOf,
@@ -9,12 +10,14 @@ import {
   daysEndingOn,
   daysIn,
 } from '@/lib/rules/time/calendar';
-import { DAY, type Now } from '@/lib/rules/time/instants';
+import { DAY, type Now, toIso } from '@/lib/rules/time/instants';
 
-import { type WornSpans, wornSpans } from './gaps';
-import { marksIn, pausesIn } from './holdUse';
+import { type Cover, coversOf } from './cover';
+import { type DeviceUse, deviceUses, firstUsesIn } from './deviceUse';
+import { holdUses } from './holdUse';
+import { periodOf } from './period';
 import { bestPossible, createScorer, type Score } from './score';
-import { sliceWears, wearsBetween } from './wears';
+import { type ByKind, forEachKind, sliceWears, type Wear, wearsBetween } from './wears';
 import { type RangeFacts, summarizeZones, type ZoneSummary } from './zoneSummary';
 
 export interface ScoredWindow {
@@ -29,7 +32,14 @@ export interface Summary extends RangeFacts {
   range: DayRange;
   /** When the log's first placement began, if it had by the range's end. */
   logStart: number | null;
-  worn: WornSpans;
+  deviceTypes: DeviceType[];
+  devices: DeviceUse[];
+  covers: Cover[];
+  /** The range's wears, with those of at least a year up to its end. */
+  known: Wear[];
+  byKind: ByKind<Wear[]>;
+  /** Those of the 365 days up to the range's end. */
+  yearByKind: ByKind<Wear[]>;
   /** The records behind `markUses` and `pauseUses`. */
   marks: SkinMark[];
   pauses: Pause[];
@@ -47,6 +57,7 @@ export interface Summary extends RangeFacts {
 
 export const WEEK_WINDOW = 7;
 export const MONTH_WINDOW = 30;
+const YEAR = 365;
 
 /** How late into the period before the log may begin, for the two to be compared. */
 const LATEST_COMPARABLE_START = 7 * DAY;
@@ -54,31 +65,36 @@ const LATEST_COMPARABLE_START = 7 * DAY;
 export function summarize(logbook: Records, range: DayRange, calendar: Calendar, now: Now): Summary {
   const bounds = boundsOf(range, calendar);
   const [start, end] = bounds;
-  const since = calendar.startOf(range.from - Math.max(daysIn(range), MONTH_WINDOW));
+  const period = periodOf(bounds, now);
+  const year = boundsOf(daysEndingOn(range.to, YEAR), calendar);
+  const before = boundsOf(daysEndingOn(range.from - 1, daysIn(range)), calendar);
+  const since = Math.min(year[0], before[0]);
 
-  const asOf = Math.min(now, end);
   const held = heldSkinSince(logbook, since);
-  const known = wearsBetween(logbook, [since, end], held);
-  const worn = wornSpans(logbook, known, since);
+  const known = wearsBetween(logbook, [since, end], held, period.asOf);
+  const knownByKind = forEachKind((kind) => known.filter(({ device }) => device.kind === kind));
+  const firstUses = firstUsesIn(logbook);
   const closures = Object.values(held)
     .flat()
     .filter(({ closure }) => closure)
     .sort((a, b) => a.start - b.start);
-  const scoreOf = createScorer(logbook, known, worn, now);
+  const scoreOf = createScorer(logbook, known, now);
   const firstStart = Date.parse(logbook.placements[0]?.placedAt);
   const logStart = firstStart < end ? firstStart : null;
 
+  // What began before `since` was not judged, so any of it may be on held skin.
+  const suspects = logbook.placements
+    .slice(0, firstStartingFrom(logbook.placements, toIso(since)))
+    .concat(known.filter((wear) => wear.onHeldSkin !== 'no').map(({ placement }) => placement));
+
   const facts = {
-    bounds,
-    asOf,
+    ...period,
+    ...holdUses(logbook, suspects, period),
     wears: sliceWears(known, bounds),
     carriedOver: sliceWears(known, [-Infinity, start]).filter((wear) => (wear.end ?? Infinity) > start),
-    markUses: marksIn(logbook, bounds, now),
-    pauseUses: pausesIn(logbook, bounds, now),
     score: scoreOf(bounds, closures),
   };
 
-  const before = boundsOf(daysEndingOn(range.from - 1, daysIn(range)), calendar);
   const isComparable = logStart !== null && logStart <= before[0] + LATEST_COMPARABLE_START;
 
   function windows(days: number, most = Infinity): ScoredWindow[] {
@@ -101,9 +117,14 @@ export function summarize(logbook: Records, range: DayRange, calendar: Calendar,
     ...summarizeZones(logbook, facts, held),
     range,
     logStart,
-    worn,
-    marks: facts.markUses.flatMap(({ marks }) => marks),
-    pauses: facts.pauseUses.map(({ pause }) => pause),
+    deviceTypes: logbook.deviceTypes,
+    devices: deviceUses(logbook.deviceTypes, known, firstUses, period),
+    covers: coversOf(knownByKind, firstUses, period, calendar),
+    known,
+    byKind: forEachKind((kind) => sliceWears(knownByKind[kind], bounds)),
+    yearByKind: forEachKind((kind) => sliceWears(knownByKind[kind], year)),
+    marks: facts.markUses.flatMap(({ hold }) => hold.marks),
+    pauses: facts.pauseUses.map(({ hold }) => hold.pause),
     restedByZone: facts.wears.filter(({ restedByZone }) => restedByZone).length,
     bestPossible: bestPossible(facts.score),
     previousScore: isComparable ? scoreOf(before, closures).value : null,

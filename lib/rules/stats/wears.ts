@@ -1,11 +1,11 @@
 import type { Records } from '@/lib/rules/logbook/collections';
-import { wearIsConfirmed } from '@/lib/rules/logbook/doubt';
+import { isInDoubt, wearIsConfirmed } from '@/lib/rules/logbook/doubt';
 import { expectedEnd, firstStartingFrom, isEarly } from '@/lib/rules/logbook/placements';
 import type { DeviceKind, DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { ZONES } from '@/lib/rules/logbook/zones';
 import { firstIndexWhere } from '@/lib/rules/order';
 import { type LastEnd, lastEndOn, noteEnd, restedAt, restsFrom, type ZoneEnds } from '@/lib/rules/sites/rest';
-import { type HeldSkin, skinUnder, type SkinUnder } from '@/lib/rules/skin/heldSkin';
+import { type HeldSkin, skinUnder, type SkinUnder, type Stretch } from '@/lib/rules/skin/heldSkin';
 import type { Bounds } from '@/lib/rules/time/calendar';
 import { DAY, type Iso, toIso } from '@/lib/rules/time/instants';
 
@@ -17,6 +17,8 @@ export interface Wear extends SkinUnder {
   device: DeviceType;
   start: number;
   end: number | null;
+  /** Its end, or Infinity while it is on. If it may hide changes that were not logged, when it was last expected on. */
+  coveredUntil: number;
   /** Time since the zone's previous end: 0 if it was occupied, null for its first use. */
   zoneRest: number | null;
   /** Its spot's rest, or its zone's if it has no spot. */
@@ -27,11 +29,15 @@ export interface Wear extends SkinUnder {
   restedByZone: boolean;
   /** Past twice its wear and unconfirmed it is `overlong`, and likely to hide a change that was not logged. */
   length?: Length;
+  /** It is closed, and had a problem or came off early. */
+  failed: boolean;
 }
 
 interface ZoneHistory extends ZoneEnds {
   /** When the first of its open placements was due. */
   openDue?: Iso;
+  /** Its stretches of marks and pauses that have not passed yet. */
+  held: Stretch[];
 }
 
 function restSince(last: LastEnd | undefined, start: number): number | null {
@@ -53,19 +59,27 @@ function lengthOf(placement: Placement, worn: number): Length | undefined {
   return length === 'overlong' && wearIsConfirmed(placement) ? 'long' : length;
 }
 
-function judge(placement: Placement, device: DeviceType, zone: ZoneHistory, held: HeldSkin): Wear {
+function judge(placement: Placement, device: DeviceType, zone: ZoneHistory, asOf: number): Wear {
   const { placedAt, removedAt, spot, restDays } = placement;
   const start = Date.parse(placedAt);
   const end = removedAt === null ? null : Date.parse(removedAt);
-  const { onHeldSkin, inClosedZone } = skinUnder(held, placement, start);
+  const { held } = zone;
+  while (held[0]?.end <= start) held.shift();
+  const { onHeldSkin, inClosedZone } = skinUnder(held[0]?.start <= start ? held[0] : undefined, placement);
   const own = lastEndOn(zone, spot);
   const zoneRest = restSince(zone.any, start);
   const restedByZone = start >= restedAt(zone.any, restDays);
+  const length = end === null ? undefined : lengthOf(placement, end - start);
+  const hidesChanges =
+    end === null
+      ? isInDoubt(placement, asOf)
+      : end - start > 2 * placement.wearDays * DAY && !wearIsConfirmed(placement);
   return {
     placement,
     device,
     start,
     end,
+    coveredUntil: hidesChanges ? expectedEnd(placement) : (end ?? Infinity),
     zoneRest,
     restBefore: own === zone.any ? zoneRest : restSince(own, start),
     restFrom:
@@ -74,14 +88,22 @@ function judge(placement: Placement, device: DeviceType, zone: ZoneHistory, held
     restedByZone,
     onHeldSkin,
     inClosedZone,
-    length: end === null ? undefined : lengthOf(placement, end - start),
+    length,
+    failed: length === 'early' || (end !== null && placement.problems.length > 0),
   };
 }
 
 /** The placements that were made or still on in the bounds. */
-export function wearsBetween({ deviceTypes, placements }: Records, bounds: Bounds, held: HeldSkin): Wear[] {
+export function wearsBetween(
+  { deviceTypes, placements }: Records,
+  bounds: Bounds,
+  held: HeldSkin,
+  asOf: number,
+): Wear[] {
   const devices = new Map(deviceTypes.map((device) => [device.id, device]));
-  const zones = Object.fromEntries(ZONES.map(({ id }): [string, ZoneHistory] => [id, { bySpot: {} }]));
+  const zones = Object.fromEntries(
+    ZONES.map(({ id }): [string, ZoneHistory] => [id, { bySpot: {}, held: [...held[id]] }]),
+  );
   const [from, to] = bounds.map(toIso);
   const wears: Wear[] = [];
 
@@ -89,7 +111,7 @@ export function wearsBetween({ deviceTypes, placements }: Records, bounds: Bound
     const { removedAt } = placement;
     const zone = zones[placement.zoneId];
     const isInBounds = removedAt === null || removedAt >= from;
-    const wear = isInBounds ? judge(placement, devices.get(placement.deviceTypeId)!, zone, held) : undefined;
+    const wear = isInBounds ? judge(placement, devices.get(placement.deviceTypeId)!, zone, asOf) : undefined;
     if (wear) wears.push(wear);
 
     // A sensor that was forgotten, and never closed, must not count against its zone for ever.
@@ -106,24 +128,8 @@ export function sliceWears(wears: Wear[], [start, end]: Bounds): Wear[] {
   return wears.slice(firstFrom(start), firstFrom(end));
 }
 
-export interface Tally {
-  placements: number;
-  early: number;
-  long: number;
-  withProblem: number;
-  unrested: number;
-}
+export type ByKind<Value> = Record<DeviceKind, Value>;
 
-export function tally(wears: Wear[]): Tally {
-  const counts = { placements: wears.length, early: 0, long: 0, withProblem: 0, unrested: 0 };
-  wears.forEach(({ length, placement, rested }) => {
-    if (length === 'early' || length === 'long') counts[length] += 1;
-    if (placement.problems.length > 0) counts.withProblem += 1;
-    if (!rested) counts.unrested += 1;
-  });
-  return counts;
-}
-
-export function ofKind(wears: Wear[], kind: DeviceKind): Wear[] {
-  return wears.filter((wear) => wear.device.kind === kind);
+export function forEachKind<Value>(valueOf: (kind: DeviceKind) => Value): ByKind<Value> {
+  return { infusion: valueOf('infusion'), sensor: valueOf('sensor') };
 }

@@ -3,18 +3,15 @@ import { firstStartingFrom } from '@/lib/rules/logbook/placements';
 import { type Zone, ZONES } from '@/lib/rules/logbook/zones';
 import type { Bar } from '@/lib/rules/skin/availability';
 import { type Closure, type HeldSkin, type Stretch, timeWithin } from '@/lib/rules/skin/heldSkin';
-import type { Bounds } from '@/lib/rules/time/calendar';
 import { type Iso, toIso } from '@/lib/rules/time/instants';
 
 import type { MarkUse, PauseUse } from './holdUse';
+import type { Period } from './period';
 import { type Score, zonesAtEnd } from './score';
-import { ofKind, type Tally, tally, type Wear } from './wears';
+import type { Wear } from './wears';
 
 /** What is known of a range before it is split by zone. */
-export interface RangeFacts {
-  bounds: Bounds;
-  /** The range's end, or now if that is sooner. */
-  asOf: number;
+export interface RangeFacts extends Period {
   wears: Wear[];
   /** Began before the range and ran into it. They are drawn, and not counted. */
   carriedOver: Wear[];
@@ -23,15 +20,20 @@ export interface RangeFacts {
   score: Score;
 }
 
-export interface ZoneSummary extends Tally {
+interface ZoneTotals {
+  /** How many of its placements were infusion sets. */
+  sets: number;
+  withProblem: number;
+  averageRest: number | null;
+  /** Whether any of the rests behind that counts from an estimated end. */
+  restIsEstimated: boolean;
+}
+
+export interface ZoneSummary extends ZoneTotals {
   zone: Zone;
   /** Only a zone that is `on` counts for evenness. `otherKind` is on, but for no kind that was worn. */
   standing: 'on' | Bar;
   wears: Wear[];
-  /** Those that had a problem. */
-  troubled: Wear[];
-  /** How many were infusion sets. */
-  sets: number;
   carriedOver: Wear[];
   marks: MarkUse[];
   pauses: PauseUse[];
@@ -40,7 +42,6 @@ export interface ZoneSummary extends Tally {
   share: number;
   /** 0 for an unused zone, else 1 to 5. */
   heatStep: number;
-  averageRest: number | null;
   lastUsed: number | null;
 }
 
@@ -50,9 +51,17 @@ export function heatStep(count: number, highestCount: number): number {
   return count === 0 ? 0 : Math.ceil((HEAT_STEPS * count) / highestCount);
 }
 
-function averageRestOf(wears: Wear[]): number | null {
-  const reuses = wears.filter((wear) => wear.zoneRest !== null);
-  return reuses.length > 0 ? reuses.reduce((total, wear) => total + wear.zoneRest!, 0) / reuses.length : null;
+function totalsOf(wears: Wear[]): ZoneTotals {
+  let [sets, withProblem, reuses, rest, restIsEstimated] = [0, 0, 0, 0, false];
+  wears.forEach(({ device, placement, zoneRest, restFrom }) => {
+    if (device.kind === 'infusion') sets += 1;
+    if (placement.problems.length > 0) withProblem += 1;
+    if (zoneRest === null) return;
+    reuses += 1;
+    rest += zoneRest;
+    restIsEstimated ||= restFrom !== 'removal';
+  });
+  return { sets, withProblem, averageRest: reuses > 0 ? rest / reuses : null, restIsEstimated };
 }
 
 export function wasWorn({ wears, carriedOver }: ZoneSummary): boolean {
@@ -79,7 +88,7 @@ export function summarizeZones(
 
   const zones = zonesAtEnd(logbook, bounds[1]).flatMap(({ zone, kinds, leftOut }) => {
     const own = byZone[zone.id];
-    const marks = markUses.filter(({ zoneId }) => zoneId === zone.id);
+    const marks = markUses.filter(({ hold }) => hold.zoneId === zone.id);
     const lastUse = own.at(-1)?.placement.placedAt ?? lastBefore[zone.id];
     const held = heldSkin[zone.id].filter(
       ({ start, end }) => end > bounds[0] && start <= asOf && start < bounds[1],
@@ -95,19 +104,16 @@ export function summarizeZones(
       return timeClosed('marked') > timeClosed('paused') ? 'marked' : 'paused';
     }
     const usage: ZoneSummary = {
-      ...tally(own),
+      ...totalsOf(own),
       zone,
       standing: standing(),
       wears: own,
-      troubled: own.filter((wear) => wear.placement.problems.length > 0),
-      sets: ofKind(own, 'infusion').length,
       carriedOver: carriedOver.filter(({ placement }) => placement.zoneId === zone.id),
       marks,
-      pauses: pauseUses.filter(({ zoneIds }) => zoneIds.includes(zone.id)),
+      pauses: pauseUses.filter(({ hold }) => hold.zoneIds.includes(zone.id)),
       held,
       share: own.length / Math.max(wears.length, 1),
       heatStep: heatStep(own.length, highestCount),
-      averageRest: averageRestOf(own),
       lastUsed: lastUse ? Date.parse(lastUse) : null,
     };
     return !leftOut || hasFacts(usage) ? usage : [];
@@ -118,5 +124,5 @@ export function summarizeZones(
 /** Most used first; equal counts keep the figure's order. */
 export function zonesByUse({ zones }: { zones: ZoneSummary[] }): ZoneSummary[] {
   const isIdle = (usage: ZoneSummary): number => Number(!wasWorn(usage)) + Number(usage.standing !== 'on');
-  return [...zones].sort((a, b) => b.placements - a.placements || isIdle(a) - isIdle(b));
+  return [...zones].sort((a, b) => b.wears.length - a.wears.length || isIdle(a) - isIdle(b));
 }

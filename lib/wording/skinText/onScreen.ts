@@ -1,27 +1,12 @@
-import type { MarkKind, Pause } from '@/lib/rules/logbook/records';
-import { type Zone, ZONES } from '@/lib/rules/logbook/zones';
+import type { Pause } from '@/lib/rules/logbook/records';
 import { type Hold, isInFuture, type UseWhileHeld } from '@/lib/rules/skin/holds';
 import { courseOf, isCheck, type MarkGroup, type Sighting } from '@/lib/rules/skin/markGroups';
 import { hasEnded, type MarkDetails, markEnd } from '@/lib/rules/skin/marks';
 import { type Iso, NO_END, type Now, toIso } from '@/lib/rules/time/instants';
+import type { DayWriter } from '@/lib/wording/dates';
+import { capitalized, counted, spotName } from '@/lib/wording/words';
 
-import type { DayWriter } from './dates';
-import { capitalized, counted, MARK_NAMES, pairName, REGION_NAMES, spotName, zoneList } from './words';
-
-/** The words for marks and pauses, on every screen and page. */
-
-export function markNoun(kind: MarkKind): string {
-  return kind === 'other' ? 'other mark' : MARK_NAMES[kind].toLowerCase();
-}
-
-function markPlace({ spot }: MarkDetails): string {
-  return spot === null ? 'on the whole zone' : `at the ${spotName(spot)}`;
-}
-
-/** "lump at the upper outer spot" */
-export function markPhrase(mark: MarkDetails): string {
-  return `${markNoun(mark.kind)} ${markPlace(mark)}`;
-}
+import { areaName, markNoun, markPhrase, sightingText, timesText, widthText } from './names';
 
 /** "until 20 Jan" */
 export function avoidedUntil({ avoidUntil }: MarkDetails, dayOf: DayWriter): string {
@@ -33,45 +18,6 @@ export function marksSentence(marks: MarkDetails[], dayOf: DayWriter): string {
   return marks
     .map((mark) => `${capitalized(markPhrase(mark))} since ${dayOf(Date.parse(mark.notedAt))}.`)
     .join(' ');
-}
-
-const SIGHTING_WORDS: Record<Sighting['what'], string> = {
-  noted: 'noted',
-  again: 'again',
-  better: 'better on',
-  same: 'the same on',
-  worse: 'worse on',
-  gone: 'gone on',
-};
-
-/** ", 20 mm", to follow other words. */
-export function widthText(sizeMm: number | null): string {
-  return sizeMm === null ? '' : `, ${sizeMm}\u00a0mm`;
-}
-
-/** "noted 14 Oct, 20 mm" or "worse on 17 Dec" */
-export function sightingText({ at, what, sizeMm }: Sighting, dayOf: DayWriter): string {
-  return `${SIGHTING_WORDS[what]} ${dayOf(Date.parse(at))}${widthText(sizeMm)}`;
-}
-
-/** "once", "twice" or "3 times" */
-export function timesText(count: number): string {
-  return ['once', 'twice'][count - 1] ?? counted(count, 'time');
-}
-
-/** "Abdomen, front thighs". A region is named in place of its zones when all of them are there. */
-export function areaName(zoneIds: string[]): string {
-  const zones = ZONES.filter(({ id }) => zoneIds.includes(id));
-  const isWhole = (region: Zone['region']): boolean =>
-    ZONES.every((zone) => zone.region !== region || zones.includes(zone));
-  const regions = new Set(
-    zones.filter(({ region }) => isWhole(region)).map(({ region }) => REGION_NAMES[region].toLowerCase()),
-  );
-  const others = zoneList(
-    zones.filter(({ region }) => !isWhole(region)),
-    pairName,
-  );
-  return capitalized([...regions, others].filter(Boolean).join(', '));
 }
 
 export function pauseName({ zoneIds }: Pick<Pause, 'zoneIds'>): string {
@@ -152,7 +98,7 @@ export function spanText(hold: Hold, now: Now, dayOf: DayWriter): string {
   return start === end ? `On ${start}` : `${start} to ${end}`;
 }
 
-/** "again 14 Dec · worse on 3 Jan". Only a lump is said to be "not checked". */
+/** "noted again 14 Dec · worse on 3 Jan". Only a lump is said to be "not checked". */
 export function latestText(group: MarkGroup, dayOf: DayWriter): string {
   const course = courseOf(group);
   const latest = [course.findLast(({ what }) => what === 'again'), course.findLast(isCheck)];
@@ -162,11 +108,11 @@ export function latestText(group: MarkGroup, dayOf: DayWriter): string {
   return [...facts, ...(latest[1] || group.kind !== 'lump' ? [] : ['not checked'])].join(' · ');
 }
 
-/** "used twice since, perhaps once more" or "not used in that time" */
+/** "used twice since, perhaps once more" or "no use logged in that time" */
 export function heldUseText({ used, maybe }: UseWhileHeld, hasEnded: boolean): string {
   const when = hasEnded ? 'in that time' : 'since';
   const perhaps = maybe.length > 0 && timesText(maybe.length);
   if (used.length > 0)
     return `used ${timesText(used.length)} ${when}${perhaps ? `, perhaps ${perhaps} more` : ''}`;
-  return perhaps ? `perhaps used ${perhaps} ${when}, with no spot logged` : `not used ${when}`;
+  return perhaps ? `perhaps used ${perhaps} ${when}, with no spot logged` : `no use logged ${when}`;
 }
