@@ -38,14 +38,19 @@ export function readJson(values: Values, key: string): unknown {
   }
 }
 
-export function readPages(values: Values, name: string): unknown[] {
+/** Each page is parsed as it is read, so that a long list is never held twice. */
+export function readPages<Name extends string>(
+  values: Values,
+  name: Name,
+  parse: (name: Name, page: unknown[], skipped: number) => unknown[],
+): unknown[] {
   const records: unknown[] = [];
   for (let page = 0; ; page += 1) {
     const key = pageKey(name, page);
     const found = readJson(values, key);
     if (!Array.isArray(found) || found.length > PAGE_LENGTH)
       throw new Refusal(`"${key}" is not a page of records.`);
-    records.push(...found);
+    records.push(...parse(name, found, records.length));
     if (found.length === PAGE_LENGTH) continue;
     if (values.has(pageKey(name, page + 1))) throw new Refusal(`"${key}" has lost records.`);
     return records;

@@ -25,21 +25,32 @@ const logbookSchema = record({
   prefs: prefsSchema,
 });
 
-function describeIssue({ path, message }: v.BaseIssue<unknown>): string {
+function describeIssue({ path, message }: v.BaseIssue<unknown>, skipped: number): string {
   const [collection, item] = path!;
   const inRecord = typeof item?.key === 'number';
   const field = path!.slice(inRecord ? 2 : 0).map(({ key }) => key);
   const found = path!.at(-1)!.value;
   const fault = found === undefined ? 'is missing' : `${message}, but is ${quoted(found)}`;
-  const owner = inRecord ? `${nameRecord(collection.key as ListName, item.key as number, item.value)}: ` : '';
+  const owner = inRecord
+    ? `${nameRecord(collection.key as ListName, skipped + (item.key as number), item.value)}: `
+    : '';
   return `${owner}${field.join('.') || 'it'} ${fault}.`;
+}
+
+function parse(schema: v.GenericSchema, data: object, skipped = 0): ParsedLogbook {
+  const parsed = v.safeParse(schema, data, { abortEarly: true });
+  if (!parsed.success) throw new Refusal(describeIssue(parsed.issues[0], skipped));
+  return parsed.output as ParsedLogbook;
 }
 
 /** Checks each record's form, and keeps the records in the order given. */
 export function parseRecords(data: object): ParsedLogbook {
-  const parsed = v.safeParse(logbookSchema, data, { abortEarly: true });
-  if (!parsed.success) throw new Refusal(describeIssue(parsed.issues[0]));
-  return parsed.output as ParsedLogbook;
+  return parse(logbookSchema, data);
+}
+
+/** The same for one page of a list, which follows `skipped` records. */
+export function parsePage(name: ListName, page: unknown[], skipped: number): unknown[] {
+  return parse(v.pick(logbookSchema, [name]), { [name]: page }, skipped)[name];
 }
 
 /** Checks that the records agree with each other, and makes of them the log that the rules expect. */

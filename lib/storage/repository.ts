@@ -1,4 +1,4 @@
-import { LIST_NAMES, type Logbook, type ParsedLogbook } from '@/lib/rules/logbook/collections';
+import { forEachList, LIST_NAMES, type Logbook, type ParsedLogbook } from '@/lib/rules/logbook/collections';
 import { ZONES } from '@/lib/rules/logbook/zones';
 import { Refusal } from '@/lib/rules/refusal';
 
@@ -6,7 +6,7 @@ import { CURRENT_FORMAT, type Format, FORMAT_KEY, formatOf, refuseNewerFormat } 
 import { type Changes, createJournal, type Values } from './journal';
 import type { KeyValueStore } from './keyValueStore';
 import { addPageChanges, pageKey, paginate, readJson, readPages } from './pages';
-import { assembleLogbook, parseRecords } from './parseLogbook';
+import { assembleLogbook, parsePage, parseRecords } from './parseLogbook';
 
 export interface Loaded {
   /** Null on first run. */
@@ -57,11 +57,10 @@ function changesBetween(before: Stored | null, after: Logbook): Changes {
 function readStored(values: Values): Stored {
   const format = formatOf(values);
   if (!format) throw new Refusal(`"${FORMAT_KEY}" is missing or not readable.`);
-  const lists = format.lists.map((name) => [name, readPages(values, name)]);
-  return {
-    format,
-    records: parseRecords({ ...Object.fromEntries(lists), prefs: readJson(values, PREFS_KEY) }),
-  };
+  const empty = Object.fromEntries(format.lists.map((name) => [name, []]));
+  const { prefs } = parseRecords({ ...empty, prefs: readJson(values, PREFS_KEY) });
+  const lists = forEachList((name) => (name in empty ? readPages(values, name, parsePage) : []));
+  return { format, records: { ...lists, prefs } as ParsedLogbook };
 }
 
 function explainFullBrowser(error: Error): never {
