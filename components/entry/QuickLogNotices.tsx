@@ -51,8 +51,7 @@ function Cautions({ form }: { form: EntryForm }): ReactNode {
 interface QuickLogNoticesProps {
   form: EntryForm;
   /** Catching up can show that the entry's place was used meanwhile, so another is then one tap away. */
-  wasCaughtUp?: boolean;
-  onChooseZone?(zoneId: string): void;
+  wasCaughtUp: boolean;
 }
 
 export function QuickLogNotices({ form, wasCaughtUp }: QuickLogNoticesProps): ReactElement {

@@ -64,7 +64,7 @@ test('after a set came off early, four taps store every site of the stay', async
 
 test('Quick Log repeats each caution for its own place, and Save stays Save', async () => {
   const bled = (days) => [pump, 'chest-right', days, days - 3, { problems: ['bled'] }];
-  await openApp(logOf([bled(90), bled(60)], { marks: [['lump', 'chest-right', 50, 30]] }));
+  await openApp(logOf([bled(90), bled(60)], { devices: [pump], marks: [['lump', 'chest-right', 50, 30]] }));
   await touchZone('tap', 'chest-right');
   const [lump, problems] = screen.getAllByTestId('log-caution');
   expect(lump).toHaveTextContent(/A lump here/);
