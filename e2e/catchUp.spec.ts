@@ -160,6 +160,7 @@ test('a plan is shared, followed for 12 days without the phone, and each device 
   }
   await app.tab('Patterns');
   await expect(app.id('summary')).toContainText('estimate');
+  await expect(app.id('summary')).not.toContainText('longer than planned');
   await expect(app.id('findings')).toContainText('Nothing stands out');
 });
 

@@ -15,7 +15,7 @@ export function StepRow({ forecast, step }: { forecast: Forecast; step: Step }):
   const styles = useStyles();
   const locale = useApp((state) => state.locale);
   const { number, place, device, rested } = step;
-  const day = step.at > forecast.now ? stepDay(step, locale, forecast.now) : 'Now';
+  const day = step.at > forecast.now ? stepDay(step, locale) : 'Now';
   const details = [day, device.name, ...(place?.spot ? [spotName(place.spot)] : [])];
   const remarks = stepRemarks(step, shownBy(forecast, step));
   return (

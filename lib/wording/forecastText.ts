@@ -2,11 +2,11 @@ import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import type { Forecast, Step } from '@/lib/rules/sites/forecast';
 import { holdOfPause } from '@/lib/rules/skin/holds';
 import { groupMarks } from '@/lib/rules/skin/markGroups';
-import { type Iso, NO_END, type Now } from '@/lib/rules/time/instants';
+import { type Iso, NO_END } from '@/lib/rules/time/instants';
 
 import { dateText, type Locale, shortDayWriter } from './dates';
-import { markNoun } from './skinText';
-import { capitalized, placeText, zoneList } from './words';
+import { areaName, markNoun } from './skinText';
+import { capitalized, placeText } from './words';
 
 export const NO_PLACE = 'No zone is available';
 
@@ -14,8 +14,8 @@ export function stepZone({ place }: Step): string {
   return place ? ZONE_BY_ID[place.zoneId].label : NO_PLACE;
 }
 
-export function stepDay({ at, spare }: Step, locale: Locale, now: Now): string {
-  return spare ? 'If needed' : dateText(at, locale, now);
+export function stepDay({ at, spare }: Step, locale: Locale): string {
+  return spare ? 'If needed' : dateText(at, locale, at);
 }
 
 /** What a step says besides its place. `shownBy` is the number that stands for it on the figure. */
@@ -40,10 +40,10 @@ export function keepOffs({ zones, now }: Forecast, locale: Locale): KeepOff[] {
     text: `${placeText(group)} ${why(markNoun(group.kind), group.until)}`,
   }));
   const pauses = [...new Set(zones.flatMap(({ pause }) => pause ?? []))].map((pause): KeepOff => {
-    const held = zones.filter((zone) => zone.pause === pause).map(({ zone }) => zone);
+    const held = zones.filter((zone) => zone.pause === pause).map(({ zone }) => zone.id);
     return {
       sign: 'pause',
-      text: `${capitalized(zoneList(held))} ${why('paused', holdOfPause(pause).until)}`,
+      text: `${areaName(held)} ${why('paused', holdOfPause(pause).until)}`,
     };
   });
   return [...marks, ...pauses];

@@ -1,9 +1,10 @@
 import storage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { caseLog, NOW } from '@/test/support/logs';
+import { caseLog, logOf, NOW, pump } from '@/test/support/logs';
+import { withLogged, withPlanShared } from '@/test/support/plans';
 
-import { isAndroid, openApp, returnAfter, stored, tap, wait } from './driver';
+import { isAndroid, openApp, returnAfter, stored, tap, touchZone, wait } from './driver';
 import { closeSystemSheets, phone, print, sharing } from './fakes';
 
 const openPlan = (name = 'rest-not-followed', options) =>
@@ -89,4 +90,23 @@ test('with storage full the plan is still shared, and the app says that it was n
   expect(phone.shared).toHaveLength(1);
   expect(screen.queryByTestId('export-error')).toBeNull();
   expect(screen.getByTestId('toast')).toHaveTextContent(/Couldn't save/);
+});
+
+test("a check that keeps a rash marked into the plan's dates says so, also above the zone's sheet", async () => {
+  const on = withLogged(
+    logOf([], {
+      devices: [pump],
+      only: ['chest-left', 'chest-right'],
+      marks: [['rash', 'chest-right', 13, -1]],
+    }),
+    pump,
+    'chest-left',
+    NOW,
+  );
+  await openApp(withPlanShared(on, NOW));
+  await touchZone('hold', 'chest-right');
+  for (const handle of ['mark-row', 'check-worse', 'check-save']) await tap(handle);
+  expect(screen.getByTestId('toast')).toHaveTextContent(/The shared plan uses this skin/);
+  await tap('toast-sequel');
+  expect(screen.getByTestId('plan-outdated')).toHaveTextContent(/Right upper chest/);
 });

@@ -26,7 +26,7 @@ function stepTable(forecast: Forecast, steps: Step[], locale: Locale): Html {
     const { place, device } = step;
     const remarks = stepRemarks(step, shownBy(forecast, step));
     const where = html`<b>${stepZone(step)}</b>${place?.spot ? `, ${spotName(place.spot)}` : ''}`;
-    return html`<tr><td>${svg(signBadge(step, LIGHT))}</td><td>${stepDay(step, locale, forecast.now)}</td><td>${userText(device.name)}</td><td>${where}${remarks && html` <small>${remarks}</small>`}</td><td><span class="tick"></span></td></tr>`;
+    return html`<tr><td>${svg(signBadge(step, LIGHT))}</td><td>${stepDay(step, locale)}</td><td>${userText(device.name)}</td><td>${where}${remarks && html` <small>${remarks}</small>`}</td><td><span class="tick"></span></td></tr>`;
   }
   return html`<table><thead><tr><th class="number"></th><th class="due">Due</th><th class="device">Device</th><th>Where</th><th class="done">Done on, and where if not here</th></tr></thead><tbody>${steps.map(row)}</tbody></table>`;
 }
