@@ -34,8 +34,6 @@ export function useImageCapture(
         await withTimeLimit(laidOut);
       }
       scroller.current!.scrollTo({ y: top.current, animated: false });
-      // Layout is reported before the view has been drawn.
-      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
       return capturePng(imageRef.current!);
     },
   };

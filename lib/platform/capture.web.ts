@@ -1,4 +1,4 @@
-import { domToPng } from 'modern-screenshot';
+import { createContext, domToPng } from 'modern-screenshot';
 import type { View } from 'react-native';
 
 import { withTimeLimit } from './timeLimit';
@@ -6,17 +6,29 @@ import { withTimeLimit } from './timeLimit';
 // view-shot draws at the screen's density, which on a desktop gives a blurred image.
 const SCALE = 4;
 
-/** The CSS properties that the app sets in the image. Copying the browser's hundreds would take most of the time. */
-function propertiesSetIn(image: HTMLElement): string[] {
+function rulesUsedIn(image: HTMLElement): HTMLStyleElement {
   const { cssRules } = document.querySelector<HTMLStyleElement>('#react-native-stylesheet')!.sheet!;
-  const elements = [image, ...image.querySelectorAll<HTMLElement>('*')];
+  const elements = [image, ...image.querySelectorAll('[class]')];
   const classes = new Set(elements.flatMap(({ classList }) => [...classList].map((name) => `.${name}`)));
   const rules = ([...cssRules] as CSSStyleRule[]).filter(({ selectorText }) => classes.has(selectorText));
-  return [...new Set([...rules, ...elements].flatMap(({ style }) => [...style]))];
+  return Object.assign(document.createElement('style'), {
+    textContent: rules.map(({ cssText }) => cssText).join(''),
+  });
 }
 
 export async function capturePng(view: View): Promise<string> {
   const image = view as unknown as HTMLElement;
-  const png = domToPng(image, { scale: SCALE, includeStyleProperties: propertiesSetIn(image) });
-  return (await withTimeLimit(png)).split(',')[1];
+  // Copying each element's computed style would take a third of the time, so the view is copied whole, with its rules.
+  const context = await createContext(image, {
+    scale: SCALE,
+    autoDestruct: true,
+    filter: () => false,
+    includeStyleProperties: [],
+    onCreateForeignObjectSvg: (svg) =>
+      svg.querySelector('foreignObject')!.replaceChildren(rulesUsedIn(image), image.cloneNode(true)),
+  });
+  document.fonts.forEach(({ family }) =>
+    context.fontFamilies.set(family.replaceAll('"', '').toLowerCase(), new Set()),
+  );
+  return (await withTimeLimit(domToPng(context))).split(',')[1];
 }
