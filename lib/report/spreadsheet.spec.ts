@@ -116,15 +116,23 @@ describe.each([false, true])('with a decimal comma: %s', (decimalComma) => {
     return spreadsheetCsv({ ...report, locale: { ...report.locale, decimalComma } }, []);
   }
 
-  test.each(['a;=1+1', 'a,=1+1', 'a; +1,@A1', 'a;"=1', 'a,"=1', 'a\r\n=1', 'a\t-1', '=1;=2,=3', 'a;;=1,,=1'])(
-    '%j stays text whichever separator the file is opened with',
-    (text) => {
-      for (const delimiter of [',', ';', '\t']) {
-        const cells = Papa.parse(csvWith(text), { delimiter }).data.flat();
-        expect(cells.filter((cell) => /^[\s"]*[=+\-@]/.test(cell))).toEqual([]);
-      }
-    },
-  );
+  test.each([
+    'a;=1+1',
+    'a,=1+1',
+    'a; +1,@A1',
+    'a;"=1',
+    'a,"=1',
+    'a\r\n=1',
+    'a\t-1',
+    '\n=1',
+    '=1;=2,=3',
+    'a;;=1,,=1',
+  ])('%j stays text whichever separator the file is opened with', (text) => {
+    for (const delimiter of [',', ';', '\t']) {
+      const cells = Papa.parse(csvWith(text), { delimiter }).data.flat();
+      expect(cells.filter((cell) => /^[\s"]*[=+\-@]/.test(cell))).toEqual([]);
+    }
+  });
 
   test('text with either separator is quoted, and is otherwise left as it was typed', () => {
     for (const text of ['red; sore', 'red, sore']) expect(csvWith(text).split(`"${text}"`)).toHaveLength(3);

@@ -33,16 +33,17 @@ const HEADINGS = [
 /** These follow the note, so that no column moves in a sheet that reads the file. */
 const LAST_HEADINGS = ['Start estimated', 'On marked or paused skin'];
 
-const FORMULA_START = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
-
 /**
- * A program that expects the other separator pays the quotes no heed, and starts a cell at that separator, a tab or
- * a new line inside the user's text. Gives what guards a formula at those places too.
+ * Puts `'` before whatever would run as a formula. A program that expects the other separator pays the quotes no
+ * heed, so for it a cell also starts after that separator, a tab or a new line inside the text.
  */
-function innerGuard(otherSeparator: string): (text: string) => string {
-  const beforeFormula = new RegExp(`[${otherSeparator}\t\r\n](?=[ "]*[=+\\-@＝＋－＠])`, 'g');
-  return (text) => text.replace(beforeFormula, "$&'");
+function formulaGuard(otherSeparator: string): (text: string) => string {
+  const sign = '[=+\\-@＝＋－＠]';
+  const cellStart = new RegExp(`^(?=\\s*${sign}|[\t\r])|(?<=[${otherSeparator}\t\r\n])(?=[ "]*${sign})`, 'g');
+  return (text) => text && text.replace(cellStart, "'");
 }
+
+const NEEDS_QUOTES = /^'|[,;\t]/;
 
 const yesOrNo = (value: boolean): string => (value ? 'yes' : 'no');
 
@@ -61,11 +62,17 @@ export function spreadsheetCsv(
 
   // Where numbers have a decimal comma, Excel splits a line at its semicolons.
   const [delimiter, otherSeparator] = decimalComma ? ';,' : ',;';
-  const guarded = innerGuard(otherSeparator);
+  const guarded = formulaGuard(otherSeparator);
+  const timeZone = guarded(calendar.timeZone);
 
+  // Most ends are also the next start.
+  const times = new Map<number, string>();
   function localTime(instant: number): string {
-    const wallTime = calendar.wallTime(instant);
-    return `${sortableDay(Math.floor(wallTime / DAY))} ${clockText(wallTime, false)}`;
+    if (!times.has(instant)) {
+      const wallTime = calendar.wallTime(instant);
+      times.set(instant, `${sortableDay(Math.floor(wallTime / DAY))} ${clockText(wallTime, false)}`);
+    }
+    return times.get(instant)!;
   }
 
   const decimal = (number: string): string => (decimalComma ? number.replace('.', ',') : number);
@@ -78,7 +85,7 @@ export function spreadsheetCsv(
       localTime(start),
       end === null ? '' : localTime(end),
       yesOrNo(end !== null && placement.endEstimated),
-      calendar.timeZone,
+      timeZone,
       end === null ? '' : decimal(hoursWorn(end - start, wear.length)),
       String(placement.wearDays),
       guarded(device.name),
@@ -100,8 +107,7 @@ export function spreadsheetCsv(
   const isTyped = headings.map((heading) => heading === 'Device' || heading === 'Note');
   const csv = Papa.unparse([headings, ...summary.wears.map(row)], {
     delimiter,
-    escapeFormulae: FORMULA_START,
-    quotes: (cell: string, column: number) => isTyped[column] && /[,;\t]/.test(cell),
+    quotes: (cell: string, column: number) => isTyped[column] && NEEDS_QUOTES.test(cell),
   });
   // Excel reads UTF-8 only after a byte-order mark.
   return `${Papa.BYTE_ORDER_MARK}${csv}\r\n`;

@@ -29,17 +29,18 @@ const WORD = /(?:upper|lower)-(?:left|right)|\d+(?:[.,:]\d+)+|[^\s!-/:-@[-`{-~¡
 const wordsOf = (query: string): string[] => fold(query).match(WORD) ?? fold(query).match(/\S+/g) ?? [];
 
 const LABELS = Object.fromEntries(ZONES.map(({ id, label }) => [id, label.toLowerCase()]));
+const SPOTS = Object.fromEntries(ZONES.flatMap(({ spots }) => spots.map(({ id }) => [id, spotName(id)])));
 
 // `normalize` calls into Java on Android, so each note is folded once and not on every keystroke.
-const searchable = new WeakMap<Placement, string>();
+const foldedRemarks = new WeakMap<Placement, string>();
 
-function searchableText(placement: Placement): string {
-  const { zoneId, spot, problems, note } = placement;
-  const text =
-    searchable.get(placement) ??
-    `${LABELS[zoneId]}\n${spot ? spotName(spot) : ''}\n${problems.length > 0 ? problemsText(problems).toLowerCase() : ''}\n${note && fold(note)}`;
-  searchable.set(placement, text);
-  return text;
+/** Its problems and its note, which most placements lack. */
+function remarksOf(placement: Placement): string {
+  const { problems, note } = placement;
+  if (note === '' && problems.length === 0) return '';
+  if (!foldedRemarks.has(placement))
+    foldedRemarks.set(placement, fold(problems.length > 0 ? `${problemsText(problems)}\n${note}` : note));
+  return foldedRemarks.get(placement)!;
 }
 
 /** Newest first. Each word of the query must stand in the note, or name the zone, spot, device, a problem or a mark that it left. */
@@ -62,7 +63,9 @@ export function findPlacements(
         (!hasNote || placement.note.trim() !== '') &&
         words.every(
           (word) =>
-            searchableText(placement).includes(word) ||
+            remarksOf(placement).includes(word) ||
+            LABELS[placement.zoneId].includes(word) ||
+            (placement.spot && SPOTS[placement.spot].includes(word)) ||
             names.get(placement.deviceTypeId)!.includes(word) ||
             marksLeft.get(placement.id)?.some(({ kind }) => kind.includes(word)),
         ),
