@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 
 import { simulateLog } from '@/bench/simulate';
+import { HOUR } from '@/lib/rules/time/instants';
 import { writeBackup } from '@/lib/storage/backup';
 import { firstFormatValues } from '@/test/support/firstFormat';
-import { caseLog, isoAgo, logOf, NOW, pump } from '@/test/support/logs';
+import { caseLog, daysAgo, logOf, NOW, pump } from '@/test/support/logs';
 
 import { drive, expect, test } from './app';
 
@@ -112,12 +113,20 @@ test('a browser too full to store an upgrade says so, and still gives a backup',
   expect(JSON.parse((await app.download('backup-export')).bytes).placements).toHaveLength(9000);
 });
 
+/** With so many sets logged since the last backup, 44 days ago. */
+async function openUnsaved(app, count) {
+  const sets = Array.from({ length: count }, (_, index) => [pump, 'arm-left', count - index]);
+  await app.open();
+  await app.pickBackup(writeBackup(logOf(sets), daysAgo(44)));
+  await app.button('Dismiss').click();
+  await app.settled();
+}
+
 test('Body offers a backup in one slim line, and the download counts by itself', async ({ app, page }) => {
-  const sets = Array.from({ length: 29 }, (_, index) => [pump, 'arm-left', 87 - 3 * index]);
-  await app.open(logOf(sets, { prefs: { lastExportAt: isoAgo(88) } }));
+  await openUnsaved(app, 29);
   await expect(app.id('backup-offer')).toHaveCount(0);
   await app.log('chest-left');
-  await expect(app.id('backup-offer')).toContainText('Last backup 10 Oct 2026');
+  await expect(app.id('backup-offer')).toContainText('Last backup 23 Nov 2026');
   expect((await app.id('backup-offer').boundingBox()).height).toBe(44);
 
   await app.download('backup-now');
@@ -128,9 +137,12 @@ test('Body offers a backup in one slim line, and the download counts by itself',
   await expect(app.id('last-export')).toHaveText('Last backup 6 Jan 2027.');
 });
 
-test('a restored file counts as a backup of its log', async ({ app }) => {
-  await app.open(caseLog('two-devices'), '/settings');
-  await expect(app.id('last-export')).toContainText('Last backup');
+test('a restored file counts as a backup of the day when it was written', async ({ app, page }) => {
+  await page.clock.setSystemTime(daysAgo(-200));
+  await app.open();
+  await app.pickBackup(readFileSync('test/stored/1.0.0-backup.json'));
+  await app.tab('Settings');
+  await expect(app.id('last-export')).toHaveText('Last backup 6 Jan 2027.');
 });
 
 test("the backup is within one screen's scroll of the top of Settings", async ({ app, page }) => {
@@ -180,6 +192,64 @@ test('a restore names what the file lacks, and offers to export first', async ({
   await app.pickBackup(writeBackup(threeSets(), NOW));
   await expect(app.id('backup-missing')).toContainText('Placement, 6 Jan · Left upper chest');
   expect(JSON.parse((await app.download('backup-export-first')).bytes).placements).toHaveLength(4);
+});
+
+test('a restore names a check and an edited note, and keeps the point of view', async ({ app, page }) => {
+  const log = logOf([[pump, 'chest-left', 2]], { marks: [['lump', 'arm-left', 20]] });
+  await app.open(log, '/placement/p0');
+  await app.id('detail-note').fill('Sore');
+  await app.id('detail-save').click();
+  await app.id('toast').waitFor();
+  await page.goto('/skin');
+  await app.id('skin-row').click();
+  await app.id('check-worse').click();
+  await app.finish(app.id('check-save'));
+  await page.goto('/settings');
+  await app.choose('Someone I care for');
+
+  await app.pickBackup(writeBackup(log, NOW));
+  await expect(app.id('backup-missing')).toContainText(
+    /Lump check, 6.Jan · Back of left arm\s+• Placement note, 4.Jan · Left upper chest$/,
+  );
+  await app.finish(app.id('backup-confirm'));
+  expect(await app.stored('skinMarks')).toEqual(log.skinMarks);
+  expect(await app.stored('prefs')).toMatchObject({ orientation: 'caregiver' });
+});
+
+test('a restore from Setup asks before it drops a lump and a pause, which can be backed up first', async ({
+  app,
+}) => {
+  const skinOnly = logOf([], {
+    devices: [],
+    marks: [['lump', 'arm-left', 20]],
+    pauses: [[['arm-right'], 2]],
+  });
+  await app.open(skinOnly);
+  await app.pickBackup(writeBackup(threeSets(), NOW));
+  await expect(app.id('backup-missing')).toContainText(/Pause, 4.Jan[^]*Lump, 17.Dec/);
+  expect(JSON.parse((await app.download('backup-export-first')).bytes).pauses).toEqual(skinOnly.pauses);
+  await app.finish(app.id('backup-confirm'));
+  await expect(app.id('recommendation')).toBeVisible();
+});
+
+test('a double tap on "Back up" makes one backup, and stays on Body', async ({ app, page }) => {
+  await openUnsaved(app, 30);
+  const files = [];
+  page.on('download', (file) => files.push(file));
+  const { x, y, width, height } = await app.id('backup-now').boundingBox();
+  const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+  // The second tap comes when the offer has gone, however busy the machine is.
+  await page.clock.pauseAt(NOW + HOUR);
+  await tap();
+  await page.clock.runFor(100);
+  await expect(app.id('backup-offer')).toHaveCount(0);
+  await expect(app.id('tap-shield')).toBeVisible();
+  await tap();
+  await page.clock.resume();
+  await app.settled();
+  await expect.poll(() => files.length).toBe(1);
+  await expect(page).toHaveURL('/');
+  await expect(app.sheet).toHaveCount(0);
 });
 
 test('one browser tab writes at a time, and a form left in another does not bring a deleted entry back', async ({

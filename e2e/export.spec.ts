@@ -28,6 +28,15 @@ test('Export opens with the range of Patterns, and remembers it and its options'
   expect(await app.printedHtml()).not.toContain('Is it a lump?');
 });
 
+test('what is typed in the options outlasts a reload while their sheet is open', async ({ app, page }) => {
+  await app.open(caseLog('four-even'), '/export');
+  await app.id('export-options').click();
+  await app.id('export-name').pressSequentially('A. B.');
+  expect(await app.stored('prefs')).not.toHaveProperty('reportName');
+  await page.reload();
+  await expect(app.id('export-options')).toContainText('A. B.');
+});
+
 test('what is included and page one are in sight, and a tap shows the whole document that is printed', async ({
   app,
   page,
@@ -48,13 +57,17 @@ test('what is included and page one are in sight, and a tap shows the whole docu
   expect(await markup(app.id('report-document').contentFrame(), 'body')).toBe(await markup(printed, 'body'));
 });
 
-test('the spreadsheet holds the range, and with notes off no file has one', async ({ app, page }) => {
+test('the spreadsheet holds the range, and with notes off no output has one', async ({ app, page }) => {
   const log = logOf(
     [
       [pump, 'arm-left', 200, 197],
+      [pump, 'arm-right', 91, 88, 'private'],
       [pump, 'chest-left/upper-inner', 5, 2, '=private, "very"'],
     ],
-    { marks: [['lump', 'arm-left', 9, null, { note: 'private' }]] },
+    {
+      marks: [['lump', 'arm-left', 9, null, { note: 'private' }]],
+      pauses: [[['arm-right'], 9, null, { note: 'private' }]],
+    },
   );
   await app.open(log, '/export');
   const { name, bytes } = await app.download('export-csv');
@@ -63,12 +76,20 @@ test('the spreadsheet holds the range, and with notes off no file has one', asyn
   expect(data.map(Object.values)).toEqual([
     expect.arrayContaining(['Left upper chest', `'=private, "very"`]),
   ]);
-  expect((await app.printedHtml()).match(/private/g)).toHaveLength(2);
+  await expect(app.id('export-options')).toContainText('4 notes, 3 only in the PDF');
+  expect((await app.printedHtml()).match(/private/g)).toHaveLength(5);
 
   await app.id('export-options').click();
   await page.getByRole('switch', { name: 'Include notes' }).click();
   await app.finish(app.id('export-options-done'));
   expect(`${await app.printedHtml()}${(await app.download('export-csv')).bytes}`).not.toContain('private');
+  for (const [button, preview] of [
+    ['show-image', 'export-preview'],
+    ['show-text', 'text-preview'],
+  ]) {
+    await app.id(button).click();
+    await expect(app.id(preview)).not.toContainText('private');
+  }
 });
 
 test('a report shared a while ago starts a range of its own', async ({ app, page }) => {
@@ -79,6 +100,55 @@ test('a report shared a while ago starts a range of its own', async ({ app, page
   await page.reload();
   await app.choose('Since 6 Jan');
   expect((await app.download('export-csv')).name).toBe('site-rotation-2027-01-06-to-2027-02-15.csv');
+});
+
+test("the last visit's date can be chosen after a trial print", async ({ app, page }) => {
+  await app.open(caseLog('two-devices'), '/export');
+  for (const [index, days] of [90, 100, 100].entries()) {
+    await app.printedHtml();
+    await expect.poll(async () => (await app.stored('prefs')).pdfTimes).toHaveLength(index + 1);
+    await page.clock.setSystemTime(NOW + days * DAY);
+    await page.reload();
+  }
+  await app.choose('Since 6 Apr');
+  await app.choose('Since 6 Jan');
+  await expect(app.id('range-custom')).toBeChecked();
+  expect((await app.download('export-csv')).name).toBe('site-rotation-2027-01-06-to-2027-04-16.csv');
+});
+
+test('the text is shown and copied, and a refusal offers Retry', async ({ app, page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.open(caseLog('second-visit'), '/export');
+  await page.evaluate(() => {
+    navigator.clipboard.writeText = () => Promise.reject(new DOMException('Denied', 'NotAllowedError'));
+  });
+  await app.id('export-text').click();
+  await expect(app.id('text-preview')).toContainText(/lump/i);
+  await expect(app.id('export-error')).toContainText("The browser didn't allow copying");
+  await expect(app.id('toast')).toHaveCount(0);
+
+  await page.evaluate(() => delete navigator.clipboard.writeText);
+  await expect(app.id('export-text')).toBeEnabled();
+  await app.id('export-retry').click();
+  await expect(app.id('toast')).toContainText('Copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    await app.id('text-preview').textContent(),
+  );
+});
+
+test('while a device is in doubt, Export says that the log may be behind and leads to catching up', async ({
+  app,
+}) => {
+  await app.open(logOf([[pump, 'arm-left', 5]]), '/export');
+  await app.id('range-custom').click();
+  await app.field('End date').fill('2027-01-03');
+  await expect(app.id('export-behind')).toHaveCount(0);
+  await app.id('range-30').click();
+  await expect(app.id('export-behind')).toContainText(/The log may be behind.*Pump set was due 4.Jan/);
+  await app.id('export-behind').click();
+  await app.id('choose-chest-left').click();
+  await app.finish(app.id('catch-up-save'));
+  await expect(app.id('export-behind')).toHaveCount(0);
 });
 
 test('a double tap makes one file', async ({ app, page }) => {
@@ -133,7 +203,7 @@ test('custom dates outlast a preset, an end after today means today, and wrong o
 
   await app.field('End date').fill('2026-10-08');
   await expect(app.id('export-obstacle')).toContainText("The start can't be after the end");
-  for (const kind of ['pdf', 'image', 'csv']) await expect(app.id(`export-${kind}`)).toBeDisabled();
+  for (const kind of ['pdf', 'image', 'csv', 'text']) await expect(app.id(`export-${kind}`)).toBeDisabled();
 });
 
 test("wrong dates give no score on Patterns, and block History's filter", async ({ app, page }) => {

@@ -1,14 +1,19 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ComponentProps, type ReactElement, useRef, useState } from 'react';
 import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { RangePicker } from '@/components/patterns/RangePicker';
 import { Button, ButtonRow, grow, TextButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { useSheets } from '@/components/ui/SheetHost';
-import { Hint } from '@/components/ui/Text';
+import { shielded } from '@/components/ui/TapShield';
+import { Hint, Text } from '@/components/ui/Text';
+import { useShowToast } from '@/components/ui/Toast';
+import { shareText } from '@/lib/platform/shareText';
 import { describeOptions, optionErrors } from '@/lib/report/options';
+import { reportText } from '@/lib/report/plainText';
 import { firstError } from '@/lib/rules/logbook/fields';
 import { prepareImage, preparePdf, prepareSpreadsheet } from '@/lib/state/reportFiles';
 import { todayOf } from '@/lib/state/snapshot';
@@ -27,15 +32,21 @@ import { controlsOf, useExportJob } from './useExportJob';
 import { useImageCapture } from './useImageCapture';
 
 const IN_BROWSER = Platform.OS === 'web';
-const SHARE = IN_BROWSER ? 'Save' : 'Share';
+
+const LABELS = IN_BROWSER
+  ? { pdf: 'Print or save PDF', image: 'Save image', text: 'Copy as text', csv: 'Save spreadsheet' }
+  : { pdf: 'Share PDF', image: 'Share image', text: 'Share as text', csv: 'Share spreadsheet' };
+type Output = keyof typeof LABELS;
 
 const PREVIEWS = [
   { value: 'pdf', label: 'PDF', testID: 'show-pdf' },
   { value: 'image', label: 'Image', testID: 'show-image' },
+  { value: 'text', label: 'Text', testID: 'show-text' },
 ];
 
 export function ExportScreen(): ReactElement {
   const sheets = useSheets();
+  const showToast = useShowToast();
   const options = useReportOptions();
   const report = useReport(options);
   const obstacle = useRangeChoice().error ?? firstError(optionErrors(options));
@@ -48,15 +59,35 @@ export function ExportScreen(): ReactElement {
     setPreview('image'),
   );
 
+  async function deliverText(): Promise<void> {
+    await shareText(reportText(report!));
+    if (IN_BROWSER) showToast({ message: 'Copied. Paste it into your message.' });
+  }
+
   const job = useExportJob(
     {
       pdf: () => preparePdf(report!, 'share'),
       print: () => preparePdf(report!, 'print'),
       csv: () => prepareSpreadsheet(report!),
       image: async () => prepareImage(report!, await capture()),
+      text: async () => deliverText,
     },
     obstacle !== undefined,
   );
+
+  function showOrShareText(): void {
+    setPreview('text');
+    // A share sheet would cover the text before it had been read. Copying sends it nowhere yet.
+    if (preview === 'text' || IN_BROWSER) job.run('text');
+  }
+
+  const buttonFor = (output: Output): ComponentProps<typeof Button> => ({
+    label: LABELS[output],
+    ...controlsOf(job, output),
+    ...(output === 'text' && { onPress: shielded(showOrShareText) }),
+  });
+  const [main, second, third]: Output[] =
+    preview === 'text' ? ['text', 'pdf', 'image'] : ['pdf', 'image', 'text'];
 
   return (
     <Screen
@@ -71,17 +102,8 @@ export function ExportScreen(): ReactElement {
             <Hint tint="alert" testID="export-obstacle">{`Can't export yet. ${obstacle}.`}</Hint>
           )}
           <ButtonRow>
-            <Button
-              look="outlined"
-              label={`${SHARE} image`}
-              style={grow.minor}
-              {...controlsOf(job, 'image')}
-            />
-            <Button
-              label={IN_BROWSER ? 'Print or save PDF' : 'Share PDF'}
-              style={grow.major}
-              {...controlsOf(job, 'pdf')}
-            />
+            <Button look="outlined" style={grow.minor} {...buttonFor(second)} />
+            <Button style={grow.major} {...buttonFor(main)} />
           </ButtonRow>
         </>
       }
@@ -97,26 +119,37 @@ export function ExportScreen(): ReactElement {
         testID="export-options"
       />
       <Segments label="Preview" options={PREVIEWS} value={preview} onChange={setPreview} />
-      {report &&
-        (preview === 'pdf' ? (
+      {report && preview === 'pdf' && (
+        <>
           <PagePreview report={report} />
-        ) : (
-          <ReportImage ref={imageRef} report={report} onLayout={onImageLayout} />
-        ))}
-      <View style={styles.below}>
-        <Hint>{report && preview === 'pdf' ? 'Tap the page to read it all.' : ''}</Hint>
-        <TextButton label={`${SHARE} spreadsheet`} {...controlsOf(job, 'csv')} />
+          <Hint style={styles.caption}>Tap the page to read it all.</Hint>
+        </>
+      )}
+      {report && preview === 'image' && (
+        <ReportImage ref={imageRef} report={report} onLayout={onImageLayout} />
+      )}
+      {report && preview === 'text' && (
+        <Card>
+          <Text kind="small" selectable testID="text-preview">
+            {reportText(report)}
+          </Text>
+        </Card>
+      )}
+      <View style={styles.links}>
+        <TextButton {...buttonFor(third)} />
+        <TextButton {...buttonFor('csv')} />
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  below: {
+  caption: { textAlign: 'center', marginTop: -space.xs },
+  links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'space-evenly',
+    columnGap: space.lg,
     marginTop: -space.sm,
     marginBottom: -space.xl,
   },

@@ -1,7 +1,9 @@
+import storage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { EXPORT_TIME_LIMIT } from '@/lib/platform/timeLimit';
 import { DAY, toIso } from '@/lib/rules/time/instants';
+import { JOURNAL_KEY } from '@/lib/storage/journal';
 import { caseLog, NOW, TODAY } from '@/test/support/logs';
 
 import { isAndroid, openApp, returnAfter, stored, tap, wait } from './driver';
@@ -14,6 +16,7 @@ import {
   PNG,
   print,
   putFile,
+  sendText,
   sharing,
   viewShot,
 } from './fakes';
@@ -89,6 +92,53 @@ test('the spreadsheet reaches the share sheet', async () => {
   const [{ content, ...file }] = phone.shared;
   expect(file).toEqual({ name: `${NAME}.csv`, mimeType: 'text/csv' });
   expect(content.toString().trim().split('\r\n')).toHaveLength(1 + 44);
+});
+
+test('the text is shown first, and then reaches the share sheet as it was shown, also by Retry', async () => {
+  await openExport();
+  await tap('export-text');
+  const message = screen.getByTestId('text-preview').props.children;
+  expect(message).toContain('site report');
+  expect(sendText).not.toHaveBeenCalled();
+
+  sendText.mockRejectedValueOnce(new Error('It broke'));
+  await tap('export-text');
+  expect(screen.getByTestId('export-error')).toHaveTextContent(/couldn't take the text: It broke/);
+  await tap('export-retry');
+  expect(phone.shared).toEqual([{ message }]);
+  expect([screen.queryByTestId('export-error'), screen.queryByTestId('toast')]).toEqual([null, null]);
+});
+
+describe("the report's options", () => {
+  async function typeName() {
+    await openExport();
+    await tap('export-options');
+    const writes = jest.spyOn(storage, 'setItem');
+    writes.mockClear();
+    for (const typed of ['A', 'An', 'Ann']) {
+      fireEvent.changeText(screen.getByTestId('export-name'), typed);
+      await wait();
+    }
+    expect(writes).not.toHaveBeenCalled();
+    return () => writes.mock.calls.filter(([key]) => key === JOURNAL_KEY).length;
+  }
+
+  test.each([
+    ['their sheet is closed', () => tap('export-options-done')],
+    ['the app is left', () => returnAfter(0)],
+  ])('are saved once, when %s', async (_, finish) => {
+    const saves = await typeName();
+    const before = stored('prefs');
+    await finish();
+    expect([stored('prefs'), saves()]).toEqual([{ ...before, reportName: 'Ann' }, 1]);
+  });
+
+  test('keep a good name beside a question that is too long', async () => {
+    await typeName();
+    fireEvent.changeText(screen.getByTestId('export-question'), 'x'.repeat(201));
+    await tap('export-options-done');
+    expect([stored('prefs').reportName, stored('prefs').reportQuestion]).toEqual(['Ann', undefined]);
+  });
 });
 
 test('the preview is the document that is printed, with no script and no way out', async () => {

@@ -121,6 +121,20 @@ export const sharing = {
   }),
 };
 
+/** React Native's own sharing of text. iOS answers when its sheet closes, and Android as soon as its chooser opens. */
+export const sendText = jest.fn(async (message) => void phone.shared.push({ message }));
+
+export const actionSheetManager = {
+  showShareActionSheetWithOptions: ({ message }, failed, closed) =>
+    void sendText(message)
+      .then(() => present('text'))
+      .then(closed, failed),
+};
+
+export const shareModule = {
+  share: ({ message }) => sendText(message).then(() => ({ action: 'sharedAction' })),
+};
+
 export const PNG = Buffer.from([0x89, 0x50, 0x4e, 0x47]);
 
 export const viewShot = {

@@ -20,6 +20,14 @@ jest.mock('expo-system-ui', () => jest.requireActual('./fakes').systemUi);
 jest.mock('react-native-webview', () => jest.requireActual('./fakes').webView);
 jest.mock('expo-print', () => jest.requireActual('./fakes').print);
 jest.mock('expo-sharing', () => jest.requireActual('./fakes').sharing);
+jest.mock('react-native/Libraries/ActionSheetIOS/NativeActionSheetManager', () => ({
+  __esModule: true,
+  default: jest.requireActual('./fakes').actionSheetManager,
+}));
+jest.mock('react-native/Libraries/Share/NativeShareModule', () => ({
+  __esModule: true,
+  default: jest.requireActual('./fakes').shareModule,
+}));
 jest.mock('react-native-view-shot', () => jest.requireActual('./fakes').viewShot);
 
 // Seeing Node's Buffer, the decoder would take Expo's UTF-8-only TextDecoder for Node's. A phone has no Buffer.
