@@ -124,5 +124,3 @@ export async function openBackup(file: BackupFile): Promise<Backup> {
   const exportedAt = v.safeParse(instant, backup.exportedAt);
   return { logbook, exportedAt: exportedAt.success ? exportedAt.output : undefined };
 }
-
-export const readBackup = async (file: BackupFile): Promise<Logbook> => (await openBackup(file)).logbook;

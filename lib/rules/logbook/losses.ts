@@ -42,17 +42,22 @@ const isBlank = (value: unknown): boolean => (Array.isArray(value) ? value.lengt
 
 function differingKeys<T extends object>(here: T, other: Partial<T> = {}): (keyof T)[] {
   const keys = Object.keys(here) as (keyof T & string)[];
-  return keys.filter((key) => differ(here[key], other[key]) && !STAMPS.some((stamp) => stamp === key));
+  return keys.filter(
+    (key) =>
+      here[key] !== other[key] && differ(here[key], other[key]) && !STAMPS.some((stamp) => stamp === key),
+  );
 }
 
-/** Gives each record to `compare` with the file's of the same id. */
+/** Gives each record that differs to `compare`, with the file's of the same id. */
 function paired<T extends { id: string }, Lost>(
   here: T[],
   file: T[],
   compare: (here: T, filed?: T) => Lost[],
 ): Lost[] {
   const filed = new Map(file.map((record) => [record.id, record]));
-  return here.flatMap((record) => compare(record, filed.get(record.id)));
+  return here
+    .filter((record) => differingKeys(record, filed.get(record.id)).length > 0)
+    .flatMap((record) => compare(record, filed.get(record.id)));
 }
 
 function lostParts<T extends Placement | SkinMark | Pause>(here: T, filed?: T): LostEntry['part'][] {
@@ -104,9 +109,7 @@ export function lossesByRestoring(file: Logbook, here: Logbook): Losses {
       ...paired(here.pauses, file.pauses, lostOfPause),
       ...paired(here.placements, file.placements, lostOfPlacement),
     ].sort((a, b) => compareText(b.enteredAt, a.enteredAt) || compareText(b.at, a.at)),
-    devices: paired(here.deviceTypes, file.deviceTypes, (device, filed) =>
-      differingKeys(device, filed).length > 0 ? [device] : [],
-    ),
+    devices: paired(here.deviceTypes, file.deviceTypes, (device) => [device]),
     settings: differingKeys(settings, settingsOf(file)).filter((key) => chosen.includes(key)),
   };
 }
