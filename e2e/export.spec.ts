@@ -12,7 +12,9 @@ test('Export opens with the range of Patterns, and remembers it and its options'
   await app.id('range-30').click();
   await app.id('export-open').click();
   await app.id('export-options').click();
+  await app.id('export-name').click();
   await app.id('export-name').pressSequentially('A. B.');
+  await expect(app.id('export-name')).toHaveValue('A. B.');
   await app.id('export-question').fill('Is it a lump?');
   await app.choose('A4');
   await app.finish(app.id('export-options-done'));
@@ -31,7 +33,9 @@ test('Export opens with the range of Patterns, and remembers it and its options'
 test('what is typed in the options outlasts a reload while their sheet is open', async ({ app, page }) => {
   await app.open(caseLog('four-even'), '/export');
   await app.id('export-options').click();
+  await app.id('export-name').click();
   await app.id('export-name').pressSequentially('A. B.');
+  await expect(app.id('export-name')).toHaveValue('A. B.');
   expect(await app.stored('prefs')).not.toHaveProperty('reportName');
   await page.reload();
   await expect(app.id('export-options')).toContainText('A. B.');
