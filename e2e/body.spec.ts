@@ -203,9 +203,7 @@ test('a long press shows details, and turns the zone off', async ({ app }) => {
   );
   await app.sheet.getByRole('switch').click();
   await app.finish(app.button('Close'));
-  await expect(app.zone('chest-left')).toHaveAccessibleName(
-    'Left upper chest, disabled, not used for infusion sets',
-  );
+  await expect(app.zone('chest-left')).toHaveAccessibleName('Left upper chest, disabled, not used for infusion sets');
   await app.zone('chest-left').tap();
   await expect(app.id('log-warning')).toContainText('not used for infusion sets');
 });

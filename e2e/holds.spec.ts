@@ -42,7 +42,7 @@ test('Skin says where, since when, how it was last found and whether the skin wa
   await expect(app.id('skin-row')).toHaveText([
     /Lump, 25\smm.*Abdomen lower-left, upper outer.*Since 14 Oct · worse on 17 Dec.*Used twice since, perhaps once more/,
     /Front thighs paused.*14 Oct to 9 Dec.*Used once in that time/,
-    /Rash.*Back of right arm.*17 Nov to 1 Dec · not used in that time/,
+    /Rash.*Back of right arm.*17 Nov to 1 Dec · no use logged in that time/,
     /Lump.*Right upper buttock.*not checked.*Check$/,
   ]);
 });
@@ -79,7 +79,7 @@ test('overlapping marks are one row, and deleting acts on one of them', async ({
     }),
     '/skin',
   );
-  await expect(app.id('skin-row')).toHaveText([/Since 17 Nov · again 14 Dec/]);
+  await expect(app.id('skin-row')).toHaveText([/Since 17 Nov · noted again 14 Dec/]);
   await tapAll(app, 'skin-row', 'mark-edit');
   await app.id('course-edit').last().click();
   await app.finish(app.id('mark-delete'));

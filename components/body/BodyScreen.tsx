@@ -66,9 +66,8 @@ function DeviceBody({ device, onSelectDevice }: DeviceBodyProps): ReactElement {
   const states = useMemo(() => zoneStates(logbook, device, context.at), [logbook, device, context.at]);
   const view = (chosen.forDevice !== device.id && onlyViewFor(device, states)) || chosen.view;
   const figure = figureFor(view, logbook.prefs.orientation);
-  const shown = useMemo(
-    () => states.filter(({ leftOut, occupants, marks }) => !leftOut || occupants.length + marks.length > 0),
-    [states],
+  const shown = states.filter(
+    ({ leftOut, occupants, marks }) => !leftOut || occupants.length + marks.length > 0,
   );
   const passedOver = passed?.logbook === logbook && passed.deviceId === device.id ? passed.zoneIds : [];
   const offerWithout = (zoneIds: string[]): Offer => offerAfter(zoneIds, states, logbook, device, context.at);

@@ -21,15 +21,8 @@ interface CardRowProps {
 const LEAD_WIDTH = 385;
 const BODY_WIDTH = 350;
 
-export function CardRow({
-  overline,
-  aside,
-  title,
-  detail,
-  hasWeight,
-  children,
-  testID,
-}: CardRowProps): ReactElement {
+export function CardRow(props: CardRowProps): ReactElement {
+  const { overline, aside, title, detail, hasWeight, children, testID } = props;
   const scale = useTextScale();
   const stacked = useStackedLayout();
   const width = useWindowDimensions().width / scale;
@@ -61,7 +54,7 @@ export function CardRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  stack: { gap: space.xs, paddingVertical: space.sm },
+  stack: { paddingTop: space.sm },
   words: { flex: 1, paddingVertical: 6 },
   title: { justifyContent: 'center' },
 });

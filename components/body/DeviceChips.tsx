@@ -38,7 +38,7 @@ export function DeviceChips({ selectedId, onSelect }: DeviceChipsProps): ReactEl
   const replaced = inUse.filter((device) => wasReplaced(logbook, device));
   const devices = [...inUse.filter((device) => !replaced.includes(device)), ...replaced];
   const scrolls = devices.length > (stacked ? 1 : MOST_THAT_FIT);
-  const isTight = !scrolls && devices.length === MOST_THAT_FIT;
+  const isTight = stacked || devices.length === MOST_THAT_FIT;
   const noteLeft =
     (id: string) =>
     ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
@@ -56,13 +56,14 @@ export function DeviceChips({ selectedId, onSelect }: DeviceChipsProps): ReactEl
           >
             <Chip
               compact={isTight}
+              quiet={devices.length === 1}
               label={name}
               detail={dueText(open, context)}
               urgent={open && isOverdue(open, context.at)}
               icon={isTight ? undefined : KIND_ICONS[kind]}
               chosen={id === selectedId}
               onPress={() => onSelect(id)}
-              style={isTight && styles.tight}
+              style={isTight && !stacked && styles.tight}
               testID={`device-${id}`}
             />
           </View>

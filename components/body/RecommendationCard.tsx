@@ -76,7 +76,14 @@ export function RecommendationCard(props: RecommendationCardProps): ReactElement
             />
           )}
           {onAnother && (
-            <TextButton label="Somewhere else" onPress={onAnother} testID="recommendation-another" />
+            <Button
+              compact
+              look="plain"
+              style={styles.another}
+              label="Somewhere else"
+              onPress={onAnother}
+              testID="recommendation-another"
+            />
           )}
         </View>
       </CardRow>
@@ -96,5 +103,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 2, paddingBottom: 0 },
   actions: { paddingTop: space.sm },
   loneAction: { paddingVertical: space.md },
+  another: { paddingHorizontal: 0 },
   button: { minHeight: 48 },
 });

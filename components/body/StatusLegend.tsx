@@ -38,8 +38,8 @@ const Entry = memo(function Entry({
 });
 
 /**
- * Explains only what the figure shows, and "off" explains itself. It is hidden from screen readers, to which each
- * zone says its own status.
+ * Leaves out a status that no zone has, and "off", which explains itself. It is hidden from screen readers, to
+ * which each zone says its own status.
  */
 export function StatusLegend({ upright, states }: { upright: boolean; states: ZoneState[] }): ReactElement {
   return (

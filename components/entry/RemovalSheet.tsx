@@ -46,12 +46,10 @@ export function RemovalSheet({ placement, archiving }: RemovalSheetProps): React
       title={`When did the ${deviceInSentence(device)} come off?`}
       subtitle={`${placeText(placement)}, placed ${startText(placement, context)}`}
       holdsInput={form.holdsInput}
-
       footer={
         <SheetButtons
           label={archiving ? 'Archive' : 'Mark removed'}
           disabled={firstError(errors) !== undefined}
-
           onPress={form.save}
           testID="removal-save"
         />

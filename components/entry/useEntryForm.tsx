@@ -64,7 +64,7 @@ interface Ending {
 
 function judge(logbook: Logbook, request: EntryRequest, context: WordingContext): Judgement {
   const { entry, original } = request;
-  const { at: clock, locale } = context;
+  const clock = context.at;
   const errors = entryErrors(entry, clock);
   const timesAreWhole = !errors.placedAt && !errors.removedAt;
   const { placedAt, removedAt } = original

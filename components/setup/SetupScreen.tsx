@@ -27,7 +27,7 @@ import { KIND_NOUNS } from '@/lib/wording/words';
 import { WhereField } from './WhereField';
 
 const WEARERS: Option<Orientation>[] = [
-  { value: 'self', label: 'Me' },
+  { value: 'self', label: 'Me', style: { minWidth: 60 } },
   { value: 'caregiver', label: 'Someone I care for' },
 ];
 
@@ -174,7 +174,7 @@ export function SetupScreen(): ReactElement {
           {shortKind && (
             <Toggle
               label="Track spots"
-              hint={`These zones are few for ${KIND_NOUNS[shortKind]}s. Taking turns within each lets the skin rest.`}
+              hint={`With few zones for ${KIND_NOUNS[shortKind]}s, naming a spot in each lets the skin rest.`}
               on={wantsSpots}
               onChange={setWantsSpots}
             />

@@ -7,6 +7,7 @@ import { Hint, Text } from '@/components/ui/Text';
 import { RegionChips } from '@/components/zones/RegionChips';
 import type { DeviceKind } from '@/lib/rules/logbook/records';
 import { USUAL_ZONES, ZONES } from '@/lib/rules/logbook/zones';
+import { space } from '@/lib/theme';
 import { counted } from '@/lib/wording/words';
 
 interface WhereFieldProps {
@@ -30,7 +31,7 @@ export function WhereField({
   // They have no usual zone, so their chip comes once one is picked.
   const calves = CALVES.some(({ id }) => chosen.includes(id)) ? CALVES : [];
   return (
-    <View>
+    <View style={{ gap: space.xs }}>
       <SplitLine>
         <View>
           <Text kind="small" bold>

@@ -139,7 +139,7 @@ export function CheckSheet({ markId, onDone }: CheckSheetProps): ReactElement {
         error={isAsked && !answer ? 'Choose how it is' : undefined}
         hint={avoidedAfterCheck(group, endAfterCheck(group.until, answer, from), now, dayOf)}
       >
-        <Options<Answer | undefined>
+        <Options
           label={question}
           hideLabel
           compact

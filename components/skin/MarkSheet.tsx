@@ -197,7 +197,7 @@ export function MarkSheet({ original, place, onDone }: MarkSheetProps): ReactEle
         onChange={(chosen) => choose({ kind: chosen })}
       />
       <Labelled hint={outcome && avoidanceText(outcome, now, dayOf)}>
-        <Options<number | null | undefined>
+        <Options
           label="Avoid it for"
           compact
           options={LENGTHS}

@@ -20,6 +20,8 @@ export interface ChipProps {
   onPress(): void;
   /** Amber with an alert, chosen or not. A thick edge then shows the choice. */
   urgent?: boolean;
+  /** Tinted when chosen, where there is nothing else to choose. */
+  quiet?: boolean;
   role?: 'radio' | 'checkbox';
   compact?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -37,21 +39,21 @@ export function Chip(props: ChipProps): ReactElement {
     icon,
     chosen,
     urgent,
+    quiet,
     onPress,
-    role = 'radio',
     compact,
     style,
     testID,
   } = props;
   const styles = useStyles();
-  const isMixed = chosen === 'mixed';
+  const isTinted = quiet || chosen === 'mixed';
   const { ink, pressed } = urgent
     ? URGENT
-    : BUTTON_LOOKS[isMixed ? 'tinted' : chosen ? 'filled' : 'outlined'];
-  const mark = urgent ? 'alert-circle' : isMixed ? 'remove' : chosen ? 'checkmark' : icon;
+    : BUTTON_LOOKS[isTinted ? 'tinted' : chosen ? 'filled' : 'outlined'];
+  const mark = urgent ? 'alert-circle' : chosen === 'mixed' ? 'remove' : chosen ? 'checkmark' : icon;
   return (
     <Touch
-      role={role}
+      role={props.role ?? 'radio'}
       aria-checked={chosen}
       aria-label={detail ? `${spoken}, ${detail}` : spoken}
       onPress={onPress}
@@ -62,7 +64,7 @@ export function Chip(props: ChipProps): ReactElement {
         compact && styles.compact,
         urgent
           ? [styles.urgent, chosen && styles.urgentChosen]
-          : chosen && (isMixed ? styles.mixed : styles.chosen),
+          : chosen && (isTinted ? styles.tinted : styles.chosen),
         compact && mark && styles.marked,
         style,
       ]}
@@ -116,7 +118,7 @@ const useStyles = themedStyles(({ outline, card, brand, brandTint, cautionTint, 
   // As wide with its tick as without, so that choosing one moves no other under the finger.
   marked: { paddingHorizontal: space.xs },
   chosen: { backgroundColor: brand, borderColor: brand },
-  mixed: { backgroundColor: brandTint, borderColor: brand },
+  tinted: { backgroundColor: brandTint, borderColor: brand },
   urgent: { backgroundColor: cautionTint, borderColor: resting.stroke },
   urgentChosen: { backgroundColor: resting.fill, boxShadow: `inset 0 0 0 2px ${resting.stroke}` },
   words: { flexShrink: 1 },

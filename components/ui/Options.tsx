@@ -6,7 +6,10 @@ import { corner, space } from '@/lib/theme';
 import { Chip, type ChipProps, ChipRow } from './Chip';
 import { Labelled } from './Labelled';
 
-export interface Option<T> extends Pick<ChipProps, 'label' | 'spoken' | 'detail' | 'icon' | 'testID'> {
+export interface Option<T> extends Pick<
+  ChipProps,
+  'label' | 'spoken' | 'detail' | 'icon' | 'style' | 'testID'
+> {
   value: T;
 }
 
@@ -39,7 +42,7 @@ export function Options<T>({
             key={String(option)}
             {...chip}
             compact={compact}
-            style={listed && styles.listed}
+            style={[listed && styles.listed, chip.style]}
             chosen={option === value}
             onPress={() => onChange(option)}
           />

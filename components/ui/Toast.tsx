@@ -6,7 +6,7 @@ import { corner, size, space } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
 import { themedStyles } from './palette';
 import { shielded } from './TapShield';
-import { Text } from './Text';
+import { Text, useStackedLayout } from './Text';
 import { Touch } from './Touch';
 
 export interface Toast {
@@ -77,12 +77,13 @@ interface ToastLineProps {
 function ToastLine({ icon, message, label, onPress, testID }: ToastLineProps): ReactElement {
   const show = useShowToast();
   const styles = useStyles();
+  const stacked = useStackedLayout();
   const act = shielded(() => {
     show(null);
     onPress?.();
   });
   return (
-    <View style={styles.line}>
+    <View style={stacked && label ? undefined : styles.line}>
       <View role="alert" style={styles.message}>
         <Icon name={icon} tint={icon === 'alert-circle' ? 'toastAlert' : 'toastAction'} />
         <Text kind="small" bold tint="onToast">
@@ -133,7 +134,8 @@ const useStyles = themedStyles(({ toast }) => ({
   line: { flexDirection: 'row' },
   toast: { borderRadius: corner.field, backgroundColor: toast },
   message: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
@@ -142,6 +144,7 @@ const useStyles = themedStyles(({ toast }) => ({
   },
   action: {
     minHeight: size.compactControl + 6,
+    alignItems: 'flex-end',
     justifyContent: 'center',
     paddingHorizontal: space.lg,
     borderRadius: corner.field,

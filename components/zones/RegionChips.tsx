@@ -18,6 +18,8 @@ interface RegionChipsProps {
   handle?: string;
 }
 
+const THREE_TO_A_LINE = { minWidth: '26%' } as const;
+
 /** Each takes the offered zones of its region, or drops the whole region. */
 export function RegionChips({
   offered,
@@ -40,6 +42,7 @@ export function RegionChips({
         label={label}
         chosen={missing.length === 0 || (elsewhere.length < chosen.length && 'mixed')}
         onPress={() => onChange(missing.length === 0 ? elsewhere : [...chosen, ...missing], zones[0].view)}
+        style={shown === undefined && THREE_TO_A_LINE}
         testID={handle && `${handle}-${region}`}
       />
     );

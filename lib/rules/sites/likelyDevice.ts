@@ -1,7 +1,7 @@
 import type { Records } from '@/lib/rules/logbook/collections';
 import { deviceById, devicesInUse } from '@/lib/rules/logbook/devices';
 import { dueAt, endOf, firstStartingFrom, isDueSoon, latestOfType } from '@/lib/rules/logbook/placements';
-import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
+import type { DeviceType } from '@/lib/rules/logbook/records';
 import { DAY, type Now } from '@/lib/rules/time/instants';
 
 const RECENTLY_OFF = 14 * DAY;
