@@ -1,6 +1,8 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
+const valibotInUse = require('./valibot-in-use.json');
+
 // Each layer imports only from the layers after it.
 const LAYERS = [
   'app',
@@ -88,12 +90,17 @@ const iteratorHelper = {
   message: 'Hermes lacks iterator helpers. Spread the iterator into an array first.',
 };
 
+const unbundledValibot = {
+  selector: `MemberExpression[object.name='v'][property.name!=/^(${valibotInUse.join('|')})$/], ImportDeclaration[source.value='valibot'] > ImportSpecifier`,
+  message: 'The bundles hold only what valibot-in-use.json lists. Add it there, and call it as `v.name`.',
+};
+
 const localDateParts = ['FullYear', 'Month', 'Date', 'Day', 'Hours', 'Minutes']
   .flatMap((part) => [`get${part}`, `set${part}`])
   .map((property) => ({ property, message: 'Hermes keeps a stale time zone. Use the Calendar.' }));
 
 module.exports = defineConfig([
-  { ignores: ['dist*', '.expo', 'android', 'ios', 'test-results'] },
+  { ignores: ['dist*', '.expo', 'generated', 'android', 'ios', 'test-results'] },
   expo,
   ...importRules,
   {
@@ -106,6 +113,7 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         iteratorHelper,
+        unbundledValibot,
         {
           selector:
             ':matches(JSXFragment, JSXElement[openingElement.name.name!=/^(Text|Hint)$/]) > JSXExpressionContainer > Literal',
