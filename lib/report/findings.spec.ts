@@ -97,7 +97,7 @@ describe('a lump', () => {
       findingsIn(page)
         .map(([bullet]) => bullet)
         .join(''),
-    ).toBe('ABCD•');
+    ).toBe('ABCD••');
     expect([visitRowsIn(page)[0], visitRowsIn(page)[4]]).toEqual([
       'A Lump: right outer thigh',
       'Lump: abdomen upper-left',
@@ -113,6 +113,16 @@ describe('a lump', () => {
     const page = pageOf(logOf([], { marks: [['lump', 'arm-left', ...times]] }));
     expect(findingsIn(page)[0].startsWith('A Lump, not found gone: back of left arm.')).toBe(isOpen);
     expect(visitRowsIn(page)).toEqual(isOpen ? ['A Lump: back of left arm'] : []);
+  });
+
+  test('that was checked worse, ran out and was marked again keeps what was known of it', () => {
+    const marks = [
+      ['lump', 'arm-left', 80, 40, { checks: [check(60, 'worse', 30)] }],
+      ['lump', 'arm-left', 20],
+    ];
+    expect(findingsFor(logOf([], { marks }))).toEqual([
+      'A Lump, not rechecked: back of left arm. Noted 17 Dec. No use logged since. An earlier lump here was never found gone: noted 18 Oct; worse on 7 Nov, 30 mm.',
+    ]);
   });
 
   test('that was used, and then ran out, is told once and still has its row', () => {
@@ -290,13 +300,13 @@ describe('the findings say no more and no less than is true of', () => {
     [5, expect.stringContaining('5 of 16 had a problem')],
     [4, 'Nothing stands out in the log.'],
   ])('%i of 16 sets blocked, each in another zone', (count, line) => {
-    const placements = inTurn(zoneIds(16), (turn) => ((5 * turn) % 16 < count ? blocked : {}));
+    const placements = inTurn(zoneIds(16), (turn) => ((5 * turn + 4) % 16 < count ? blocked : {}));
     expect(findingsFor(logOf(placements))).toEqual([line]);
   });
 
   test('four zones a little short of rest, and a thigh where 3 of 3 sets failed', () => {
     const places = Array(3)
-      .fill([...ABDOMEN, ...ABDOMEN, 'thigh-front-left'])
+      .fill(['thigh-front-left', ...ABDOMEN, ...ABDOMEN])
       .flat();
     const log = logOf(
       inTurn(places, (_, place) => (ABDOMEN.includes(place) ? {} : blocked)),

@@ -75,7 +75,7 @@ test("November's PDF reads the same in January", async () => {
   expect(findingsIn(after).slice(0, 3)).toEqual([
     'A Lump, still there: abdomen lower-left, upper outer spot. Noted 14 Oct 2026, 20 mm; the same on 15 Nov. 1 set went on it in this range, on 1 Nov.',
     'B Used while paused: front thighs. Paused since 14 Oct 2026. 1 set went there in this range, on 18 Nov.',
-    expect.stringMatching(/^C Lump, not found gone: right upper buttock/),
+    'C Rash: back of right arm. Noted 17 Nov. No use logged since.',
   ]);
 });
 

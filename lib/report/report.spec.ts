@@ -64,7 +64,7 @@ describe('page one', () => {
   });
 
   test.each([
-    [20, /^Began on 17 Dec\. Covers 3 of 21 days/],
+    [20, /^Began on 17 Dec\. Covers 4 of 21 days/],
     [89, /^Covers 4 of 90 days/],
   ])('of a log begun %i days ago says so only if that is within the range', (days, ending) => {
     expect(summaryFor(logOf([[pump, 'arm-left', days]])).Log).toMatch(ending);

@@ -13,8 +13,8 @@ import { PICTURE_WIDTH } from './typeSize';
  */
 function runningHeadRule(head: string): Html {
   return html`@media print {
-  .table { break-inside: avoid; page-break-inside: avoid; }
-  .table::before, .whole::before { content: "${cssText(head)}"; display: block; height: 14px; font-size: 8px; white-space: nowrap; color: ${LIGHT.inkQuiet}; }
+  .table { padding-top: 0; break-inside: avoid; page-break-inside: avoid; }
+  .table::before, .whole::before { content: "${cssText(head)}"; display: block; height: 14px; padding-left: 2px; font-size: 8px; white-space: nowrap; color: ${LIGHT.inkQuiet}; }
   .top::after, .table::after, .whole::after { content: ""; display: block; clear: both; position: relative; z-index: 1; border-top: 14px solid #fff; }
   .top, .table, .whole { margin-bottom: -13px; }
 }`;
@@ -59,6 +59,7 @@ li { display: flex; align-items: flex-start; margin-top: .4em; }
 .label { display: inline-block; min-width: 4.92em; padding-right: .3em; text-indent: 0; }
 .visit { overflow: hidden; font-size: min(1em, 11px); margin-top: .9em; padding: 6px 8px 14px; border: 1px solid ${LIGHT.outline}; border-radius: 6px; }
 .check { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 2px 6px; padding-top: .4em; }
+.check + .check { margin-top: 1px; padding-top: .3em; border-top: 1px solid ${LIGHT.divider}; }
 .tick { display: inline-block; width: 10px; height: 10px; margin: 0 3px -1px 2px; border: 1px solid ${LIGHT.ink}; }
 .pen { display: flex; flex-wrap: wrap; gap: .6em .8em; padding-top: .7em; }
 .table { padding-top: .7em; }

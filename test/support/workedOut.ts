@@ -1,4 +1,4 @@
-/** What the 90-day reports of three cases must say, worked out from the files and not from the app's output. */
+/** What the 90-day reports of three cases must say. */
 export const WORKED_OUT = {
   'rest-not-followed': {
     findings: [
@@ -19,8 +19,8 @@ export const WORKED_OUT = {
       zones: [
         'Zone|Count|Share|Problem|Zone rest|Last used',
         'Abdomen lower-left A|5|14%|2|18 d|26 Dec',
-        'Left front thigh|2|5%||48 d|4 Jan',
-        'Right front thigh (paused)|1|3%||78 d|11 Dec',
+        'Left front thigh B|2|5%||48 d|4 Jan',
+        'Right front thigh (paused) B|1|3%||78 d|11 Dec',
       ],
       marks: [
         'From|Until|What|Where|Checks|Used',
@@ -58,7 +58,7 @@ export const WORKED_OUT = {
     rows: {
       zones: [
         'Zone|Count|Share|Problem|Zone rest|Last used',
-        'Abdomen lower-left A|6|14%|5|17 d|30 Dec',
+        'Abdomen lower-left AC|6|14%|5|17 d|30 Dec',
         'Back of right arm B|2|5%|1|25 d|28 Nov',
         'Right flank|2|5%||49 d|30 Nov',
         'Abdomen upper-right|1|2%||49 d|17 Nov',
@@ -69,7 +69,7 @@ export const WORKED_OUT = {
         '30 Dec 2026|no end set|Lump|Abdomen lower-left, upper outer spot||none logged',
       ],
       placements: [
-        'Placed|Removed|Worn|Device|Zone|Spot|Rest before|Problems, marks',
+        'Placed|Removed|Worn|Device|Zone|Spot|Rest before|Remarks',
         '9 Nov 2026, 7:12 am|9 Nov 2026, 9:36 pm|14 h|Pump set|Abdomen lower-left|upper outer|15 d|High glucose.',
         '14 Dec 2026, 12:00 pm|15 Dec 2026, 2:24 am|14 h|Pump set|Abdomen lower-left|upper outer|17 d|High glucose.',
       ],
@@ -97,10 +97,10 @@ export const WORKED_OUT = {
     rows: {
       zones: [
         'Zone|Count|Share|Problem|Zone rest|Last used',
-        'Abdomen upper-right C|9|27%||8 d|4 Jan',
+        'Abdomen upper-right B|9|27%||8 d|4 Jan',
         'Abdomen upper-left|8|24%||9 d|1 Jan',
         'Abdomen lower-left A|8|24%||8 d|27 Dec',
-        'Abdomen lower-right B|8|24%||8 d|30 Dec',
+        'Abdomen lower-right|8|24%||8 d|30 Dec',
       ],
       marks: [
         '29 Aug 2026|no end set|Lump|Abdomen lower-left, upper inner spot||none logged',

@@ -1,9 +1,10 @@
 import type { Records } from '@/lib/rules/logbook/collections';
 import type { Pause, Placement } from '@/lib/rules/logbook/records';
+import { samePlace } from '@/lib/rules/logbook/zones';
 import { compareText } from '@/lib/rules/order';
 import { type Hold, holdOfPause, usedWhileHeld, type UseWhileHeld } from '@/lib/rules/skin/holds';
 import { lumpsLeftOpen } from '@/lib/rules/skin/lumps';
-import { groupMarks, type MarkGroup } from '@/lib/rules/skin/markGroups';
+import { groupMarks, type MarkGroup, wasFoundGone } from '@/lib/rules/skin/markGroups';
 import { NO_END, toIso } from '@/lib/rules/time/instants';
 
 import type { Period } from './period';
@@ -16,6 +17,8 @@ export interface HoldUse<Held extends Hold = Hold> extends UseWhileHeld {
   usedInRange: boolean;
   /** For a lump that ran out and was not found gone: all use of its skin since it was noted. */
   leftOpen?: UseWhileHeld;
+  /** For a lump in force: the one before it on that place, unless it was found gone. They may well be the same. */
+  earlier?: MarkGroup;
 }
 
 export type MarkUse = HoldUse<MarkGroup>;
@@ -55,10 +58,19 @@ export function holdUses(
     };
   }
 
+  function markUse(group: MarkGroup): MarkUse {
+    const use = withUse(group);
+    if (!use.inForce || group.kind !== 'lump') return use;
+    const earlier = groups.findLast(
+      (other) => other.from < group.from && other.kind === 'lump' && samePlace(other, group),
+    );
+    return earlier && !wasFoundGone(earlier) ? { ...use, earlier } : use;
+  }
+
   return {
     markUses: groups
       .filter((group) => group.until > start || group.from >= start || open.has(group))
-      .map(withUse),
+      .map(markUse),
     pauseUses: pauses
       .map((pause) => ({ ...holdOfPause(pause), pause }))
       .filter(({ from, until }) => from < end && until > start && until > from)

@@ -3,7 +3,7 @@ import { type DeviceKind, MARK_KINDS, type Placement } from '@/lib/rules/logbook
 import { firstIndexWhere } from '@/lib/rules/order';
 import type { UseWhileHeld } from '@/lib/rules/skin/holds';
 import { progressOf } from '@/lib/rules/skin/lumps';
-import { briefCourse, wasFoundGone } from '@/lib/rules/skin/markGroups';
+import { briefCourse, type MarkGroup, wasFoundGone } from '@/lib/rules/skin/markGroups';
 import type { MarkFact } from '@/lib/rules/stats/facts';
 import type { HoldUse, MarkUse, PauseUse } from '@/lib/rules/stats/holdUse';
 import type { Summary } from '@/lib/rules/stats/summary';
@@ -73,14 +73,16 @@ function kindsThatLeft(marks: MarkUse[], { known }: Summary): DeviceKind[] {
 }
 
 export function describeMark({ what, mark }: MarkFact, summary: Summary, dayOf: DayWriter): Sentence[] {
-  const { hold, leftOpen } = mark;
+  const { hold, leftOpen, earlier } = mark;
+  const courseText = (group: MarkGroup): string[] =>
+    briefCourse(group).map((sighting) => sightingText(sighting, dayOf));
   const verdict = {
     lump: `Lump, ${PROGRESS_WORDS[progressOf(hold)]}`,
     markUsed: `${capitalized(markNoun(hold.kind))}, used while marked`,
     markInForce: capitalized(markNoun(hold.kind)),
     lumpNotFoundGone: 'Lump, not found gone',
   }[what];
-  const course = briefCourse(hold).map((sighting) => sightingText(sighting, dayOf));
+  const course = courseText(hold);
   const [leftBy] = kindsThatLeft([mark], summary);
   const end = !wasFoundGone(hold) && holdEndDay(mark, summary.isPast, dayOf);
   const use = what === 'lumpNotFoundGone' ? leftOpen! : mark;
@@ -93,6 +95,7 @@ export function describeMark({ what, mark }: MarkFact, summary: Summary, dayOf: 
     ...describeUse(use, 'on it', summary, dayOf),
     use.used.length + use.maybe.length === 0 &&
       (course.length > 1 || end ? 'No use logged since it was noted.' : 'No use logged since.'),
+    earlier && `An earlier lump here was never found gone: ${courseText(earlier).join('; ')}.`,
   );
 }
 
