@@ -1,9 +1,12 @@
+import * as fc from 'fast-check';
+
 import { simulateLog } from '@/bench/simulate';
-import { reportHtml } from '@/lib/report/document';
+import { pageOneHtml, reportHtml } from '@/lib/report/document';
 import { ZONE_BY_ID, ZONES } from '@/lib/rules/logbook/zones';
 import { LIGHT } from '@/lib/theme';
 import { crowdedLog } from '@/test/support/crowdedLog';
 import { caseJson, caseLog, logOf, NOW, pump, sensor } from '@/test/support/logs';
+import { randomLogs } from '@/test/support/randomLog';
 import { findingsIn, reportOf, TABLES, timelineOf } from '@/test/support/reports';
 import { WORKED_OUT } from '@/test/support/workedOut';
 
@@ -185,12 +188,28 @@ for (const paper of ['A4', 'Letter']) {
   }
 }
 
+test('on Letter, page one keeps its visit box for untidy logs with many marks and pauses', async ({
+  page,
+}) => {
+  await page.emulateMedia({ media: 'print' });
+  await page.setViewportSize(IN_WEBKIT.Letter);
+  const bottoms = [];
+  for (const log of fc.sample(randomLogs({ marks: 40, pauses: 8 }), { seed: 25, numRuns: 40 })) {
+    await page.setContent(pageOneHtml(reportOf(log, { ...LONGEST_OPTIONS, paper: 'letter' }), 'printer'));
+    const { y, height } = await page.locator('.visit').boundingBox();
+    bottoms.push(Math.round(y + height));
+  }
+  console.log(bottoms.join(' '));
+  expect(Math.max(...bottoms)).toBeLessThan(IN_WEBKIT.Letter.height - 10);
+});
+
 test('a zone table that does not fit starts on page one, and runs on under its headings', async ({
   app,
   context,
 }) => {
   const placements = ZONES.map(({ id }, index) => [index % 2 ? pump : sensor, id, 80 - 3 * index]);
-  await app.open(logOf(placements, { only: ZONES.map(({ id }) => id) }), '/export');
+  const marks = ZONES.slice(2, 8).map(({ id }) => ['lump', id, 1]);
+  await app.open(logOf(placements, { only: ZONES.map(({ id }) => id), marks }), '/export');
   const { pages } = await printToPdf(context, await app.printedHtml());
   expect(pages[0]).toContain('Left upper chest 1');
   expect(pages[1]).toMatch(/Zone Count Share.*Right calf 1.*Every placement/);
@@ -237,7 +256,7 @@ for (const [name, { findings, summary, score, rows, timelines }] of Object.entri
     const { pages } = await printToPdf(context, html);
     // A line may break anywhere, so the pages are compared without their spaces.
     const bare = (text) => text.replace(/[\s|•]/g, '');
-    expect(findingsIn(html.replaceAll('&nbsp;', ' '))).toEqual(findings);
+    expect(findingsIn(html)).toEqual(findings);
     for (const text of [...findings, score, ...Object.values(summary), ...rows.zones.slice(1)])
       expect(bare(pages[0])).toContain(bare(text));
     for (const row of [...rows.marks, ...rows.placements])

@@ -10,15 +10,12 @@ export interface ListItem {
   paragraphs: Sentence[][];
 }
 
-/** More would push the Summary and the visit's box off page one. */
-const MOST_CHARACTERS = 1700;
-
 /**
- * When the room is used up, the facts that remain give only their verdict and place, and those without a letter share
+ * When the room, in characters, is used up, the facts that remain give only their verdict and place, and those without a letter share
  * a line. A letter's first fact, and what is missing from the log, are always told in full.
  */
-export function fittedFindings(texts: FindingText[]): ListItem[] {
-  let room = MOST_CHARACTERS - sumOf(texts, ({ facts }) => sumOf(facts, ({ said }) => said[0].text.length));
+export function fittedFindings(texts: FindingText[], characters: number): ListItem[] {
+  let room = characters - sumOf(texts, ({ facts }) => sumOf(facts, ({ said }) => said[0].text.length));
   const items: ListItem[] = [];
   const verdicts: Sentence[] = [];
   for (const { letter, facts } of texts) {

@@ -1,6 +1,6 @@
 import { compareText } from '@/lib/rules/order';
 import { courseOf } from '@/lib/rules/skin/markGroups';
-import type { HoldUse, MarkUse, PauseUse } from '@/lib/rules/stats/holdUse';
+import type { HoldUse, MarkUse } from '@/lib/rules/stats/holdUse';
 import type { Iso } from '@/lib/rules/time/instants';
 import { dayText, type DayWriter } from '@/lib/wording/dates';
 import { areaName, holdEndDay, sightingText, timesText } from '@/lib/wording/skinText';

@@ -16,8 +16,8 @@ import { html, type Html, userText } from './html';
 import { pageHeader, type PageSetup } from './page';
 import { keyOf, prose } from './parts';
 import { type Report, REPORT_TITLE } from './report';
+import { roomForFindings, typeSizeFor } from './room';
 import { svg } from './svg';
-import { typeSizeFor } from './typeSize';
 import { lumpRows, visitBox } from './visitBox';
 import { zoneTable } from './zoneTable';
 
@@ -65,10 +65,11 @@ ${trend && svg(trendDrawing(trend, { width: 140, height: 42, textSize: 8 }, LIGH
 /** Page one, which stands alone. Its table of zones goes on overleaf if it must. */
 export function overview(report: Report): Html {
   const { summary, options, findingTexts, closing, dayOf } = report;
-  const findings = fittedFindings(findingTexts);
   const lines = describeSummary(summary, dayOf, options.notes);
   const lumps = lumpRows(report);
-  const paragraphs = [...findings.flatMap((item) => item.paragraphs), ...lines.map(({ said }) => said)];
+  const summed = lines.map(({ said }) => said);
+  const findings = fittedFindings(findingTexts, roomForFindings(summed, lumps.length));
+  const paragraphs = [...findings.flatMap((item) => item.paragraphs), ...summed];
   return html`<section style="font-size: ${typeSizeFor(report, paragraphs, lumps.length)}px" class="overview">
 ${heading(report)}
 <div class="top"><div class="picture">${heatmaps(report)}${score(report)}</div>${findingList(findings, closing)}

@@ -4,7 +4,7 @@ import { type Html, html } from './html';
 import { type PageSetup, runningHead } from './page';
 import { contentSize } from './paper';
 import { cssText, type MarginSource } from './styles';
-import { PICTURE_WIDTH } from './typeSize';
+import { PICTURE_WIDTH } from './room';
 
 /**
  * WebKit has no running head and repeats no `thead`, so no table is split and each begins with the head. The end of
@@ -59,7 +59,7 @@ li { display: flex; align-items: flex-start; margin-top: .4em; }
 .label { display: inline-block; min-width: 4.92em; padding-right: .3em; text-indent: 0; }
 .visit { overflow: hidden; font-size: min(1em, 11px); margin-top: .9em; padding: 6px 8px 14px; border: 1px solid ${LIGHT.outline}; border-radius: 6px; }
 .check { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 2px 6px; padding-top: .4em; }
-.check + .check { margin-top: 1px; padding-top: .3em; border-top: 1px solid ${LIGHT.divider}; }
+.check + .check { margin-top: 1px; padding-top: 2px; border-top: 1px solid ${LIGHT.divider}; }
 .tick { display: inline-block; width: 10px; height: 10px; margin: 0 3px -1px 2px; border: 1px solid ${LIGHT.ink}; }
 .pen { display: flex; flex-wrap: wrap; gap: .6em .8em; padding-top: .7em; }
 .table { padding-top: .7em; }

@@ -18,7 +18,7 @@ export const pageOf = (log, options) => reportHtml(reportOf(log, options), 'styl
 
 export const textOf = (markup) =>
   unescape(markup.replace(/<style>[^]*<\/style>|<[^>]+>/g, ''))
-    .replace(/[ \n\u00a0]+/g, ' ')
+    .replace(/([ \n\u00a0]|&nbsp;)+/g, ' ')
     .trim();
 
 /** The markup from an element of a class up to a closing tag. */

@@ -24,6 +24,18 @@ const HEIGHTS = {
 };
 const WIDTHS = { letter: 0.5, indent: 5 };
 
+/** About how many characters page one holds in the smallest type, and how many a line or a lump's row displaces. */
+const CHARACTERS = { page: 3400, line: 40, lump: 110 };
+
+/** In characters, beside the Summary's lines and the rows for the visit. */
+export function roomForFindings(lines: Sentence[][], lumps: number): number {
+  return (
+    CHARACTERS.page -
+    CHARACTERS.lump * lumps -
+    sumOf(lines, (said) => CHARACTERS.line + asPlainText(said).length)
+  );
+}
+
 /** The largest type in which all of the overview is likely to fit one page. */
 export function typeSizeFor({ summary, options }: Report, paragraphs: Sentence[][], lumps: number): number {
   const { width, height } = contentSize(options.paper);
