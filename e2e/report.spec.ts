@@ -199,7 +199,6 @@ test('on Letter, page one keeps its visit box for untidy logs with many marks an
     const { y, height } = await page.locator('.visit').boundingBox();
     bottoms.push(Math.round(y + height));
   }
-  console.log(bottoms.join(' '));
   expect(Math.max(...bottoms)).toBeLessThan(IN_WEBKIT.Letter.height - 10);
 });
 

@@ -8,6 +8,7 @@ import { SummaryList } from '@/components/patterns/SummaryList';
 import { LightPalette } from '@/components/ui/palette';
 import { FixedTextSize, Hint, Text } from '@/components/ui/Text';
 import { type Report, REPORT_TITLE } from '@/lib/report/report';
+import { fittedFindings } from '@/lib/report/room';
 import { LIGHT, space } from '@/lib/theme';
 import { rangeText } from '@/lib/wording/dates';
 
@@ -17,9 +18,12 @@ interface ReportImageProps {
   onLayout(event: LayoutChangeEvent): void;
 }
 
+/** In characters. A taller image is shown too small to read in a message. */
+const ROOM_FOR_FINDINGS = 700;
+
 /** The preview is the very view that is captured. Its corners are square so that no pixel is transparent. */
 export function ReportImage({ ref, report, onLayout }: ReportImageProps): ReactElement {
-  const { summary, options, heatmap } = report;
+  const { summary, options, heatmap, findingTexts, closing } = report;
   const wearer = [options.name, options.reference].filter(Boolean).join(' · ');
   return (
     <LightPalette>
@@ -34,7 +38,7 @@ export function ReportImage({ ref, report, onLayout }: ReportImageProps): ReactE
               <Hint>{rangeText(summary.range)}</Hint>
             </View>
             <Heatmaps heatmap={heatmap} />
-            <FindingList digest={report} />
+            <FindingList texts={fittedFindings(findingTexts, ROOM_FOR_FINDINGS)} closing={closing} />
             <SummaryList digest={report} />
             <ScoreBlock small summary={summary} />
             <Hint>{"Left and right are the wearer's own.\nThe log is self-reported."}</Hint>

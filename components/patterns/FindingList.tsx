@@ -5,10 +5,9 @@ import { Icon } from '@/components/ui/Icon';
 import { themedStyles } from '@/components/ui/palette';
 import { Overline, Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import type { Digest } from '@/lib/report/digest';
 import type { Fact } from '@/lib/rules/stats/facts';
 import { size, space, textStyle } from '@/lib/theme';
-import { FINDINGS_TITLE } from '@/lib/wording/findingsText';
+import { FINDINGS_TITLE, type FindingText } from '@/lib/wording/findingsText';
 import type { Sentence } from '@/lib/wording/sentences';
 
 import { Prose } from './Prose';
@@ -35,25 +34,23 @@ function FactLine({ said, action }: { said: Sentence[]; action?: FactAction }): 
 }
 
 interface FindingListProps {
-  digest: Digest;
+  texts: FindingText[];
+  /** After them, or in their place. */
+  closing?: string;
   actionFor?(fact: Fact): FactAction | undefined;
   /** The image has none, so that each handle is found once. */
   testID?: string;
 }
 
-export function FindingList({
-  digest: { findingTexts, closing },
-  actionFor,
-  testID,
-}: FindingListProps): ReactElement {
+export function FindingList({ texts, closing, actionFor, testID }: FindingListProps): ReactElement {
   const styles = useStyles();
-  const isCalm = findingTexts.length === 0;
+  const isCalm = texts.length === 0;
   return (
     <View style={styles.list} testID={testID}>
       <Overline role="heading" aria-level={2}>
         {FINDINGS_TITLE}
       </Overline>
-      {findingTexts.map(({ letter, facts }, index) => (
+      {texts.map(({ letter, facts }, index) => (
         <View key={index} style={styles.finding} testID={testID && 'finding'}>
           <Text
             fixed

@@ -41,7 +41,12 @@ function Patterns({ summary }: { summary: Summary }): ReactElement {
 
   const findings = (
     <Card>
-      <FindingList digest={digest} actionFor={actionFor} testID="findings" />
+      <FindingList
+        texts={digest.findingTexts}
+        closing={digest.closing}
+        actionFor={actionFor}
+        testID="findings"
+      />
     </Card>
   );
   if (summary.score.value === null) {

@@ -69,7 +69,7 @@ export function overview(report: Report): Html {
   const lumps = lumpRows(report);
   const summed = lines.map(({ said }) => said);
   const findings = fittedFindings(findingTexts, roomForFindings(summed, lumps.length));
-  const paragraphs = [...findings.flatMap((item) => item.paragraphs), ...summed];
+  const paragraphs = [...findings.flatMap(({ facts }) => facts.map(({ said }) => said)), ...summed];
   return html`<section style="font-size: ${typeSizeFor(report, paragraphs, lumps.length)}px" class="overview">
 ${heading(report)}
 <div class="top"><div class="picture">${heatmaps(report)}${score(report)}</div>${findingList(findings, closing)}

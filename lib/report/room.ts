@@ -1,5 +1,6 @@
 import { sumOf } from '@/lib/rules/stats/sumOf';
 import { hasFacts } from '@/lib/rules/stats/zoneSummary';
+import type { FindingText } from '@/lib/wording/findingsText';
 import { asPlainText, type Sentence } from '@/lib/wording/sentences';
 
 import { contentSize } from './paper';
@@ -34,6 +35,29 @@ export function roomForFindings(lines: Sentence[][], lumps: number): number {
     CHARACTERS.lump * lumps -
     sumOf(lines, (said) => CHARACTERS.line + asPlainText(said).length)
   );
+}
+
+/**
+ * When the room is used up, the facts that remain give only their verdict and place, and those without a letter share
+ * a line. A letter's first fact, and what is missing from the log, are always told in full.
+ */
+export function fittedFindings(texts: FindingText[], characters: number): FindingText[] {
+  let room = characters - sumOf(texts, ({ facts }) => sumOf(facts, ({ said }) => said[0].text.length));
+  const fitted: FindingText[] = [];
+  const verdicts: Sentence[] = [];
+  for (const { letter, facts } of texts) {
+    const isSpared = letter !== undefined || facts[0].fact.what === 'missing';
+    const told = facts.map(({ fact, said }, index) => {
+      room -= asPlainText(said.slice(1)).length;
+      return { fact, said: room >= 0 || (isSpared && index === 0) ? said : [said[0]] };
+    });
+    if (isSpared || told[0].said.length > 1) fitted.push({ letter, facts: told });
+    else {
+      if (verdicts.length === 0) fitted.push({ facts: [{ ...told[0], said: verdicts }] });
+      verdicts.push(...told.flatMap(({ said }) => said));
+    }
+  }
+  return fitted;
 }
 
 /** The largest type in which all of the overview is likely to fit one page. */
