@@ -10,13 +10,13 @@ import { describeSummary, SUMMARY_TITLE } from '@/lib/wording/summaryText';
 import { counted, VIEW_NAMES } from '@/lib/wording/words';
 
 import { reportFileName } from './fileNames';
-import { findingList, fittedFindings } from './findingList';
+import { findingList } from './findingList';
 import { footerText } from './footnotes';
 import { html, type Html, userText } from './html';
 import { pageHeader, type PageSetup } from './page';
 import { keyOf, prose } from './parts';
 import { type Report, REPORT_TITLE } from './report';
-import { roomForFindings, typeSizeFor } from './room';
+import { fittedFindings, roomForFindings, typeSizeFor } from './room';
 import { svg } from './svg';
 import { lumpRows, visitBox } from './visitBox';
 import { zoneTable } from './zoneTable';

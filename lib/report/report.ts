@@ -27,5 +27,3 @@ export function reportOn(summary: Summary, options: ReportOptions, locale: Local
     now,
   };
 }
-
-export const buildReport = (_: unknown, ...rest: Parameters<typeof reportOn>): Report => reportOn(...rest);
