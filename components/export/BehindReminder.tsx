@@ -27,7 +27,7 @@ export function BehindReminder({ range }: { range: DayRange }): ReactElement | n
       raised
       icon="time-outline"
       title="The log may be behind"
-      detail={`${name} was due ${shortDayWriter(locale, now)(dueAt(doubtful))}. Catch up first.`}
+      detail={`Catch up: ${name} was due ${shortDayWriter(locale, now)(dueAt(doubtful))}`}
       onPress={() => sheets.open(<CatchUpSheet original={doubtful} />)}
       testID="export-behind"
     />

@@ -55,13 +55,14 @@ export function ExportScreen(): ReactElement {
 
   const [preview, setPreview] = useState('pdf');
   const scroller = useRef<ScrollView>(null);
+  const previewTop = useRef(0);
   const { imageRef, onImageLayout, capture } = useImageCapture(scroller, preview === 'image', () =>
     setPreview('image'),
   );
 
   async function deliverText(): Promise<void> {
     await shareText(reportText(report!));
-    if (IN_BROWSER) showToast({ message: 'Copied. Paste it into your message.' });
+    if (IN_BROWSER) showToast({ message: 'Copied, ready to paste' });
   }
 
   const job = useExportJob(
@@ -77,6 +78,7 @@ export function ExportScreen(): ReactElement {
 
   function showOrShareText(): void {
     setPreview('text');
+    scroller.current!.scrollTo({ y: previewTop.current });
     // A share sheet would cover the text before it had been read. Copying sends it nowhere yet.
     if (preview === 'text' || IN_BROWSER) job.run('text');
   }
@@ -118,7 +120,9 @@ export function ExportScreen(): ReactElement {
         onPress={() => sheets.open(<ReportOptionsSheet />)}
         testID="export-options"
       />
-      <Segments label="Preview" options={PREVIEWS} value={preview} onChange={setPreview} />
+      <View onLayout={({ nativeEvent }) => (previewTop.current = nativeEvent.layout.y)}>
+        <Segments label="Preview" options={PREVIEWS} value={preview} onChange={setPreview} />
+      </View>
       {report && preview === 'pdf' && (
         <>
           <PagePreview report={report} />

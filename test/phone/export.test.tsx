@@ -147,7 +147,7 @@ test('the preview is the document that is printed, with no script and no way out
   const bodyOf = (html) => html.slice(html.indexOf('<body'));
   const printed = print.printToFileAsync.mock.lastCall[0].html;
   const pageOne = screen.getByTestId('report-page-one', { includeHiddenElements: true }).props.source.html;
-  expect(printed).toContain(pageOne.match(/<section class="overview[^]*<\/section>/)[0]);
+  expect(printed).toContain(pageOne.match(/<section [^>]*class="overview[^]*<\/section>/)[0]);
 
   await tap('preview-pdf');
   const view = screen.getByTestId('report-document');

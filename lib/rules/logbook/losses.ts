@@ -10,7 +10,6 @@ export interface LostEntry {
   part: 'whole' | 'note' | 'check' | 'removal' | 'edit';
   at: Iso;
   zoneIds: string[];
-  enteredAt: Iso;
 }
 
 /** The app's own stamps, which the user never entered. */
@@ -26,7 +25,7 @@ const STAMPS = [
 export type Setting = Exclude<keyof Prefs, (typeof STAMPS)[number]> | 'zoneSettings' | 'earlierZones';
 
 export interface Losses {
-  /** The last that was entered comes first. */
+  /** The latest is first. */
   entries: LostEntry[];
   devices: DeviceType[];
   settings: Setting[];
@@ -75,23 +74,22 @@ function lostOfPlacement(here: Placement, filed?: Placement): LostEntry[] {
     part,
     at: part === 'removal' ? here.removedAt! : here.placedAt,
     zoneIds: [here.zoneId],
-    enteredAt: here.updatedAt,
   }));
 }
 
 function lostOfMark(here: SkinMark, filed?: SkinMark): LostEntry[] {
   const mark = { of: here.kind, zoneIds: [here.zoneId] };
   return [
-    ...lostParts(here, filed).map((part) => ({ ...mark, part, at: here.notedAt, enteredAt: here.updatedAt })),
+    ...lostParts(here, filed).map((part) => ({ ...mark, part, at: here.notedAt })),
     ...here.checks
       .filter((check) => !filed || filed.checks.every((other) => differingKeys(check, other).length > 0))
-      .map(({ at }) => ({ ...mark, part: 'check' as const, at, enteredAt: at })),
+      .map(({ at }) => ({ ...mark, part: 'check' as const, at })),
   ];
 }
 
 function lostOfPause(here: Pause, filed?: Pause): LostEntry[] {
-  const { from: at, zoneIds, updatedAt: enteredAt } = here;
-  return lostParts(here, filed).map((part) => ({ of: 'pause', part, at, zoneIds, enteredAt }));
+  const { from: at, zoneIds } = here;
+  return lostParts(here, filed).map((part) => ({ of: 'pause', part, at, zoneIds }));
 }
 
 function settingsOf({ zoneSettings, earlierZones, prefs }: Logbook): Partial<Record<Setting, unknown>> {
@@ -108,7 +106,7 @@ export function lossesByRestoring(file: Logbook, here: Logbook): Losses {
       ...paired(here.skinMarks, file.skinMarks, lostOfMark),
       ...paired(here.pauses, file.pauses, lostOfPause),
       ...paired(here.placements, file.placements, lostOfPlacement),
-    ].sort((a, b) => compareText(b.enteredAt, a.enteredAt) || compareText(b.at, a.at)),
+    ].sort((a, b) => compareText(b.at, a.at)),
     devices: paired(here.deviceTypes, file.deviceTypes, (device) => [device]),
     settings: differingKeys(settings, settingsOf(file)).filter((key) => chosen.includes(key)),
   };
