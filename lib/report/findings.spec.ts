@@ -220,7 +220,7 @@ describe('much is missing', () => {
       { marks },
     );
     expect(findingsFor(log)).toEqual(['• Much is missing from the log of sets: 60 of 66 days.']);
-    expect(summaryFor(log).Skin).toBe('3 bruises (3 no longer marked).');
+    expect(summaryFor(log).Skin).toBe('3 bruises, no longer marked.');
   });
 
   test.each([

@@ -18,22 +18,21 @@ export const SCORE_TITLE = 'Rotation compliance score';
 
 const CAP_WORTH_SAYING = 95;
 
-export function spotsMadeADifference({ score, restedByZone }: Summary): boolean {
-  return restedByZone !== score.rested;
+export function spotsMadeADifference({ score }: Summary): boolean {
+  return score.restedByZone !== score.rested;
 }
 
-function heldSkinText({ wears, pauseUses, markUses }: Summary): Sentence[] {
-  const count = wears.filter(({ onHeldSkin }) => onHeldSkin === 'yes').length;
-  if (count === 0) return [];
+function heldSkinText({ onHeldSkin, pauseUses, markUses }: Summary): Sentence[] {
+  if (onHeldSkin === 0) return [];
   const skin = Object.entries({ marked: markUses, paused: pauseUses })
     .flatMap(([word, holds]) => (holds.some(({ usedInRange }) => usedInRange) ? word : []))
     .join(' or ');
-  return sentences(strong(`${count} went on ${skin} skin.`), 'The score does not count this.');
+  return sentences(strong(`${onHeldSkin} went on ${skin} skin.`), 'The score does not count this.');
 }
 
 export function describeScore(summary: Summary): ScoreText {
-  const { score, bestPossible, previousScore, range, restedByZone } = summary;
-  const { placements, rested, enabledZones, evenness, value } = score;
+  const { score, bestPossible, previousScore, range } = summary;
+  const { placements, rested, restedByZone, enabledZones, evenness, value } = score;
   const limit =
     enabledZones.size < 2 ? counted(enabledZones.size, 'enabled zone') : counted(placements, 'placement');
   const parts =

@@ -43,7 +43,7 @@ export const WORKED_OUT = {
   'failing-sites': {
     findings: [
       'A Lump, not rechecked: abdomen lower-left, upper outer spot. Noted 30 Dec. No use logged since.',
-      'B Rash, used while marked: back of right arm. Noted 17 Nov. Marked until 1 Dec. 1 sensor went on it in this range, on 28 Nov.',
+      'B Past rash, used while marked: back of right arm. Noted 17 Nov. Marked until 1 Dec. 1 sensor went on it in this range, on 28 Nov.',
       'C Sets do worse in the abdomen lower-left. In the last year, 5 of 9 there had a problem (4 high glucose, 1 blocked or leaking) or came off early, against 0 of 59 elsewhere.',
     ],
     summary: {

@@ -2,7 +2,7 @@ import type { Records } from '@/lib/rules/logbook/collections';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
 
 import type { Period } from './period';
-import { hasEstimate, sliceWears, type Wear } from './wears';
+import { type ByKind, hasEstimate, sliceWears, type Wear } from './wears';
 
 /** `troubled` had a problem. `newLengths` are the first, and each whose wear or rest differs from the one before. */
 interface Tally extends Record<
@@ -73,13 +73,13 @@ function tally(wears: Wear[]): Tally {
 /** The devices that were worn in the range, the most used first. Until the range has ended, also the others in use. */
 export function deviceUses(
   deviceTypes: DeviceType[],
-  known: Wear[],
+  known: ByKind<Wear[]>,
   firstUses: Map<DeviceType, number>,
   { bounds: [start, end], asOf, isPast }: Period,
 ): DeviceUse[] {
   return deviceTypes
     .flatMap((device) => {
-      const own = known.filter((wear) => wear.device === device);
+      const own = known[device.kind].filter((wear) => wear.device === device);
       const last = own.at(-1);
       const wears = sliceWears(own, [start, end]);
       const wasWorn = wears.length > 0 || (last !== undefined && (last.end ?? Infinity) > start);

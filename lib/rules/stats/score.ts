@@ -11,6 +11,8 @@ import { type ByKind, sliceWears, type Wear } from './wears';
 export interface Score {
   placements: number;
   rested: number;
+  /** How many would be rested if spots were ignored. */
+  restedByZone: number;
   /** On at its end for a kind that was worn. */
   zonesOn: ReadonlySet<string>;
   /** Those of them that count for evenness. */
@@ -112,10 +114,12 @@ export function createScorer(logbook: Records, known: Wear[], now: Now): Scorer 
     const enabledZones = withoutClosed(zonesOn, wears, [bounds[0], Math.min(bounds[1], now)], closed);
     const counts: Record<string, number> = {};
     let rested = 0;
+    let restedByZone = 0;
     wears.forEach((wear) => {
       const { zoneId } = wear.placement;
       counts[zoneId] = (counts[zoneId] ?? 0) + 1;
       if (wear.rested) rested += 1;
+      if (wear.restedByZone) restedByZone += 1;
     });
     const used = Object.keys(counts).filter((zoneId) => enabledZones.has(zoneId));
     const evenness = evennessOf(
@@ -123,7 +127,7 @@ export function createScorer(logbook: Records, known: Wear[], now: Now): Scorer 
       enabledZones.size,
     );
     const value = wears.length < MIN_PLACEMENTS ? null : combine(rested / wears.length, evenness);
-    return { placements: wears.length, rested, zonesOn, enabledZones, evenness, value };
+    return { placements: wears.length, rested, restedByZone, zonesOn, enabledZones, evenness, value };
   };
 }
 

@@ -43,8 +43,8 @@ export interface Summary extends RangeFacts {
   /** The records behind `markUses` and `pauseUses`. */
   marks: SkinMark[];
   pauses: Pause[];
-  /** How many would be rested if spots were ignored. */
-  restedByZone: number;
+  /** How many of its placements began on marked or paused skin. */
+  onHeldSkin: number;
   bestPossible: number;
   /** The score of the equally long period before, if the log covers it. */
   previousScore: number | null;
@@ -82,10 +82,11 @@ export function summarize(logbook: Records, range: DayRange, calendar: Calendar,
   const firstStart = Date.parse(logbook.placements[0]?.placedAt);
   const logStart = firstStart < end ? firstStart : null;
 
+  const suspected = known.filter((wear) => wear.onHeldSkin !== 'no');
   // What began before `since` was not judged, so any of it may be on held skin.
   const suspects = logbook.placements
     .slice(0, firstStartingFrom(logbook.placements, toIso(since)))
-    .concat(known.filter((wear) => wear.onHeldSkin !== 'no').map(({ placement }) => placement));
+    .concat(suspected.map(({ placement }) => placement));
 
   const facts = {
     ...period,
@@ -118,14 +119,14 @@ export function summarize(logbook: Records, range: DayRange, calendar: Calendar,
     range,
     logStart,
     deviceTypes: logbook.deviceTypes,
-    devices: deviceUses(logbook.deviceTypes, known, firstUses, period),
+    devices: deviceUses(logbook.deviceTypes, knownByKind, firstUses, period),
     covers: coversOf(knownByKind, firstUses, period, calendar),
     known,
     byKind: forEachKind((kind) => sliceWears(knownByKind[kind], bounds)),
     yearByKind: forEachKind((kind) => sliceWears(knownByKind[kind], year)),
     marks: facts.markUses.flatMap(({ hold }) => hold.marks),
     pauses: facts.pauseUses.map(({ hold }) => hold.pause),
-    restedByZone: facts.wears.filter(({ restedByZone }) => restedByZone).length,
+    onHeldSkin: sliceWears(suspected, bounds).filter(({ onHeldSkin }) => onHeldSkin === 'yes').length,
     bestPossible: bestPossible(facts.score),
     previousScore: isComparable ? scoreOf(before, closures).value : null,
     windows,

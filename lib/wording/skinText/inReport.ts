@@ -76,10 +76,11 @@ export function describeMark({ what, mark }: MarkFact, summary: Summary, dayOf: 
   const { hold, leftOpen, earlier } = mark;
   const courseText = (group: MarkGroup): string[] =>
     briefCourse(group).map((sighting) => sightingText(sighting, dayOf));
+  const noun = markNoun(hold.kind);
   const verdict = {
     lump: `Lump, ${PROGRESS_WORDS[progressOf(hold)]}`,
-    markUsed: `${capitalized(markNoun(hold.kind))}, used while marked`,
-    markInForce: capitalized(markNoun(hold.kind)),
+    markUsed: `${mark.inForce || leftOpen ? capitalized(noun) : `Past ${noun}`}, used while marked`,
+    markInForce: capitalized(noun),
     lumpNotFoundGone: 'Lump, not found gone',
   }[what];
   const course = courseText(hold);
@@ -116,7 +117,7 @@ export function describeRepeats(marks: MarkUse[], places: number, summary: Summa
   );
 }
 
-/** "1 bruise, ended." or "7 lumps (1 gone, 1 not found gone)." */
+/** "1 bruise, gone." or "7 lumps (1 gone, 1 not found gone)." */
 function markTotal(marks: MarkUse[]): string {
   const { kind } = marks[0].hold;
   const states = marks
@@ -124,11 +125,14 @@ function markTotal(marks: MarkUse[]): string {
     .map(({ hold, leftOpen }) =>
       leftOpen ? 'not found gone' : wasFoundGone(hold) ? 'gone' : 'no longer marked',
     );
-  if (marks.length === 1) return `${[`1 ${markNoun(kind)}`, ...states].join(', ')}.`;
+  const total = `${marks.length} ${marks.length === 1 ? markNoun(kind) : markPlural(kind)}`;
   const counts = [...new Set(states)].map(
     (state) => `${states.filter((each) => each === state).length} ${state}`,
   );
-  return `${marks.length} ${markPlural(kind)}${counts.length > 0 ? ` (${counts.join(', ')})` : ''}.`;
+  if (states.length === 0) return `${total}.`;
+  return states.length === marks.length && counts.length === 1
+    ? `${total}, ${states[0]}.`
+    : `${total} (${counts.join(', ')}).`;
 }
 
 function pauseUseText({ used, usedInRange }: PauseUse): string {
