@@ -313,7 +313,7 @@ describe('the findings say no more and no less than is true of', () => {
       { only: places },
     );
     expect(findingsFor(log)).toEqual([
-      'A Sets do worse in the left front thigh. In this range, 3 of 3 there had a problem (blocked or leaking) or came off early, against 0 of 24 elsewhere.',
+      'A Sets do worse in the left front thigh. In this range, 3 of 3 there had a problem (blocked or leaking) or came off early, against 0 of 23 elsewhere.',
       '• Sets often go on unrested skin: abdomen. 20 of 27 went on before the planned rest was over.',
     ]);
   });

@@ -31,7 +31,7 @@ function heading(report: Report): Html {
     ...setupOf(report),
     options: { ...options, name: options.name || `Name: ${'_'.repeat(30)}` },
   };
-  return html`${pageHeader(setup, `Made ${dayText(locale.calendar.dayOf(now))}`, `(${counted(daysIn(summary.range), 'day')})`)}
+  return html`${pageHeader(setup, `Self-reported · made ${dayText(locale.calendar.dayOf(now))}`, `(${counted(daysIn(summary.range), 'day')})`)}
 ${options.question && html`<p class="question"><b>Question for this visit:</b> ${userText(options.question)}</p>`}`;
 }
 

@@ -66,7 +66,7 @@ test("November's PDF reads the same in January", async () => {
 
   // What may differ: when it was made, the median wears, and the rows of the two that were still on.
   const lasting = (page) =>
-    page.replace(/Made [^<]+|[\d.]+ d of \d+/g, '').replace(/<tr><td>2[78] Nov 2026, [^]*?<\/tr>/g, '');
+    page.replace(/made [^<]+|[\d.]+ d of \d+/g, '').replace(/<tr><td>2[78] Nov 2026, [^]*?<\/tr>/g, '');
   expect(lasting(after)).toBe(lasting(before));
   expect(TABLES.placements(before).filter((row) => !TABLES.placements(after).includes(row))).toEqual([
     expect.stringContaining('still on'),

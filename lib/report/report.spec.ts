@@ -56,7 +56,7 @@ describe('page one', () => {
         question: 'Is the\nflank fine?',
       }),
     ).toBe(
-      'Pump and sensor site reportA. B. · 1 Feb 2015 9 Oct 2026 – 6 Jan 2027 (90 days)Made 6 Jan 2027 Question for this visit: Is the flank fine?',
+      'Pump and sensor site reportA. B. · 1 Feb 2015 9 Oct 2026 – 6 Jan 2027 (90 days)Self-reported · made 6 Jan 2027 Question for this visit: Is the flank fine?',
     );
     expect(header(caseLog('failing-sites'), { reference: '7' })).toMatch(
       /reportName: _{30} · 7 9 Oct.*2027$/,

@@ -36,6 +36,7 @@ function withoutClosed(
   bounds: Bounds,
   closed: Stretch[],
 ): ReadonlySet<string> {
+  if (closed.length === 0) return zones;
   const closedFor: Record<string, number> = {};
   for (const stretch of closed)
     closedFor[stretch.zoneId] = (closedFor[stretch.zoneId] ?? 0) + timeWithin([stretch], bounds);
@@ -53,10 +54,10 @@ function withoutClosed(
 function evennessOf(counts: number[], zoneCount: number): number {
   let total = 0;
   let weighted = 0;
-  for (const count of counts) {
+  counts.forEach((count) => {
     total += count;
     if (count > 1) weighted += count * Math.log(count);
-  }
+  });
   if (total === 0 || zoneCount < 2) return 0;
   const entropy = Math.log(total) - weighted / total;
   return Math.min(1, Math.max(0, entropy / Math.log(zoneCount)));
@@ -117,15 +118,11 @@ export function createScorer(logbook: Records, known: Wear[], now: Now): Scorer 
     let restedByZone = 0;
     wears.forEach((wear) => {
       const { zoneId } = wear.placement;
-      counts[zoneId] = (counts[zoneId] ?? 0) + 1;
+      if (enabledZones.has(zoneId)) counts[zoneId] = (counts[zoneId] ?? 0) + 1;
       if (wear.rested) rested += 1;
       if (wear.restedByZone) restedByZone += 1;
     });
-    const used = Object.keys(counts).filter((zoneId) => enabledZones.has(zoneId));
-    const evenness = evennessOf(
-      used.map((zoneId) => counts[zoneId]),
-      enabledZones.size,
-    );
+    const evenness = evennessOf(Object.values(counts), enabledZones.size);
     const value = wears.length < MIN_PLACEMENTS ? null : combine(rested / wears.length, evenness);
     return { placements: wears.length, rested, restedByZone, zonesOn, enabledZones, evenness, value };
   };
@@ -136,6 +133,8 @@ export function createScorer(logbook: Records, known: Wear[], now: Now): Scorer 
  * can leave the rest more even than that.
  */
 export function bestPossible({ placements, evenness, enabledZones: { size } }: Score): number {
-  const counts = Array.from({ length: size }, (_, index) => Math.floor((placements + index) / size));
+  const counts = Array<number>(size)
+    .fill(Math.floor(placements / size))
+    .fill(Math.ceil(placements / size), 0, placements % size);
   return combine(1, Math.max(evenness, evennessOf(counts, size)));
 }
