@@ -126,9 +126,14 @@ describe('a lump', () => {
   });
 
   test('that was used, and then ran out, is told once and still has its row', () => {
-    const page = pageOf(logOf([[pump, 'arm-left', 3]], { marks: [['lump', 'arm-left', 9, 1]] }));
+    const page = pageOf(
+      logOf(
+        [3, 0.5].map((days) => [pump, 'arm-left', days]),
+        { marks: [['lump', 'arm-left', 9, 1]] },
+      ),
+    );
     expect(findingsIn(page)).toEqual([
-      expect.stringMatching(/^A Lump, used while marked.*no check says that it has gone/),
+      expect.stringMatching(/^A Lump, used while marked.*no check says that it has gone\. 2 sets went on it/),
     ]);
     expect(visitRowsIn(page)).toHaveLength(1);
   });

@@ -86,13 +86,13 @@ export function describeMark({ what, mark }: MarkFact, summary: Summary, dayOf: 
   const course = courseText(hold);
   const [leftBy] = kindsThatLeft([mark], summary);
   const end = !wasFoundGone(hold) && holdEndDay(mark, summary.isPast, dayOf);
-  const use = what === 'lumpNotFoundGone' ? leftOpen! : mark;
+  const use = leftOpen ?? mark;
   return sentences(
     strong(`${verdict}: ${placeText(hold).toLowerCase()}.`),
     `${capitalized(course.join('; '))}.`,
     leftBy && `Found after a ${KIND_NOUNS[leftBy]} came off.`,
     end && (leftOpen ? `Marked until ${end}, and no check says that it has gone.` : `Marked until ${end}.`),
-    use !== mark && use.used.length > 0 && strong('Used since it was noted.'),
+    what === 'lumpNotFoundGone' && use.used.length > 0 && strong('Used since it was noted.'),
     ...describeUse(use, 'on it', summary, dayOf),
     use.used.length + use.maybe.length === 0 &&
       (course.length > 1 || end ? 'No use logged since it was noted.' : 'No use logged since.'),
