@@ -82,7 +82,9 @@ test.describe('on a small phone', () => {
     await app.open(logOf([[devices[5], 'arm-left', 3]], { devices }));
     await expect(app.id('device-d5')).toBeInViewport({ ratio: 1 });
     await app.id('device-d6').click();
-    await app.log('thigh-front-left');
+    await app.zone('thigh-front-left').tap();
+    await app.id('log-save').click();
+    await app.finish(app.id('other-off-no'));
     expect((await app.stored())[1].deviceTypeId).toBe('d6');
   });
 });

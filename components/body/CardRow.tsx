@@ -18,8 +18,8 @@ interface CardRowProps {
 }
 
 // In these widths the longest zone name still shares a line with the buttons.
-const LEAD_WIDTH = 385;
-const BODY_WIDTH = 350;
+const LEAD_WIDTH = 390;
+const BODY_WIDTH = 360;
 
 export function CardRow(props: CardRowProps): ReactElement {
   const { overline, aside, title, detail, hasWeight, children, testID } = props;
@@ -53,7 +53,7 @@ export function CardRow(props: CardRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
   stack: { paddingTop: space.sm },
   words: { flex: 1, paddingVertical: 6 },
   title: { justifyContent: 'center' },

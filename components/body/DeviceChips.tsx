@@ -63,7 +63,7 @@ export function DeviceChips({ selectedId, onSelect }: DeviceChipsProps): ReactEl
               icon={isTight ? undefined : KIND_ICONS[kind]}
               chosen={id === selectedId}
               onPress={() => onSelect(id)}
-              style={isTight && !stacked && styles.tight}
+              style={isTight && { paddingHorizontal: stacked ? space.md : 6 }}
               testID={`device-${id}`}
             />
           </View>
@@ -90,5 +90,4 @@ const styles = StyleSheet.create({
   scrolled: { paddingHorizontal: space.lg },
   chips: { flexDirection: 'row', gap: space.sm },
   share: { flexGrow: 1, flexShrink: 1, minWidth: '25%' },
-  tight: { paddingHorizontal: 6 },
 });

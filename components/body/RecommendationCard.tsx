@@ -100,9 +100,9 @@ export function RecommendationCard(props: RecommendationCardProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 2, paddingBottom: 0 },
+  card: { gap: 0, paddingTop: 2, paddingBottom: 0, paddingRight: space.md },
   actions: { paddingTop: space.sm },
-  loneAction: { paddingVertical: space.md },
+  loneAction: { paddingLeft: space.xs, paddingVertical: space.md },
   another: { paddingHorizontal: 0 },
   button: { minHeight: 48 },
 });

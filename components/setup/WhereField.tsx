@@ -33,7 +33,7 @@ export function WhereField({
   return (
     <View style={{ gap: space.xs }}>
       <SplitLine>
-        <View>
+        <View style={{ flexShrink: 1 }}>
           <Text kind="small" bold>
             Where does it go?
           </Text>

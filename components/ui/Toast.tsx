@@ -140,6 +140,7 @@ const useStyles = themedStyles(({ toast }) => ({
     alignItems: 'center',
     gap: space.sm,
     paddingLeft: space.md,
+    paddingRight: space.xs,
     paddingVertical: 6,
   },
   action: {
