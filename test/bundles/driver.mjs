@@ -75,6 +75,11 @@ export function appOn(phone) {
     tap: async (testId) => tapView(await find(testId)),
     openTab: async (title) => tapView(await until(title, () => tab(title))),
 
+    goBack: async () =>
+      tapView(
+        await until('Back', () => views.all().findLast(({ props }) => props.accessibilityLabel === 'Back')),
+      ),
+
     async type(testId, text) {
       views.send(await find(testId), 'topChange', { text, eventCount: 1 });
       await wait();

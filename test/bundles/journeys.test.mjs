@@ -30,14 +30,18 @@ async function historyOf(app) {
   return app.all('history-row').map(app.textIn);
 }
 
+async function sharedBy(button, app, phone) {
+  await app.tap(button);
+  return app.until('the share sheet', () => phone.shared.pop());
+}
+
 async function sharedPdf(app, phone) {
   await app.openTab('Patterns');
   await app.find('score');
   await app.find('zone-table');
   await app.tap('export-open');
   await app.find('report-page-one');
-  await app.tap('export-pdf');
-  const { name, text } = await app.until('the share sheet', () => phone.shared.pop());
+  const { name, text } = await sharedBy('export-pdf', app, phone);
   assert.match(name, /\.pdf$/);
   return text;
 }
@@ -52,6 +56,17 @@ async function recommendedZone(app) {
     if (zone) return describeZone(zone);
   }
   assert.fail('No zone is recommended');
+}
+
+/** A new phone, on the day that the backup was made. */
+async function restored(platform) {
+  const fileToPick = readFileSync(BACKUP_FILE);
+  const { exportedAt, placements } = JSON.parse(fileToPick);
+  const phone = createPhone({ folder, platform, now: Date.parse(exportedAt), fileToPick });
+  const app = launch(phone);
+  await app.tap('backup-restore');
+  assert.match(app.textIn(await app.find('toast')), new RegExp(`Restored ${placements.length} `));
+  return { app, phone };
 }
 
 for (const platform of ['android', 'ios']) {
@@ -83,16 +98,34 @@ for (const platform of ['android', 'ios']) {
   });
 
   test(`${platform}: a backup restores, takes a new placement and gives its PDF`, async () => {
-    const fileToPick = readFileSync(BACKUP_FILE);
-    const { exportedAt, placements } = JSON.parse(fileToPick);
-    const phone = createPhone({ folder, platform, now: Date.parse(exportedAt), fileToPick });
-    const app = launch(phone);
-    await app.tap('backup-restore');
-    assert.match(app.textIn(await app.find('toast')), new RegExp(`Restored ${placements.length} `));
-
+    const { app, phone } = await restored(platform);
     const { label } = await recommendedZone(app);
     await logSite(app, 'recommendation-log', 'first on the new phone');
     assert.match((await historyOf(app))[0], new RegExp(label));
     assert.match(await sharedPdf(app, phone), /first on the new phone/);
+  });
+
+  test(`${platform}: the other screens open, and every export reaches the share sheet`, async () => {
+    const { app, phone } = await restored(platform);
+    await app.tap('open-skin');
+    await app.tap('pause-add');
+    await app.find('pause-save');
+    await app.goBack();
+    await app.goBack();
+    await app.tap('open-coming-up');
+    assert.match((await sharedBy('plan-share', app, phone)).name, /\.pdf$/);
+    await app.goBack();
+
+    await app.openTab('Patterns');
+    await app.tap('export-open');
+    assert.match((await sharedBy('export-csv', app, phone)).name, /\.csv$/);
+    await app.tap('show-text');
+    assert.match((await sharedBy('export-text', app, phone)).text, /score/i);
+    assert.match((await sharedBy('export-image', app, phone)).name, /\.png$/);
+    await app.goBack();
+
+    await app.openTab('Settings');
+    const { placements } = JSON.parse((await sharedBy('backup-export', app, phone)).text);
+    assert.equal(placements.length, JSON.parse(phone.fileToPick).placements.length);
   });
 }

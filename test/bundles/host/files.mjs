@@ -73,3 +73,15 @@ export function fileModules(phone, app) {
     },
   };
 }
+
+/** React Native's modules that share text and capture a view. */
+export const sharingModules = (phone) => ({
+  ShareModule: { share: async ({ message }) => void phone.shared.push({ text: message }) },
+  ActionSheetManager: {
+    showShareActionSheetWithOptions({ message }, onFailure, onSuccess) {
+      phone.shared.push({ text: message });
+      onSuccess(true);
+    },
+  },
+  RNViewShot: { captureRef: async () => btoa('an image') },
+});

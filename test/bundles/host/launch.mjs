@@ -4,6 +4,7 @@ import { Script } from 'node:vm';
 import { createClock } from '@sinonjs/fake-timers';
 
 import { expoGlobal } from './expo.mjs';
+import { sharingModules } from './files.mjs';
 import { createGestures } from './gestures.mjs';
 import { allLenient } from './lenient.mjs';
 import { reactNativeModules } from './reactNativeModules.mjs';
@@ -53,6 +54,7 @@ export function prepareLaunch(phone) {
     nativeModuleProxy: allLenient({
       ...reactNativeModules({ app, platform, clock, report }),
       ...workletModules({ app, ui, clock, views }),
+      ...sharingModules(phone),
       RNCAsyncStorage: storageModule(stored, clock),
       RNGestureHandlerModule: gestures.module,
     }),
