@@ -6,7 +6,7 @@ import { version } from './package.json';
 // As in lib/theme.ts, which the tool that reads this file cannot import.
 const PAGE_COLORS = { light: '#F2F8F6', dark: '#0E1513' };
 
-// The stores take only a build whose number is higher than the last: 1.2.0 is 10200.
+// The stores take only a build whose number is higher than the last: 1.3.0 is 10300.
 const buildNumber = version.split('.').reduce((number, part) => number * 100 + Number(part), 0);
 const APP_ID = 'app.siterotation.logbook';
 
