@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 
+import { edit, spans } from '@/test/support/edits';
 import { ago, daysAgo, entryAt, isoAgo, logOf, NOW, pump, sensor } from '@/test/support/logs';
 
+import { deletePlacement } from './deleting';
 import { outcomeOf, saveEntry } from './saving';
 
 const pod = { ...pump, id: 'pod', name: 'Pod' };
@@ -71,4 +73,15 @@ test.each([
   const [set, added] = saveEntry(log, { entry: newPod(), otherCameOff }, NOW, NOW).placements;
   expect([ago(set.removedAt), set.endEstimated]).toEqual(end);
   expect(added.removedAt).toBeNull();
+});
+
+test('deleting the pod, or moving it later, lets the set that it ended run on', () => {
+  const log = saveEntry(wearing([pump, 'chest-left', 2]), { entry: newPod(), otherCameOff: true }, NOW, NOW);
+  expect(spans(deletePlacement(log, { original: log.placements[1], runOn: true }, NOW))).toEqual([
+    ['p0', 2, null],
+  ]);
+  expect(spans(edit(log, 'new', { placedAt: daysAgo(0.25) }))).toEqual([
+    ['p0', 2, 0.25],
+    ['new', 0.25, null],
+  ]);
 });

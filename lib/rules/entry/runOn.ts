@@ -1,6 +1,6 @@
 import type { Logbook } from '@/lib/rules/logbook/collections';
 import { deviceById } from '@/lib/rules/logbook/devices';
-import { outlastsTwoWears } from '@/lib/rules/logbook/placements';
+import { latestOfType, outlastsTwoWears } from '@/lib/rules/logbook/placements';
 import type { Placement } from '@/lib/rules/logbook/records';
 import type { Clock } from '@/lib/rules/time/instants';
 
@@ -22,8 +22,16 @@ export function runOnOffer(
 ): RunOn | undefined {
   const ofType = placements.filter(({ deviceTypeId }) => deviceTypeId === original.deviceTypeId);
   const index = ofType.findIndex(({ id }) => id === original.id);
-  const [previous, next] = [ofType[index - 1], ofType[index + 1]];
-  if (previous?.removedAt !== original.placedAt) return undefined;
+  const next = ofType[index + 1];
+  // It may have taken the place of another device of its kind.
+  const { kind } = deviceById(deviceTypes, original.deviceTypeId);
+  const replaced = deviceTypes
+    .filter(
+      (other) => other.kind === kind && ![original, edited].some((each) => each?.deviceTypeId === other.id),
+    )
+    .map(({ id }) => latestOfType(placements, id));
+  const previous = [ofType[index - 1], ...replaced].find((each) => each?.removedAt === original.placedAt);
+  if (!previous) return undefined;
 
   const stays = edited?.deviceTypeId === original.deviceTypeId;
   const end = stays
