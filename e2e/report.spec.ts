@@ -41,7 +41,7 @@ const IN_WEBKIT = { A4: { width: 654, height: 962 }, Letter: { width: 675, heigh
 
 /** `last` is the last thing that must be on page one. */
 async function expectOverviewToFit({ page, pages }, paper = 'Letter', last = 'footer') {
-  expect(pages[0]).toContain(last === 'footer' ? 'The log is self-reported' : 'Zones to pause');
+  expect(pages[0]).toContain(last === 'footer' ? 'Left and right are the wearer' : 'Zones to pause');
   await page.emulateMedia({ media: 'print' });
   await page.addStyleTag({ content: 'body { zoom: 1 !important }' });
   await page.setViewportSize(IN_WEBKIT[paper]);

@@ -10,7 +10,7 @@ import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { type Place, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
-import { cautionAbout } from '@/lib/rules/sites/caution';
+import { cautionsAbout } from '@/lib/rules/sites/caution';
 import { useApp } from '@/lib/state/store';
 import { useWordingContext } from '@/lib/state/useWordingContext';
 import { size, space } from '@/lib/theme';
@@ -59,7 +59,7 @@ export function CautionLine({ device, place }: { device: DeviceType; place: Plac
   const styles = useStyles();
   const stacked = useStackedLayout();
   const { open } = useSheets();
-  const caution = cautionAbout(logbook, device, place, context.at);
+  const [caution] = cautionsAbout(logbook, device, place, context.at);
   if (!caution) return null;
   const text = cautionText(caution, device.kind, context);
   if (caution.kind !== 'lump')

@@ -114,7 +114,7 @@ export function WasItStillOn({
   return (
     <Question
       placement={placement}
-      lead={`Ends the old one. ${afterDaysText(placement, until)}, was it still on`}
+      lead={`${afterDaysText(placement, until)}, was the old one still on`}
       onYes={onYes}
       onNo={() => push(<CatchUpSheet original={placement} entryStart={until} />)}
     />

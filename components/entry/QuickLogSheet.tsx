@@ -8,10 +8,9 @@ import { SheetButtons } from '@/components/ui/SheetButtons';
 import { useSheets } from '@/components/ui/SheetHost';
 import { Hint, useStackedLayout } from '@/components/ui/Text';
 import { type Entry, newEntry } from '@/lib/rules/entry/entry';
-import { deviceById } from '@/lib/rules/logbook/devices';
 import { firstError } from '@/lib/rules/logbook/fields';
 import type { Place } from '@/lib/rules/logbook/zones';
-import { zoneStates } from '@/lib/rules/sites/status';
+import { withSuggestedSpot, zoneStates } from '@/lib/rules/sites/status';
 import { ofZone } from '@/lib/rules/skin/availability';
 import { newId, session } from '@/lib/state/store';
 import { space } from '@/lib/theme';
@@ -32,20 +31,17 @@ interface QuickLogSheetProps {
   onLogged(entry: Entry): void;
 }
 
-/** With Track spots on, a zone comes with its suggested spot. */
-function withSuggestedSpot({ zoneId, spot }: Place, deviceTypeId: string): Place {
-  const { logbook, now } = session.store.getState();
-  if (spot !== null || !logbook.prefs.trackSpots) return { zoneId, spot };
-  const states = zoneStates(logbook, deviceById(logbook.deviceTypes, deviceTypeId), now);
-  return { zoneId, spot: ofZone(states, zoneId).suggestedSpot?.id ?? null };
-}
-
 export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetProps): ReactElement {
   const { close, push } = useSheets();
   const stacked = useStackedLayout();
   const [draft] = useState(() =>
     entryDraftOf({
-      ...newEntry(newId(), deviceTypeId, withSuggestedSpot(place, deviceTypeId), NaN),
+      ...newEntry(
+        newId(),
+        deviceTypeId,
+        withSuggestedSpot(place, session.store.getState().logbook, deviceTypeId, session.now()),
+        NaN,
+      ),
       placedAt: 'Now',
     }),
   );
@@ -61,7 +57,8 @@ export function QuickLogSheet({ place, deviceTypeId, onLogged }: QuickLogSheetPr
   const [atOpening] = useState(logbook.placements);
 
   function chooseZone(zoneId: string): void {
-    if (zoneId !== zone.id) form.update(withSuggestedSpot({ zoneId, spot: null }, device.id));
+    if (zoneId !== zone.id)
+      form.update(withSuggestedSpot({ zoneId, spot: null }, logbook, device.id, session.now()));
   }
 
   function changeZone(): void {

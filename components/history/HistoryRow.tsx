@@ -9,7 +9,7 @@ import type { Placement, SkinMark } from '@/lib/rules/logbook/records';
 import { ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
-import { startText, troublesText, wornText } from '@/lib/wording/entryText';
+import { startText, troublesText, timeWornText } from '@/lib/wording/entryText';
 import { capitalized, SIDE_NAMES, spotName } from '@/lib/wording/words';
 
 interface HistoryRowProps {
@@ -40,7 +40,7 @@ export const HistoryRow = memo(function HistoryRow({
       style={styles.row}
       testID="history-row"
     >
-      <Hint>{`${device?.name} · ${where} · ${wornText(placement)}`}</Hint>
+      <Hint>{`${device?.name} · ${where} · ${timeWornText(placement)}`}</Hint>
       {problems.length + marks.length > 0 && (
         <Hint bold tint="caution">
           {troublesText(problems, marks)}

@@ -5,7 +5,7 @@ import { Panel } from '@/components/ui/Card';
 import { Hint, Overline, Text } from '@/components/ui/Text';
 import { deviceById } from '@/lib/rules/logbook/devices';
 import { useApp } from '@/lib/state/store';
-import { wornText } from '@/lib/wording/entryText';
+import { timeWornText } from '@/lib/wording/entryText';
 import { linesOf, problemsText, spotName } from '@/lib/wording/words';
 
 import { useDayWriter } from './useDayWriter';
@@ -30,7 +30,7 @@ export function RecentPlacements({ zoneId }: { zoneId: string }): ReactElement |
           `${placement.startEstimated ? 'About ' : ''}${dayOf(Date.parse(placedAt))}`,
           deviceById(deviceTypes, deviceTypeId).name,
           spot && spotName(spot),
-          wornText(placement),
+          timeWornText(placement),
         ];
         return (
           <View key={id} accessible>

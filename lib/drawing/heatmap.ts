@@ -145,7 +145,11 @@ export function heatKey(
       marksTold(findings).some(({ inForce }) => !inForce),
       diamondPaths(middle, false, 6, palette),
     ],
-    ['Not in the rotation', zones.some((usage) => usage.standing !== 'on' && hasFacts(usage)), [dashed]],
+    [
+      'Off, or mostly marked or paused',
+      zones.some((usage) => usage.standing !== 'on' && hasFacts(usage)),
+      [dashed],
+    ],
   ];
   return signs.flatMap(([name, isThere, paths]) =>
     isThere ? { name, drawing: { width: 12, height: 12, paths, labels: [] } } : [],

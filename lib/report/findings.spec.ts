@@ -204,7 +204,7 @@ describe('much is missing', () => {
       ]),
     );
     expect(findingsIn(page)).toEqual(['• Much is missing from the log of sets: 42 of 47 days.']);
-    expect(summaryIn(page).Log).toMatch(/Longest gap: 24 Nov to 5 Jan, for sets\. 1 time is an estimate\.$/);
+    expect(summaryIn(page).Log).toMatch(/Longest gap: 24 Nov to 5 Jan\. 1 logged time is an estimate\.$/);
     expect(TABLES.placements(page)[1]).toMatch(/May hide changes that were not logged\.$/);
   });
 

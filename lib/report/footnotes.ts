@@ -6,7 +6,7 @@ import { zoneList } from '@/lib/wording/words';
 const STANDING_LABELS = {
   on: 'No use logged',
   off: 'Turned off',
-  otherKind: 'Not chosen for these devices',
+  otherKind: 'Kept for a device that was not worn',
 };
 
 /** Names the zones that have no row. */
@@ -23,7 +23,6 @@ export function zoneFootnotes(summary: Summary): string {
 export function footerText({ score, devices, zones }: Summary): string {
   return asPlainText(
     sentences(
-      'The log is self-reported.',
       score.value !== null && 'Score = 60% rested + 40% evenness; not a clinical measure.',
       devices.some(({ early }) => early.length > 0) && 'Early: under two thirds of the planned wear.',
       devices.some(({ long }) => long.length > 0) && 'Confirmed: the wearer said that it was still on.',

@@ -73,10 +73,10 @@ describe('page one', () => {
   test('has the legend in counts, a key to every sign, the score, the findings, room for a pen and the footer', () => {
     const page = pageOf(caseLog('rest-not-followed'));
     expect(textOf(page)).toMatch(
-      /FrontRightLeft.*BackLeftRight.* Placements 012345 Sensors Mark Past mark Not in the rotation Rotation compliance score.*98 of 100 The 90 days before: 100.*Worth a look.*Summary.*At this visitA Lump: abdomen lower-left, upper outer spot better same worse gone ____ mmC Lump: right upper buttock better same worse gone ____ mm Examined, nothing new New lump at _+ Zones to pause, and until when:/,
+      /FrontRightLeft.*BackLeftRight.* Placements 012345 Sensors Mark Past mark Off, or mostly marked or paused Rotation compliance score.*98 of 100 The 90 days before: 100.*Worth a look.*Summary.*At this visitA Lump: abdomen lower-left, upper outer spot better same worse gone ____ mmC Lump: right upper buttock better same worse gone ____ mm Examined, nothing new New lump at _+ Zones to pause, and until when:/,
     );
     expect(textOf(partOf(page, 'below', 'footer'))).toBe(
-      "Turned off: upper chest (both). Set Sensor Mark or pause in the zone Problem The log is self-reported. Score = 60% rested + 40% evenness; not a clinical measure. Early: under two thirds of the planned wear. Confirmed: the wearer said that it was still on. Left and right are the wearer's own.",
+      "Turned off: upper chest (both). Set Sensor Mark or pause in the zone Problem Score = 60% rested + 40% evenness; not a clinical measure. Early: under two thirds of the planned wear. Confirmed: the wearer said that it was still on. Left and right are the wearer's own.",
     );
     expect(page).toContain('<b>Lump, worse: abdomen lower-left, upper outer spot.</b>');
   });
@@ -95,7 +95,7 @@ describe('page one', () => {
   test('dates a device that began or stopped in the range', () => {
     expect(summaryFor(caseLog('set-then-pod'))).toMatchObject({
       'Pump set': expect.stringMatching(/^17 placed.*The last came off on 30 Nov\.$/),
-      Pod: expect.stringMatching(/^First logged on 30 Nov\. 13 placed/),
+      Pod: expect.stringMatching(/^13 placed since 30 Nov/),
     });
   });
 
@@ -150,7 +150,7 @@ describe('page one', () => {
       'Abdomen upper-left (marked)',
     ]);
     expect(textOf(partOf(page, 'footnotes', 'p'))).toMatch(
-      /^No use logged: abdomen upper-right\. Turned off: right upper chest, .*buttock \(both\)\. Not chosen for these devices: back of arm \(both\)\.$/,
+      /^No use logged: abdomen upper-right\. Turned off: right upper chest, .*buttock \(both\)\. Kept for a device that was not worn: back of arm \(both\)\.$/,
     );
     expect([textOf(page).includes('Turned off: back'), page.match(/class="unused"/g).length]).toEqual([
       false,
@@ -178,11 +178,11 @@ describe('page one', () => {
     expect(Object.entries(summaryFor(log)).slice(0, -2)).toEqual([
       [
         'Sensor',
-        'First logged on 17 Dec. 2 placed, usually worn 9.5 d of 10 planned. 1 went on skin rested less than 14 d. No problem noted. The last came off on 5 Jan.',
+        '2 placed since 17 Dec, usually worn 9.5 d of 10 planned. 1 went on skin rested less than 14 d. No problem noted. The last came off on 5 Jan.',
       ],
       [
         'Pump set',
-        'First logged on 7 Dec. 1 placed, worn 3.0 d of 3 planned. On skin rested 14 d. No problem noted. The last came off on 10 Dec.',
+        '1 placed since 7 Dec, worn 3.0 d of 3 planned. On skin rested 14 d. No problem noted. The last came off on 10 Dec.',
       ],
       [
         'On',

@@ -27,10 +27,9 @@ function longestGapText(summary: Summary, dayOf: DayWriter): string | undefined 
     .filter((cover) => daysMissing(cover, summary) > 0)
     .map(({ kind, gaps: [[start, end]] }) => ({ kind, start, end }))
     .sort((a, b) => b.end - b.start - (a.end - a.start));
-  return (
-    longest &&
-    `Longest gap: ${dayOf(longest.start)} to ${dayOf(longest.end - 1)}, for ${KIND_NOUNS[longest.kind]}s.`
-  );
+  if (!longest) return undefined;
+  const which = summary.covers.length > 1 ? `, for ${KIND_NOUNS[longest.kind]}s` : '';
+  return `Longest gap: ${dayOf(longest.start)} to ${dayOf(longest.end - 1)}${which}.`;
 }
 
 /** One placement's end and the next one's start are one time. */
@@ -42,7 +41,9 @@ function estimatesText({ carriedOver, devices, bounds }: Summary): string | fals
   });
   return (
     times.size > 0 &&
-    (times.size === 1 ? '1 time is an estimate.' : `${counted(times.size, 'time')} are estimates.`)
+    (times.size === 1
+      ? '1 logged time is an estimate.'
+      : `${counted(times.size, 'logged time')} are estimates.`)
   );
 }
 

@@ -9,15 +9,8 @@ import { DAY } from '@/lib/rules/time/instants';
 import { momentText, shortDayWriter } from './dates';
 import { avoidedUntil, markNoun, markPhrase } from './skinText';
 import type { Explanation, WordingContext } from './statusText';
-import {
-  capitalized,
-  counted,
-  deviceInSentence,
-  MARK_NAMES,
-  placeText,
-  PROBLEM_NAMES,
-  wearText,
-} from './words';
+import { capitalized, counted, deviceInSentence, MARK_NAMES, placeText, PROBLEM_NAMES } from './words';
+import { wornText } from './wornText';
 
 const zoneOf = (placement: Placement): string => ZONE_BY_ID[placement.zoneId].label;
 
@@ -42,9 +35,15 @@ function endText({ removedAt, endEstimated }: Placement, context: WordingContext
 }
 
 /** "2.9 d", "about 3.0 d" or "still on" */
-export function wornText({ placedAt, removedAt, startEstimated, endEstimated }: Placement): string {
+export function timeWornText({
+  placedAt,
+  removedAt,
+  startEstimated,
+  endEstimated,
+  wearDays,
+}: Placement): string {
   if (removedAt === null) return 'still on';
-  return `${startEstimated || endEstimated ? 'about ' : ''}${wearText(Date.parse(removedAt) - Date.parse(placedAt))}`;
+  return `${startEstimated || endEstimated ? 'about ' : ''}${wornText(Date.parse(removedAt) - Date.parse(placedAt), wearDays)}`;
 }
 
 /** What saving a new entry does to the placement before it. */
@@ -57,7 +56,7 @@ export function explainHandover({ effect, after }: Handover): string {
 }
 
 export function explainOldSite(old: Placement): string {
-  return `${placeText(old)}${old.spot ? ',' : ''} comes off after ${wornText(old)}.`;
+  return `${placeText(old)}${old.spot ? ',' : ''} comes off after ${timeWornText(old)}.`;
 }
 
 /** How a new entry that is dated before another ends. */

@@ -20,11 +20,12 @@ export const SUMMARY_TITLE = 'Summary';
 const PROBLEMS_TO_NAME_A_ZONE = 2;
 const MOST_ZONES_NAMED = 3;
 
-function placedText({ wears, medianWear, newLengths }: DeviceUse): string {
+function placedText({ wears, medianWear, newLengths }: DeviceUse, since: string): string {
+  const placed = `${wears.length} placed${since}`;
   const planned = newLengths.map(({ placement }) => placement.wearDays);
-  if (medianWear === null) return `${wears.length} placed, planned for ${spreadText(planned)} d.`;
+  if (medianWear === null) return `${placed}, planned for ${spreadText(planned)} d.`;
   const worn = `${wornText(medianWear, planned[0])} of ${spreadText(planned)} planned`;
-  return wears.length === 1 ? `1 placed, worn ${worn}.` : `${wears.length} placed, usually worn ${worn}.`;
+  return `${placed}, ${wears.length === 1 ? 'worn' : 'usually worn'} ${worn}.`;
 }
 
 function restedText({ wears, unrested, newLengths }: DeviceUse, dayOf: DayWriter): string {
@@ -73,8 +74,7 @@ function describeDevice(use: DeviceUse, { isPast, bounds }: Summary, dayOf: DayW
   const where = whereText(use, isPast, dayOf);
   if (wears.length === 0) return sentences('None placed in this range.', where);
   return sentences(
-    began !== undefined && began >= bounds[0] + DAY && `First logged on ${dayOf(began)}.`,
-    placedText(use),
+    placedText(use, began !== undefined && began >= bounds[0] + DAY ? ` since ${dayOf(began)}` : ''),
     restedText(use, dayOf),
     problemsText(use),
     early.length > 0 && `${early.length} came off early.`,

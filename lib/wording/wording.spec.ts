@@ -24,7 +24,7 @@ import { wholeNumberFrom } from './digits';
 import { explainEnd, explainHandover } from './entryText';
 import { findPlacements, matchingLine } from './search';
 import { dueText, explainRecommendation, spotPhrase, statusPhrase, timeOnText } from './statusText';
-import { zoneList } from './words';
+import { counted, zoneList } from './words';
 
 test.each([
   [0, 'Due Sat'],
@@ -214,4 +214,12 @@ test('search finds the marks that a placement left', () => {
     },
   );
   expect(findPlacements(log, 'Lump', {}, newYork).map(({ id }) => id)).toEqual(['p0']);
+});
+
+test('a count takes the right plural', () => {
+  expect([counted(1, 'rash'), counted(2, 'rash'), counted(2, 'lump')]).toEqual([
+    '1 rash',
+    '2 rashes',
+    '2 lumps',
+  ]);
 });

@@ -52,9 +52,13 @@ export function capitalized(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+export function plural(noun: string): string {
+  return noun === 'rash' ? 'rashes' : noun === 'calf' ? 'calves' : `${noun}s`;
+}
+
 /** "1 zone", "1,600 zones" */
 export function counted(count: number, noun: string): string {
-  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? noun : plural(noun)}`;
 }
 
 /** "a, b and c" */
@@ -117,7 +121,7 @@ const ONE_ACROSS_THE_BODY = ['upper chest', 'upper abdomen', 'lower abdomen', 'l
 
 /** "front thighs" or "lower back" */
 export function pairName(pair: string): string {
-  return ONE_ACROSS_THE_BODY.includes(pair) ? pair : pair === 'calf' ? 'calves' : `${pair}s`;
+  return ONE_ACROSS_THE_BODY.includes(pair) ? pair : plural(pair);
 }
 
 /** "upper chest (both), left outer thigh" */

@@ -12,7 +12,7 @@ export const WORKED_OUT = {
       Sensor:
         '10 placed, usually worn 9.7 d of 10 planned. All on skin rested 14 d. No problem noted. 1 came off early. 2 stayed on over a day longer than planned (longest 11.3 d, none confirmed). On now: back of right arm.',
       Skin: '2 lumps (1 not found gone). 1 rash, no longer marked. Front thighs paused 14 Oct to 9 Dec: used once. “as agreed at the clinic”',
-      Log: 'Covers 87 of 90 days for sets, and all 90 days for sensors. Longest gap: 17 Dec to 20 Dec, for sets. 2 times are estimates.',
+      Log: 'Covers 87 of 90 days for sets, and all 90 days for sensors. Longest gap: 17 Dec to 20 Dec, for sets. 2 logged times are estimates.',
     },
     score: 'Evenness over 13 zones: 95%. 3 went on marked or paused skin. The score does not count this.',
     rows: {

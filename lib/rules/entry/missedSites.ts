@@ -5,8 +5,7 @@ import { type Place, ZONES } from '@/lib/rules/logbook/zones';
 import { changesLeadingTo, type PresumedChange, presumedChanges } from '@/lib/rules/sites/presumedChanges';
 import { placeOf, recommend } from '@/lib/rules/sites/recommendation';
 import { holdsOn } from '@/lib/rules/sites/sharedPlan';
-import { zoneStates } from '@/lib/rules/sites/status';
-import { ofZone } from '@/lib/rules/skin/availability';
+import { withSuggestedSpot, zoneStates } from '@/lib/rules/sites/status';
 import { heldAt, heldSkinSince } from '@/lib/rules/skin/heldSkin';
 import { DAY } from '@/lib/rules/time/instants';
 
@@ -80,9 +79,7 @@ export function likeliestZone(logbook: Logbook, { original, until }: Lapse): str
 /** The last site, with the spot that tapping its zone brings. */
 export function lastSiteIn(zoneId: string, logbook: Logbook, { original, until }: Lapse): Place {
   const spot = changesLeadingTo(zoneId, logbook, original, until).at(-1)?.planned?.spot ?? null;
-  if (spot || !logbook.prefs.trackSpots) return { zoneId, spot };
-  const states = zoneStates(logbook, deviceById(logbook.deviceTypes, original.deviceTypeId), until);
-  return { zoneId, spot: ofZone(states, zoneId).suggestedSpot?.id ?? null };
+  return withSuggestedSpot({ zoneId, spot }, logbook, original.deviceTypeId, until);
 }
 
 /** Works out the rest of a lapse from where the device is, which says how far along the shared plan it got. */

@@ -4,10 +4,10 @@ import { cautionText } from '@/lib/wording/concernText';
 import { context, isoAgo, logOf, NOW, pump, sensor } from '@/test/support/logs';
 import { leftForStay, plannedZones } from '@/test/support/plans';
 
-import { cautionAbout, cautionsAbout } from './caution';
+import { cautionsAbout } from './caution';
 
 function caution(log, spot = null) {
-  const found = cautionAbout(log, pump, { zoneId: 'arm-left', spot }, NOW);
+  const [found] = cautionsAbout(log, pump, { zoneId: 'arm-left', spot }, NOW);
   return found && cautionText(found, pump.kind, context);
 }
 
@@ -69,7 +69,7 @@ test('a change that the shared plan put there comes first, and only while the de
 
 test('a sensor is told where the plan had the set that is still in doubt', () => {
   const log = leftForStay(logOf());
-  const found = cautionAbout(log, sensor, { zoneId: plannedZones(log)[1], spot: null }, NOW);
+  const [found] = cautionsAbout(log, sensor, { zoneId: plannedZones(log)[1], spot: null }, NOW);
   expect(cautionText(found, sensor.kind, context)).toBe('The shared plan had a set here about 5 Jan');
 });
 

@@ -62,8 +62,3 @@ export function cautionsAbout(logbook: Logbook, device: DeviceType, place: Place
     repeatedProblems(logbook, device.kind, place.zoneId, now),
   ].filter((caution) => caution !== undefined);
 }
-
-/** The card has room for one. */
-export function cautionAbout(...about: Parameters<typeof cautionsAbout>): Caution | undefined {
-  return cautionsAbout(...about)[0];
-}

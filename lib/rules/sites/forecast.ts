@@ -1,4 +1,5 @@
 import type { Logbook } from '@/lib/rules/logbook/collections';
+import { devicesInUse } from '@/lib/rules/logbook/devices';
 import { dueAt, openOfType, withPlacements } from '@/lib/rules/logbook/placements';
 import type { DeviceType, Placement, SharedPlan } from '@/lib/rules/logbook/records';
 import { type Place, ZONES } from '@/lib/rules/logbook/zones';
@@ -80,7 +81,7 @@ export function forecastOf(logbook: Logbook, days: number, now: Now, calendar: C
   const log = whatStillCounts(logbook, now);
   const worn: Worn[] = [];
   const leftOut: DeviceType[] = [];
-  for (const device of log.deviceTypes.filter(({ archived }) => !archived)) {
+  for (const device of devicesInUse(log.deviceTypes)) {
     const placement = openOfType(logbook.placements, device.id);
     if (placement) worn.push({ device, placement });
     else if (!wasReplaced(logbook, device)) leftOut.push(device);

@@ -1,9 +1,16 @@
-import type { Records } from '@/lib/rules/logbook/collections';
+import type { Logbook, Records } from '@/lib/rules/logbook/collections';
+import { deviceById } from '@/lib/rules/logbook/devices';
 import type { DeviceType, Placement, SkinMark } from '@/lib/rules/logbook/records';
 import { type Place, touchesSpot, ZONES } from '@/lib/rules/logbook/zones';
 import { restDaysFor } from '@/lib/rules/logbook/zoneSettings';
 import { compareText } from '@/lib/rules/order';
-import { availabilityAt, type Bar, barTo, type ZoneAvailability } from '@/lib/rules/skin/availability';
+import {
+  availabilityAt,
+  type Bar,
+  barTo,
+  ofZone,
+  type ZoneAvailability,
+} from '@/lib/rules/skin/availability';
 import { DAY, type Iso, type Now, toIso } from '@/lib/rules/time/instants';
 
 import { lastEndOn, noteEnd, restedAt, restsFrom, type ZoneEnds } from './rest';
@@ -104,4 +111,16 @@ export function zoneStates(logbook: Records, device: DeviceType, at: Now): ZoneS
   return availabilityAt(logbook, at).map((each) =>
     zoneState(each, uses[each.zone.id], { kind: device.kind, restDays: restDaysFor(each, device) }, at),
   );
+}
+
+/** With Track spots on, a zone comes with its suggested spot. */
+export function withSuggestedSpot(
+  { zoneId, spot }: Place,
+  logbook: Logbook,
+  deviceTypeId: string,
+  now: Now,
+): Place {
+  if (spot !== null || !logbook.prefs.trackSpots) return { zoneId, spot };
+  const states = zoneStates(logbook, deviceById(logbook.deviceTypes, deviceTypeId), now);
+  return { zoneId, spot: ofZone(states, zoneId).suggestedSpot?.id ?? null };
 }

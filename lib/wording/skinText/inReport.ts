@@ -10,10 +10,10 @@ import type { Summary } from '@/lib/rules/stats/summary';
 import { NO_END, toIso } from '@/lib/rules/time/instants';
 import type { DayWriter } from '@/lib/wording/dates';
 import { type Sentence, sentences, strong } from '@/lib/wording/sentences';
-import { capitalized, counted, KIND_NOUNS, linesOf, placeText } from '@/lib/wording/words';
+import { capitalized, counted, KIND_NOUNS, linesOf, placeText, plural } from '@/lib/wording/words';
 import { devicesText } from '@/lib/wording/wornText';
 
-import { areaPhrase, markNoun, markPlural, sightingText, timesText } from './names';
+import { areaPhrase, markNoun, sightingText, timesText } from './names';
 
 const MOST_PAUSES = 4;
 const MOST_NOTE_LETTERS = 40;
@@ -112,7 +112,7 @@ export function describeRepeats(marks: MarkUse[], places: number, summary: Summa
   const leftBy = devicesText(kindsThatLeft(marks, summary));
   const where = areaPhrase([...new Set(marks.map(({ hold }) => hold.zoneId))]);
   return sentences(
-    strong(`Repeated ${markPlural(marks[0].hold.kind)}: ${where}.`),
+    strong(`Repeated ${plural(markNoun(marks[0].hold.kind))}: ${where}.`),
     `Noted on ${places} places in this range${leftBy && `, after ${leftBy}`}.`,
   );
 }
@@ -125,7 +125,7 @@ function markTotal(marks: MarkUse[]): string {
     .map(({ hold, leftOpen }) =>
       leftOpen ? 'not found gone' : wasFoundGone(hold) ? 'gone' : 'no longer marked',
     );
-  const total = `${marks.length} ${marks.length === 1 ? markNoun(kind) : markPlural(kind)}`;
+  const total = counted(marks.length, markNoun(kind));
   const counts = [...new Set(states)].map(
     (state) => `${states.filter((each) => each === state).length} ${state}`,
   );

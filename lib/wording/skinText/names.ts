@@ -17,10 +17,6 @@ export function markNoun(kind: MarkKind): string {
   return kind === 'other' ? 'other mark' : MARK_NAMES[kind].toLowerCase();
 }
 
-export function markPlural(kind: MarkKind): string {
-  return kind === 'rash' ? 'rashes' : `${markNoun(kind)}s`;
-}
-
 function markPlace({ spot }: MarkDetails): string {
   return spot === null ? 'on the whole zone' : `at the ${spotName(spot)}`;
 }
