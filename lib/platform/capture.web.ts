@@ -27,6 +27,8 @@ export async function capturePng(view: View): Promise<string> {
     onCreateForeignObjectSvg: (svg) =>
       svg.querySelector('foreignObject')!.replaceChildren(rulesUsedIn(image), image.cloneNode(true)),
   });
+  // It would otherwise open a frame to learn a div's own style, and embed only the fonts of what it had copied.
+  context.defaultComputedStyles.set('div', new Map());
   document.fonts.forEach(({ family }) =>
     context.fontFamilies.set(family.replaceAll('"', '').toLowerCase(), new Set()),
   );
