@@ -121,6 +121,7 @@ test("the last visit's date can be chosen after a trial print", async ({ app, pa
 });
 
 test('the text is shown and copied, and a refusal offers Retry', async ({ app, page, context }) => {
+  await page.setViewportSize({ width: 360, height: 560 });
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.open(caseLog('second-visit'), '/export');
   await page.evaluate(() => {
@@ -128,6 +129,7 @@ test('the text is shown and copied, and a refusal offers Retry', async ({ app, p
   });
   await app.id('export-text').click();
   await expect(app.id('text-preview')).toContainText(/lump/i);
+  await expect(app.id('show-text')).toBeInViewport();
   await expect(app.id('export-error')).toContainText("The browser didn't allow copying");
   await expect(app.id('toast')).toHaveCount(0);
 

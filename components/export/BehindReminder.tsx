@@ -27,7 +27,7 @@ export function BehindReminder({ range }: { range: DayRange }): ReactElement | n
       raised
       icon="time-outline"
       title="The log may be behind"
-      detail={`Catch up: ${name} was due ${shortDayWriter(locale, now)(dueAt(doubtful))}`}
+      detail={`${name} was due ${shortDayWriter(locale, now)(dueAt(doubtful))}. Tap to catch up.`}
       onPress={() => sheets.open(<CatchUpSheet original={doubtful} />)}
       testID="export-behind"
     />

@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { RangePicker } from '@/components/patterns/RangePicker';
@@ -8,7 +8,7 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { useSheets } from '@/components/ui/SheetHost';
-import { shielded } from '@/components/ui/TapShield';
+import { shieldFromSecondTap } from '@/components/ui/TapShield';
 import { Hint, Text } from '@/components/ui/Text';
 import { useShowToast } from '@/components/ui/Toast';
 import { shareText } from '@/lib/platform/shareText';
@@ -36,7 +36,6 @@ const IN_BROWSER = Platform.OS === 'web';
 const LABELS = IN_BROWSER
   ? { pdf: 'Print or save PDF', image: 'Save image', text: 'Copy as text', csv: 'Save spreadsheet' }
   : { pdf: 'Share PDF', image: 'Share image', text: 'Share as text', csv: 'Share spreadsheet' };
-type Output = keyof typeof LABELS;
 
 const PREVIEWS = [
   { value: 'pdf', label: 'PDF', testID: 'show-pdf' },
@@ -77,18 +76,19 @@ export function ExportScreen(): ReactElement {
   );
 
   function showOrShareText(): void {
+    shieldFromSecondTap();
     setPreview('text');
-    scroller.current!.scrollTo({ y: previewTop.current });
+    scroller.current!.scrollTo({ y: previewTop.current, animated: false });
     // A share sheet would cover the text before it had been read. Copying sends it nowhere yet.
     if (preview === 'text' || IN_BROWSER) job.run('text');
   }
 
-  const buttonFor = (output: Output): ComponentProps<typeof Button> => ({
-    label: LABELS[output],
-    ...controlsOf(job, output),
-    ...(output === 'text' && { onPress: shielded(showOrShareText) }),
-  });
-  const [main, second, third]: Output[] =
+  const controls = {
+    pdf: controlsOf(job, 'pdf'),
+    image: controlsOf(job, 'image'),
+    text: { ...controlsOf(job, 'text'), onPress: showOrShareText },
+  };
+  const [main, second, third]: (keyof typeof controls)[] =
     preview === 'text' ? ['text', 'pdf', 'image'] : ['pdf', 'image', 'text'];
 
   return (
@@ -104,8 +104,8 @@ export function ExportScreen(): ReactElement {
             <Hint tint="alert" testID="export-obstacle">{`Can't export yet. ${obstacle}.`}</Hint>
           )}
           <ButtonRow>
-            <Button look="outlined" style={grow.minor} {...buttonFor(second)} />
-            <Button style={grow.major} {...buttonFor(main)} />
+            <Button look="outlined" style={grow.minor} label={LABELS[second]} {...controls[second]} />
+            <Button style={grow.major} label={LABELS[main]} {...controls[main]} />
           </ButtonRow>
         </>
       }
@@ -140,8 +140,8 @@ export function ExportScreen(): ReactElement {
         </Card>
       )}
       <View style={styles.links}>
-        <TextButton {...buttonFor(third)} />
-        <TextButton {...buttonFor('csv')} />
+        <TextButton label={LABELS[third]} {...controls[third]} />
+        <TextButton label={LABELS.csv} {...controlsOf(job, 'csv')} />
       </View>
     </Screen>
   );

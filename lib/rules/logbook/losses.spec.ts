@@ -7,7 +7,7 @@ import { HOUR } from '@/lib/rules/time/instants';
 import { openBackup, writeBackup } from '@/lib/storage/backup';
 import { shortDayWriter } from '@/lib/wording/dates';
 import { lossLines } from '@/lib/wording/logbookText';
-import { entryAt, fileOf, isoAgo, locale, logOf, NOW, pump, sensor } from '@/test/support/logs';
+import { entryAt, fileOf, locale, logOf, NOW, pump, sensor } from '@/test/support/logs';
 
 import { EMPTY_LOGBOOK, LIST_NAMES } from './collections';
 import { lossesByRestoring } from './losses';
