@@ -60,7 +60,7 @@ test('with too few zones the card names the first to free up, and offers spots',
   await app.open(caseLog('child-none-ready'));
   await expect(app.id('recommendation')).toContainText('Back of left armFrees up first, on Mon 11 Jan');
   await expect(app.id('zone-shortage')).toHaveText(
-    'Sets need about 9 zones for the skin to rest, and have 6.Track spots',
+    'Sets need about 9 zones for the skin to rest. You have 6.Track spots',
   );
   await app.id('track-spots').click();
   await expect(app.id('zone-shortage')).toHaveCount(0);
@@ -203,9 +203,11 @@ test('a long press shows details, and turns the zone off', async ({ app }) => {
   );
   await app.sheet.getByRole('switch').click();
   await app.finish(app.button('Close'));
-  await expect(app.zone('chest-left')).toHaveAccessibleName('Left upper chest, disabled, not used for infusion sets');
+  await expect(app.zone('chest-left')).toHaveAccessibleName(
+    'Left upper chest, disabled, not used for sets or pods',
+  );
   await app.zone('chest-left').tap();
-  await expect(app.id('log-warning')).toContainText('not used for infusion sets');
+  await expect(app.id('log-warning')).toContainText('not used for sets or pods');
 });
 
 test('a device is marked removed without a long press, and is selected at the next launch', async ({

@@ -80,7 +80,7 @@ test('the spreadsheet holds the range, and with notes off no output has one', as
   expect(data.map(Object.values)).toEqual([
     expect.arrayContaining(['Left upper chest', `'=private, "very"`]),
   ]);
-  await expect(app.id('export-options')).toContainText('4 notes, 3 only in the PDF');
+  await expect(app.id('export-options')).toContainText('4 notes in the PDF, 1 in the spreadsheet');
   expect((await app.printedHtml()).match(/private/g)).toHaveLength(5);
 
   await app.id('export-options').click();

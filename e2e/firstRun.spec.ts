@@ -81,3 +81,15 @@ test('a set that a pod replaced has the last chip', async ({ app, page }) => {
   await app.finish(app.id('other-off-yes'));
   await expect(page.getByTestId(/^device-/)).toHaveText([/Sensor/, /Pod/, /Pump setNot on/]);
 });
+
+test('two arms for both devices are called too few before Done, and then counted in spots', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  for (const handle of ['region-infusion-arm', 'setup-add', 'region-sensor-arm'])
+    await app.id(handle).click();
+  await expect(page.getByText('Even with spots, sets have too little skin')).toBeVisible();
+  await app.id('setup-done').click();
+  await expect(app.id('zone-shortage')).toContainText('about 8 spots for the skin to rest. You have 6.');
+});

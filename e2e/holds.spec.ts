@@ -202,7 +202,25 @@ test('a short pause over a longer one promises the true day', async ({ app }) =>
   await app.choose('1 week');
   await expect(app.id('pause-verdict')).toContainText('Back on 6 Apr.');
   await app.id('pick-chest-left').click();
-  await expect(app.id('pause-verdict')).toContainText('Back on 13 Jan (4 zones later).');
+  await expect(app.id('pause-verdict')).toContainText(
+    'Back on 13 Jan, except 4 zones still marked or paused.',
+  );
+});
+
+test('a pause that leaves too few zones offers spots there and then', async ({ app }) => {
+  await app.open(
+    logOf([], { devices: [pump], only: [...ABDOMEN, 'arm-left', 'arm-right', 'chest-left'] }),
+    '/skin',
+  );
+  await tapAll(app, 'pause-add', 'region-abdomen', 'pause-track-spots');
+  await expect(app.id('pause-verdict')).toContainText('Enough zones are left');
+  expect(await app.stored('prefs')).toMatchObject({ trackSpots: true });
+});
+
+test('an ended bruise that is made a lump shows the date that the lump will have', async ({ app }) => {
+  await app.open(logOf([], { marks: [['bruise', 'arm-left', 30, 16]] }), '/skin');
+  await tapAll(app, 'skin-row', 'mark-edit', 'mark-kind-lump');
+  await expect(app.id('mark-date')).toContainText('Noted Wed 6 Jan');
 });
 
 test('a pause made by a clock that is behind holds', async ({ app, page }) => {

@@ -52,7 +52,8 @@ export function ZoneCue({ state, starred, cramped, scale, ink, context }: ZoneCu
       {pause ? (
         <Icon name="pause" ink={ink} points={scale * 7} />
       ) : (
-        bar && bar !== 'marked' && words('off', ink, false)
+        // Beside a device's sign it would read as if that had come off.
+        bar && bar !== 'marked' && icons.size === 0 && words('off', ink, false)
       )}
     </>
   );

@@ -94,7 +94,7 @@ export function SinceField(props: SinceFieldProps): ReactElement {
         hideLabel
         compact
         options={[
-          { value: 'now', label: isOff ? 'Only just' : 'Just now', testID: 'catch-up-now' },
+          { value: 'now', label: isOff ? 'A moment ago' : 'Just now', testID: 'catch-up-now' },
           { value: 'likely', label: sinceText(times.likely, locale, now) },
           { value: 'other', label: other ?? 'Other…', spoken: `Another time${other ? `: ${other}` : ''}` },
         ]}

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { themedStyles } from '@/components/ui/palette';
 import { Hint, Text, useStackedLayout, useTextScale } from '@/components/ui/Text';
 import type { Summary } from '@/lib/rules/stats/summary';
-import { zonesByUse, type ZoneSummary } from '@/lib/rules/stats/zoneSummary';
+import { isInPlay, zonesByUse, type ZoneSummary } from '@/lib/rules/stats/zoneSummary';
 import { useApp } from '@/lib/state/store';
 import { space } from '@/lib/theme';
 import { shortDayWriter } from '@/lib/wording/dates';
@@ -62,25 +62,27 @@ export function ZoneTable({ summary }: { summary: Summary }): ReactElement {
           )}
         </View>
       )}
-      {zonesByUse(summary).map((usage) => {
-        const label = zoneRowName(usage);
-        const cells = cellsOf(usage);
-        const inWords = cells.map((cell, index) => `${COLUMNS[index].name} ${cell}`).join(', ');
-        return (
-          <View
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${label}: ${inWords}`}
-            style={[styles.row, !stacked && styles.columns]}
-          >
-            <Text kind="small" bold={stacked} style={!stacked && name}>
-              {label}
-            </Text>
-            {stacked ? <Hint>{inWords}</Hint> : inColumns(cells)}
-          </View>
-        );
-      })}
+      {zonesByUse(summary)
+        .filter(isInPlay)
+        .map((usage) => {
+          const label = zoneRowName(usage);
+          const cells = cellsOf(usage);
+          const inWords = cells.map((cell, index) => `${COLUMNS[index].name} ${cell}`).join(', ');
+          return (
+            <View
+              key={label}
+              accessible
+              role="group"
+              aria-label={`${label}: ${inWords}`}
+              style={[styles.row, !stacked && styles.columns]}
+            >
+              <Text kind="small" bold={stacked} style={!stacked && name}>
+                {label}
+              </Text>
+              {stacked ? <Hint>{inWords}</Hint> : inColumns(cells)}
+            </View>
+          );
+        })}
     </View>
   );
 }

@@ -1,13 +1,11 @@
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ExportFailure } from '@/components/export/ExportFailure';
 import { useExportJob } from '@/components/export/useExportJob';
 import { Button } from '@/components/ui/Button';
-import { useSheetIsOpen } from '@/components/ui/SheetHost';
 import { shielded } from '@/components/ui/TapShield';
 import { Hint, useStackedLayout } from '@/components/ui/Text';
-import { useToast } from '@/components/ui/Toast';
 import { useSave } from '@/components/ui/useSave';
 import { offersBackup } from '@/lib/rules/logbook/backups';
 import { toIso } from '@/lib/rules/time/instants';
@@ -54,11 +52,7 @@ const OfferLine = memo(function OfferLine(): ReactElement {
 export function BackupOffer(): ReactElement | null {
   const { backupAt } = useLastExport();
   const isOffered = useApp(({ logbook, now }) => offersBackup(logbook, backupAt, now));
-  // It does not arrive under a sheet or beside a toast, while a change is still being made.
-  const isBusy = [useSheetIsOpen(), useToast()].some(Boolean);
-  const [isShown, setShown] = useState(false);
-  if (isShown !== isOffered && !(isOffered && isBusy)) setShown(isOffered);
-  return isShown ? <OfferLine /> : null;
+  return isOffered ? <OfferLine /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -42,7 +42,7 @@ export function ReplaceSheet({
       <Text>{`The backup holds ${describeLogbook(backup, locale.calendar)}.`}</Text>
       <Text>{`It replaces all that is here now: ${here}, with the settings. This can't be undone.`}</Text>
       {phase === 'ready' && (
-        <DataExportButton label="Export this log first" prepare={backupFile} testID="backup-export-first" />
+        <DataExportButton label="Back up this log first" prepare={backupFile} testID="backup-export-first" />
       )}
     </Sheet>
   );

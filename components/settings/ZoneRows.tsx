@@ -29,7 +29,7 @@ export function ZoneRows(): ReactElement {
   const sheets = useSheets();
   const save = useSave();
   return (
-    <Foldable icon="list-outline" text="Switch and rest for each zone" testID="zone-rows">
+    <Foldable icon="list-outline" text="Settings for each zone" testID="zone-rows">
       {settings
         .filter(({ zoneId }) => !ofZone(zones, zoneId).leftOut)
         .map((setting) => {

@@ -55,7 +55,7 @@ export function SetupScreen(): ReactElement {
   const demands = devices.filter(({ wearDays, restDays }) => wearDays > 0 && restDays > 0);
   // Only in the picker can a kind be left with no zone.
   const decided = kinds.filter((kind) => kind === picking || chosen[kind]?.length);
-  const { zoneSettings, zones, shortKind } = firstZones(
+  const { zoneSettings, zones, shortKind, crampedKind } = firstZones(
     demands,
     Object.fromEntries(decided.map((kind) => [kind, chosen[kind]])),
   );
@@ -174,7 +174,11 @@ export function SetupScreen(): ReactElement {
           {shortKind && (
             <Toggle
               label="Track spots"
-              hint={`With few zones for ${KIND_NOUNS[shortKind]}s, naming a spot in each lets the skin rest.`}
+              hint={
+                crampedKind
+                  ? `Even with spots, ${KIND_NOUNS[crampedKind]}s have too little skin to rest. Choose another area for them.`
+                  : `With few zones for ${KIND_NOUNS[shortKind]}s, naming a spot in each lets the skin rest.`
+              }
               on={wantsSpots}
               onChange={setWantsSpots}
             />

@@ -141,7 +141,7 @@ export function MarkSheet({ original, place, onDone }: MarkSheetProps): ReactEle
   const dateField = (
     <DateField
       label="Noted"
-      value={notedAt ?? clock}
+      value={(isNewKind ? choices.notedAt : notedAt) ?? clock}
       clock={clock}
       error={dateFault}
       hint={

@@ -13,10 +13,11 @@ import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useSaveOnce } from '@/components/ui/useSave';
 import { PickerStage, type ZonePick } from '@/components/zones/PickerStage';
 import { RegionChips } from '@/components/zones/RegionChips';
+import { useTrackSpots } from '@/components/zones/useTrackSpots';
 import { fieldError, note as noteSchema } from '@/lib/rules/logbook/fields';
 import { DEVICE_KINDS } from '@/lib/rules/logbook/records';
 import { type Zone, ZONE_BY_ID, ZONES } from '@/lib/rules/logbook/zones';
-import { capacityFor, demandsOf, fallsShort } from '@/lib/rules/sites/capacity';
+import { capacityFor, demandsOf, fallsShort, suffices } from '@/lib/rules/sites/capacity';
 import { availabilityAt, ofZone } from '@/lib/rules/skin/availability';
 import { ifPaused, pauseHasEnded, reopenings, savePause } from '@/lib/rules/skin/pauses';
 import { actions, newId, session, useApp } from '@/lib/state/store';
@@ -45,6 +46,7 @@ export function PauseScreen({ pauseId, startWith = [] }: PauseScreenProps): Reac
   const dayOf = useDayWriter();
   const stacked = useStackedLayout();
   const saveOnce = useSaveOnce();
+  const trackSpots = shielded(useTrackSpots());
   const { height } = useWindowDimensions();
   const [found] = useState(() => logbook.pauses.find(({ id }) => id === pauseId));
   const [original] = useState(() => (found && !pauseHasEnded(found, now) ? found : undefined));
@@ -67,17 +69,18 @@ export function PauseScreen({ pauseId, startWith = [] }: PauseScreenProps): Reac
     .filter(({ zone, leftOut }) => !leftOut || (found?.zoneIds ?? startWith).includes(zone.id))
     .map(({ zone }) => zone);
 
+  const devices = demandsOf(logbook);
+
   function pickOf(zone: Zone): ZonePick | undefined {
     if (!offered.includes(zone)) return undefined;
     if (zoneIds.includes(zone.id)) return { checked: true, look: 'disabled', icon: 'pause' };
     const { pause, kinds, marks } = ofZone(without, zone.id);
     if (pause) return { checked: false, icon: 'pause', detail: 'already paused' };
-    return kinds.length > 0
+    return devices.some(({ kind }) => kinds.includes(kind))
       ? { checked: false, look: 'ready', marks }
       : { checked: false, detail: 'turned off' };
   }
 
-  const devices = demandsOf(logbook);
   const left = DEVICE_KINDS.filter(
     (kind) =>
       devices.some((device) => device.kind === kind) &&
@@ -87,9 +90,11 @@ export function PauseScreen({ pauseId, startWith = [] }: PauseScreenProps): Reac
     return {
       kind,
       ...capacity.zones,
+      spotsSuffice: capacity.spots.available > 0 && suffices(capacity.spots),
       isShort: capacity.zones.available === 0 || fallsShort(capacity, logbook.prefs.trackSpots),
     };
   });
+  const short = left.filter(({ isShort }) => isShort);
   const back = backOnText(until, reopenings(drafted, zoneIds, now), dayOf);
 
   async function save(): Promise<void> {
@@ -120,13 +125,12 @@ export function PauseScreen({ pauseId, startWith = [] }: PauseScreenProps): Reac
         />
       )}
       <View style={styles.verdict}>
-        <Hint
-          aria-live="polite"
-          tint={left.some(({ isShort }) => isShort) ? 'caution' : 'inkQuiet'}
-          testID="pause-verdict"
-        >
+        <Hint aria-live="polite" tint={short.length > 0 ? 'caution' : 'inkQuiet'} testID="pause-verdict">
           {zoneIds.length > 0 ? `${back} ${zonesLeftText(left)}` : 'Tap a region, or zones on the figure.'}
         </Hint>
+        {short.some(({ spotsSuffice }) => spotsSuffice) && (
+          <TextButton label="Track spots" onPress={trackSpots} testID="pause-track-spots" />
+        )}
         {!asksWhy && (
           <TextButton label="Why?" spoken="Why? (optional)" onPress={shielded(() => setAsksWhy(true))} />
         )}

@@ -117,6 +117,7 @@ export function ZoneSheet({ zoneId, device, onLog, onRemove }: ZoneSheetProps): 
               { ...state, marks: state.bar === 'marked' ? state.marks : [] },
               device.kind,
               context,
+              false,
             ),
           )}
         />

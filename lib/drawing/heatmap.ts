@@ -3,7 +3,7 @@ import type { BodyView, Point } from '@/lib/rules/logbook/zones';
 import { type Finding, marksOf } from '@/lib/rules/stats/findings';
 import type { MarkUse } from '@/lib/rules/stats/holdUse';
 import type { Summary } from '@/lib/rules/stats/summary';
-import { hasFacts, HEAT_STEPS, type ZoneSummary } from '@/lib/rules/stats/zoneSummary';
+import { hasFacts, HEAT_STEPS, isInPlay, type ZoneSummary } from '@/lib/rules/stats/zoneSummary';
 import type { Palette } from '@/lib/theme';
 import { markPhrase } from '@/lib/wording/skinText';
 import { counted, VIEW_NAMES } from '@/lib/wording/words';
@@ -25,7 +25,6 @@ type DrawnZone = ZoneSigns & { shape: ZoneShape; usage: ZoneSummary };
 /** Lines to more of a pause's zones would hide the figure, so they then go only to those that were used. */
 const MOST_LINES = 4;
 
-const isDrawn = (usage: ZoneSummary): boolean => usage.standing === 'on' || hasFacts(usage);
 const marksTold = (findings: Finding[]): MarkUse[] => findings.flatMap(({ facts }) => marksOf(facts));
 
 function diamondPaths(
@@ -66,7 +65,7 @@ export function heatmapDrawing(
   const told = marksTold(findings);
   const zones = figure.shapes.flatMap((shape) => {
     const usage = summary.zones.find(({ zone }) => zone === shape.zone);
-    return usage && isDrawn(usage) ? { shape, usage, ...signsIn(shape, usage, told) } : [];
+    return usage && isInPlay(usage) ? { shape, usage, ...signsIn(shape, usage, told) } : [];
   });
   const letters = letterDrawing(
     findings.flatMap((finding) =>
@@ -122,7 +121,7 @@ export function describeHeatmap({ summary }: Heatmap, view: BodyView): string {
       `${zone.label} ${wears.length}${wears.length > sets ? ` (${counted(wears.length - sets, 'sensor')})` : ''}`,
       ...marks.filter(({ inForce }) => inForce).map(({ hold }) => markPhrase(hold.marks[0])),
     ].join(', ');
-  const zones = summary.zones.filter((usage) => usage.zone.view === view && isDrawn(usage));
+  const zones = summary.zones.filter((usage) => usage.zone.view === view && isInPlay(usage));
   return `${VIEW_NAMES[view]}: ${zones.map(describe).join('; ') || 'no zone in use'}`;
 }
 

@@ -6,7 +6,7 @@ import { zoneList } from '@/lib/wording/words';
 const STANDING_LABELS = {
   on: 'No use logged',
   off: 'Turned off',
-  otherKind: 'Kept for a device that was not worn',
+  otherKind: 'Not chosen for what was worn',
 };
 
 /** Names the zones that have no row. */

@@ -10,8 +10,8 @@ const held = { marks: [['lump', 'arm-right', 9, null, note]], pauses: [[['chest-
 
 test.each([
   ['sore', {}, 'No name · 1 note'],
-  ['sore', held, 'No name · 3 notes, 2 only in the PDF'],
-  ['', held, 'No name · 2 notes, only in the PDF'],
+  ['sore', held, 'No name · 3 notes in the PDF, 1 in the spreadsheet'],
+  ['', held, 'No name · 2 notes in the PDF, 0 in the spreadsheet'],
 ])('the count of notes says which file holds them, if they differ: %#', (text, holds, expected) => {
   const { options, summary } = reportOf(logOf([[pump, 'arm-left', 5, 2, text]], holds));
   expect(describeOptions(options, summary)).toBe(expected);

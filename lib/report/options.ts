@@ -50,7 +50,7 @@ function notesText({ wears, carriedOver, marks, pauses }: Summary): string {
   const inBoth = countNotes(wears.map(({ placement }) => placement));
   const inPdf = inBoth + countNotes([...carriedOver.map(({ placement }) => placement), ...marks, ...pauses]);
   const notes = counted(inPdf, 'note');
-  return inPdf === inBoth ? notes : `${notes}, ${inBoth > 0 ? `${inPdf - inBoth} ` : ''}only in the PDF`;
+  return inPdf === inBoth ? notes : `${notes} in the PDF, ${inBoth} in the spreadsheet`;
 }
 
 /** "No name · 2 notes": what the files will hold about the person. */

@@ -22,6 +22,7 @@ test('the text has each part on its own line, with places in words, no letters a
     'Worth a look:',
     'Lump, worse: abdomen lower-left. Noted 14 Oct, 20 mm; worse on 12 Nov, 25 mm; the same on 17 Dec. 3 sets went on it in this range, last on 4 Jan. One is on it now.',
     'Sets do worse in the front thighs. In the last year, 14 of 22 there had a problem (high glucose) or came off early, against 9 of 107 elsewhere.',
+    'Summary:',
     expect.stringMatching(/^Pump set: 29 placed, /),
     expect.stringMatching(/^Sensor: 9 placed, /),
     'Skin: 1 lump. 1 bruise, no longer marked.',

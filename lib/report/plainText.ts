@@ -2,7 +2,7 @@ import { rangeText } from '@/lib/wording/dates';
 import { type FactText, FINDINGS_TITLE } from '@/lib/wording/findingsText';
 import { SCORE_TITLE } from '@/lib/wording/scoreText';
 import { asPlainText } from '@/lib/wording/sentences';
-import { describeSummary } from '@/lib/wording/summaryText';
+import { describeSummary, SUMMARY_TITLE } from '@/lib/wording/summaryText';
 import { counted } from '@/lib/wording/words';
 
 import { type Report, REPORT_TITLE } from './report';
@@ -28,6 +28,7 @@ export function reportText({ summary, options, facts, findingTexts, closing, day
       told.length > 0 ? `${FINDINGS_TITLE}:` : closing,
       ...told.map(({ said }) => asPlainText(said)),
       told.length < facts.length && `And ${counted(facts.length - told.length, 'more finding')} in the PDF.`,
+      told.length > 0 && summaryLines.length > 0 && `${SUMMARY_TITLE}:`,
       ...summaryLines,
       `${SCORE_TITLE}: ${summary.score.value === null ? 'too few placements' : `${summary.score.value} of 100`}.`,
     ]

@@ -150,7 +150,7 @@ describe('page one', () => {
       'Abdomen upper-left (marked)',
     ]);
     expect(textOf(partOf(page, 'footnotes', 'p'))).toMatch(
-      /^No use logged: abdomen upper-right\. Turned off: right upper chest, .*buttock \(both\)\. Kept for a device that was not worn: back of arm \(both\)\.$/,
+      /^No use logged: abdomen upper-right\. Turned off: right upper chest, .*buttock \(both\)\. Not chosen for what was worn: back of arm \(both\)\.$/,
     );
     expect([textOf(page).includes('Turned off: back'), page.match(/class="unused"/g).length]).toEqual([
       false,

@@ -92,7 +92,7 @@ export function explainOverrun(next: Placement, context: WordingContext): string
 export function explainOtherEnding(other: Placement, context: WordingContext): Explanation {
   return {
     title: `Did the ${deviceInSentence(deviceById(context.deviceTypes, other.deviceTypeId))} come off?`,
-    detail: `The log still has it on ${placeText(other)}. Yes ends it ${endText(other, context)}.`,
+    detail: `The log still has it on ${placeText(other)}. “Yes” marks it removed ${endText(other, context)}.`,
   };
 }
 

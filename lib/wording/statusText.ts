@@ -87,7 +87,7 @@ export function barText(
 ): string | undefined {
   if (pause)
     return pause.until ? `paused until ${shortDayWriter(locale, at)(Date.parse(pause.until))}` : 'paused';
-  if (bar === 'otherKind') return `not used for ${kind === 'sensor' ? 'sensors' : 'infusion sets'}`;
+  if (bar === 'otherKind') return `not used for ${kind === 'sensor' ? 'sensors' : 'sets or pods'}`;
   return bar === 'off' ? 'turned off' : undefined;
 }
 
@@ -101,10 +101,16 @@ function skinDetails({ status, readyAt, occupants }: SkinState, context: Wording
   return occupants.map(describe);
 }
 
-/** "resting, ready in 9 days, lump at the upper outer spot" */
-export function statusPhrase(state: ZoneState, kind: DeviceKind, context: WordingContext): string {
+/** "resting, ready in 9 days, lump at the upper outer spot". Only a screen reader, which lacks the grey, gets "disabled". */
+export function statusPhrase(
+  state: ZoneState,
+  kind: DeviceKind,
+  context: WordingContext,
+  isSpoken = true,
+): string {
   const marks = new Set(state.marks.map(markPhrase));
-  return [state.status, barText(state, kind, context), ...skinDetails(state, context), ...marks]
+  const status = (isSpoken || !state.bar) && state.status;
+  return [status, barText(state, kind, context), ...skinDetails(state, context), ...marks]
     .filter(Boolean)
     .join(', ');
 }
@@ -172,8 +178,10 @@ export function explainRecommendation(recommendation: Recommendation, context: W
   };
 }
 
-export function explainShortage({ needed, available }: PlaceCount, kind: DeviceKind): string {
-  return `${capitalized(KIND_NOUNS[kind])}s need about ${needed} zones for the skin to rest, and have ${available}.`;
+export function explainShortage(capacity: Capacity, kind: DeviceKind, trackSpots: boolean): string {
+  const places = trackSpots ? 'spots' : 'zones';
+  const { needed, available } = capacity[places];
+  return `${capitalized(KIND_NOUNS[kind])}s need about ${needed} ${places} for the skin to rest. You have ${available}.`;
 }
 
 /** The picker's line. There are no `restDays` without a device of the kind. */
@@ -188,9 +196,11 @@ export function explainCapacity(
   if (restDays === undefined) return `${zones}.`;
   const rest = `${restDays} ${restDays === '1' ? 'day' : 'days'}`;
   if (needed <= available) return `${zones}: each can rest ${rest}.`;
-  return trackSpots && suffices(capacity.spots)
+  if (!trackSpots) return `${zones}: resting ${rest} needs about ${needed}.`;
+  const { spots } = capacity;
+  return suffices(spots)
     ? `${zones}: each spot can rest ${rest}.`
-    : `${zones}: resting ${rest} needs about ${needed}.`;
+    : `${counted(spots.available, 'spot')}: resting ${rest} needs about ${spots.needed}.`;
 }
 
 /** "Enough zones are left: 12 for sets, 2 for sensors." With too few for a kind, it speaks of that one alone. */

@@ -28,7 +28,7 @@ function stepTable(forecast: Forecast, steps: Step[], locale: Locale): Html {
     const where = html`<b>${stepZone(step)}</b>${place?.spot ? `, ${spotName(place.spot)}` : ''}`;
     return html`<tr><td>${svg(signBadge(step, LIGHT))}</td><td>${stepDay(step, locale)}</td><td>${userText(device.name)}</td><td>${where}${remarks && html` <small>${remarks}</small>`}</td><td><span class="tick"></span></td></tr>`;
   }
-  return html`<table><thead><tr><th class="number"></th><th class="due">Due</th><th class="device">Device</th><th>Where</th><th class="done">Done on, and where if not here</th></tr></thead><tbody>${steps.map(row)}</tbody></table>`;
+  return html`<table><thead><tr><th class="number"></th><th class="due">Due</th><th class="device">Device</th><th>Where</th><th class="done">Date done (and place, if different)</th></tr></thead><tbody>${steps.map(row)}</tbody></table>`;
 }
 
 function overview(forecast: Forecast, locale: Locale): Html {

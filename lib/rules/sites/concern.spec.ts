@@ -29,7 +29,7 @@ test.each([
     logOf([], { zones: { 'arm-left': { allowedKinds: ['sensor'] } } }),
     0,
     '',
-    'This zone is not used for infusion sets.',
+    'This zone is not used for sets or pods.',
   ],
   [
     'a resting zone',

@@ -2,7 +2,7 @@ import { EMPTY_LOGBOOK } from '@/lib/rules/logbook/collections';
 import { DEVICE_KINDS, type DeviceKind, type ZoneSetting } from '@/lib/rules/logbook/records';
 import { availabilityAt, type ZoneAvailability } from '@/lib/rules/skin/availability';
 
-import { capacityFor, type Demand, suffices } from './capacity';
+import { type Capacity, capacityFor, type Demand, suffices } from './capacity';
 
 /** The ids of the zones chosen in set-up. A kind without a choice has the usual zones. */
 export type ChosenZones = Partial<Record<DeviceKind, string[]>>;
@@ -12,6 +12,8 @@ interface FirstZones {
   zones: ZoneAvailability[];
   /** A kind that has too few zones, and so calls for spots. */
   shortKind?: DeviceKind;
+  /** One that has too few spots as well. */
+  crampedKind?: DeviceKind;
 }
 
 export function firstZones(devices: Demand[], chosen: ChosenZones): FirstZones {
@@ -23,6 +25,7 @@ export function firstZones(devices: Demand[], chosen: ChosenZones): FirstZones {
   });
   // With no marks or pauses yet, any time will do.
   const zones = availabilityAt({ ...EMPTY_LOGBOOK, zoneSettings }, 0);
-  const short = devices.find(({ kind }) => !suffices(capacityFor(kind, devices, zones).zones));
-  return { zoneSettings, zones, shortKind: short?.kind };
+  const shortOf = (places: keyof Capacity): DeviceKind | undefined =>
+    devices.find(({ kind }) => !suffices(capacityFor(kind, devices, zones)[places]))?.kind;
+  return { zoneSettings, zones, shortKind: shortOf('zones'), crampedKind: shortOf('spots') };
 }

@@ -73,6 +73,11 @@ export function hasFacts(usage: ZoneSummary): boolean {
   return wasWorn(usage) || usage.marks.length + usage.pauses.length > 0;
 }
 
+/** A zone that is off, and to which nothing refers, is not worth drawing. */
+export function isInPlay(usage: ZoneSummary): boolean {
+  return usage.standing === 'on' || hasFacts(usage);
+}
+
 export function summarizeZones(
   logbook: Records,
   facts: RangeFacts,

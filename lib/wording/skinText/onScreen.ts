@@ -30,7 +30,7 @@ export function backOnText(until: Pause['until'], reopenings: number[], dayOf: D
   const first = Math.min(...reopenings);
   if (first === Infinity) return `Still marked or paused after ${dayOf(Date.parse(until))}.`;
   const later = reopenings.filter((end) => end > first).length;
-  return `Back on ${dayOf(first)}${later > 0 ? ` (${counted(later, 'zone')} later)` : ''}.`;
+  return `Back on ${dayOf(first)}${later > 0 ? `, except ${counted(later, 'zone')} still marked or paused` : ''}.`;
 }
 
 /** "Upper outer spot" or "Whole zone" */
