@@ -48,8 +48,8 @@ test('iOS launches through a scene, and says that it needs no export licence', (
 });
 
 test('both builds are numbered by the version, and laid out left to right', () => {
-  expect(read('ios/SiteRotation/Info.plist')).toMatch(/CFBundleVersion<\/key>\s*<string>10200</);
-  expect(read('android/app/build.gradle')).toContain('versionCode 10200');
+  expect(read('ios/SiteRotation/Info.plist')).toMatch(/CFBundleVersion<\/key>\s*<string>10300</);
+  expect(read('android/app/build.gradle')).toContain('versionCode 10300');
   expect(read('android/app/src/main/res/values/strings.xml')).toMatch(
     /ExpoLocalization_supportsRTL"[^>]*>false</,
   );

@@ -38,7 +38,7 @@ const LAST_HEADINGS = ['Start estimated', 'On marked or paused skin'];
  * heed, so for it a cell also starts after that separator, a tab or a new line inside the text.
  */
 function formulaGuard(otherSeparator: string): (text: string) => string {
-  const sign = '[=+\\-@＝＋－＠]';
+  const sign = /[=+\-@＝＋－＠]/.source;
   const cellStart = new RegExp(`^(?=\\s*${sign}|[\t\r])|(?<=[${otherSeparator}\t\r\n])(?=[ "]*${sign})`, 'g');
   return (text) => text && text.replace(cellStart, "'");
 }
