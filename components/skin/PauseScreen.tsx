@@ -128,13 +128,13 @@ export function PauseScreen({ pauseId, startWith = [] }: PauseScreenProps): Reac
         <Hint aria-live="polite" tint={short.length > 0 ? 'caution' : 'inkQuiet'} testID="pause-verdict">
           {zoneIds.length > 0 ? `${back} ${zonesLeftText(left)}` : 'Tap a region, or zones on the figure.'}
         </Hint>
-        {short.some(({ spotsSuffice }) => spotsSuffice) && (
-          <TextButton label="Track spots" onPress={trackSpots} testID="pause-track-spots" />
-        )}
         {!asksWhy && (
           <TextButton label="Why?" spoken="Why? (optional)" onPress={shielded(() => setAsksWhy(true))} />
         )}
       </View>
+      {short.some(({ spotsSuffice }) => spotsSuffice) && (
+        <TextButton label="Track spots to get enough" onPress={trackSpots} testID="pause-track-spots" />
+      )}
     </>
   );
 

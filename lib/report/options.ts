@@ -50,7 +50,8 @@ function notesText({ wears, carriedOver, marks, pauses }: Summary): string {
   const inBoth = countNotes(wears.map(({ placement }) => placement));
   const inPdf = inBoth + countNotes([...carriedOver.map(({ placement }) => placement), ...marks, ...pauses]);
   const notes = counted(inPdf, 'note');
-  return inPdf === inBoth ? notes : `${notes} in the PDF, ${inBoth} in the spreadsheet`;
+  if (inPdf === inBoth) return notes;
+  return inBoth > 0 ? `${notes} in the PDF, ${inBoth} in the spreadsheet` : `${notes}, only in the PDF`;
 }
 
 /** "No name · 2 notes": what the files will hold about the person. */
