@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 
-import { usePlanWatch } from '@/components/comingUp/usePlanWatch';
 import { reasonFor, Refusal } from '@/lib/rules/refusal';
 import type { Undo } from '@/lib/state/session';
 import { session } from '@/lib/state/store';
 
 import { shieldFromSecondTap } from './TapShield';
 import { useShowToast } from './Toast';
+import { usePlanWatch } from './usePlanWatch';
 
 /** `undoable` adds Undo to the toast, for a write that gives one. */
 interface Confirmation {

@@ -1,5 +1,5 @@
 import type { Point } from '@/lib/rules/logbook/zones';
-import { sumOf } from '@/lib/rules/stats/sumOf';
+import { sumOf } from '@/lib/rules/sumOf';
 import type { Palette } from '@/lib/theme';
 
 import { centeredLabel, circle, type Drawing, round } from './drawing';

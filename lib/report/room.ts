@@ -1,5 +1,5 @@
-import { sumOf } from '@/lib/rules/stats/sumOf';
 import { hasFacts } from '@/lib/rules/stats/zoneSummary';
+import { sumOf } from '@/lib/rules/sumOf';
 import type { FindingText } from '@/lib/wording/findingsText';
 import { asPlainText, type Sentence } from '@/lib/wording/sentences';
 

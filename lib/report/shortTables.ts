@@ -1,4 +1,4 @@
-import { sumOf } from '@/lib/rules/stats/sumOf';
+import { sumOf } from '@/lib/rules/sumOf';
 import { linesOf } from '@/lib/wording/words';
 
 import { html, type Html } from './html';

@@ -8,6 +8,7 @@ import type { Printable } from '@/lib/report/printable';
 import { svg } from '@/lib/report/svg';
 import { BODY_VIEWS } from '@/lib/rules/logbook/zones';
 import type { Forecast, Step } from '@/lib/rules/sites/forecast';
+import { sumOf } from '@/lib/rules/sumOf';
 import { LIGHT } from '@/lib/theme';
 import { dayText, type Locale, rangeText } from '@/lib/wording/dates';
 import { keepOffs, stepDay, stepRemarks, stepZone } from '@/lib/wording/forecastText';
@@ -51,7 +52,7 @@ function overview(forecast: Forecast, locale: Locale): Html {
     forecast.leftOut.map(({ name }) => userText(name)),
   );
   const fewDevices = forecast.worn.length <= BESIDE_FIGURES.devices;
-  const fewHolds = held.reduce((letters, { text }) => letters + text.length, 0) <= BESIDE_FIGURES.holdLetters;
+  const fewHolds = sumOf(held, ({ text }) => text.length) <= BESIDE_FIGURES.holdLetters;
   return html`<div class="top">${BODY_VIEWS.map((view) => html`<figure><figcaption>${VIEW_NAMES[view]}</figcaption>${svg(forecastFigure(forecast, view, CLINICAL, LIGHT))}</figure>`)}
 <aside>${fewDevices && onNow}${fewHolds && keepOff}<p>Drawn as you see the wearer. Left and right are their own.</p></aside></div>
 ${!fewDevices && onNow}${!fewHolds && keepOff}${leftOut}

@@ -1,6 +1,7 @@
 import type * as v from 'valibot';
 
 import { compareCreation, compareText } from '@/lib/rules/order';
+import { sumOf } from '@/lib/rules/sumOf';
 
 import { comparePlacements } from './placements';
 import {
@@ -92,8 +93,7 @@ export function limitText(name: ListName): string {
 
 const CHECK_LIMIT = 5000;
 
-const countChecks = ({ skinMarks }: Records): number =>
-  skinMarks.reduce((total, { checks }) => total + checks.length, 0);
+const countChecks = ({ skinMarks }: Records): number => sumOf(skinMarks, ({ checks }) => checks.length);
 
 /** The limit, in words, that `after` is past. One that `before` was already past counts only if it has grown. */
 export function limitPassed(after: Records, before: Records = EMPTY_LOGBOOK): string | undefined {

@@ -5,6 +5,7 @@ import type { DeviceKind, Lengths } from '@/lib/rules/logbook/records';
 import { touchesSpot } from '@/lib/rules/logbook/zones';
 import { restDaysFor } from '@/lib/rules/logbook/zoneSettings';
 import { barTo, type ZoneAvailability } from '@/lib/rules/skin/availability';
+import { sumOf } from '@/lib/rules/sumOf';
 
 /** A device, as far as it calls for skin. */
 export interface Demand extends Lengths {
@@ -43,7 +44,7 @@ export function capacityFor(kind: DeviceKind, devices: Demand[], zones: ZoneAvai
 
   function count(placesIn: (zone: ZoneAvailability) => number): PlaceCount {
     const total = (zones: ZoneAvailability[], share: (zone: ZoneAvailability) => number = () => 1): number =>
-      zones.reduce((sum, zone) => sum + placesIn(zone) * share(zone), 0);
+      sumOf(zones, (zone) => placesIn(zone) * share(zone));
 
     function need(of: DeviceKind, zones: ZoneAvailability[]): number {
       // 1 + rest/worn, averaged over zones whose rests differ by how often each can be used.
@@ -51,7 +52,7 @@ export function capacityFor(kind: DeviceKind, devices: Demand[], zones: ZoneAvai
         total(zones) /
         total(zones, (zone) => 1 / (1 + restDaysFor(zone, device) / (SHARE_WORN * device.wearDays)));
       const ofKind = devices.filter((device) => device.kind === of && zones.length > 0);
-      const ofThoseOn = ofKind.reduce((sum, device) => sum + (device.isOn ? placesFor(device) : 0), 0);
+      const ofThoseOn = sumOf(ofKind, (device) => (device.isOn ? placesFor(device) : 0));
       return ofThoseOn || Math.max(0, ...ofKind.map(placesFor));
     }
 

@@ -4,6 +4,7 @@ import { dueAt, latestOfType } from '@/lib/rules/logbook/placements';
 import type { DeviceType, Placement } from '@/lib/rules/logbook/records';
 import { type Place, type Zone, ZONE_BY_ID } from '@/lib/rules/logbook/zones';
 import { compareText } from '@/lib/rules/order';
+import { sumOf } from '@/lib/rules/sumOf';
 import { DAY, type Now } from '@/lib/rules/time/instants';
 
 import type { SpotState, ZoneState, ZoneStatus } from './status';
@@ -90,7 +91,7 @@ export function recommend(
 
   const ready = having('ready');
   if (ready.length > 0) {
-    const recentTotal = states.reduce((total, { recentCount }) => total + recentCount, 0);
+    const recentTotal = sumOf(states, ({ recentCount }) => recentCount);
     const merit = ({ lastEnd, restDays, recentCount }: ZoneState): number =>
       Math.min((at - lastEnd) / DAY / restDays, MAX_REST_RATIO) -
       (SHARE_WEIGHT * recentCount) / Math.max(recentTotal, 1);

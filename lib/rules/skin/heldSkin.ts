@@ -2,6 +2,7 @@ import type { Records } from '@/lib/rules/logbook/collections';
 import type { Pause, Placement, SkinMark } from '@/lib/rules/logbook/records';
 import { touchesSpot, type Zone, ZONE_BY_ID, ZONES } from '@/lib/rules/logbook/zones';
 import { firstIndexWhere } from '@/lib/rules/order';
+import { sumOf } from '@/lib/rules/sumOf';
 import type { Bounds } from '@/lib/rules/time/calendar';
 import { NO_END, toIso } from '@/lib/rules/time/instants';
 
@@ -84,10 +85,7 @@ export function heldAt(held: HeldSkin, zoneId: string, instant: number): Stretch
 
 /** How much of the bounds the stretches fill. */
 export function timeWithin(stretches: Stretch[], [from, to]: Bounds): number {
-  return stretches.reduce(
-    (time, { start, end }) => time + Math.max(0, Math.min(end, to) - Math.max(start, from)),
-    0,
-  );
+  return sumOf(stretches, ({ start, end }) => Math.max(0, Math.min(end, to) - Math.max(start, from)));
 }
 
 /** Those of one zone, with neighbours that meet made one. */

@@ -1,9 +1,9 @@
 import { DEVICE_KINDS, type DeviceKind, type DeviceType } from '@/lib/rules/logbook/records';
+import { sumOf } from '@/lib/rules/sumOf';
 import type { Bounds, Calendar } from '@/lib/rules/time/calendar';
 import { DAY } from '@/lib/rules/time/instants';
 
 import type { Period } from './period';
-import { sumOf } from './sumOf';
 import type { ByKind, Wear } from './wears';
 
 /** How much of a range the log accounts for, for one kind of device. */

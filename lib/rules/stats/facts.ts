@@ -1,12 +1,12 @@
 import { DEVICE_KINDS, type DeviceKind, type MarkKind } from '@/lib/rules/logbook/records';
 import { progressOf } from '@/lib/rules/skin/lumps';
+import { sumOf } from '@/lib/rules/sumOf';
 import { DAY, toIso } from '@/lib/rules/time/instants';
 
 import type { Cover } from './cover';
 import { type FailingArea, failingAreas } from './failingAreas';
 import type { MarkUse, PauseUse } from './holdUse';
 import type { Summary } from './summary';
-import { sumOf } from './sumOf';
 import type { Wear } from './wears';
 import type { ZoneSummary } from './zoneSummary';
 

@@ -1,7 +1,7 @@
 import type { DeviceKind } from '@/lib/rules/logbook/records';
 import { ZONES } from '@/lib/rules/logbook/zones';
+import { sumOf } from '@/lib/rules/sumOf';
 
-import { sumOf } from './sumOf';
 import type { Wear } from './wears';
 
 export interface FailureRate {

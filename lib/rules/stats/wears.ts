@@ -73,7 +73,7 @@ function judge(placement: Placement, device: DeviceType, zone: ZoneHistory, asOf
   const hidesChanges =
     end === null
       ? isInDoubt(placement, asOf)
-      : end - start > 2 * placement.wearDays * DAY && !wearIsConfirmed(placement);
+      : lengthAgainst(placement.wearDays, end - start) === 'overlong' && !wearIsConfirmed(placement);
   return {
     placement,
     device,

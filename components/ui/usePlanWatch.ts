@@ -1,8 +1,9 @@
-import { goTo } from '@/components/ui/navigation';
-import { useSheets } from '@/components/ui/SheetHost';
 import type { Logbook } from '@/lib/rules/logbook/collections';
 import { holdsPlannedSkin } from '@/lib/rules/sites/sharedPlan';
 import { session } from '@/lib/state/store';
+
+import { goTo } from './navigation';
+import { useSheets } from './SheetHost';
 
 /** Given the log as it was before a save, gives the toast's second line if that save held skin that the shared plan uses. */
 export function usePlanWatch(): (
